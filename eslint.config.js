@@ -1,0 +1,25 @@
+const js = require("@eslint/js");
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+const globals = require("globals");
+
+const forbidImports = (...group) => ({
+  "no-restricted-imports": ["error", { patterns: [{ group }] }],
+});
+
+module.exports = defineConfig([
+  globalIgnores(["client/dist", "client/.expo", "data", "data-demo", "test-results"]),
+  js.configs.recommended,
+  { rules: { eqeqeq: ["error", "smart"], "no-var": "error", "prefer-const": "error" } },
+  {
+    ignores: ["client/**"],
+    languageOptions: { sourceType: "commonjs", globals: globals.node },
+  },
+  { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
+  { files: ["client/**"], extends: [expo], rules: { "import/named": "error" } },
+  { files: ["client/src/**"], rules: forbidImports("**/server/**") },
+  {
+    files: ["**/__tests__/**", "client/*.config.js"],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+]);

@@ -1,0 +1,51 @@
+// Calendar days and clock times in a development's timezone, whatever the machine's own.
+// A "day" is a YYYY-MM-DD string; an "instant" is a Date or an ISO 8601 string.
+
+const moment = require("moment-timezone/builds/moment-timezone-with-data-10-year-range");
+
+const SINGAPORE = "Asia/Singapore";
+const DAY = "YYYY-MM-DD";
+const MS_PER_DAY = 86_400_000;
+
+const dayOf = (instant, timezone) => moment.tz(instant, timezone).format(DAY);
+
+const timeOf = (instant, timezone) => moment.tz(instant, timezone).format("HH:mm");
+
+const todayIn = (timezone, now = new Date()) => dayOf(now, timezone);
+
+/** The instant at which clocks in `timezone` read `time` ("09:00") on `day`. */
+const instantAt = (day, time, timezone) =>
+  moment.tz(`${day} ${time}`, `${DAY} HH:mm`, timezone).toDate();
+
+const addDays = (day, days) =>
+  new Date(Date.parse(day) + days * MS_PER_DAY).toISOString().slice(0, 10);
+
+const daysBetween = (fromDay, toDay) => (Date.parse(toDay) - Date.parse(fromDay)) / MS_PER_DAY;
+
+/** 1 is Monday and 7 is Sunday. */
+const weekdayOf = (day) => new Date(day).getUTCDay() || 7;
+
+/** "20 Jan 2027", or another moment pattern. */
+const formatDay = (day, pattern = "D MMM YYYY") => moment.utc(day, DAY).format(pattern);
+
+/** "Wed 20 Jan 2027, 9:00 am", or another moment pattern. */
+const formatInstant = (instant, timezone, pattern = "ddd D MMM YYYY, h:mm a") =>
+  moment.tz(instant, timezone).format(pattern);
+
+/** "5 minutes ago". */
+const formatAge = (instant, now = new Date()) => moment(instant).from(now);
+
+module.exports = {
+  SINGAPORE,
+  MS_PER_DAY,
+  dayOf,
+  timeOf,
+  todayIn,
+  instantAt,
+  addDays,
+  daysBetween,
+  weekdayOf,
+  formatDay,
+  formatInstant,
+  formatAge,
+};

@@ -1,0 +1,45 @@
+// The fixed choices on a defect, each with the words that users read.
+
+const STATUS_LABELS = {
+  lodged: "Lodged",
+  assigned: "Assigned",
+  inProgress: "In progress",
+  done: "Done",
+  closed: "Closed",
+  rejected: "Rejected",
+};
+
+const SEVERITY_LABELS = { low: "Low", medium: "Medium", high: "High" };
+
+const CANT_DO_LABELS = {
+  noAccess: "No access",
+  wrongTrade: "Wrong trade",
+  waitingForParts: "Waiting for parts",
+};
+
+/** Why staff close a case. */
+const CLOSE_REASON_LABELS = { fixed: "Fixed", duplicate: "Duplicate", notADefect: "Not a defect" };
+
+/** A closed defect's `closedHow`. */
+const CLOSED_HOW_LABELS = {
+  confirmed: "Confirmed by the owner",
+  confirmedByStaff: "Confirmed by staff",
+  inspection: "Accepted at inspection",
+  withdrawn: "Withdrawn by the owner",
+  staff: "Closed by staff",
+  fixed: "Closed by staff: fixed",
+  duplicate: "Closed by staff: duplicate",
+  notADefect: "Closed by staff: not a defect",
+};
+
+/** The category and item of a defect that the catalogue does not list. */
+const SOMETHING_ELSE = "Something else";
+
+module.exports = {
+  STATUS_LABELS,
+  SEVERITY_LABELS,
+  CANT_DO_LABELS,
+  CLOSE_REASON_LABELS,
+  CLOSED_HOW_LABELS,
+  SOMETHING_ELSE,
+};

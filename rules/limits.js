@@ -1,0 +1,23 @@
+// The stated limits on input. The app checks them before sending and the server checks them again.
+
+const LIMITS = Object.freeze({
+  bodyBytes: 1024 * 1024,
+  unitsPerImport: 10000,
+  imageBytes: 15 * 1024 * 1024,
+  imagePixels: 50_000_000,
+  photoEdge: 1600,
+  photosPerPhase: 6,
+  unattachedPhotos: 2000,
+  unattachedPhotoDays: 30,
+  noteLength: 1000,
+  labelLength: 120,
+  pageRows: 200,
+  bulkDefects: 1000,
+  repairDays: 365,
+  passwordMinLength: 10,
+  passwordMaxBytes: 72,
+  lowestLevel: -9,
+  highestLevel: 99,
+});
+
+module.exports = { LIMITS };

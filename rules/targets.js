@@ -1,0 +1,22 @@
+// Repair targets and the days that remain to meet them.
+
+const { addDays, dayOf, daysBetween } = require("./dates");
+const { countOf } = require("./wording");
+
+/** A repair is "due soon" from this many days before its target. */
+const DUE_SOON_DAYS = 3;
+
+const targetDateFor = (lodgedAt, repairDays, timezone) =>
+  addDays(dayOf(lodgedAt, timezone), repairDays);
+
+/** `today` is the day in the development's timezone: see `todayIn`. */
+const daysRemaining = (targetDate, today) => daysBetween(today, targetDate);
+
+const isOverdue = ({ status, targetDate }, today) => status !== "closed" && targetDate < today;
+
+function daysRemainingLabel(days) {
+  if (days === 0) return "Due today";
+  return days > 0 ? `${countOf(days, "day")} left` : `${countOf(-days, "day")} overdue`;
+}
+
+module.exports = { DUE_SOON_DAYS, targetDateFor, daysRemaining, isOverdue, daysRemainingLabel };
