@@ -3,6 +3,7 @@
 const LIMITS = Object.freeze({
   bodyBytes: 1024 * 1024,
   unitsPerImport: 10000,
+  invitesPerImport: 5000,
   imageBytes: 15 * 1024 * 1024,
   imagePixels: 50_000_000,
   photoEdge: 1600,
