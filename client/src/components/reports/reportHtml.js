@@ -1,0 +1,81 @@
+// The sign-off report as one self-contained HTML page, for the phone's printer and the browser's.
+
+import { formatInstant } from "handover-rules/dates";
+import { CLOSED_HOW_LABELS, STATUS_LABELS } from "handover-rules/defectTerms";
+import { OUTCOME_LABELS } from "handover-rules/inspections";
+import { levelLabel } from "handover-rules/unitRefs";
+import { countOf } from "handover-rules/wording";
+import { groupByArea } from "../../utils/groupByArea";
+import { markup } from "./markup";
+
+// Rows are blocks that carry their own column captions, since not every print engine keeps a
+// table row on one page or repeats a table's header.
+const STYLE = markup`<style>
+  @page { size: A4; margin: 14mm; }
+  body { margin: 0; font: 9.5pt/1.35 system-ui, sans-serif; overflow-wrap: anywhere; }
+  h1 { margin: 0; font-size: 18pt; }
+  h2 { margin: 14pt 0 4pt; font-size: 12pt; }
+  p { margin: 0 0 2pt; white-space: pre-wrap; }
+  small { display: block; margin-bottom: 2pt; font-size: 7.5pt; font-weight: 600; }
+  .whole { break-inside: avoid; page-break-inside: avoid; }
+  .row { display: grid; grid-template-columns: 1fr 35mm 35mm 28mm 23mm; margin-top: -1px; }
+  .row { border: 1px solid; }
+  .row > div { padding: 4pt; min-width: 0; }
+  .row > div + div { border-left: 1px solid; }
+  .row img { display: block; width: 100%; height: 27mm; object-fit: contain; }
+  .signature { display: block; max-width: 70mm; max-height: 35mm; }
+</style>`;
+
+const photoCell = (caption, picture) =>
+  markup`<div><small>${caption}</small>${
+    picture ? markup`<img alt="${caption} photo" src="${picture}" />` : "No photo"
+  }</div>`;
+
+function row(defect, timezone) {
+  const closed = defect.status === "closed";
+  const title = defect.isCommon ? levelLabel(defect.level) : defect.item;
+  return markup`<div class="row whole">
+    <div>
+      <small>Case ${defect.caseNumber} · ${STATUS_LABELS[defect.status]}</small>
+      <p><b>${title}</b></p>
+      ${!defect.isCommon && defect.category !== defect.item && markup`<p>${defect.category}</p>`}
+      <p>${defect.locationNote}</p>
+    </div>
+    ${photoCell("Before", defect.before)}${photoCell("After", defect.after)}
+    <div><small>Sign-off</small>${closed && CLOSED_HOW_LABELS[defect.closedHow]}</div>
+    <div><small>Date</small>${closed && formatInstant(defect.closedAt, timezone, "D MMM YYYY")}</div>
+  </div>`;
+}
+
+// The heading is bound to its first row, so that it never ends a page.
+const section = ({ area, defects: [first, ...rest] }, timezone) =>
+  markup`<div class="whole"><h2>${area}</h2>${row(first, timezone)}</div>
+    ${rest.map((defect) => row(defect, timezone))}`;
+
+const signOff = (inspection, timezone) =>
+  markup`<div class="whole">
+    <h2>Latest joint inspection: ${OUTCOME_LABELS[inspection.outcome]}</h2>
+    <img class="signature" alt="Signature" src="${inspection.signature}" />
+    <p>Signed by ${inspection.signerName} on ${formatInstant(inspection.signedAt, timezone)}</p>
+  </div>`;
+
+/** Each defect's `before` and `after`, and the inspection's `signature`, are data URLs. */
+export function reportHtml({ developmentName, subject, timezone, defects, inspection, madeAt }) {
+  const closed = defects.filter((defect) => defect.status === "closed").length;
+  return markup`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width" />
+        <title>Sign-off report, ${subject}</title>
+        ${STYLE}
+      </head>
+      <body>
+        <h1>Sign-off report</h1>
+        <p><b>${developmentName}, ${subject}</b></p>
+        <p>${countOf(defects.length, "defect")}, ${closed} closed, as at ${formatInstant(madeAt, timezone)}</p>
+        ${groupByArea(defects).map((group) => section(group, timezone))}
+        ${inspection && signOff(inspection, timezone)}
+      </body>
+    </html>`.text;
+}
