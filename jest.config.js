@@ -1,0 +1,11 @@
+// Tests of the rules and the server. The app has its own configuration in client/.
+
+module.exports = {
+  roots: ["rules", "server"],
+  testMatch: ["**/__tests__/**/*.test.js"],
+  transform: {},
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: "1GB",
+  globalSetup: "./server/__tests__/support/makeSnapshot.js",
+  globalTeardown: "./server/__tests__/support/removeSnapshot.js",
+};

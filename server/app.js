@@ -1,0 +1,31 @@
+// Builds the Express app. It never listens: see serve.js.
+
+const compression = require("compression");
+const express = require("express");
+const { settings } = require("./config/settings");
+const { notFound } = require("./errors");
+const answerErrors = require("./middleware/answerErrors");
+const logRequests = require("./middleware/logRequests");
+const securityHeaders = require("./middleware/securityHeaders");
+const routes = require("./routes/api/v1");
+const { mountRoutes } = require("./routes/guardedRouter");
+const webApp = require("./routes/webApp");
+
+function neverStore(req, res, next) {
+  res.set("Cache-Control", "no-store");
+  next();
+}
+
+function unknownAddress() {
+  throw notFound("address");
+}
+
+module.exports = function buildApp() {
+  return express()
+    .set("trust proxy", settings.trustProxy)
+    .set("etag", false)
+    .use(logRequests, securityHeaders(), compression({ level: 1 }))
+    .use("/api/v1", neverStore, mountRoutes(routes))
+    .use("/api", unknownAddress)
+    .use(webApp(), unknownAddress, answerErrors);
+};

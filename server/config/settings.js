@@ -1,0 +1,64 @@
+// The server's settings, read from the environment and checked once.
+
+const path = require("node:path");
+const { z } = require("zod");
+
+const IN_MEMORY = "memory://";
+const folder = (fallback) =>
+  z
+    .string()
+    .default(fallback)
+    .transform((name) => path.resolve(name));
+const address = (protocol, error) => z.url({ protocol, error }).optional();
+
+const PORT_RANGE = "must be a number from 0 to 65535";
+const environment = z.object({
+  PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0).max(65535, PORT_RANGE).default(3000),
+  HOST: z.string().default("127.0.0.1"),
+  PUBLIC_URL: address(/^https?$/, "must be an address such as https://handover.example.com"),
+  DATA_DIR: folder("data"),
+  WEB_DIR: folder(path.join(__dirname, "../../client/dist")),
+  DATABASE_URL: z
+    .string()
+    .regex(/^(postgres(ql)?:\/\/|memory:\/\/$)/, "must start with postgres://, or be memory://")
+    .optional(),
+  SMTP_URL: address(/^smtps?$/, "must start with smtp:// or smtps://"),
+  TRUST_PROXY: z.string().optional(),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+});
+
+/** A count of proxies, "true" for the nearest one alone, or their addresses. */
+function trustedProxies(value = "false") {
+  if (value === "false") return false;
+  if (value === "true") return 1;
+  return /^\d+$/.test(value) ? Number(value) : value;
+}
+
+const settings = {};
+
+/** Fills `settings` from `env`, or throws an error that names each bad setting. */
+function loadSettings(env = process.env) {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ""));
+  const { data, error } = environment.safeParse(given);
+  if (error) {
+    throw new Error(error.issues.map(({ path, message }) => `${path}: ${message}`).join("\n"));
+  }
+  return Object.assign(settings, {
+    port: data.PORT,
+    host: data.HOST,
+    publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
+    dataDir: data.DATA_DIR,
+    mediaDir: path.join(data.DATA_DIR, "media"),
+    webDir: data.WEB_DIR,
+    inMemory: data.DATABASE_URL === IN_MEMORY,
+    databaseUrl: data.DATABASE_URL === IN_MEMORY ? undefined : data.DATABASE_URL,
+    smtpUrl: data.SMTP_URL,
+    trustProxy: trustedProxies(data.TRUST_PROXY),
+    logLevel: data.LOG_LEVEL,
+  });
+}
+
+/** The origin that links point at. */
+const publicOrigin = () => settings.publicUrl ?? `http://localhost:${settings.port}`;
+
+module.exports = { settings, loadSettings, publicOrigin };

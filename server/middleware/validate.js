@@ -1,0 +1,43 @@
+// Checks one part of a request against its schema, and words the first problem for the user.
+
+const { invalid } = require("../errors");
+
+const KINDS = { string: "text", int: "a whole number", array: "a list", object: "a JSON object" };
+
+function wordIssue(issue) {
+  if (issue.input === undefined) return "is missing";
+  const unit = { string: " characters", array: " entries" }[issue.origin] ?? "";
+  switch (issue.code) {
+    case "invalid_type":
+      return `must be ${KINDS[issue.expected] ?? `a ${issue.expected}`}`;
+    case "too_big":
+      return `must be at most ${issue.maximum.toLocaleString("en-SG")}${unit}`;
+    case "too_small":
+      return unit && issue.minimum === 1
+        ? "cannot be empty"
+        : `must be at least ${issue.minimum}${unit}`;
+    case "invalid_value":
+      return `must be one of: ${issue.values.join(", ")}`;
+    default:
+      return issue.options ? `must be one of: ${issue.options.join(", ")}` : "is not valid";
+  }
+}
+
+/** PostgreSQL can store neither a NUL nor half of a surrogate pair. */
+function isStorable(value) {
+  if (typeof value === "string") return !value.includes("\0") && value.isWellFormed();
+  return typeof value !== "object" || value === null || Object.values(value).every(isStorable);
+}
+
+/** A message that is already a sentence stands alone; a fragment follows the field's name. */
+module.exports = function validate(schema, input) {
+  const { data, error } = schema.safeParse(input, { error: wordIssue });
+  if (error) {
+    const [{ path, message }] = error.issues;
+    const field = path.filter((step) => typeof step === "string").join(".");
+    const subject = field ? `"${field}"` : "The request";
+    throw invalid(/^[A-Z]/.test(message) ? message : `${subject} ${message}.`, { field });
+  }
+  if (!isStorable(data)) throw invalid("The text holds a character that cannot be stored.");
+  return data;
+};

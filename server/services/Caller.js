@@ -1,0 +1,56 @@
+// Who is making a request, and which rows are in their scope.
+
+const db = require("../database");
+const { notFound } = require("../errors");
+
+async function findCaller(userIdSql, id) {
+  const found = await db.row(
+    `SELECT u.id, u.role,
+       (SELECT coalesce(json_agg(json_build_object(
+           'developmentId', m.development_id, 'unitId', m.unit_id, 'timezone', site.timezone)), '[]')
+         FROM memberships m JOIN developments site ON site.id = m.development_id
+         WHERE m.user_id = u.id AND m.ended_at IS NULL) AS memberships
+     FROM users u WHERE u.id = ${userIdSql}`,
+    { id },
+  );
+  return found && new Caller(found);
+}
+
+class Caller {
+  static ofUser(userId) {
+    return findCaller("$id", userId);
+  }
+
+  static ofSession(sessionId) {
+    return findCaller("(SELECT user_id FROM sessions WHERE id = $id)", sessionId);
+  }
+
+  /** `memberships` are the current ones: `[{ developmentId, unitId, timezone }]`. */
+  constructor({ id, role, sessionId, memberships }) {
+    Object.assign(this, { id, role, sessionId, memberships });
+  }
+
+  get developmentIds() {
+    return [...new Set(this.memberships.map(({ developmentId }) => developmentId))];
+  }
+
+  get unitIds() {
+    return this.memberships.map(({ unitId }) => unitId).filter(Boolean);
+  }
+
+  /** The caller's membership of a development. Any other development is a 404. */
+  siteOf(developmentId) {
+    const membership = this.memberships.find((each) => each.developmentId === developmentId);
+    if (!membership) throw notFound("development");
+    return membership;
+  }
+
+  /** Whether a row is in scope: an owner's own unit, a contractor's own job, or staff's site. */
+  reaches({ developmentId, unitId, contractorId }) {
+    if (this.role === "owner") return this.unitIds.includes(unitId);
+    if (this.role === "contractor" && contractorId !== this.id) return false;
+    return this.developmentIds.includes(developmentId);
+  }
+}
+
+module.exports = Caller;

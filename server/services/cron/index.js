@@ -1,0 +1,6 @@
+// Scheduled work. Each entry is `{ name, schedule, atStart?, run }`, on Singapore's clock.
+
+module.exports = [
+  // One job a line.
+  require("./embeddedUpkeep"),
+];
