@@ -50,6 +50,10 @@ const db = {
   /** Connects, migrates and loads the signing key. */
   async open(options) {
     await db.connect(options);
+    await db.upgrade();
+  },
+
+  async upgrade() {
     await migrate(db);
     await db.rows("INSERT INTO secrets VALUES ('signing', $value) ON CONFLICT DO NOTHING", {
       value: randomBytes(32).toString("hex"),
