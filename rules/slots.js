@@ -5,6 +5,7 @@ const { addDays, instantAt, todayIn, weekdayOf } = require("./dates");
 /** Slots exist from today to this many days ahead. */
 const DAYS_AHEAD = 60;
 const MAX_CAPACITY = 1000;
+const MAX_TEMPLATES = 500;
 const WEEKDAYS = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"];
 
 const isClockTime = (text) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
@@ -59,6 +60,7 @@ function expandTemplates(templates, { timezone, holidays, now = new Date() }) {
 
 module.exports = {
   DAYS_AHEAD,
+  MAX_TEMPLATES,
   WEEKDAYS,
   timesProblem,
   capacityProblem,

@@ -3,4 +3,5 @@
 module.exports = [
   // One job a line.
   require("./embeddedUpkeep"),
+  require("./slotUpkeep"),
 ];

@@ -3,4 +3,6 @@
 module.exports = [
   // One router a line.
   require("./healthRouter"),
+  require("./calendarRouter"),
+  require("./bookingsRouter"),
 ].flatMap((router) => router.routes);
