@@ -3,7 +3,7 @@
 const { isTitle } = require("./findTitledNames");
 const meansPerson = require("./meansPerson");
 const { isCapitalised, isUpperCase, runsOn, splitWords } = require("./splitWords");
-const { isOrdinary } = require("./words/ordinary");
+const { SET_PHRASE, isOrdinary, isRepairWord } = require("./words/ordinary");
 const { COMPANY_WORDS, PARTICLES } = require("./words/people");
 
 const LONGEST_WORD = 48;
@@ -62,6 +62,12 @@ class SpacedName {
     return reached.has(text.length);
   }
 
+  /** "Ben" for Benjamin. Only the capital tells it from the start of any other word. */
+  #isShortForm(word) {
+    if (word.text.length < 3 || !isCapitalised(word) || isRepairWord(word.text)) return false;
+    return [...this.#parts].some((part) => part.length > 4 && part.startsWith(word.text));
+  }
+
   #kindOf(word) {
     const { text } = word;
     if (this.#parts.has(text)) return isDoubtful(text) ? DOUBTFUL : CERTAIN;
@@ -70,6 +76,7 @@ class SpacedName {
     const named =
       this.#isRunTogether(text.replace(/^(?:mrs|mr|mdm|ms)(?=..)/, "")) ||
       (text.length > 3 && text.endsWith("s") && this.#isRunTogether(text.slice(0, -1))) ||
+      this.#isShortForm(word) ||
       this.#stems.some((stem) => text.startsWith(stem));
     if (!named) return null;
     return isOrdinary(text) ? DOUBTFUL : CERTAIN;
@@ -91,7 +98,12 @@ class SpacedName {
 
   /** @returns {number[][]} `[start, end]` of each mention among the `words` of folded `text`. */
   findIn(text, words) {
-    const kinds = words.map((word) => this.#kindOf(word));
+    const kinds = words.map((word) => {
+      const kind = this.#kindOf(word);
+      const phrase =
+        kind === CERTAIN && SET_PHRASE.test(text.lower.slice(word.start, word.end + 8));
+      return phrase ? null : kind;
+    });
     this.#markSplitParts(words, kinds);
 
     const spans = [];
@@ -124,12 +136,11 @@ function mentionIn({ text, words, kinds }, first, last) {
   let person = false;
   for (let i = first; i <= last && !person; i += 1) {
     if (kinds[i] !== ATTACHED || COMPANY_WORDS.has(words[i].text)) distinct.add(words[i].text);
-    person =
-      kinds[i] === CERTAIN ||
-      (kinds[i] === DOUBTFUL && (distinct.size > 1 || meansPerson(words, i, text)));
+    const mayStandAlone = kinds[i] === DOUBTFUL || (words[i].text.length > 1 && !loose(i));
+    person = kinds[i] === CERTAIN || (mayStandAlone && meansPerson(words, i, text));
   }
-  const company = distinct.size > 1 && kinds.slice(first, last + 1).includes(DOUBTFUL);
-  if (!person && !company) return null;
+  const paired = distinct.size > 1 && kinds.slice(first, last + 1).includes(DOUBTFUL);
+  if (!person && !paired) return null;
   const titled = isTitle(words[first - 1]) && /^\.? ?$/.test(words[first].gap);
   return [words[titled ? first - 1 : first].start, words[last].end];
 }

@@ -20,7 +20,8 @@ function chineseForms(name) {
   const given = letters.slice(cut).join("");
   const withCue = (part) => [
     `${part} ?${TITLE}`,
-    `[老小阿]${part}(?![色度]|\\p{sc=Han}{1}[点线斑])`,
+    `${CUE}${part}[生太姐哥总]`,
+    `[老小阿]${part}(?![色度点线斑块])`,
     `${CUE}${part}`,
     alone(part),
   ];

@@ -16,12 +16,12 @@ const cue = (words, characters) =>
   );
 
 const CALL_CUE = cue(
-  "call|ring|dial|tel|telephone|phone|handphone|hp|h/p|ph|mobile|mob|cell|contact|reach|sms|text|" +
+  "call|(?<!o[ -])ring|dial|tel|telephone|phone|handphone|hp|h/p|ph|mobile|mob|cell|contact|reach|sms|text|" +
     "msg|message|whatsapp|wa|wechat|telegram|fax|hubungi|telefon",
   "电话|手机|打|联系|联络|微信|致电",
 );
 const PRODUCT_CUE = cue(
-  "model|serial|s/n|sn|p/n|part|batch|lot|sku|article|art|barcode|product|code|invoice|item",
+  "model|serial|s/n|sn|p/n|part|batch|lot|sku|article|art|barcode|product|code|invoice|item|order|ral",
   "型号|序列号",
 );
 const SIZE_CUE = cue(
@@ -99,10 +99,15 @@ function announcedPhone(run, context) {
   return coded && isInternational(digits) ? head.length : 0;
 }
 
+/** The length of the "+" or bracket that belongs to the number between `start` and `end`. */
+function openingOf(text, start, end) {
+  const opening = text.slice(start, end).includes(")") ? /\(?\+? ?\($|\(\+ ?$|\+ ?$/ : /\+ ?$/;
+  return opening.exec(text.slice(Math.max(0, start - 3), start))?.[0].trimStart().length ?? 0;
+}
+
 function phonesIn(run, text) {
   const before = text.slice(Math.max(0, run[0].start - CUE_REACH), run[0].start);
-  const [opening] = /\(?\+ ?\(?$|\($/.exec(before) ?? [""];
-  const plus = opening.includes("+");
+  const plus = /\+ ?\(?$/.test(before);
   const called = CALL_CUE.test(before);
   if (!plus && !called && PRODUCT_CUE.test(before)) run = run.slice(1);
 
@@ -122,8 +127,7 @@ function phonesIn(run, text) {
     if (taken) {
       const { start } = run[from];
       const { end } = run[from + taken - 1];
-      const opened = from === 0 && (plus || text.slice(start, end).includes(")"));
-      spans.push([opened ? start - opening.length : start, end]);
+      spans.push([start - openingOf(text, start, end), end]);
     }
     from += taken || 1;
   }

@@ -19,7 +19,9 @@ const CHINESE_TITLED = new RegExp(
 );
 
 const isTitle = (word) => TITLES.has(word?.text) || DOUBTFUL_TITLES.has(word?.text);
-const isInitial = (word) => word.text.length <= 2 && isUpperCase(word);
+const isInitial = (word) =>
+  isUpperCase(word) &&
+  (word.text.length === 1 || (word.text.length === 2 && !isOrdinary(word.text)));
 
 /** Whether `word`, straight after `title`, is a name and not the rest of the sentence. */
 function startsName(title, word) {

@@ -26,11 +26,12 @@ const DEED =
 
 const COLOUR_CUE = endingWith("light|dark|pale|colou?r|colou?r is|turn(?:s|ed|ing)?|is|in|a|the");
 
+const COLOURED =
+  /^[ -](?:colou?r|shade|tone|tint|brown|stain|mark|patch|spot|streak|smudge|residue|discolou?r|paint|grout|sealant|silicone|tile|laminate|vinyl|marble|stone|wood|timber|leather|carpet|finish|panel|wall|floor|skirting|cabinet|door\b)/;
+
 /** Singapore's commonest surname is a colour only where it describes something. */
-function isColour(word, next, before) {
-  if (runsOn(next) && next.gap !== "'" && isRepairWord(next.text)) return true;
-  return !isCapitalised(word) && COLOUR_CUE.test(before);
-}
+const isColour = (word, before, after) =>
+  COLOURED.test(after) || (!isCapitalised(word) && COLOUR_CUE.test(before));
 
 /** Whether `words[index]`, part of an owner's name, is the person here. */
 function meansPerson(words, index, { lower }) {
@@ -43,11 +44,12 @@ function meansPerson(words, index, { lower }) {
 
   if (isTitle(previous) && /^\.? ?$/.test(word.gap)) return !grammar || capitalised || endsClause;
   if (CALL_CUE.test(before)) return !grammar || capitalised || endsClause;
-  if (word.text === "tan") return !isColour(word, next, before);
+  if (word.text === "tan") return !isColour(word, before, after);
   if (MONTHS.has(word.text) && (DATE_CUE.test(before) || /^[ -]?\d{1,4}(?![\d ]{4})/.test(after))) {
     return false;
   }
-  if (DEED.test(after)) return !isRepairWord(word.text) || !after.startsWith("'") || capitalised;
+  if (word.text !== "he" && DEED.test(after))
+    return !isRepairWord(word.text) || !after.startsWith("'") || capitalised;
   if (!capitalised) return false;
   if (!next && SIGNATURE_CUE.test(before)) return true;
   if (WEAK_CUE.test(before)) return endsClause || !isRepairWord(next.text);

@@ -1,0 +1,58 @@
+const { STARTER_CATALOGUE } = require("../../../seeders/starterCatalogue");
+const Masker = require("../../../services/redaction/Masker");
+const kinds = require("./fixtures/kinds");
+const { cases } = require("./fixtures/redaction.json");
+
+const squash = (text) => text.toLowerCase().replace(/\s/g, "");
+
+describe("the reference cases", () => {
+  test.each(cases)("$text", ({ owner, text, hide, keep }) => {
+    const masked = new Masker([owner]).mask(text);
+    for (const secret of hide) expect(squash(masked)).not.toContain(squash(secret));
+    for (const words of keep) expect(masked).toContain(words);
+  });
+});
+
+describe.each(Object.entries(kinds))("%s", (_kind, notes) => {
+  const rows = notes.map((note) => (Array.isArray(note) ? note : ["Tan Wei Ming", note]));
+  test.each(rows)("%s: %s", (owner, note) => {
+    const masked = new Masker([owner]).mask(note.replace(/[«»]/g, ""));
+    expect(masked).toBe(note.replace(/«[^»]*»/g, "[hidden]"));
+  });
+});
+
+test("every owner's name is hidden, past and present", () => {
+  const masker = new Masker(["Tan Wei Ming", "Priya Nair"]);
+  expect(masker.mask("Priya bought it from Wei Ming")).toBe("[hidden] bought it from [hidden]");
+});
+
+test("the names of two owners do not combine into one", () => {
+  expect(new Masker(["Amy Low", "Bob Wall"]).mask("Low wall is cracked")).toBe(
+    "Low wall is cracked",
+  );
+});
+
+test("common property has no owner, and still loses its numbers", () => {
+  expect(new Masker([]).mask("Lift 2, call 91234567")).toBe("Lift 2, call [hidden]");
+});
+
+test("no text gives no text", () => {
+  expect(new Masker(["Tan"]).mask(null)).toBeNull();
+  expect(new Masker(["Tan"]).mask("")).toBe("");
+});
+
+test.each(["(.*)+[", "\\", "陈(.*", "- -", "A"])("the name %s is not read as a pattern", (name) => {
+  expect(new Masker([name]).mask("A crack in a wall")).toBe("A crack in a wall");
+});
+
+test("the starter catalogue survives owners who are named after its words", () => {
+  const labels = new Set(STARTER_CATALOGUE.flatMap((row) => [row.room, row.category, row.item]));
+  const words = new Set([...labels].flatMap((label) => label.match(/[a-z]{2,}/gi)));
+  const changed = [...words].flatMap((word) => {
+    const masker = new Masker([`Zubin ${word}`]);
+    return [...labels]
+      .filter((label) => label.includes(word) && masker.mask(label) !== label)
+      .map(() => word);
+  });
+  expect([...new Set(changed)]).toEqual([]);
+});
