@@ -1,0 +1,53 @@
+// The app's providers, around its navigator.
+
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ToastProvider } from "./src/components/shared";
+import { SessionProvider, useUser } from "./src/context/SessionContext";
+import AppNavigator from "./src/navigation/AppNavigator";
+import { FONT_FILES } from "./src/services/styles/fontFiles";
+import { paperSettings, paperTheme } from "./src/services/styles/themes";
+
+/** Everything that belongs to one account, or to nobody while signed out. */
+function AccountApp() {
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { queries: { retry: false } } }),
+  );
+  return (
+    <QueryClientProvider client={queryClient}>
+      <AppNavigator />
+    </QueryClientProvider>
+  );
+}
+
+function CurrentAccount() {
+  return <AccountApp key={useUser()?.id} />;
+}
+
+export default function App() {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  if (!fontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <PaperProvider theme={paperTheme} settings={paperSettings}>
+          <StatusBar style="light" />
+          <ToastProvider>
+            <SessionProvider>
+              <CurrentAccount />
+            </SessionProvider>
+          </ToastProvider>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

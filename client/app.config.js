@@ -1,0 +1,7 @@
+module.exports = {
+  name: "Handover",
+  slug: "handover",
+  scheme: "handover",
+  userInterfaceStyle: "light",
+  web: { output: "single" },
+};

@@ -1,0 +1,61 @@
+// One rounded cell of the calendar: the day's number over its caption.
+
+import { formatDay } from "handover-rules/dates";
+import { StyleSheet } from "react-native";
+import { colors, radius, tones } from "../../services/styles/tokens";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+function lookOf({ selected, holiday, disabled, tone }) {
+  if (selected) return { backgroundColor: colors.primary[700], color: colors.white };
+  if (holiday) return { backgroundColor: colors.slate[200], color: colors.muted };
+  if (disabled) return { color: colors.slate[500] };
+  if (tone) return { backgroundColor: tones[tone].soft, color: tones[tone].text };
+  return { backgroundColor: colors.slate[50], color: colors.text };
+}
+
+export default function CalendarDay({ day, caption, today, onPress, ...state }) {
+  const { backgroundColor, color } = lookOf(state);
+  const name = [formatDay(day, "dddd D MMMM YYYY"), caption, state.selected && "selected"];
+  return (
+    <Touchable
+      aria-label={name.filter(Boolean).join(", ")}
+      disabled={state.disabled}
+      onPress={onPress}
+      style={[styles.cell, { backgroundColor }, today && styles.today]}
+    >
+      <Text
+        variant={state.disabled ? "body" : "strong"}
+        maxFontSizeMultiplier={1.6}
+        style={{ color }}
+      >
+        {Number(day.slice(8))}
+      </Text>
+      {caption ? (
+        <Text
+          variant="caption"
+          center
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          style={[styles.caption, { color }]}
+        >
+          {caption}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flexGrow: 1,
+    alignSelf: "stretch",
+    alignItems: "center",
+    justifyContent: "center",
+    minHeight: 50,
+    marginHorizontal: 1,
+    borderRadius: radius.sm,
+  },
+  today: { borderWidth: 1, borderColor: colors.primary[600] },
+  caption: { maxWidth: "100%", fontSize: 10, lineHeight: 12 },
+});

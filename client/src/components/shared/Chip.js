@@ -1,0 +1,31 @@
+// A small coloured pill that states a fact.
+
+import { StyleSheet, View } from "react-native";
+import { radius, spacing, tones } from "../../services/styles/tokens";
+import Icon from "./Icon";
+import Text from "./Text";
+
+export default function Chip({ label, tone = "neutral", icon, style }) {
+  return (
+    <View style={[styles.chip, { backgroundColor: tones[tone].soft }, style]}>
+      {icon ? <Icon name={icon} size={12} color={tones[tone].text} /> : null}
+      <Text variant="caption" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "flex-start",
+    gap: spacing.xs,
+    maxWidth: "100%",
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,56 @@
+// A text input in its box, with room for an icon before it and a button after it.
+
+import { useState } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+import { colors, spacing, typeScale } from "../../services/styles/tokens";
+import { boxStyle } from "./Field";
+
+export default function InputBox({
+  before,
+  after,
+  error,
+  style,
+  inputStyle,
+  onFocus,
+  onBlur,
+  ...props
+}) {
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[boxStyle({ error, focused }), after && styles.withButton, style]}>
+      {before}
+      <TextInput
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.slate[500]}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, props.multiline && styles.multiline, inputStyle]}
+        {...props}
+      />
+      {after}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  withButton: { paddingRight: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    fontFamily: typeScale.body.fontFamily,
+    fontSize: typeScale.body.fontSize,
+    color: colors.text,
+    // The box shows the focus, so the browser's own ring is not drawn inside it.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, maxHeight: 280, textAlignVertical: "top" },
+});

@@ -1,0 +1,70 @@
+// A virtualised list in the screen's column. Given its query, it shows that query's state,
+// refreshes on a pull and fetches the next page near the end.
+
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+import usePullToRefresh from "../../hooks/usePullToRefresh";
+import { spacing } from "../../services/styles/tokens";
+import ErrorNotice from "./ErrorNotice";
+import Loading from "./Loading";
+import QueryState from "./QueryState";
+import { columnStyle } from "./Screen";
+
+const idOf = (item) => item.id;
+
+// Lists here are sorted by urgency, so a row that arrives at the top should be seen.
+const STAY_AT_TOP = { disabled: true };
+
+export default function PagedList({
+  query,
+  items,
+  renderItem,
+  header,
+  empty,
+  wide,
+  gap = spacing.sm,
+  ...props
+}) {
+  const pull = usePullToRefresh(query?.refetch);
+  const column = columnStyle(wide);
+
+  function loadMore() {
+    if (query?.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={idOf}
+      renderItem={(info) => (
+        <View style={[column, { paddingBottom: gap }]}>{renderItem(info)}</View>
+      )}
+      ListHeaderComponent={
+        <View style={[column, styles.header, header && styles.filled]}>{header}</View>
+      }
+      ListEmptyComponent={
+        <View style={column}>
+          {query ? <QueryState query={query}>{() => empty}</QueryState> : empty}
+        </View>
+      }
+      ListFooterComponent={
+        <View style={[column, styles.footer]}>
+          {query?.isFetchingNextPage && <Loading />}
+          {query?.isFetchNextPageError && <ErrorNotice error={query.error} onRetry={loadMore} />}
+        </View>
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      {...pull}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingTop: spacing.lg },
+  filled: { paddingBottom: spacing.md },
+  footer: { paddingBottom: spacing.xl },
+});

@@ -1,0 +1,33 @@
+// A large figure over a small label, under a coloured edge. Tiles share a wrapping Row.
+
+import { StyleSheet } from "react-native";
+import { spacing, tones } from "../../services/styles/tokens";
+import Card from "./Card";
+import Text from "./Text";
+
+export default function Tile({ label, value, detail, tone = "primary", onPress, style }) {
+  const figure = typeof value === "number" ? value.toLocaleString("en-SG") : value;
+  return (
+    <Card
+      onPress={onPress}
+      label={[`${label}: ${figure}`, detail].filter(Boolean).join(", ")}
+      style={[styles.tile, { borderTopColor: tones[tone].solid }, style]}
+    >
+      <Text variant="figure" tone={tone === "danger" ? tone : "plain"}>
+        {figure}
+      </Text>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      {detail ? (
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: 140, alignSelf: "stretch", gap: spacing.xs, borderTopWidth: 4 },
+});

@@ -1,0 +1,55 @@
+// The dark header over every signed-in screen.
+
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton, Text } from "../components/shared";
+import { useUser } from "../context/SessionContext";
+import { colors, spacing } from "../services/styles/tokens";
+import MembershipSwitcher from "./MembershipSwitcher";
+
+export default function AppHeader({ navigation, options, back, tab, switcher }) {
+  const { top } = useSafeAreaInsets();
+  const isStaff = useUser()?.role === "staff";
+  return (
+    <View>
+      <View style={[styles.header, { paddingTop: top }]}>
+        <View style={styles.bar}>
+          {back && (
+            <IconButton onDark icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
+          )}
+          <Text
+            variant="heading"
+            tone="inverse"
+            aria-level={1}
+            style={[styles.title, !back && styles.firstTitle]}
+          >
+            {options.title}
+          </Text>
+          {switcher && <MembershipSwitcher />}
+          {options.headerRight?.({})}
+          {tab && isStaff && (
+            <IconButton
+              onDark
+              icon="user"
+              label="Account"
+              onPress={() => navigation.navigate("Account")}
+            />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: colors.header },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    minHeight: 60,
+    paddingHorizontal: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
+  firstTitle: { flexShrink: 0, maxWidth: "70%", paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,10 @@
+// Every screen behind sign-in: its title, its address in a browser, and the roles that have it.
+// Those that tabs.js names for a role are its tabs; the rest open over them.
+
+import AccountScreen from "../components/account/AccountScreen";
+
+const EVERYONE = ["owner", "staff", "contractor"];
+
+export const SCREENS = {
+  Account: { component: AccountScreen, title: "Account", path: "account", roles: EVERYONE },
+};

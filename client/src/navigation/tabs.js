@@ -1,0 +1,22 @@
+// Each role's tabs, in order. `switcher` marks those that show one development or unit at a time.
+
+const MESSAGES = { name: "Messages", icon: "bell" };
+const ACCOUNT = { name: "Account", icon: "user" };
+
+export const TABS = {
+  owner: [
+    { name: "Home", icon: "home", switcher: true },
+    { name: "Defects", icon: "clipboard", switcher: true },
+    { name: "Appointments", icon: "calendar", switcher: true },
+    MESSAGES,
+    ACCOUNT,
+  ],
+  staff: [
+    { name: "Dashboard", icon: "bar-chart-2", switcher: true },
+    { name: "Cases", icon: "clipboard", switcher: true },
+    { name: "Bookings", icon: "calendar", switcher: true },
+    MESSAGES,
+    { name: "Setup", icon: "settings", switcher: true },
+  ],
+  contractor: [{ name: "Jobs", icon: "tool" }, MESSAGES, ACCOUNT],
+};

@@ -1,0 +1,19 @@
+// The signed-in user's own details and credentials.
+
+import http from "./http";
+
+export const readAccount = async () => (await http.get("/me")).data.user;
+
+export const updateAccount = async (fields) =>
+  (await http.patch("/me", fields, { repeatable: true })).data.user;
+
+export const changePassword = (fields) => http.post("/me/password", fields);
+
+export const listPasskeys = async () => (await http.get("/me/passkeys")).data.passkeys;
+
+export const newPasskeyOptions = async () =>
+  (await http.post("/me/passkey-options", {}, { repeatable: true })).data.options;
+
+export const addPasskey = (passkey) => http.post("/me/passkeys", { passkey });
+
+export const removePasskey = (id) => http.delete(`/me/passkeys/${id}`);

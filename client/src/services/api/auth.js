@@ -1,0 +1,30 @@
+// Getting in and out: sign-in, invites and password resets.
+
+import { proofOfSession, TOKEN_DELIVERY } from "../device/session";
+import http from "./http";
+
+async function post(path, body, { repeatable = true } = {}) {
+  return (await http.post(path, body, { anonymous: true, repeatable })).data;
+}
+
+/** A code or a passkey's challenge works once, so a call that spends one is never repeated. */
+const openSession = (path, body) =>
+  post(path, { ...body, ...TOKEN_DELIVERY }, { repeatable: !body.code && !body.passkey });
+
+export const signIn = (credential) => openSession("/auth/sign-in", credential);
+
+export const signInOptions = async () => (await post("/auth/passkey-options", {})).options;
+
+export const signOut = async () => post("/auth/sign-out", await proofOfSession());
+
+export const previewInvite = async (code) => (await post("/invites/preview", { code })).invite;
+
+export const invitePasskeyOptions = async (fields) =>
+  (await post("/invites/passkey-options", fields)).options;
+
+export const joinByInvite = (fields) => openSession("/invites/accept", fields);
+
+export const askForReset = (email) =>
+  post("/auth/forgot-password", { email }, { repeatable: false });
+
+export const resetPassword = (fields) => openSession("/auth/reset-password", fields);

@@ -1,0 +1,28 @@
+// Hands files and links to other apps through the phone's share sheet.
+
+import { setStringAsync } from "expo-clipboard";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+const IOS_TYPES = {
+  "text/csv": "public.comma-separated-values-text",
+  "application/pdf": "com.adobe.pdf",
+};
+
+export const shareFile = (uri, mimeType) => shareAsync(uri, { mimeType, UTI: IOS_TYPES[mimeType] });
+
+/** `text` is a string, or its bytes. */
+export async function shareText({ filename, text, mimeType = "text/csv" }) {
+  const file = new File(Paths.cache, filename);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareFile(file.uri, mimeType);
+}
+
+export async function shareLink(url) {
+  await Share.share({ message: url });
+  return "shared";
+}
+
+export const copyText = setStringAsync;

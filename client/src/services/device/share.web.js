@@ -1,0 +1,18 @@
+// A browser downloads files and copies links.
+
+import { setStringAsync } from "expo-clipboard";
+
+const DOWNLOAD_START_MS = 60_000;
+
+export async function shareText({ filename, text, mimeType = "text/csv" }) {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement("a"), { href, download: filename }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+}
+
+export async function shareLink(url) {
+  await setStringAsync(url);
+  return "copied";
+}
+
+export const copyText = setStringAsync;
