@@ -1,33 +1,25 @@
 // The app's providers, around its navigator.
 
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ToastProvider } from "./src/components/shared";
+import { AccountDataProvider } from "./src/context/AccountDataContext";
 import { SessionProvider, useUser } from "./src/context/SessionContext";
 import AppNavigator from "./src/navigation/AppNavigator";
 import { FONT_FILES } from "./src/services/styles/fontFiles";
 import { paperSettings, paperTheme } from "./src/services/styles/themes";
 
 /** Everything that belongs to one account, or to nobody while signed out. */
-function AccountApp() {
-  const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: { queries: { retry: false } } }),
-  );
-  return (
-    <QueryClientProvider client={queryClient}>
-      <AppNavigator />
-    </QueryClientProvider>
-  );
-}
-
 function CurrentAccount() {
-  return <AccountApp key={useUser()?.id} />;
+  return (
+    <AccountDataProvider key={useUser()?.id}>
+      <AppNavigator />
+    </AccountDataProvider>
+  );
 }
 
 export default function App() {

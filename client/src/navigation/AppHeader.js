@@ -2,6 +2,7 @@
 
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import ConnectionStrip from "../components/outbox/ConnectionStrip";
 import { IconButton, Text } from "../components/shared";
 import { useUser } from "../context/SessionContext";
 import { colors, spacing } from "../services/styles/tokens";
@@ -37,6 +38,7 @@ export default function AppHeader({ navigation, options, back, tab, switcher }) 
           )}
         </View>
       </View>
+      <ConnectionStrip />
     </View>
   );
 }

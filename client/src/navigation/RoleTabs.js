@@ -1,6 +1,8 @@
 // A role's tabs: along the bottom, or as a side rail at desk width.
 
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import useReadyToLodge from "../hooks/useReadyToLodge";
+import useReturnToPicker from "../hooks/useReturnToPicker";
 import useWide from "../hooks/useWide";
 import AppHeader from "./AppHeader";
 import TabBar from "./TabBar";
@@ -9,6 +11,8 @@ const Tab = createBottomTabNavigator();
 
 export default function RoleTabs({ tabs }) {
   const rail = useWide();
+  useReadyToLodge();
+  useReturnToPicker();
   return (
     <Tab.Navigator
       backBehavior="fullHistory"

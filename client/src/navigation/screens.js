@@ -2,9 +2,11 @@
 // Those that tabs.js names for a role are its tabs; the rest open over them.
 
 import AccountScreen from "../components/account/AccountScreen";
+import UnsentScreen from "../components/outbox/UnsentScreen";
 
 const EVERYONE = ["owner", "staff", "contractor"];
 
 export const SCREENS = {
+  Unsent: { component: UnsentScreen, title: "Unsent work", path: "unsent", roles: EVERYONE },
   Account: { component: AccountScreen, title: "Account", path: "account", roles: EVERYONE },
 };

@@ -1,0 +1,106 @@
+// The strip under the header: amber while waiting, teal while sending, rose after a failure,
+// and hidden when there is nothing to say.
+
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { countOf } from "handover-rules/wording";
+import { StyleSheet, View } from "react-native";
+import useDebounced from "../../hooks/useDebounced";
+import useIsOnline from "../../hooks/useIsOnline";
+import useLastUpdated from "../../hooks/useLastUpdated";
+import useOutbox from "../../hooks/useOutbox";
+import useUnsent from "../../hooks/useUnsent";
+import { spacing, tones, TOUCH } from "../../services/styles/tokens";
+import { Button, Icon, ProgressBar, Row, Text, Touchable } from "../shared";
+
+// Most sends are over sooner, and a strip that came and went would shift the screen under a thumb.
+const QUIET_MS = 1500;
+
+const changes = (entries) => countOf(entries.length, "change");
+
+function stateOf({ waiting, refused, progress, failure }, online, isSlow) {
+  if (online && progress && isSlow) {
+    const total = progress.done + waiting.length;
+    const title = `Sending ${progress.done + 1} of ${total}`;
+    return { tone: "primary", icon: "upload-cloud", title, share: progress.done / total };
+  }
+  if (refused.length > 0) {
+    return { tone: "danger", icon: "alert-circle", title: `${changes(refused)} not accepted` };
+  }
+  if (!online) {
+    const title = waiting.length > 0 ? `Offline. ${changes(waiting)} waiting` : "Offline";
+    return { tone: "warning", icon: "wifi-off", title };
+  }
+  if (failure && waiting.length > 0) {
+    const title = `${changes(waiting)} not sent yet`;
+    return { tone: "danger", icon: "alert-circle", title, retry: true };
+  }
+  return null;
+}
+
+function LastUpdated({ tone }) {
+  const age = useLastUpdated();
+  return (
+    age && (
+      <Text variant="caption" tone={tone}>
+        Last updated {age}
+      </Text>
+    )
+  );
+}
+
+function Strip() {
+  const navigation = useNavigation();
+  const { sendNow } = useOutbox();
+  const unsent = useUnsent();
+  const online = useIsOnline();
+  const hasWaiting = unsent.waiting.length > 0;
+  const isSlow = useDebounced(hasWaiting, QUIET_MS) && hasWaiting;
+  const state = stateOf(unsent, online, isSlow);
+  if (!state) return null;
+
+  const { tone, icon, title, share, retry } = state;
+  const opens = hasWaiting || unsent.refused.length > 0;
+  const Frame = opens ? Touchable : View;
+  return (
+    <View role="status" style={{ backgroundColor: tones[tone].soft }}>
+      <Row>
+        <Frame
+          {...(opens && { onPress: () => navigation.navigate("Unsent") })}
+          style={styles.words}
+        >
+          <Icon name={icon} size={18} color={tones[tone].text} />
+          <View style={styles.lines}>
+            <Text variant="label" tone={tone}>
+              {title}
+            </Text>
+            {!online && <LastUpdated tone={tone} />}
+          </View>
+          {opens && !retry && <Icon name="chevron-right" size={18} color={tones[tone].text} />}
+        </Frame>
+        {retry && (
+          <Button compact variant="text" title="Retry" label="Retry sending" onPress={sendNow} />
+        )}
+      </Row>
+      {share !== undefined && <ProgressBar value={share} label="Sending" style={styles.bar} />}
+    </View>
+  );
+}
+
+/** Every mounted screen has a header, and only the one in view need follow the outbox. */
+export default function ConnectionStrip() {
+  return useIsFocused() ? <Strip /> : null;
+}
+
+const styles = StyleSheet.create({
+  words: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: TOUCH,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  lines: { flex: 1 },
+  bar: { height: 3, borderRadius: 0 },
+});

@@ -1,0 +1,53 @@
+// Everything that the server does not have yet, and why. What needs the user comes first.
+
+import { countOf } from "handover-rules/wording";
+import useIsOnline from "../../hooks/useIsOnline";
+import useOutbox from "../../hooks/useOutbox";
+import useUnsent from "../../hooks/useUnsent";
+import { Button, EmptyState, Notice, PagedList, Screen } from "../shared";
+import UnsentCard from "./UnsentCard";
+
+const KEPT = "Your work is saved on this device, and goes by itself while the app is open.";
+
+export default function UnsentScreen() {
+  const { sendNow } = useOutbox();
+  const { waiting, refused, progress, failure } = useUnsent();
+  const online = useIsOnline();
+  const why = online ? failure : "There is no connection.";
+  const hasWaiting = waiting.length > 0;
+
+  return (
+    <Screen
+      scroll={false}
+      footer={
+        hasWaiting && (
+          <Button
+            icon="upload-cloud"
+            title="Send now"
+            loading={Boolean(progress)}
+            onPress={sendNow}
+          />
+        )
+      }
+    >
+      <PagedList
+        items={[...refused, ...waiting]}
+        renderItem={({ item }) => <UnsentCard entry={item} />}
+        header={
+          hasWaiting && (
+            <Notice icon="upload-cloud" title={`${countOf(waiting.length, "change")} to send`}>
+              {why ? `${why} ${KEPT}` : KEPT}
+            </Notice>
+          )
+        }
+        empty={
+          <EmptyState
+            icon="check-circle"
+            title="Everything has been sent"
+            hint="Work that you do without a connection waits here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

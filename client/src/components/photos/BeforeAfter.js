@@ -1,0 +1,53 @@
+// Before and after photos side by side: the first of each large, and the rest under it.
+
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { TOUCH } from "../../services/styles/tokens";
+import { photoId } from "../../utils/photoId";
+import { Row, Stack, Text } from "../shared";
+import GalleryModal from "./GalleryModal";
+import Photo from "./Photo";
+import PhotoButton from "./PhotoButton";
+
+function Side({ title, photos: [first, ...rest], onOpen }) {
+  const propsOf = (photo, index) => ({
+    photo,
+    label: `${title} photo ${index + 1}`,
+    onPress: () => onOpen(photo),
+  });
+  return (
+    <Stack gap="xs" style={styles.side}>
+      <Text variant="label" tone="muted">
+        {title}
+      </Text>
+      {first ? (
+        <PhotoButton {...propsOf(first, 0)} style={styles.large} />
+      ) : (
+        <Photo label={`No ${title.toLowerCase()} photo yet`} style={styles.large} />
+      )}
+      <Row wrap gap="xs">
+        {rest.map((photo, index) => (
+          <PhotoButton key={photoId(photo)} {...propsOf(photo, index + 1)} size={TOUCH} />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+export default function BeforeAfter({ before, after }) {
+  const [opened, setOpened] = useState(null);
+  const photos = [...before, ...after];
+  const open = (photo) => setOpened(photos.indexOf(photo));
+  return (
+    <Row top gap="md">
+      <Side title="Before" photos={before} onOpen={open} />
+      <Side title="After" photos={after} onOpen={open} />
+      <GalleryModal photos={photos} index={opened} onClose={() => setOpened(null)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { flex: 1 },
+  large: { width: "100%", aspectRatio: 1 },
+});

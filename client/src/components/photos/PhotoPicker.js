@@ -1,0 +1,118 @@
+// A form's photos: square thumbnails with a remove dot, beside tiles for the camera and library.
+// Keep `photos` in a draft and give a stable `pickerId`, and they outlive a restart.
+
+import { LIMITS } from "handover-rules/limits";
+import { useState } from "react";
+import { Linking, StyleSheet, View } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
+import usePhotoPicking from "../../hooks/usePhotoPicking";
+import { colors, radius, spacing, TOUCH } from "../../services/styles/tokens";
+import { photoId } from "../../utils/photoId";
+import { Field, Icon, Notice, Row, Text, Touchable } from "../shared";
+import GalleryModal from "./GalleryModal";
+import PhotoButton from "./PhotoButton";
+
+const TILE = 92;
+
+function AddTile({ icon, title, onPress }) {
+  return (
+    <Touchable aria-label={title} onPress={onPress} style={[styles.tile, styles.add]}>
+      <Icon name={icon} size={24} color={colors.primary[700]} />
+      <Text variant="caption" tone="primary" center>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default function PhotoPicker({
+  photos,
+  onChange,
+  label = "Photos",
+  error,
+  pickerId = label,
+}) {
+  const picking = usePhotoPicking(pickerId, photos, onChange);
+  const [opened, setOpened] = useState(null);
+  const busy = picking.preparing > 0;
+
+  return (
+    <Field
+      label={label}
+      error={picking.problem ?? error}
+      hint={`${photos.length} of ${LIMITS.photosPerPhase} added`}
+    >
+      <Row wrap top>
+        {photos.map((photo, index) => (
+          <View key={photoId(photo)}>
+            <PhotoButton
+              photo={photo}
+              size={TILE}
+              label={`Photo ${index + 1}`}
+              onPress={() => setOpened(index)}
+            />
+            <Touchable
+              aria-label={`Remove photo ${index + 1}`}
+              onPress={() => onChange(photos.filter((each) => each !== photo))}
+              style={styles.remove}
+            >
+              <View style={styles.dot}>
+                <Icon name="x" size={14} color={colors.white} />
+              </View>
+            </Touchable>
+          </View>
+        ))}
+        {busy && (
+          <View style={[styles.tile, styles.preparing]}>
+            <ActivityIndicator aria-label="Preparing photo" />
+          </View>
+        )}
+        {!picking.isFull && (
+          <>
+            <AddTile icon="camera" title="Take photo" onPress={picking.takePhoto} />
+            <AddTile icon="image" title="Choose photos" onPress={picking.choosePhotos} />
+          </>
+        )}
+      </Row>
+      {picking.cameraDenied && (
+        <Notice
+          tone="warning"
+          icon="camera-off"
+          title="The camera is turned off for this app"
+          action={{ title: "Open settings", onPress: () => Linking.openSettings() }}
+        >
+          Choose photos from your library, or allow the camera in your phone’s settings.
+        </Notice>
+      )}
+      <GalleryModal photos={photos} index={opened} onClose={() => setOpened(null)} />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: TILE,
+    minHeight: TILE,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    borderRadius: radius.md,
+  },
+  add: {
+    borderWidth: 1.5,
+    borderStyle: "dashed",
+    borderColor: colors.primary[600],
+    backgroundColor: colors.primary[50],
+  },
+  preparing: { backgroundColor: colors.slate[200] },
+  remove: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: "flex-end",
+    padding: spacing.xs,
+  },
+  dot: { padding: 5, borderRadius: radius.pill, backgroundColor: colors.danger[700] },
+});

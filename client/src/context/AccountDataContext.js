@@ -1,0 +1,43 @@
+// Gives the screens their account's cached reads and outbox, once both are loaded.
+
+import { QueryClientProvider } from "@tanstack/react-query";
+import { countOf } from "handover-rules/wording";
+import { createContext, use, useEffect, useState } from "react";
+import accountDataFor from "../services/offline/accountData";
+import { watchConnection } from "../services/offline/connection";
+import { removeAllDrafts } from "../services/offline/drafts";
+import { useSignOutStep, useUser } from "./SessionContext";
+
+const AccountData = createContext(null);
+
+function unsentWarning(outbox) {
+  const count = [...outbox.getSnapshot().queues.values()].flat().length;
+  if (count === 0) return null;
+  return `${countOf(count, "change has", "changes have")} not been sent. Unsent work stays on this device, and goes only when you sign in here again.`;
+}
+
+/** Mount it anew for each account. */
+export function AccountDataProvider({ children }) {
+  const user = useUser();
+  const [data] = useState(() => accountDataFor(user));
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    watchConnection();
+    data.open().then(() => setReady(true));
+    return data.close;
+  }, [data]);
+
+  useSignOutStep({
+    warning: () => unsentWarning(data.outbox),
+    clear: () => removeAllDrafts(data.accountId),
+  });
+
+  return (
+    <AccountData value={data}>
+      <QueryClientProvider client={data.queryClient}>{ready && children}</QueryClientProvider>
+    </AccountData>
+  );
+}
+
+export const useAccountData = () => use(AccountData);

@@ -1,0 +1,31 @@
+// How old the oldest read on screen is, as "5 minutes ago", or null when there is none.
+
+import { useQueryClient } from "@tanstack/react-query";
+import { formatAge } from "handover-rules/dates";
+import { useEffect, useState } from "react";
+
+const RECHECK_MS = 5000;
+
+function ageOfReads(queryClient) {
+  const times = queryClient
+    .getQueryCache()
+    .findAll({ type: "active", predicate: (query) => query.state.data !== undefined })
+    .map((query) => query.state.dataUpdatedAt);
+  return times.length > 0 ? formatAge(Math.min(...times)) : null;
+}
+
+export default function useLastUpdated() {
+  const queryClient = useQueryClient();
+  const [age, setAge] = useState(null);
+  useEffect(() => {
+    const check = () => setAge(ageOfReads(queryClient));
+    // The first look waits for the screen's own reads to mount.
+    const first = setTimeout(check);
+    const later = setInterval(check, RECHECK_MS);
+    return () => {
+      clearTimeout(first);
+      clearInterval(later);
+    };
+  }, [queryClient]);
+  return age;
+}

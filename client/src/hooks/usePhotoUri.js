@@ -1,0 +1,26 @@
+// The address on this device of a photo: undefined while it is fetched, null when it cannot be.
+
+import { useEffect, useEffectEvent, useState } from "react";
+import { photoUri } from "../services/offline/photoCache";
+import { photoId } from "../utils/photoId";
+import useIsOnline from "./useIsOnline";
+
+export default function usePhotoUri(photo, size) {
+  const id = photo && photoId(photo);
+  const online = useIsOnline();
+  const [found, setFound] = useState(null);
+  // Every refetch signs the URLs anew, which is no reason to look again.
+  const find = useEffectEvent(() => photoUri(photo, size).catch(() => null));
+
+  useEffect(() => {
+    if (!id) return undefined;
+    let wanted = true;
+    find().then((uri) => wanted && setFound({ id, uri }));
+    return () => {
+      wanted = false;
+    };
+  }, [id, size, online]);
+
+  if (!id) return null;
+  return found?.id === id ? found.uri : undefined;
+}

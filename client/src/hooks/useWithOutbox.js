@@ -1,0 +1,18 @@
+// A list of defects or jobs as it will be once the outbox is sent.
+
+import { useMemo } from "react";
+import { overlayAll } from "../services/offline/overlay";
+import useOutbox from "./useOutbox";
+import useOutboxState from "./useOutboxState";
+
+const NO_ROWS = [];
+
+/** Given a unit or a development, it also lists the unsent lodges there. */
+export default function useWithOutbox(rows, { unitId, developmentId } = {}) {
+  const { role } = useOutbox();
+  const queues = useOutboxState((snapshot) => snapshot.queues);
+  return useMemo(
+    () => overlayAll(rows ?? NO_ROWS, queues, role, { unitId, developmentId }),
+    [rows, queues, role, unitId, developmentId],
+  );
+}

@@ -1,0 +1,18 @@
+// Uploading a photo, and renewing its short-lived URLs.
+
+import http from "./http";
+import { checkedReply } from "./replies";
+
+const UPLOAD_MS = 120_000;
+
+/** Takes a file as `formPart` gives it, and gives its storage key. */
+export async function uploadPhoto(part) {
+  const form = new FormData();
+  form.append("file", part);
+  // On a phone axios would otherwise call the body URL-encoded, which Android refuses to send.
+  const headers = { "Content-Type": "multipart/form-data" };
+  const response = await http.post("/media", form, { headers, timeout: UPLOAD_MS });
+  return checkedReply(response, "storageKey").storageKey;
+}
+
+export const fetchPhotoLinks = async (storageKey) => (await http.get(`/media/${storageKey}`)).data;

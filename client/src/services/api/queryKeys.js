@@ -1,0 +1,16 @@
+// Keys of the cached reads that several features share. The outbox writes replies into the
+// defect and job ones, so their shapes are fixed: see docs/offline.md.
+
+export const queryKeys = {
+  defects: ["defects"],
+  defectLists: ["defects", "list"],
+  defectList: (filters) => ["defects", "list", "filtered", filters],
+  unitDefects: (unitId) => ["defects", "list", "unit", unitId],
+  defect: (id) => ["defects", "detail", id],
+  jobs: ["jobs"],
+  jobLists: ["jobs", "list"],
+  jobList: (filters) => ["jobs", "list", filters],
+  job: (id) => ["jobs", "detail", id],
+  catalogue: (developmentId) => ["catalogue", developmentId],
+  units: (developmentId) => ["units", developmentId],
+};

@@ -1,0 +1,51 @@
+// Lasting folders of files on a phone. Callers keep names, never URIs: iOS moves the app's
+// folder on each update.
+
+import { Directory, File, Paths } from "expo-file-system";
+
+export function openFolder(folderName) {
+  const directory = () => {
+    const folder = new Directory(Paths.document, folderName);
+    folder.create({ idempotent: true });
+    return folder;
+  };
+  const fileAt = (name) => new File(directory(), name);
+  const existing = (name) => {
+    const file = fileAt(name);
+    return file.exists ? file : null;
+  };
+
+  return {
+    /** An address that an image can show, or null when there is no such file. */
+    uriOf: async (name) => existing(name)?.uri ?? null,
+
+    /** The JPEG as a part for FormData, or null when there is no such file. */
+    async formPart(name) {
+      const file = existing(name);
+      return file && { uri: file.uri, name, type: "image/jpeg" };
+    },
+
+    copyIn: async (name, uri) => new File(uri).copy(fileAt(name), { overwrite: true }),
+
+    // Android leaves half a file behind when a download breaks, so it is moved in once whole.
+    async download(name, url) {
+      const whole = await File.downloadFileAsync(url, new File(Paths.cache, name), {
+        idempotent: true,
+      });
+      await whole.move(fileAt(name), { overwrite: true });
+    },
+
+    readText: async (name) => existing(name)?.text() ?? null,
+
+    writeText: async (name, text) => fileAt(name).write(text),
+
+    remove: async (name) => existing(name)?.delete(),
+
+    list: async () =>
+      directory()
+        .list()
+        .map((file) => ({ name: file.name, bytes: file.size, savedAt: file.lastModified })),
+
+    clear: async () => directory().delete(),
+  };
+}

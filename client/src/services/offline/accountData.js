@@ -1,0 +1,72 @@
+// What the device holds for the signed-in account: its cached reads and photos, and its outbox.
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { QueryCache, QueryClient } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from "@tanstack/react-query-persist-client";
+import { withLock } from "../device/tabs";
+import { noteServerAnswered } from "./connection";
+import Outbox from "./Outbox";
+import { clearPhotoCache, trimPhotoCache } from "./photoCache";
+import { clearSavedReads, savedReadsOptions } from "./savedReads";
+import { sweepStoredPhotos } from "./storedPhotos";
+
+const CACHE_OWNER = "cache-owner";
+
+// Nothing pauses for want of a connection: a read fails and keeps its last copy, and a write
+// outside the outbox fails at once.
+const newQueryClient = () =>
+  new QueryClient({
+    queryCache: new QueryCache({ onSuccess: noteServerAnswered }),
+    defaultOptions: {
+      queries: {
+        networkMode: "always",
+        refetchOnReconnect: true,
+        retry: false,
+        staleTime: 15_000,
+        gcTime: Infinity,
+      },
+      mutations: { networkMode: "always" },
+    },
+  });
+
+/** Empties the caches unless they are this account's. Outboxes stay, each for its own account. */
+async function claimCaches(accountId) {
+  if ((await AsyncStorage.getItem(CACHE_OWNER)) === accountId) return;
+  await Promise.all([clearSavedReads(), clearPhotoCache()]);
+  await AsyncStorage.setItem(CACHE_OWNER, accountId);
+}
+
+/**
+ * @param {{id: string, role: string}|null} user null when nobody is signed in
+ * @returns `open()` resolves once what was saved is loaded; `close()` stops saving and sending
+ */
+export default function accountDataFor(user) {
+  const queryClient = newQueryClient();
+  const outbox = user && new Outbox(user, queryClient);
+  let stops = null;
+
+  async function open() {
+    const mine = [];
+    const isCurrent = () => stops === mine;
+    stops = mine;
+    // The app works without its caches, so a failure to read or empty them does not stop it.
+    await Promise.allSettled([withLock(CACHE_OWNER, () => claimCaches(user?.id ?? "nobody"))]);
+    if (!user) return;
+
+    const saving = { queryClient, ...savedReadsOptions(user.id, isCurrent) };
+    await Promise.allSettled([persistQueryClientRestore(saving), outbox.load()]);
+    if (!isCurrent()) return;
+    mine.push(persistQueryClientSubscribe(saving), outbox.start());
+    Promise.allSettled([sweepStoredPhotos(), trimPhotoCache()]);
+  }
+
+  function close() {
+    stops?.forEach((stop) => stop());
+    stops = null;
+  }
+
+  return { accountId: user?.id, queryClient, outbox, open, close };
+}

@@ -1,0 +1,41 @@
+// Whether our server can be reached, and whether the app is in front. react-query holds both, so
+// that reads refresh and the outbox wakes on the same signals.
+
+import NetInfo from "@react-native-community/netinfo";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { AppState } from "react-native";
+import { absoluteUrl } from "../api/http";
+
+export function watchConnection() {
+  // Left alone, NetInfo would ask Google, and a site office may have our server but no internet.
+  NetInfo.configure({
+    reachabilityUrl: absoluteUrl("/api/v1/health"),
+    reachabilityTest: async (response) => response.status === 200,
+    useNativeReachability: false,
+    shouldFetchWiFiSSID: false,
+  });
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+      setOnline(isConnected !== false && isInternetReachable !== false),
+    ),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const listener = AppState.addEventListener("change", (state) => setFocused(state === "active"));
+    return () => listener.remove();
+  });
+}
+
+export const isOnline = () => onlineManager.isOnline();
+
+export const onConnectionChange = (listener) => onlineManager.subscribe(listener);
+
+/** An answer from the server outranks whatever the system says about the network. */
+export const noteServerAnswered = () => onlineManager.setOnline(true);
+
+/** Calls `listener` when the connection returns or the app comes to the front. */
+export function onChanceToSend(listener) {
+  const stops = [onlineManager, focusManager].map((manager) =>
+    manager.subscribe((isOn) => isOn && listener()),
+  );
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,124 @@
+// The server's photos, kept on the device by storage key: their URLs expire, their pixels do not.
+// expo-image's own disk cache can neither fetch ahead nor drop by key, and a browser has none.
+
+import { absoluteUrl } from "../api/http";
+import { fetchPhotoLinks } from "../api/media";
+import { openFolder } from "../device/files";
+import { unsentPhotos } from "./storedPhotos";
+
+const MAX_BYTES = 500 * 1024 * 1024;
+const PREFETCHES_AT_ONCE = 3;
+const LINKS = { thumbnail: "thumbnailUrl", full: "url" };
+
+const folder = openFolder("cached-photos");
+/** Downloads under way, by file name. One that is taken out of here is no longer wanted. */
+const downloads = new Map();
+/** Photos to fetch ahead, by file name, oldest request first. */
+const waiting = new Map();
+let prefetchers = 0;
+
+const nameOf = (storageKey, size) => `${size}-${storageKey}.jpg`;
+const namesOf = (storageKeys) =>
+  storageKeys.flatMap((key) => Object.keys(LINKS).map((size) => nameOf(key, size)));
+
+async function fetchInto(name, photo, size) {
+  const download = async (links) => folder.download(name, absoluteUrl(links[LINKS[size]]));
+  const renewAndDownload = async () => download(await fetchPhotoLinks(photo.storageKey));
+  try {
+    await (photo[LINKS[size]] ? download(photo).catch(renewAndDownload) : renewAndDownload());
+  } catch (error) {
+    if (error.status === 404) await dropPhotos([photo.storageKey]);
+    throw error;
+  }
+}
+
+function downloadOnce(photo, size) {
+  const name = nameOf(photo.storageKey, size);
+  if (!downloads.has(name)) {
+    const download = fetchInto(name, photo, size).finally(async () => {
+      if (!downloads.delete(name)) await folder.remove(name);
+    });
+    downloads.set(name, download);
+  }
+  return downloads.get(name);
+}
+
+/**
+ * An address on this device for a stored or a server's photo, downloading it if need be. A
+ * thumbnail stands in for a full photo that cannot be fetched.
+ * @param {"thumbnail"|"full"} size
+ * @returns {Promise<string|null>} null when there is nothing to show
+ */
+export async function photoUri(photo, size) {
+  const stored = photo.localName && (await unsentPhotos.uriOf(photo.localName));
+  if (stored || !photo.storageKey) return stored || null;
+
+  const cached = (cachedSize) => folder.uriOf(nameOf(photo.storageKey, cachedSize));
+  const atHand = (await cached(size)) ?? (await cached("full"));
+  if (atHand) return atHand;
+  await Promise.allSettled([downloadOnce(photo, size)]);
+  return (await cached(size)) ?? cached("thumbnail");
+}
+
+async function prefetchWaiting() {
+  prefetchers += 1;
+  for (const [name, { photo, size }] of waiting) {
+    waiting.delete(name);
+    try {
+      await downloadOnce(photo, size);
+    } catch (error) {
+      // With no connection the rest would fail too. They are asked for again with the next list.
+      if (!error.status) waiting.clear();
+    }
+  }
+  prefetchers -= 1;
+}
+
+/** Fetches ahead the thumbnails of these photos, and then the full photos if asked. */
+export async function prefetchPhotos(photos, { full = false } = {}) {
+  const files = await folder.list().catch(() => []);
+  const have = new Set(files.map(({ name }) => name));
+  for (const size of full ? ["thumbnail", "full"] : ["thumbnail"]) {
+    for (const photo of photos.filter((each) => each?.thumbnailUrl)) {
+      const name = nameOf(photo.storageKey, size);
+      if (!have.has(name)) waiting.set(name, { photo, size });
+    }
+  }
+  await Promise.all(Array.from({ length: PREFETCHES_AT_ONCE - prefetchers }, prefetchWaiting));
+}
+
+/** Keeps a photo that was just uploaded, so that its sender need not download it. */
+export async function cacheUploadedPhoto({ localName, storageKey }) {
+  await folder.copyIn(nameOf(storageKey, "full"), await unsentPhotos.uriOf(localName));
+}
+
+async function dropFiles(names) {
+  for (const name of names) {
+    waiting.delete(name);
+    downloads.delete(name);
+  }
+  await Promise.all(names.map(folder.remove));
+}
+
+export const dropPhotos = (storageKeys) => dropFiles(namesOf(storageKeys));
+
+export async function keepOnlyPhotos(storageKeys) {
+  const kept = new Set(namesOf([...storageKeys]));
+  const files = await folder.list();
+  const known = [...files.map(({ name }) => name), ...waiting.keys(), ...downloads.keys()];
+  await dropFiles(known.filter((name) => !kept.has(name)));
+}
+
+/** Drops the oldest photos beyond the size limit. */
+export async function trimPhotoCache() {
+  const newestFirst = (await folder.list()).sort((a, b) => b.savedAt - a.savedAt);
+  let total = 0;
+  const beyond = newestFirst.filter(({ bytes }) => (total += bytes) > MAX_BYTES);
+  await dropFiles(beyond.map(({ name }) => name));
+}
+
+export function clearPhotoCache() {
+  waiting.clear();
+  downloads.clear();
+  return folder.clear();
+}

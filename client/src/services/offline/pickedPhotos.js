@@ -1,0 +1,55 @@
+// From the camera or the library to lasting storage.
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { choosePictures, compressPicture, recoverPictures, takePicture } from "../device/camera";
+import { storePhoto } from "./storedPhotos";
+
+// Android may close the app while the camera is open. This record says whose pictures then come
+// back, and on which screen: `{ accountId, pickerId, route }`.
+const OPEN_PICKER = "open-picker";
+
+const note = (picker) => AsyncStorage.setItem(OPEN_PICKER, JSON.stringify(picker));
+
+async function whileNoting(picker, pick) {
+  // Not awaited: a browser opens its file chooser only straight after a tap.
+  const noted = Promise.allSettled([note(picker)]);
+  try {
+    return await pick();
+  } finally {
+    await noted;
+    await AsyncStorage.removeItem(OPEN_PICKER);
+  }
+}
+
+async function interruptedPicker(accountId) {
+  const picker = JSON.parse(await AsyncStorage.getItem(OPEN_PICKER));
+  return picker?.accountId === accountId ? picker : {};
+}
+
+/** Gives null when the camera is not allowed. */
+export const fromCamera = (picker) => whileNoting(picker, takePicture);
+
+export const fromLibrary = (picker, limit) => whileNoting(picker, () => choosePictures(limit));
+
+/** The screen whose picker was open when the app was closed. It is given once. */
+export async function takeInterruptedRoute(accountId) {
+  const { route, ...picker } = await interruptedPicker(accountId);
+  if (route) await note(picker);
+  return route;
+}
+
+export async function fromInterruptedPicker(accountId, pickerId) {
+  if ((await interruptedPicker(accountId)).pickerId !== pickerId) return [];
+  await AsyncStorage.removeItem(OPEN_PICKER);
+  return recoverPictures();
+}
+
+/** Compresses and stores one picture. What it throws can be shown to the user. */
+export async function keepPicture(picture) {
+  const uri = await compressPicture(picture).catch(() => {
+    throw new Error("That file is not a photo that can be used. Choose another.");
+  });
+  return storePhoto(uri).catch(() => {
+    throw new Error("There is no room to keep that photo. Free up some storage and try again.");
+  });
+}
