@@ -2,7 +2,7 @@
 // One timer and one date per timezone serve every row of a list.
 
 import { addDays, instantAt, SINGAPORE, todayIn } from "handover-rules/dates";
-import { useSyncExternalStore } from "react";
+import { useMemo, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 const TICK_MS = 15_000;
@@ -42,4 +42,12 @@ function watchClock(listener) {
 
 export default function useToday(timezone = SINGAPORE) {
   return useSyncExternalStore(watchClock, () => currentDay(timezone));
+}
+
+/** Today's date in each of several timezones, by timezone. */
+export function useTodays(timezones) {
+  const json = useSyncExternalStore(watchClock, () =>
+    JSON.stringify(Object.fromEntries(timezones.map((zone) => [zone, currentDay(zone)]))),
+  );
+  return useMemo(() => JSON.parse(json), [json]);
 }

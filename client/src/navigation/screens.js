@@ -2,11 +2,15 @@
 // Those that tabs.js names for a role are its tabs; the rest open over them.
 
 import AccountScreen from "../components/account/AccountScreen";
+import JobScreen from "../components/jobs/JobScreen";
+import JobsScreen from "../components/jobs/JobsScreen";
 import UnsentScreen from "../components/outbox/UnsentScreen";
 
 const EVERYONE = ["owner", "staff", "contractor"];
 
 export const SCREENS = {
+  Jobs: { component: JobsScreen, title: "Jobs", path: "jobs", roles: ["contractor"] },
+  Job: { component: JobScreen, title: "Job", path: "jobs/:id", roles: ["contractor"] },
   Unsent: { component: UnsentScreen, title: "Unsent work", path: "unsent", roles: EVERYONE },
   Account: { component: AccountScreen, title: "Account", path: "account", roles: EVERYONE },
 };

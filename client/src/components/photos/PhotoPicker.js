@@ -25,14 +25,8 @@ function AddTile({ icon, title, onPress }) {
   );
 }
 
-export default function PhotoPicker({
-  photos,
-  onChange,
-  label = "Photos",
-  error,
-  pickerId = label,
-}) {
-  const picking = usePhotoPicking(pickerId, photos, onChange);
+/** The picker's face, for a screen that holds `picking` itself to offer the camera elsewhere too. */
+export function PhotoTiles({ photos, onChange, picking, label, error }) {
   const [opened, setOpened] = useState(null);
   const busy = picking.preparing > 0;
 
@@ -87,6 +81,11 @@ export default function PhotoPicker({
       <GalleryModal photos={photos} index={opened} onClose={() => setOpened(null)} />
     </Field>
   );
+}
+
+export default function PhotoPicker({ label = "Photos", pickerId = label, ...field }) {
+  const picking = usePhotoPicking(pickerId, field.photos, field.onChange);
+  return <PhotoTiles {...field} label={label} picking={picking} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,7 @@ export const queryKeys = {
   jobs: ["jobs"],
   jobLists: ["jobs", "list"],
   jobList: (filters) => ["jobs", "list", filters],
+  jobDetails: ["jobs", "detail"],
   job: (id) => ["jobs", "detail", id],
   catalogue: (developmentId) => ["catalogue", developmentId],
   units: (developmentId) => ["units", developmentId],

@@ -52,7 +52,7 @@ function keepDefect(queryClient, defect) {
   }
 }
 
-function keepJob(queryClient, job, notes) {
+export function keepJob(queryClient, job, notes) {
   queryClient.setQueryData(queryKeys.job(job.id), { job, notes });
   changeHolders(queryClient, queryKeys.jobLists, "jobs", job.id, (page) => ({
     ...page,

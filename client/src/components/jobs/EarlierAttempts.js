@@ -1,0 +1,15 @@
+// The rounds before this one: what was shown, what was done, and why it was not accepted.
+
+import { earlierAttemptsOf } from "../../utils/jobHistory";
+import BeforeAfter from "../photos/BeforeAfter";
+import { Card, Fact } from "../shared";
+import { returnTitleOf } from "./JobNotices";
+
+export default function EarlierAttempts({ job, notes }) {
+  return earlierAttemptsOf(job, notes).map(({ round, before, after, returnNote }) => (
+    <Card key={round} title={job.round > 2 ? `Attempt ${round}` : "Earlier attempt"}>
+      <BeforeAfter before={before} after={after} />
+      {returnNote ? <Fact label={returnTitleOf(returnNote, job)}>{returnNote.text}</Fact> : null}
+    </Card>
+  ));
+}

@@ -1,0 +1,67 @@
+// One job in the contractor's list.
+
+import { formatDay } from "handover-rules/dates";
+import { placeOf } from "handover-rules/unitRefs";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import useToday from "../../hooks/useToday";
+import { spacing } from "../../services/styles/tokens";
+import { defectPhotosOf } from "../../utils/jobHistory";
+import PendingBadge from "../outbox/PendingBadge";
+import Photo from "../photos/Photo";
+import { Card, DueLabel, Row, Stack, StatusChip, Text } from "../shared";
+import { describeDue } from "../shared/DueLabel";
+import JobChips, { marksOf } from "./JobChips";
+import { areaOf, isNamedByNote, titleOf } from "./jobWords";
+
+const NO_NOTES = [];
+
+function JobCard({ job, notes = NO_NOTES, onOpen }) {
+  const due = describeDue(job, useToday(job.timezone)).text;
+  const marks = marksOf(job, notes).map((mark) => mark.label);
+  const started = job.status === "inProgress";
+  const spoken = [titleOf(job), areaOf(job), placeOf(job), due, ...marks];
+
+  return (
+    <Card
+      onPress={() => onOpen(job.id)}
+      label={spoken.filter(Boolean).join(", ")}
+      style={styles.card}
+    >
+      <Row top gap="md">
+        <Photo photo={defectPhotosOf(job)[0]} size={80} />
+        <Stack gap="xs" style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {titleOf(job)}
+          </Text>
+          {areaOf(job) ? <Text variant="small">{areaOf(job)}</Text> : null}
+          {job.locationNote && !isNamedByNote(job) ? (
+            <Text variant="small" tone="muted" numberOfLines={1}>
+              {job.locationNote}
+            </Text>
+          ) : null}
+          <Row wrap between>
+            <DueLabel defect={job} />
+            <Text variant="small" tone="muted">
+              {formatDay(job.targetDate, "[Target] D MMM")}
+            </Text>
+          </Row>
+        </Stack>
+      </Row>
+      {started || marks.length > 0 || job.pending || job.refused ? (
+        <Row wrap>
+          {started && <StatusChip status={job.status} />}
+          <JobChips job={job} notes={notes} />
+          <PendingBadge row={job} />
+        </Row>
+      ) : null}
+    </Card>
+  );
+}
+
+export default memo(JobCard);
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md, gap: spacing.sm },
+  words: { flex: 1 },
+});

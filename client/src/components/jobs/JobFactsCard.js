@@ -1,0 +1,40 @@
+// What is wrong, where, and by when.
+
+import { formatDay } from "handover-rules/dates";
+import { placeOf } from "handover-rules/unitRefs";
+import PendingBadge from "../outbox/PendingBadge";
+import { Card, Chip, DueLabel, Row, Stack, StatusChip, Text } from "../shared";
+import JobChips from "./JobChips";
+import { areaOf, isNamedByNote, titleOf, visitOf } from "./jobWords";
+
+export default function JobFactsCard({ job, notes, showPlace }) {
+  const about = [showPlace && placeOf(job), job.developmentName, `Case ${job.caseNumber}`];
+  return (
+    <Card>
+      <Stack gap="xs">
+        {areaOf(job) ? (
+          <Text variant="label" tone="primary">
+            {areaOf(job)}
+          </Text>
+        ) : null}
+        <Text variant={isNamedByNote(job) ? "strong" : "heading"}>{titleOf(job)}</Text>
+        {job.locationNote && !isNamedByNote(job) ? <Text>{job.locationNote}</Text> : null}
+        <Text variant="small" tone="muted">
+          {about.filter(Boolean).join(" · ")}
+        </Text>
+      </Stack>
+      <Row wrap between>
+        <DueLabel defect={job} />
+        <Text variant="small" tone="muted">
+          Target {formatDay(job.targetDate)}
+        </Text>
+      </Row>
+      <Row wrap>
+        <StatusChip status={job.status} />
+        <JobChips job={job} notes={notes} />
+        <PendingBadge row={job} />
+        {job.visitAt ? <Chip label={visitOf(job)} tone="primary" icon="calendar" /> : null}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+// Narrows the contractor's list by words, site, block and lateness.
+
+import { Pill, Row, SearchField, Select } from "../shared";
+
+export const NO_FILTERS = { search: "", site: null, block: null, overdue: false };
+
+export default function JobFilters({ filters, onChange, sites, blocks, offerOverdue }) {
+  const change = (changed) => onChange({ ...filters, ...changed });
+  return (
+    <>
+      <SearchField
+        label="Search unit, room or case"
+        value={filters.search}
+        onChangeText={(search) => change({ search })}
+      />
+      <Row wrap>
+        {sites.length > 1 || filters.site ? (
+          <Select
+            pill
+            label="Site"
+            clearLabel="All sites"
+            value={filters.site}
+            options={sites.map((site) => ({ value: site, label: site }))}
+            onChange={(site) => change({ site, block: null })}
+          />
+        ) : null}
+        <Select
+          pill
+          label="Block"
+          clearLabel="All blocks"
+          value={filters.block}
+          options={[...new Set([...blocks, filters.block].filter(Boolean))].map((block) => ({
+            value: block,
+            label: `Blk ${block}`,
+          }))}
+          onChange={(block) => change({ block })}
+        />
+        {offerOverdue && (
+          <Pill
+            label="Overdue"
+            selected={filters.overdue}
+            onPress={() => change({ overdue: !filters.overdue })}
+          />
+        )}
+      </Row>
+    </>
+  );
+}

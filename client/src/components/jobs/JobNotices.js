@@ -1,0 +1,43 @@
+// Why a job came back, and what has been said about it since.
+
+import { CANT_DO_LABELS } from "handover-rules/defectTerms";
+import { remarksOf, returnNoteOf } from "../../utils/jobHistory";
+import { isToDo } from "../../utils/jobOrder";
+import { Notice } from "../shared";
+import { judgeOf, whenOf } from "./jobWords";
+
+const REMARKS = {
+  chase: { tone: "warning", icon: "bell", title: "Chased by staff" },
+  cantDo: { tone: "neutral", icon: "slash", title: "Can't do reported" },
+};
+
+export const returnTitleOf = (note, job) =>
+  `${note.kind === "reopen" ? "Reopened by staff" : `Sent back by ${judgeOf(job)}`}, ${whenOf(note, job)}`;
+
+export function ReturnNotice({ job, notes }) {
+  const note = returnNoteOf(notes, job.round);
+  if (!note || !isToDo(job)) return null;
+  return (
+    <Notice tone="accent" icon="rotate-ccw" title={returnTitleOf(note, job)}>
+      {note.text}
+    </Notice>
+  );
+}
+
+export function RemarkNotices({ job, notes }) {
+  return (
+    <>
+      {job.blockedReason ? (
+        <Notice {...REMARKS.cantDo}>{CANT_DO_LABELS[job.blockedReason]}</Notice>
+      ) : null}
+      {remarksOf(job, notes).map((note) => {
+        const { title, ...look } = REMARKS[note.kind];
+        return (
+          <Notice key={note.id} {...look} title={`${title}, ${whenOf(note, job)}`}>
+            {note.text}
+          </Notice>
+        );
+      })}
+    </>
+  );
+}

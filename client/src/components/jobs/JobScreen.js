@@ -1,0 +1,82 @@
+// One of the contractor's jobs: to work on, to look back at, or gone.
+
+import { placeOf } from "handover-rules/unitRefs";
+import { useLayoutEffect } from "react";
+import useJob from "../../hooks/useJob";
+import { useProofDraft } from "../../hooks/useRepairProof";
+import { isToDo } from "../../utils/jobOrder";
+import RefusalNotice from "../outbox/RefusalNotice";
+import PhotoStrip from "../photos/PhotoStrip";
+import { Button, Card, EmptyState, Loading, Notice, QueryState, Screen } from "../shared";
+import JobAtWork from "./JobAtWork";
+import JobSummary from "./JobSummary";
+import { judgeOf } from "./jobWords";
+
+/** Photos taken for a job that was closed or reassigned before it was marked done. */
+function UnusedPhotosCard({ saved: { draft, clearDraft } }) {
+  if (draft.photos.length === 0) return null;
+  return (
+    <Card title="Photos you had taken">
+      <PhotoStrip photos={draft.photos} label="After photo" />
+      <Button compact variant="grey" icon="trash-2" title="Delete them" onPress={clearDraft} />
+    </Card>
+  );
+}
+
+function Outcome({ job }) {
+  if (job.status === "closed") {
+    return (
+      <Notice tone="success" title="This job is closed">
+        There is nothing more to do.
+      </Notice>
+    );
+  }
+  return (
+    <Notice icon="clock" title={`Waiting for ${judgeOf(job)} to confirm`}>
+      If it is sent back, it returns to your list with the reason.
+    </Notice>
+  );
+}
+
+function JobView({ id, navigation }) {
+  const { query, job, notes } = useJob(id);
+  const saved = useProofDraft(id);
+  const title = job ? placeOf(job) : "Job";
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  if (job && !saved.ready) return <Screen />;
+  if (job === undefined) {
+    return (
+      <Screen>
+        <QueryState query={query}>{() => <Loading />}</QueryState>
+      </Screen>
+    );
+  }
+  if (job && isToDo(job)) {
+    return <JobAtWork job={job} notes={notes} saved={saved} onRefresh={query.refetch} />;
+  }
+  return (
+    <Screen onRefresh={query.refetch}>
+      <RefusalNotice id={id} />
+      {job ? (
+        <>
+          <Outcome job={job} />
+          <JobSummary job={job} notes={notes} showPlace={false} />
+        </>
+      ) : (
+        <EmptyState
+          icon="user-x"
+          title="This job is not yours now"
+          hint="Staff may have given it to someone else. You need do nothing more on it."
+          action={{ title: "Back to jobs", onPress: () => navigation.goBack() }}
+        />
+      )}
+      <UnusedPhotosCard saved={saved} />
+    </Screen>
+  );
+}
+
+export default function JobScreen({ route, navigation }) {
+  const { id } = route.params;
+  return <JobView key={id} id={id} navigation={navigation} />;
+}

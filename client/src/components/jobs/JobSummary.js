@@ -1,0 +1,39 @@
+// A job exactly as its contractor reads it. Owners and staff are shown the same, as a preview.
+
+import { defectPhotosOf, photosOf } from "../../utils/jobHistory";
+import BeforeAfter from "../photos/BeforeAfter";
+import { Card, Stack, Text } from "../shared";
+import DefectPhotos from "./DefectPhotos";
+import EarlierAttempts from "./EarlierAttempts";
+import JobFactsCard from "./JobFactsCard";
+import { RemarkNotices, ReturnNotice } from "./JobNotices";
+
+/**
+ * @param {boolean} [props.showPlace] false where the screen's title already names the unit
+ * @param {React.ReactNode} [props.children] shown under the defect's photos, in the same card
+ */
+export default function JobSummary({ job, notes, showPlace = true, children }) {
+  const before = defectPhotosOf(job);
+  const after = photosOf(job, "after");
+  return (
+    <Stack gap="md">
+      <ReturnNotice job={job} notes={notes} />
+      <JobFactsCard job={job} notes={notes} showPlace={showPlace} />
+      <Card>
+        {after.length > 0 ? (
+          <BeforeAfter before={before} after={after} />
+        ) : (
+          <Stack gap="sm">
+            <Text variant="label">
+              {before[0]?.round > 1 ? "Photos sent back with it" : "Before"}
+            </Text>
+            <DefectPhotos photos={before} />
+          </Stack>
+        )}
+        {children}
+      </Card>
+      <RemarkNotices job={job} notes={notes} />
+      <EarlierAttempts job={job} notes={notes} />
+    </Stack>
+  );
+}

@@ -1,0 +1,106 @@
+// The contractor's home: their jobs unit by unit, in the order to visit them.
+
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import useJobList from "../../hooks/useJobList";
+import useJobsAtHand from "../../hooks/useJobsAtHand";
+import { VIEWS } from "../../utils/jobOrder";
+import { EmptyState, ExportButton, FilterPills, PagedList, Screen } from "../shared";
+import JobCard from "./JobCard";
+import JobFilters, { NO_FILTERS } from "./JobFilters";
+import StopHeading from "./StopHeading";
+
+const EMPTY = {
+  toDo: {
+    icon: "check-circle",
+    title: "No jobs to do",
+    hint: "New jobs appear here when staff assign them to you.",
+  },
+  rework: {
+    icon: "thumbs-up",
+    title: "No rework",
+    hint: "A job that is sent back appears here, with the reason.",
+  },
+  waiting: {
+    icon: "clock",
+    title: "Nothing is waiting",
+    hint: "Jobs you mark done stay here until they are confirmed.",
+  },
+  closed: { icon: "archive", title: "No closed jobs yet", hint: "Confirmed jobs are kept here." },
+};
+
+const kindOf = (row) => (row.jobs ? "stop" : "job");
+
+const exportControl = () => (
+  <ExportButton
+    compact
+    title="Export"
+    label="Export schedule"
+    path="/exports/schedule.csv"
+    filename="schedule.csv"
+  />
+);
+
+export default function JobsScreen({ navigation }) {
+  const [view, setView] = useState("toDo");
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const { query, stops, notes, sites, blocks, countOf } = useJobList(view, filters);
+  useJobsAtHand();
+  useLayoutEffect(() => navigation.setOptions({ headerRight: exportControl }), [navigation]);
+
+  const list = useRef(null);
+  const rows = useMemo(() => stops.flatMap((stop) => [stop, ...stop.jobs]), [stops]);
+  const open = useCallback((id) => navigation.navigate("Job", { id }), [navigation]);
+  const offerOverdue = view !== "closed";
+  const filtered =
+    filters.search.trim() || filters.site || filters.block || (offerOverdue && filters.overdue);
+
+  function show(next) {
+    setView(next);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  // The views sit at the foot, where a thumb reaches them from anywhere in a long list.
+  const views = (
+    <FilterPills
+      label="Jobs to show"
+      value={view}
+      onChange={show}
+      options={Object.entries(VIEWS).map(([value, { label }]) => ({
+        value,
+        label,
+        count: countOf(value),
+      }))}
+    />
+  );
+
+  return (
+    <Screen scroll={false} footer={views}>
+      <PagedList
+        ref={list}
+        query={query}
+        items={rows}
+        getItemType={kindOf}
+        renderItem={({ item }) =>
+          item.jobs ? (
+            <StopHeading jobs={item.jobs} showSite={sites.length > 1} />
+          ) : (
+            <JobCard job={item} notes={notes.get(item.id)} onOpen={open} />
+          )
+        }
+        header={<JobFilters {...{ filters, sites, blocks, offerOverdue }} onChange={setFilters} />}
+        empty={
+          filtered ? (
+            <EmptyState
+              icon="search"
+              title="No jobs match"
+              hint={`Nothing under ${VIEWS[view].label} fits this search and these filters.`}
+              action={{ title: "Clear filters", onPress: () => setFilters(NO_FILTERS) }}
+            />
+          ) : (
+            <EmptyState {...EMPTY[view]} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

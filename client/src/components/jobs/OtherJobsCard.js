@@ -1,0 +1,27 @@
+// What else is to do in the same unit, so that nothing is left behind.
+
+import { countOf } from "handover-rules/wording";
+import { defectPhotosOf } from "../../utils/jobHistory";
+import Photo from "../photos/Photo";
+import { Card, ListRow } from "../shared";
+import { areaOf, titleOf } from "./jobWords";
+
+const MOST_SHOWN = 5;
+
+export default function OtherJobsCard({ jobs, onOpen }) {
+  if (jobs.length === 0) return null;
+  return (
+    <Card flush title={`${countOf(jobs.length, "more job")} here`}>
+      {jobs.slice(0, MOST_SHOWN).map((job) => (
+        <ListRow
+          key={job.id}
+          left={<Photo photo={defectPhotosOf(job)[0]} size={48} />}
+          title={titleOf(job)}
+          detail={areaOf(job)}
+          label={`Go to ${titleOf(job)}, case ${job.caseNumber}`}
+          onPress={() => onOpen(job)}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+// The unit or common area that heads its jobs in the list, with the visit if one is set.
+
+import { placeOf } from "handover-rules/unitRefs";
+import { countOf } from "handover-rules/wording";
+import { StyleSheet } from "react-native";
+import { spacing } from "../../services/styles/tokens";
+import { isToDo } from "../../utils/jobOrder";
+import { Chip, Row, Stack, Text } from "../shared";
+import { visitOf } from "./jobWords";
+
+export default function StopHeading({ jobs, showSite }) {
+  const [first] = jobs;
+  const about = [showSite && first.developmentName, countOf(jobs.length, "job")];
+  return (
+    <Stack gap="xs" style={styles.heading}>
+      <Row wrap between>
+        <Text variant="heading" style={styles.shrink}>
+          {placeOf(first)}
+        </Text>
+        <Text variant="small" tone="muted" style={styles.shrink}>
+          {about.filter(Boolean).join(" · ")}
+        </Text>
+      </Row>
+      {first.visitAt && isToDo(first) ? (
+        <Chip label={visitOf(first)} tone="primary" icon="calendar" />
+      ) : null}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.sm },
+  shrink: { flexShrink: 1 },
+});

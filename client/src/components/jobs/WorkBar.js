@@ -1,0 +1,45 @@
+// A job's actions, at the thumb. The camera leads until there is a photo, and then Mark done does.
+
+import { StyleSheet } from "react-native";
+import { Button, Row, Text } from "../shared";
+
+export default function WorkBar({ proof, saving, onStart, onMarkDone }) {
+  const { photos, picking, problems } = proof;
+  const hasProof = photos.length > 0;
+  const problem = problems.photos ?? problems.note;
+  return (
+    <>
+      {problem ? (
+        <Text role="alert" variant="label" tone="danger">
+          {problem}
+        </Text>
+      ) : null}
+      <Row wrap>
+        {onStart && (
+          <Button compact variant="grey" title="Start" onPress={onStart} style={styles.button} />
+        )}
+        <Button
+          compact
+          variant={hasProof ? "grey" : "primary"}
+          icon="camera"
+          title="Photo"
+          label="Take after photo"
+          disabled={picking.isFull}
+          onPress={picking.takePhoto}
+          style={styles.button}
+        />
+        <Button
+          compact
+          variant={hasProof ? "primary" : "grey"}
+          icon="check"
+          title="Mark done"
+          loading={saving || picking.preparing > 0}
+          onPress={onMarkDone}
+          style={styles.button}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, minHeight: 52 } });

@@ -1,0 +1,21 @@
+// How a job and its notes are named on screen.
+
+import { formatInstant } from "handover-rules/dates";
+import { SOMETHING_ELSE } from "handover-rules/defectTerms";
+
+/** Common property and "Something else" have no catalogue item, so their note names them. */
+export const isNamedByNote = (job) => !job.item || job.item === SOMETHING_ELSE;
+
+export const titleOf = (job) => (isNamedByNote(job) && job.locationNote) || job.item || "Repair";
+
+/** "Kitchen · Floor". */
+export const areaOf = ({ room, category }) =>
+  [room, category !== SOMETHING_ELSE && category].filter(Boolean).join(" · ");
+
+export const visitOf = ({ visitAt, timezone }) =>
+  `Visit ${formatInstant(visitAt, timezone, "ddd D MMM, h:mm a")}`;
+
+export const whenOf = (note, { timezone }) => formatInstant(note.at, timezone, "D MMM, h:mm a");
+
+/** Staff judge common property in the owner's place. */
+export const judgeOf = (job) => (job.unitRef ? "the owner" : "staff");
