@@ -1,6 +1,7 @@
 // Adds photos to a form's list from the camera or the library, up to the limit.
 
 import { NavigationRouteContext } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
 import { LIMITS } from "handover-rules/limits";
 import { use, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useAccountData } from "../context/AccountDataContext";
@@ -10,6 +11,7 @@ import {
   fromLibrary,
   keepPicture,
 } from "../services/offline/pickedPhotos";
+import { PREPARING_PHOTOS } from "./usePreparingPhotos";
 
 const MOST = LIMITS.photosPerPhase;
 const DID_NOT_OPEN = "That did not give a photo. Try again.";
@@ -26,7 +28,7 @@ export default function usePhotoPicking(pickerId, photos, onChange) {
     form.current = { photos, onChange };
   });
 
-  async function add(pictures) {
+  async function keepAll(pictures) {
     const fitting = pictures.slice(0, MOST - form.current.photos.length);
     if (fitting.length < pictures.length) {
       setProblem(`There is room for ${MOST} photos, so the rest were left out.`);
@@ -44,12 +46,14 @@ export default function usePhotoPicking(pickerId, photos, onChange) {
     }
   }
 
+  const { mutate: add } = useMutation({ mutationKey: PREPARING_PHOTOS, mutationFn: keepAll });
+
   async function pick(source) {
     setProblem(null);
     try {
       const pictures = await source({ accountId, pickerId, route }, MOST - photos.length);
       setCameraDenied(pictures === null);
-      await add(pictures ?? []);
+      if (pictures?.length > 0) add(pictures);
     } catch {
       setProblem(DID_NOT_OPEN);
     }

@@ -2,6 +2,7 @@
 // for each entry and no row flickers back to its old state.
 
 import { notifyManager } from "@tanstack/react-query";
+import { keyPhotos } from "handover-rules/photos";
 import { queryKeys } from "../api/queryKeys";
 import { dropPhotos } from "./photoCache";
 
@@ -31,12 +32,7 @@ function changeHolders(queryClient, queryKey, field, id, change) {
 const replaced = (rows, row) => rows.map((each) => (each.id === row.id ? row : each));
 const notesBesides = (page, id) => page.notes.filter((note) => note.defectId !== id);
 
-/** A defect as lists carry it: its first before photo, its latest after photo, no timeline. */
-function asListRow({ timeline, photos, ...defect }) {
-  const before = photos.find(({ phase }) => phase === "before");
-  const after = photos.findLast(({ phase }) => phase === "after");
-  return { ...defect, photos: [before, after].filter(Boolean) };
-}
+const asListRow = ({ timeline, photos, ...defect }) => ({ ...defect, photos: keyPhotos(photos) });
 
 function keepDefect(queryClient, defect) {
   const row = asListRow(defect);

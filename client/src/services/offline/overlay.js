@@ -1,6 +1,7 @@
 // Lays unsent entries over the server's defects and jobs, so that screens show what the user has
 // done. A touched row gains `pending`, or `refused` with the reason.
 
+import { isAsLodged } from "handover-rules/photos";
 import { mayAct, outcomeOf, waitingOn } from "handover-rules/statusFlow";
 
 const NEW_DEFECT = {
@@ -25,8 +26,6 @@ const NEW_DEFECT = {
 
 const photosOf = ({ photos = [] }, phase, round) =>
   photos.map((photo) => ({ ...photo, phase, round }));
-
-const isAsLodged = ({ phase, round }) => phase === "before" && round === 1;
 
 const closed = (closedHow, { order }) => ({ closedHow, closedAt: new Date(order).toISOString() });
 

@@ -1,0 +1,13 @@
+// Which of a defect's photos play which part. They come oldest first.
+
+/** The photos that a defect was lodged with, which a correction replaces. */
+const isAsLodged = ({ phase, round }) => phase === "before" && round === 1;
+
+/** What a list row shows: the first before photo and the latest round's first after photo. */
+function keyPhotos(photos) {
+  const afters = photos.filter(({ phase }) => phase === "after");
+  const latest = afters.find(({ round }) => round === afters.at(-1).round);
+  return [photos.find(({ phase }) => phase === "before"), latest].filter(Boolean);
+}
+
+module.exports = { isAsLodged, keyPhotos };
