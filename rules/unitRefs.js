@@ -2,15 +2,18 @@
 
 const twoDigits = (number) => String(Number(number)).padStart(2, "0");
 
-/** Why these parts do not name a unit, or null when they do. */
-function unitProblem({ block, level, unitNo }) {
-  if (!/^[a-z0-9]{1,4}$/i.test(block)) return "The block must be 1 to 4 letters or digits.";
-  if (!/^\d+$/.test(level) || Number(level) < 1 || Number(level) > 99) {
-    return "The level must be a number from 1 to 99.";
-  }
-  if (!/^\d{1,4}$/.test(unitNo)) return "The unit number must be 1 to 4 digits.";
-  return null;
+/** For each part of a unit, why it is not valid, or null when it is. */
+function unitPartProblems({ block, level, unitNo }) {
+  const isLevel = /^\d+$/.test(level) && Number(level) >= 1 && Number(level) <= 99;
+  return {
+    block: /^[a-z0-9]{1,4}$/i.test(block) ? null : "The block must be 1 to 4 letters or digits.",
+    level: isLevel ? null : "The level must be a number from 1 to 99.",
+    unitNo: /^\d{1,4}$/.test(unitNo) ? null : "The unit number must be 1 to 4 digits.",
+  };
 }
+
+/** Why these parts do not name a unit, or null when they do. */
+const unitProblem = (parts) => Object.values(unitPartProblems(parts)).find(Boolean) ?? null;
 
 /** The stored form of valid parts. Spreadsheets drop zeros, so `5,1` and `05,001` are one unit. */
 function normaliseUnit(parts) {
@@ -29,4 +32,4 @@ const levelLabel = (level) => (level < 0 ? `B${-level}` : `Level ${level}`);
 const placeOf = ({ unitRef, commonArea, level }) =>
   unitRef ?? `${commonArea}, ${levelLabel(level)}`;
 
-module.exports = { unitProblem, normaliseUnit, blockOfRef, levelLabel, placeOf };
+module.exports = { unitPartProblems, unitProblem, normaliseUnit, blockOfRef, levelLabel, placeOf };

@@ -8,6 +8,7 @@ const answerErrors = require("./middleware/answerErrors");
 const logRequests = require("./middleware/logRequests");
 const securityHeaders = require("./middleware/securityHeaders");
 const routes = require("./routes/api/v1");
+const appLinks = require("./routes/appLinks");
 const { mountRoutes } = require("./routes/guardedRouter");
 const webApp = require("./routes/webApp");
 
@@ -27,5 +28,5 @@ module.exports = function buildApp() {
     .use(logRequests, securityHeaders(), compression({ level: 1 }))
     .use("/api/v1", neverStore, mountRoutes(routes))
     .use("/api", unknownAddress)
-    .use(webApp(), unknownAddress, answerErrors);
+    .use(appLinks, webApp(), unknownAddress, answerErrors);
 };

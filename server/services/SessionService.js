@@ -1,16 +1,20 @@
 // Sessions: their tokens, and the caller that an access token stands for.
 
-const { createHash, randomBytes } = require("node:crypto");
+const { createHmac } = require("node:crypto");
 const jwt = require("jsonwebtoken");
-const { MS_PER_DAY } = require("../../rules/dates");
+const { LIMITS } = require("../../rules/limits");
 const db = require("../database");
 const { unauthorised } = require("../errors");
+const { hashOf, newCode } = require("./access/codes");
 const Caller = require("./Caller");
 
 const ACCESS_LIFETIME = "15m";
-const REFRESH_DAYS = 90;
+const EXPIRY = `now() + interval '${LIMITS.sessionDays} days'`;
 
 const signedOut = () => unauthorised("signedOut", "Your session has ended. Sign in again.");
+
+const accessTokenFor = (sessionId) =>
+  jwt.sign({ sid: sessionId }, db.signingKey, { expiresIn: ACCESS_LIFETIME, jwtid: newCode() });
 
 function sessionIdIn(accessToken) {
   try {
@@ -23,16 +27,13 @@ function sessionIdIn(accessToken) {
 class SessionService {
   /** Starts a session and returns its tokens. */
   static async open(userId) {
-    const refreshToken = randomBytes(32).toString("base64url");
-    const session = await db.models.Session.create({
-      userId,
-      refreshHash: createHash("sha256").update(refreshToken).digest("hex"),
-      expiresAt: new Date(Date.now() + REFRESH_DAYS * MS_PER_DAY),
-    });
-    const accessToken = jwt.sign({ sid: session.id }, db.signingKey, {
-      expiresIn: ACCESS_LIFETIME,
-    });
-    return { accessToken, refreshToken };
+    const refreshToken = newCode();
+    const { id } = await db.row(
+      `INSERT INTO sessions (user_id, refresh_hash, expires_at)
+       VALUES ($userId, $hash, ${EXPIRY}) RETURNING id`,
+      { userId, hash: hashOf(refreshToken) },
+    );
+    return { accessToken: accessTokenFor(id), refreshToken };
   }
 
   /** The caller behind an access token, read afresh so that sign-out takes effect at once. */
@@ -41,6 +42,39 @@ class SessionService {
     const caller = await Caller.ofSession(sessionId);
     if (!caller) throw signedOut();
     return Object.assign(caller, { sessionId });
+  }
+
+  /**
+   * Swaps a refresh token for its successor. A token always has the same successor and works until
+   * that is used, so a lost reply can be asked for again and two tabs never undo each other.
+   * @returns {Promise<{ userId, accessToken, refreshToken }>}
+   */
+  static async refresh(token = "") {
+    const refreshToken = createHmac("sha256", db.signingKey)
+      .update(`refresh:${hashOf(token)}`)
+      .digest("hex");
+    const session = await db.row(
+      `UPDATE sessions SET previous_hash = $hash, refresh_hash = $nextHash, expires_at = ${EXPIRY}
+       WHERE $hash IN (refresh_hash, previous_hash) AND expires_at > now() RETURNING id, user_id`,
+      { hash: hashOf(token), nextHash: hashOf(refreshToken) },
+    );
+    if (!session) throw signedOut();
+    return { userId: session.userId, accessToken: accessTokenFor(session.id), refreshToken };
+  }
+
+  /** Ends a session, and with it both of its tokens. An unknown token changes nothing. */
+  static async close(refreshToken = "") {
+    await db.rows("DELETE FROM sessions WHERE $hash IN (refresh_hash, previous_hash)", {
+      hash: hashOf(refreshToken),
+    });
+  }
+
+  /** Ends all of a user's sessions, except the one with the id `keep`. */
+  static async closeAll(userId, keep = null) {
+    await db.rows("DELETE FROM sessions WHERE user_id = $userId AND id IS DISTINCT FROM $keep", {
+      userId,
+      keep,
+    });
   }
 }
 

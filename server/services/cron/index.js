@@ -3,5 +3,10 @@
 module.exports = [
   // One job a line.
   require("./embeddedUpkeep"),
+  require("./expiredAccess"),
+  require("./inviteMail"),
+  require("./contractorDigest"),
+  require("./confirmationReminder"),
+  require("./unattachedPhotos"),
   require("./slotUpkeep"),
 ];

@@ -3,6 +3,21 @@
 module.exports = [
   // One router a line.
   require("./healthRouter"),
+  require("./authRouter"),
+  require("./accountRouter"),
+  require("./joinRouter"),
+  require("./invitesRouter"),
+  require("./membershipsRouter"),
+  require("./developmentsRouter"),
+  require("./unitsRouter"),
+  require("./catalogueRouter"),
+  require("./mediaRouter"),
+  require("./defectRouter"),
+  require("./transitionRouter"),
+  require("./jobRouter"),
+  require("./messageRouter"),
+  require("./dashboardRouter"),
+  require("./usualContractorRouter"),
   require("./calendarRouter"),
   require("./bookingsRouter"),
 ].flatMap((router) => router.routes);

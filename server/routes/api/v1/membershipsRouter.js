@@ -1,0 +1,35 @@
+// The people who have access to a development.
+
+const PeopleSerializer = require("../../../serializers/PeopleSerializer");
+const MembershipService = require("../../../services/access/MembershipService");
+const { byId, inDevelopment } = require("../../fields");
+const { guardedRouter } = require("../../guardedRouter");
+
+const router = guardedRouter();
+const roles = ["staff"];
+
+router.get(
+  "/memberships",
+  { summary: "List a development's current members", roles, query: inDevelopment },
+  async ({ caller, query }) => {
+    const members = await MembershipService.list(caller, query.developmentId);
+    return { memberships: members.map(PeopleSerializer.membership) };
+  },
+);
+
+router.get(
+  "/contractors",
+  { summary: "List the contractors that work can be assigned to", roles, query: inDevelopment },
+  async ({ caller, query }) => {
+    const members = await MembershipService.list(caller, query.developmentId, "contractor");
+    return { contractors: members.map(PeopleSerializer.contractor) };
+  },
+);
+
+router.delete(
+  "/memberships/:id",
+  { summary: "End a membership", roles, params: byId },
+  ({ caller, params }) => MembershipService.end(caller, params.id),
+);
+
+module.exports = router;

@@ -1,0 +1,67 @@
+// A development's units.
+
+const { z } = require("zod");
+const SiteSerializer = require("../../../serializers/SiteSerializer");
+const UnitService = require("../../../services/setup/UnitService");
+const { byId, day, inDevelopment, label } = require("../../fields");
+const { guardedRouter } = require("../../guardedRouter");
+const { listIn, pastedList } = require("../../pastedList");
+
+const router = guardedRouter();
+const roles = ["staff"];
+
+const one = async (found) => ({ unit: SiteSerializer.unit(await found) });
+const many = async (found) => ({ units: (await found).map(SiteSerializer.unit) });
+
+router.get(
+  "/units",
+  {
+    summary: "List units: all for staff, an owner's own",
+    roles: ["staff", "owner"],
+    query: inDevelopment,
+  },
+  ({ caller, query }) => many(UnitService.list(caller, query.developmentId)),
+);
+
+router.post(
+  "/units/import",
+  {
+    summary: "Add every unit on a pasted list, or none",
+    roles,
+    query: inDevelopment,
+    ...pastedList,
+    status: 201,
+  },
+  ({ caller, query, req }) =>
+    many(UnitService.importList(caller, query.developmentId, listIn(req))),
+);
+
+router.post(
+  "/units",
+  {
+    summary: "Add one unit",
+    roles,
+    body: inDevelopment.extend({ block: label, level: z.int(), unitNo: label }),
+    status: 201,
+  },
+  ({ caller, body }) => one(UnitService.add(caller, body)),
+);
+
+router.patch(
+  "/units/:id",
+  {
+    summary: "Set or clear the day that a unit's own liability period ends",
+    roles,
+    params: byId,
+    body: z.object({ liabilityEndsOn: day.nullable() }),
+  },
+  ({ caller, params, body }) => one(UnitService.update(caller, params.id, body)),
+);
+
+router.delete(
+  "/units/:id",
+  { summary: "Remove a unit that has no history", roles, params: byId },
+  ({ caller, params }) => UnitService.remove(caller, params.id),
+);
+
+module.exports = router;

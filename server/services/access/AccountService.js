@@ -1,0 +1,74 @@
+// A signed-in user's own account: details, password and new passkeys.
+
+const db = require("../../database");
+const { invalid } = require("../../errors");
+const OwnerNameService = require("../defects/OwnerNameService");
+const SessionService = require("../SessionService");
+const PasskeyService = require("./PasskeyService");
+const PasswordService = require("./PasswordService");
+const { COUNTERS, TryLimitService } = require("./TryLimitService");
+
+class AccountService {
+  /** A user with their current memberships, oldest first. */
+  static async profile(userId) {
+    const user = await db.row("SELECT * FROM users WHERE id = $userId", { userId });
+    const memberships = await db.rows(
+      `SELECT m.id, m.development_id, site.name AS development_name, site.timezone, m.unit_id,
+         unit.ref AS unit_ref, unit.handover_status, site.reschedule_cutoff_hours,
+         site.default_repair_days,
+         coalesce(unit.liability_ends_on, site.liability_ends_on) AS liability_ends_on
+       FROM memberships m JOIN developments site ON site.id = m.development_id
+         LEFT JOIN units unit ON unit.id = m.unit_id
+       WHERE m.user_id = $userId AND m.ended_at IS NULL ORDER BY m.created_at, m.id`,
+      { userId },
+    );
+    return { ...user, memberships };
+  }
+
+  /** Changes the name or phone. An owner's new name is hidden from contractors from now on. */
+  static update(caller, changes) {
+    return db.transaction(async () => {
+      await db.models.User.update(changes, { where: { id: caller.id } });
+      if (changes.displayName && caller.unitIds.length > 0) {
+        await OwnerNameService.remember(caller.unitIds, changes.displayName);
+      }
+    });
+  }
+
+  /** Sets a password and signs out every other device. A passkey-only account has none to give. */
+  static async changePassword(caller, { currentPassword = "", password }) {
+    const user = await db.models.User.findByPk(caller.id);
+    await TryLimitService.guard([COUNTERS.passwordsFor(user.email)], async () => {
+      if (
+        user.passwordHash &&
+        !(await PasswordService.matches(currentPassword, user.passwordHash))
+      ) {
+        throw invalid("Your current password is not right.", {
+          code: "wrongPassword",
+          field: "currentPassword",
+        });
+      }
+    });
+    const passwordHash = await PasswordService.hash(password);
+    await db.transaction(() =>
+      AccountService.replacePassword(user.id, passwordHash, caller.sessionId),
+    );
+  }
+
+  /** Stores a hash, and ends the reset links and sessions from before it, except `keepSession`. */
+  static async replacePassword(userId, passwordHash, keepSession) {
+    await db.models.User.update({ passwordHash }, { where: { id: userId } });
+    await db.rows("DELETE FROM password_resets WHERE user_id = $userId", { userId });
+    await SessionService.closeAll(userId, keepSession);
+  }
+
+  static async passkeyOptions(caller) {
+    return PasskeyService.creationOptions(caller.id, await db.models.User.findByPk(caller.id));
+  }
+
+  static async addPasskey(caller, response) {
+    return PasskeyService.save(caller.id, await PasskeyService.verifyNew(caller.id, response));
+  }
+}
+
+module.exports = AccountService;

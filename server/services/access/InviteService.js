@@ -1,0 +1,155 @@
+// Staff's side of invites: making, listing, sharing, reissuing and revoking them.
+
+const { parseInviteList } = require("../../../rules/inviteList");
+const db = require("../../database");
+const takeTurn = require("../../database/takeTurn");
+const { conflict, invalid, notFound } = require("../../errors");
+const OwnerNameService = require("../defects/OwnerNameService");
+const refuseBadLines = require("../setup/refuseBadLines");
+const UnitService = require("../setup/UnitService");
+const InviteMailService = require("./InviteMailService");
+const { WAITING, findInvites, openInvites, otherRole, withNewLinks } = require("./inviteRows");
+const MailService = require("./MailService");
+
+const placeOf = ({ email, unitId }) => `${email} ${unitId ?? ""}`;
+
+/** Changes one development's invites at a time, then starts on any mail that this queued. */
+async function changeInvites(developmentId, work) {
+  const result = await takeTurn(`people:${developmentId}`, work);
+  InviteMailService.start();
+  return result;
+}
+
+/** Which of these people have an account in another role, and which are members already. */
+async function standingOf(people, { developmentId, role }) {
+  const accounts = await db.rows(
+    `SELECT u.email, u.role, m.id AS membership_id, m.unit_id FROM users u
+     LEFT JOIN memberships m
+       ON m.user_id = u.id AND m.development_id = $developmentId AND m.ended_at IS NULL
+     WHERE u.email = ANY($emails)`,
+    { developmentId, emails: people.map(({ email }) => email) },
+  );
+  const others = new Set(accounts.filter((each) => each.role !== role).map(({ email }) => email));
+  const members = new Set(accounts.filter((each) => each.membershipId).map(placeOf));
+  return {
+    hasOtherRole: ({ email }) => others.has(email),
+    isMember: (person) => members.has(placeOf(person)),
+  };
+}
+
+const rememberOwners = (people) =>
+  OwnerNameService.rememberAll(people.filter(({ unitId, name }) => unitId && name));
+
+const open = (caller, people, { developmentId, role }) =>
+  openInvites(people, { developmentId, role, mail: MailService.enabled, shownTo: caller.id });
+
+async function inviteOne(caller, details) {
+  const { email, unitId, name, companyName } = details;
+  const person = { email, unitId, name, companyName };
+  const { hasOtherRole, isMember } = await standingOf([person], details);
+  if (hasOtherRole(person)) throw otherRole(email);
+  if (isMember(person)) throw conflict("alreadyMember", `${email} already has access.`);
+  await rememberOwners([person]);
+  return (await open(caller, [person], details))[0];
+}
+
+/** Runs `work` on one of the caller's invites, while nobody can accept it. */
+async function withUnusedInvite(caller, id, work) {
+  const [seen] = await findInvites("i.id = $id", { id });
+  if (!seen || !caller.reaches(seen)) throw notFound("invite");
+  return changeInvites(seen.developmentId, async () => {
+    const [invite] = await findInvites("i.id = $id", { id });
+    if (!invite) throw notFound("invite");
+    if (invite.usedAt) throw conflict("inviteUsed", "This invite has already been accepted.");
+    return work(invite);
+  });
+}
+
+const waitingInvites = (developmentId) =>
+  findInvites(`i.development_id = $developmentId AND ${WAITING}`, { developmentId });
+
+class InviteService {
+  /** Invites one person. If they have an unused invite already, it is renewed. */
+  static create(caller, details) {
+    const { developmentId, role, unitId } = details;
+    caller.siteOf(developmentId);
+    if ((role === "owner") !== Boolean(unitId)) {
+      const problem = unitId ? "Only owners are invited to a unit." : "Choose the owner's unit.";
+      throw invalid(problem, { field: "unitId" });
+    }
+    return changeInvites(developmentId, async () => {
+      if (unitId && !(await db.models.Unit.count({ where: { id: unitId, developmentId } }))) {
+        throw notFound("unit");
+      }
+      return inviteOne(caller, details);
+    });
+  }
+
+  /**
+   * Invites everyone on a pasted list, or nobody. Members and people with a waiting invite are
+   * skipped, so the same list can be pasted again as it grows.
+   * @returns {Promise<{ invites: object[], skipped: number }>}
+   */
+  static importList(caller, { developmentId, role }, text) {
+    caller.siteOf(developmentId);
+    return changeInvites(developmentId, async () => {
+      const units = await UnitService.list(caller, developmentId);
+      const { records, problems } = parseInviteList(text, role, units);
+      const { hasOtherRole, isMember } = await standingOf(records, { developmentId, role });
+      const clashes = records
+        .filter(hasOtherRole)
+        .map(({ line, email }) => ({ line, error: otherRole(email).message }));
+      refuseBadLines([...problems, ...clashes]);
+
+      const waiting = (await waitingInvites(developmentId)).filter((each) => each.role === role);
+      const invited = new Set(waiting.map(placeOf));
+      const fresh = records.filter((person) => !isMember(person) && !invited.has(placeOf(person)));
+      await rememberOwners(records);
+      const invites = await open(caller, fresh, { developmentId, role });
+      return { invites, skipped: records.length - fresh.length };
+    });
+  }
+
+  /** Every invite of a development, newest first. */
+  static list(caller, developmentId) {
+    caller.siteOf(developmentId);
+    return findInvites("i.development_id = $developmentId", { developmentId });
+  }
+
+  /** Another link to a waiting invite. */
+  static share(caller, id) {
+    return withUnusedInvite(caller, id, async (invite) => {
+      if (invite.state !== "waiting") {
+        throw conflict("inviteEnded", `This invite is ${invite.state}. Reissue it instead.`);
+      }
+      return (await withNewLinks([invite], caller.id))[0];
+    });
+  }
+
+  /** Another link to each waiting invite, for staff to send themselves. */
+  static shareAll(caller, developmentId) {
+    caller.siteOf(developmentId);
+    return changeInvites(developmentId, async () =>
+      withNewLinks(await waitingInvites(developmentId), caller.id),
+    );
+  }
+
+  /** Ends an invite's links and starts it afresh. */
+  static reissue(caller, id) {
+    return withUnusedInvite(caller, id, async (invite) => {
+      await db.rows("DELETE FROM invite_codes WHERE invite_id = $id", { id });
+      return inviteOne(caller, invite);
+    });
+  }
+
+  static revoke(caller, id) {
+    return withUnusedInvite(caller, id, async () => {
+      await db.rows("UPDATE invites SET revoked_at = coalesce(revoked_at, now()) WHERE id = $id", {
+        id,
+      });
+      return (await findInvites("i.id = $id", { id }))[0];
+    });
+  }
+}
+
+module.exports = InviteService;

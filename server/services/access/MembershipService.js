@@ -1,0 +1,56 @@
+// Who has access to a development, and taking it away.
+
+const db = require("../../database");
+const takeTurn = require("../../database/takeTurn");
+const { conflict, notFound } = require("../../errors");
+const CaseService = require("../defects/CaseService");
+
+const currentMembers = (developmentId, role = null) =>
+  db.rows(
+    `SELECT m.id, m.user_id, m.unit_id, m.created_at, unit.ref AS unit_ref, u.role, u.display_name,
+       u.email, u.phone, u.company_name
+     FROM memberships m JOIN users u ON u.id = m.user_id LEFT JOIN units unit ON unit.id = m.unit_id
+     WHERE m.development_id = $developmentId AND m.ended_at IS NULL
+       AND u.role = coalesce($role, u.role)
+     ORDER BY u.role = 'owner', u.role DESC, unit.ref, lower(coalesce(u.company_name, u.display_name))`,
+    { developmentId, role },
+  );
+
+/** Someone who has left must not get back in through a staff link that they once copied. */
+const dropStaffLinksSeenBy = ({ userId, developmentId }) =>
+  db.rows(
+    `DELETE FROM invite_codes USING invites i WHERE i.id = invite_id AND shown_to = $userId
+       AND i.development_id = $developmentId AND i.role = 'staff'`,
+    { userId, developmentId },
+  );
+
+class MembershipService {
+  /** A development's current members, of one role or all: staff, contractors, then owners. */
+  static list(caller, developmentId, role) {
+    caller.siteOf(developmentId);
+    return currentMembers(developmentId, role);
+  }
+
+  /** Ends a membership at once and keeps its row. A contractor's open jobs go back to staff. */
+  static async end(caller, id) {
+    const membership = await db.models.Membership.findByPk(id, { include: "user" });
+    if (!membership || !caller.reaches(membership)) throw notFound("person");
+    const { developmentId, user } = membership;
+
+    await takeTurn(`people:${developmentId}`, async () => {
+      const [ended] = await db.models.Membership.update(
+        { endedAt: new Date() },
+        { where: { id, endedAt: null } },
+      );
+      if (!ended) return;
+      if (user.role === "contractor") await CaseService.releaseJobs(caller, developmentId, user.id);
+      if (user.role !== "staff") return;
+      if ((await currentMembers(developmentId, "staff")).length === 0) {
+        throw conflict("lastStaff", "A development needs one staff member. Invite another first.");
+      }
+      await dropStaffLinksSeenBy(membership);
+    });
+  }
+}
+
+module.exports = MembershipService;

@@ -1,0 +1,80 @@
+// A development's units: added from a list or by hand, and removed while nothing refers to them.
+
+const { ForeignKeyConstraintError } = require("sequelize");
+const { parseUnitList } = require("../../../rules/unitList");
+const { normaliseUnit, unitProblem } = require("../../../rules/unitRefs");
+const db = require("../../database");
+const takeTurn = require("../../database/takeTurn");
+const { conflict, invalid, notFound } = require("../../errors");
+const refuseBadLines = require("./refuseBadLines");
+
+const insert = (developmentId, units) =>
+  db.rows(
+    `INSERT INTO units (block, level, unit_no, ref, development_id)
+     SELECT *, $developmentId::uuid
+     FROM json_to_recordset($units) AS (block text, level int, "unitNo" text, ref text)
+     ON CONFLICT DO NOTHING RETURNING *`,
+    { developmentId, units: JSON.stringify(units) },
+  );
+
+async function findUnit(caller, id) {
+  const unit = await db.models.Unit.findByPk(id);
+  if (!unit || !caller.reaches(unit)) throw notFound("unit");
+  return unit;
+}
+
+class UnitService {
+  /** Staff get every unit and an owner their own, with block 2 before block 10. */
+  static list(caller, developmentId) {
+    caller.siteOf(developmentId);
+    return db.rows(
+      `SELECT * FROM units WHERE development_id = $developmentId AND ($all OR id = ANY($own))
+       ORDER BY substring(block FROM '^[0-9]+')::int, block, level, unit_no::int`,
+      { developmentId, all: caller.role === "staff", own: caller.unitIds },
+    );
+  }
+
+  /** Adds every unit on a pasted list, or none. */
+  static async importList(caller, developmentId, text) {
+    const units = await takeTurn(`units:${developmentId}`, async () => {
+      const { records, problems } = parseUnitList(
+        text,
+        await UnitService.list(caller, developmentId),
+      );
+      refuseBadLines(problems);
+      return insert(developmentId, records);
+    });
+    // The embedded database would otherwise plan for an empty table until its hourly upkeep.
+    await db.rows("ANALYZE units");
+    return units;
+  }
+
+  static async add(caller, { developmentId, ...parts }) {
+    caller.siteOf(developmentId);
+    const problem = unitProblem(parts);
+    if (problem) throw invalid(problem);
+    const wanted = normaliseUnit(parts);
+    const [unit] = await takeTurn(`units:${developmentId}`, () => insert(developmentId, [wanted]));
+    if (!unit) throw conflict("unitExists", `${wanted.ref} is already in this development.`);
+    return unit;
+  }
+
+  static async update(caller, id, changes) {
+    return (await findUnit(caller, id)).update(changes);
+  }
+
+  /** Removes a unit that was added by mistake, with any invites to it that were revoked. */
+  static async remove(caller, id) {
+    const unit = await findUnit(caller, id);
+    await takeTurn(`people:${unit.developmentId}`, async () => {
+      await db.rows("DELETE FROM invites WHERE unit_id = $id AND revoked_at IS NOT NULL", { id });
+      await db.rows("DELETE FROM owner_names WHERE unit_id = $id", { id });
+      await unit.destroy().catch((error) => {
+        if (!(error instanceof ForeignKeyConstraintError)) throw error;
+        throw conflict("unitInUse", `${unit.ref} has an invite or a history, so it must stay.`);
+      });
+    });
+  }
+}
+
+module.exports = UnitService;
