@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { ToastProvider } from "./src/components/shared";
+import { ErrorBoundary, ToastProvider } from "./src/components/shared";
 import { AccountDataProvider } from "./src/context/AccountDataContext";
 import { SessionProvider, useUser } from "./src/context/SessionContext";
 import AppNavigator from "./src/navigation/AppNavigator";
@@ -33,7 +33,9 @@ export default function App() {
           <StatusBar style="light" />
           <ToastProvider>
             <SessionProvider>
-              <CurrentAccount />
+              <ErrorBoundary>
+                <CurrentAccount />
+              </ErrorBoundary>
             </SessionProvider>
           </ToastProvider>
         </PaperProvider>

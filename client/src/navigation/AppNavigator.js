@@ -3,6 +3,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
+import { ErrorBoundary } from "../components/shared";
 import { useUser } from "../context/SessionContext";
 import { getSession } from "../services/session/sessionStore";
 import { navigationTheme } from "../services/styles/themes";
@@ -31,7 +32,10 @@ export default function AppNavigator() {
       initialState={followLink ? undefined : { routes: [{ name: first }] }}
       documentTitle={documentTitle}
     >
-      <Stack.Navigator screenOptions={{ header: (props) => <AppHeader {...props} /> }}>
+      <Stack.Navigator
+        screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+        screenOptions={{ header: (props) => <AppHeader {...props} /> }}
+      >
         {user && (
           <Stack.Screen name="Tabs" options={{ headerShown: false }}>
             {() => <RoleTabs tabs={tabs} />}

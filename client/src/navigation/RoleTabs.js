@@ -1,20 +1,29 @@
 // A role's tabs: along the bottom, or as a side rail at desk width.
 
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useMembership } from "../context/SessionContext";
 import useReadyToLodge from "../hooks/useReadyToLodge";
 import useReturnToPicker from "../hooks/useReturnToPicker";
+import { ErrorBoundary } from "../components/shared";
+import { useReceiveMessages } from "../hooks/useMessages";
 import useWide from "../hooks/useWide";
 import AppHeader from "./AppHeader";
 import TabBar from "./TabBar";
 
 const Tab = createBottomTabNavigator();
 
-export default function RoleTabs({ tabs }) {
+export default function RoleTabs({ tabs: allTabs }) {
+  // Staff with no development have nothing to see until they create one in Setup.
+  const { membership } = useMembership();
+  const setup = allTabs.find(({ name }) => name === "Setup");
+  const tabs = setup && !membership ? [setup] : allTabs;
   const rail = useWide();
+  useReceiveMessages();
   useReadyToLodge();
   useReturnToPicker();
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       backBehavior="fullHistory"
       tabBar={(props) => <TabBar {...props} tabs={tabs} rail={rail} />}
       screenOptions={{ tabBarPosition: rail ? "left" : "bottom" }}

@@ -1,7 +1,22 @@
 // The screens before sign-in. Those that a link opens also work while signed in.
 
+import ForgotPasswordScreen from "../components/access/ForgotPasswordScreen";
+import InviteScreen from "../components/access/InviteScreen";
+import ResetPasswordScreen from "../components/access/ResetPasswordScreen";
 import SignInScreen from "../components/access/SignInScreen";
 
 export const ACCESS_SCREENS = {
   SignIn: { component: SignInScreen, title: "Sign in", path: "sign-in" },
+  ForgotPassword: {
+    component: ForgotPasswordScreen,
+    title: "Reset your password",
+    path: "forgot-password",
+  },
+  Invite: { component: InviteScreen, title: "Your invite", path: "invite/:code?", fromLink: true },
+  ResetPassword: {
+    component: ResetPasswordScreen,
+    title: "Choose a new password",
+    path: "reset/:code",
+    fromLink: true,
+  },
 };

@@ -5,10 +5,21 @@ import AccountScreen from "../components/account/AccountScreen";
 import JobScreen from "../components/jobs/JobScreen";
 import JobsScreen from "../components/jobs/JobsScreen";
 import UnsentScreen from "../components/outbox/UnsentScreen";
+import MessagesScreen from "../components/messages/MessagesScreen";
+import { useUnreadCount } from "../hooks/useMessages";
+import { SETUP_SCREENS } from "./setupScreens";
 
 const EVERYONE = ["owner", "staff", "contractor"];
 
 export const SCREENS = {
+  ...SETUP_SCREENS,
+  Messages: {
+    component: MessagesScreen,
+    title: "Messages",
+    path: "messages",
+    roles: EVERYONE,
+    useBadge: useUnreadCount,
+  },
   Jobs: { component: JobsScreen, title: "Jobs", path: "jobs", roles: ["contractor"] },
   Job: { component: JobScreen, title: "Job", path: "jobs/:id", roles: ["contractor"] },
   Unsent: { component: UnsentScreen, title: "Unsent work", path: "unsent", roles: EVERYONE },

@@ -1,8 +1,58 @@
-import { Screen, Text } from "../shared";
+// The user's own details, their ways of signing in, and sign-out.
+
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useUser } from "../../context/SessionContext";
+import { colors, radius, spacing } from "../../services/styles/tokens";
+import { Card, Divider, Icon, ListRow, Row, Screen, Text } from "../shared";
+import DetailsModal from "./DetailsModal";
+import PasskeysCard from "./PasskeysCard";
+import PasswordModal from "./PasswordModal";
+import SignOutButton from "./SignOutButton";
+
+const ROLE_LABELS = { owner: "Owner", staff: "Staff", contractor: "Contractor" };
+
 export default function AccountScreen() {
+  const user = useUser();
+  const [editing, setEditing] = useState(null);
+  const close = () => setEditing(null);
   return (
     <Screen>
-      <Text>Account</Text>
+      <Card>
+        <Row gap="md">
+          <View style={styles.avatar}>
+            <Icon name="user" size={24} color={colors.primary[700]} />
+          </View>
+          <View style={styles.identity}>
+            <Text variant="heading">{user.displayName}</Text>
+            <Text variant="small" tone="muted">
+              {user.email}
+            </Text>
+            <Text variant="small" tone="muted">
+              {[ROLE_LABELS[user.role], user.companyName].filter(Boolean).join(" · ")}
+            </Text>
+          </View>
+        </Row>
+      </Card>
+      <Card flush>
+        <ListRow
+          icon="edit-2"
+          title="Name and phone"
+          detail={user.phone ?? "No phone number"}
+          onPress={() => setEditing("details")}
+        />
+        <Divider />
+        <ListRow icon="lock" title="Change password" onPress={() => setEditing("password")} />
+      </Card>
+      <PasskeysCard />
+      <SignOutButton />
+      {editing === "details" && <DetailsModal user={user} onClose={close} />}
+      {editing === "password" && <PasswordModal onClose={close} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  avatar: { padding: spacing.lg, borderRadius: radius.pill, backgroundColor: colors.primary[100] },
+  identity: { flex: 1 },
+});

@@ -11,6 +11,7 @@ export { default as DayCalendar } from "./DayCalendar";
 export { default as Dialog } from "./Dialog";
 export { default as DueLabel } from "./DueLabel";
 export { default as EmptyState } from "./EmptyState";
+export { default as ErrorBoundary } from "./ErrorBoundary";
 export { default as ErrorNotice } from "./ErrorNotice";
 export { default as ExportButton } from "./ExportButton";
 export { default as Fact } from "./Fact";

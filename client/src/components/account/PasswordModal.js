@@ -1,0 +1,41 @@
+// Changes the password, or sets a first one on an account that has only passkeys.
+
+import { useChangePassword } from "../../hooks/useAccount";
+import useForm from "../../hooks/useForm";
+import { CHECKS, KNOWN_PASSWORD, NEW_PASSWORD } from "../access/fields";
+import { Button, Dialog, ErrorNotice, TextField, useToast } from "../shared";
+
+export default function PasswordModal({ onClose }) {
+  const toast = useToast();
+  const change = useChangePassword();
+  const form = useForm({ currentPassword: "", password: "" }, { password: CHECKS.newPassword });
+
+  function onSuccess() {
+    toast("Password changed");
+    onClose();
+  }
+
+  function submit() {
+    const { currentPassword, password } = form.values;
+    if (!form.validate()) return;
+    change.mutate({ currentPassword: currentPassword || undefined, password }, { onSuccess });
+  }
+
+  return (
+    <Dialog
+      visible
+      title="Change password"
+      onDismiss={onClose}
+      actions={<Button title="Save password" loading={change.isPending} onPress={submit} />}
+    >
+      <TextField
+        {...KNOWN_PASSWORD}
+        {...form.field("currentPassword")}
+        label="Current password"
+        hint="Leave this empty if you have only ever used a passkey."
+      />
+      <TextField {...NEW_PASSWORD} {...form.field("password")} onSubmitEditing={submit} />
+      <ErrorNotice error={change.error} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,29 @@
+// The set-up screens, as entries for the navigator's table.
+
+import AddUnitsScreen from "../components/setup/AddUnitsScreen";
+import ArchivedItemsScreen from "../components/setup/ArchivedItemsScreen";
+import CatalogueRoomScreen from "../components/setup/CatalogueRoomScreen";
+import CatalogueScreen from "../components/setup/CatalogueScreen";
+import DevelopmentScreen from "../components/setup/DevelopmentScreen";
+import InvitesScreen from "../components/setup/InvitesScreen";
+import NewDevelopmentScreen from "../components/setup/NewDevelopmentScreen";
+import NewInviteScreen from "../components/setup/NewInviteScreen";
+import PeopleScreen from "../components/setup/PeopleScreen";
+import SetupScreen from "../components/setup/SetupScreen";
+import UnitsScreen from "../components/setup/UnitsScreen";
+
+const screen = (component, title, path) => ({ component, title, path, roles: ["staff"] });
+
+export const SETUP_SCREENS = {
+  Setup: screen(SetupScreen, "Setup", "setup"),
+  NewDevelopment: screen(NewDevelopmentScreen, "New development", "setup/new-development"),
+  Development: screen(DevelopmentScreen, "Settings", "setup/settings"),
+  Units: screen(UnitsScreen, "Units", "setup/units"),
+  AddUnits: screen(AddUnitsScreen, "Add units", "setup/units/add"),
+  Catalogue: screen(CatalogueScreen, "Defect catalogue", "setup/catalogue"),
+  CatalogueRoom: screen(CatalogueRoomScreen, "Catalogue room", "setup/catalogue/room"),
+  ArchivedItems: screen(ArchivedItemsScreen, "Archived items", "setup/catalogue/archived"),
+  Invites: screen(InvitesScreen, "Invites", "setup/invites"),
+  NewInvite: screen(NewInviteScreen, "Invite", "setup/invites/new"),
+  People: screen(PeopleScreen, "People with access", "setup/people"),
+};
