@@ -1,0 +1,105 @@
+// Edits a catalogue item, adds one to a room, or starts a new room with its first item.
+
+import { repairDaysProblem } from "handover-rules/setupInputs";
+import { countOf } from "handover-rules/wording";
+import useCatalogue from "../../hooks/useCatalogue";
+import { useSaveCatalogueItem } from "../../hooks/useSetup";
+import useSetupForm from "../../hooks/useSetupForm";
+import { Button, ErrorNotice, FilterPills, Stack, TextField, useToast } from "../shared";
+import FormModal from "./FormModal";
+import { missing, NAME_FIELD, NUMBER_FIELD } from "./setupWords";
+
+const WORDED = ["room", "category", "item"];
+const sameWords = (a, b) => a.trim().toLowerCase() === b.trim().toLowerCase();
+
+function titleOf({ id, room }) {
+  if (id) return "Edit item";
+  return room ? `New item in ${room}` : "New room";
+}
+
+export default function CatalogueItemModal({ site, item = {}, onDismiss }) {
+  const { developmentId, defaultRepairDays } = site;
+  const toast = useToast();
+  const catalogue = useCatalogue(developmentId).data ?? [];
+  const others = catalogue.filter(({ id }) => id !== item.id);
+  const categories = [...new Set(catalogue.map(({ category }) => category))];
+  const archiving = useSaveCatalogueItem();
+
+  const isListed = (values) =>
+    others.some((other) => WORDED.every((field) => sameWords(other[field], values[field])));
+  // "floor" joins "Floor" and does not start a second category.
+  const asListed = (field, values) =>
+    others.find((other) => sameWords(other[field], values[field]))?.[field] ?? values[field];
+
+  const form = useSetupForm(`catalogueItem:${developmentId}:${item.id ?? item.room ?? ""}`, {
+    initial: {
+      room: item.room ?? "",
+      category: item.category ?? "",
+      item: item.item ?? "",
+      repairDays: String(item.repairDays ?? ""),
+    },
+    check: (values) => ({
+      room: missing(values.room, "Enter the room's name."),
+      category: missing(values.category, "Choose or type a category."),
+      item: isListed(values)
+        ? "This item is already listed."
+        : missing(values.item, "Say what is wrong, such as Hollow tile."),
+      repairDays: values.repairDays && repairDaysProblem(values.repairDays),
+    }),
+    change: useSaveCatalogueItem(),
+    toRequest: (values) => ({
+      id: item.id,
+      developmentId,
+      room: asListed("room", values),
+      category: asListed("category", values),
+      item: values.item,
+      repairDays: values.repairDays ? Number(values.repairDays) : null,
+    }),
+    onSaved: () => finish("Item saved"),
+  });
+
+  function finish(words) {
+    toast(words);
+    onDismiss();
+  }
+
+  const archive = () =>
+    archiving.mutate({ id: item.id, archived: true }, { onSuccess: () => finish("Item archived") });
+
+  return (
+    <FormModal
+      form={form}
+      title={titleOf(item)}
+      extra={
+        item.id && (
+          <Button
+            variant="text"
+            title="Archive item"
+            loading={archiving.isPending}
+            onPress={archive}
+          />
+        )
+      }
+      onDismiss={onDismiss}
+    >
+      {!item.room && <TextField label="Room" {...NAME_FIELD} {...form.text("room")} />}
+      <Stack gap="sm">
+        <TextField label="Category" {...NAME_FIELD} {...form.text("category")} />
+        <FilterPills
+          wrap
+          label="Categories in use"
+          options={categories.map((value) => ({ value, label: value }))}
+          {...form.choice("category")}
+        />
+      </Stack>
+      <TextField label={item.room ? "Item" : "First item"} {...NAME_FIELD} {...form.text("item")} />
+      <TextField
+        label="Repair days"
+        hint={`Leave empty for the default of ${countOf(defaultRepairDays, "day")}.`}
+        {...NUMBER_FIELD}
+        {...form.text("repairDays")}
+      />
+      <ErrorNotice error={archiving.error} />
+    </FormModal>
+  );
+}

@@ -1,0 +1,7 @@
+// Adds another development.
+
+import NewDevelopmentForm from "./NewDevelopmentForm";
+
+export default function NewDevelopmentScreen({ navigation }) {
+  return <NewDevelopmentForm onCreated={navigation.goBack} />;
+}

@@ -1,0 +1,37 @@
+// Adds units one at a time. The block and level stay, ready for the next door along.
+
+import { unitPartProblems } from "handover-rules/unitRefs";
+import { useAddUnit } from "../../hooks/useSetup";
+import useSetupForm from "../../hooks/useSetupForm";
+import { TextField, useToast } from "../shared";
+import FormScreen from "./FormScreen";
+import { NUMBER_FIELD } from "./setupWords";
+
+export default function OneUnitForm({ developmentId, intro }) {
+  const toast = useToast();
+  const form = useSetupForm(`oneUnit:${developmentId}`, {
+    initial: { block: "", level: "", unitNo: "" },
+    check: unitPartProblems,
+    change: useAddUnit(),
+    toRequest: (parts) => ({ ...parts, developmentId, level: Number(parts.level) }),
+    onSaved({ ref }, { block, level }) {
+      toast(`${ref} added`);
+      form.edit({ block, level });
+    },
+  });
+
+  return (
+    <FormScreen form={form} action="Add unit" intro={intro}>
+      <TextField
+        label="Block"
+        placeholder="12A"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={4}
+        {...form.text("block")}
+      />
+      <TextField label="Level" placeholder="5" {...NUMBER_FIELD} {...form.text("level")} />
+      <TextField label="Unit number" placeholder="34" {...NUMBER_FIELD} {...form.text("unitNo")} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,55 @@
+// Everyone who has access to a development.
+
+import { useState } from "react";
+import { useMembers } from "../../hooks/useSetup";
+import { FilterPills, PagedList, Screen, SearchField } from "../shared";
+import inDevelopment from "./inDevelopment";
+import NoMatches from "./NoMatches";
+import PersonModal from "./PersonModal";
+import RowCard from "./RowCard";
+import { joinDetails, matching, placeOfPerson, ROLE_OPTIONS } from "./setupWords";
+
+const FILTERS = [{ value: "all", label: "All" }, ...ROLE_OPTIONS];
+
+const textOf = (person) =>
+  joinDetails(person.displayName, person.email, person.phone, placeOfPerson(person));
+
+function PeopleScreen({ site }) {
+  const query = useMembers(site.developmentId);
+  const [search, setSearch] = useState("");
+  const [filter, setFilter] = useState("all");
+  const [opened, setOpened] = useState(null);
+  const found = matching(query.data ?? [], search, textOf);
+  const inFilter = (value) => found.filter(({ role }) => value === "all" || role === value);
+
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        query={query}
+        items={inFilter(filter)}
+        renderItem={({ item }) => (
+          <RowCard
+            title={item.id === site.id ? `${item.displayName} (you)` : item.displayName}
+            detail={placeOfPerson(item)}
+            onPress={() => setOpened(item)}
+          />
+        )}
+        header={
+          <>
+            <SearchField label="Search people" value={search} onChangeText={setSearch} />
+            <FilterPills
+              label="Role"
+              options={FILTERS.map((each) => ({ ...each, count: inFilter(each.value).length }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </>
+        }
+        empty={<NoMatches />}
+      />
+      {opened && <PersonModal person={opened} onDismiss={() => setOpened(null)} />}
+    </Screen>
+  );
+}
+
+export default inDevelopment(PeopleScreen);

@@ -1,0 +1,60 @@
+// One member's contact details, and ending their access.
+
+import { useEndMembership } from "../../hooks/useSetup";
+import { Button, Dialog, ErrorNotice, Fact, Text, useConfirm, useToast } from "../shared";
+import { placeOfPerson } from "./setupWords";
+
+const CONSEQUENCES = {
+  owner: "They lose access to this unit at once. Its defects and bookings stay.",
+  contractor: "They lose access at once, and their unfinished jobs come back to you to assign.",
+  staff: "They lose access to this development at once. What they did stays on record.",
+};
+
+export default function PersonModal({ person, onDismiss }) {
+  const toast = useToast();
+  const [confirm, confirmDialog] = useConfirm();
+  const ending = useEndMembership();
+
+  async function end() {
+    const title = `End access for ${person.displayName}?`;
+    if (
+      !(await confirm({
+        title,
+        message: CONSEQUENCES[person.role],
+        confirmTitle: "End access",
+        danger: true,
+      }))
+    )
+      return;
+    ending.mutate(person.id, {
+      onSuccess() {
+        toast("Access ended");
+        onDismiss();
+      },
+    });
+  }
+
+  return (
+    <Dialog
+      visible
+      title={person.displayName}
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <Button variant="text" title="End access" loading={ending.isPending} onPress={end} />
+          <Button variant="grey" title="Done" onPress={onDismiss} />
+        </>
+      }
+    >
+      <Text variant="strong">{placeOfPerson(person)}</Text>
+      <Fact label="Email">
+        <Text selectable>{person.email}</Text>
+      </Fact>
+      <Fact label="Phone">
+        <Text selectable>{person.phone ?? "Not given"}</Text>
+      </Fact>
+      <ErrorNotice error={ending.error} />
+      {confirmDialog}
+    </Dialog>
+  );
+}

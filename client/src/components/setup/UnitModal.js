@@ -1,0 +1,56 @@
+// One unit: its own liability date, a way to invite its owner, and removal if it was a mistake.
+
+import { useNavigation } from "@react-navigation/native";
+import { formatDay } from "handover-rules/dates";
+import { useChangeUnit, useRemoveUnit } from "../../hooks/useSetup";
+import useSetupForm from "../../hooks/useSetupForm";
+import { Button, ErrorNotice, useConfirm } from "../shared";
+import FormModal from "./FormModal";
+import LiabilityField from "./LiabilityField";
+
+export default function UnitModal({ site, unit, onDismiss }) {
+  const navigation = useNavigation();
+  const [confirm, confirmDialog] = useConfirm();
+  const removal = useRemoveUnit();
+  const form = useSetupForm(`unit:${unit.id}`, {
+    initial: { liabilityEndsOn: unit.liabilityEndsOn },
+    change: useChangeUnit(unit.id),
+    onSaved: onDismiss,
+  });
+
+  async function remove() {
+    const message = "A unit can be removed only while it has no invite, booking or defect.";
+    if (
+      await confirm({ title: `Remove ${unit.ref}?`, message, confirmTitle: "Remove", danger: true })
+    ) {
+      removal.mutate(unit.id, { onSuccess: onDismiss });
+    }
+  }
+
+  function inviteOwner() {
+    onDismiss();
+    navigation.navigate("NewInvite", { role: "owner", unitId: unit.id });
+  }
+
+  const siteDate = site.liabilityEndsOn ? formatDay(site.liabilityEndsOn) : "not set";
+  return (
+    <FormModal
+      form={form}
+      title={unit.ref}
+      extra={
+        <Button variant="text" title="Remove unit" loading={removal.isPending} onPress={remove} />
+      }
+      onDismiss={onDismiss}
+    >
+      <Button variant="grey" icon="mail" title="Invite an owner" onPress={inviteOwner} />
+      <LiabilityField
+        site={site}
+        placeholder="Same as the development"
+        hint={`The development's date is ${siteDate}.`}
+        {...form.choice("liabilityEndsOn")}
+      />
+      <ErrorNotice error={removal.error} />
+      {confirmDialog}
+    </FormModal>
+  );
+}

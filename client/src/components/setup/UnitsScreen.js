@@ -1,0 +1,69 @@
+// Every unit of a development, with its handover status.
+
+import { HANDOVER_LABELS } from "handover-rules/bookings";
+import { formatDay } from "handover-rules/dates";
+import { countOf } from "handover-rules/wording";
+import { useState } from "react";
+import useUnits from "../../hooks/useUnits";
+import { Button, EmptyState, PagedList, Screen, SearchField, Text } from "../shared";
+import inDevelopment from "./inDevelopment";
+import NoMatches from "./NoMatches";
+import RowCard from "./RowCard";
+import { joinDetails, matching } from "./setupWords";
+import UnitModal from "./UnitModal";
+
+const detailOf = ({ handoverStatus, liabilityEndsOn }) =>
+  joinDetails(
+    HANDOVER_LABELS[handoverStatus],
+    liabilityEndsOn && `Liability ends ${formatDay(liabilityEndsOn)}`,
+  );
+
+function UnitsScreen({ site, navigation }) {
+  const query = useUnits(site.developmentId);
+  const [search, setSearch] = useState("");
+  const [opened, setOpened] = useState(null);
+  const units = query.data ?? [];
+  const shown = matching(units, search, ({ ref }) => ref);
+  const blocks = new Set(shown.map(({ block }) => block));
+
+  return (
+    <Screen
+      scroll={false}
+      footer={
+        <Button icon="plus" title="Add units" onPress={() => navigation.navigate("AddUnits")} />
+      }
+    >
+      <PagedList
+        query={query}
+        items={shown}
+        renderItem={({ item }) => (
+          <RowCard title={item.ref} detail={detailOf(item)} onPress={() => setOpened(item)} />
+        )}
+        header={
+          units.length > 0 && (
+            <>
+              <SearchField label="Search units" value={search} onChangeText={setSearch} />
+              <Text variant="small" tone="muted">
+                {`${countOf(shown.length, "unit")} in ${countOf(blocks.size, "block")}`}
+              </Text>
+            </>
+          )
+        }
+        empty={
+          units.length > 0 ? (
+            <NoMatches />
+          ) : (
+            <EmptyState
+              icon="home"
+              title="No units yet"
+              hint="Paste them from a spreadsheet, or add them by hand."
+            />
+          )
+        }
+      />
+      {opened && <UnitModal site={site} unit={opened} onDismiss={() => setOpened(null)} />}
+    </Screen>
+  );
+}
+
+export default inDevelopment(UnitsScreen);
