@@ -1,13 +1,32 @@
-// Listens for requests, on a database that is already open.
+// Listens for requests and runs scheduled work, on a database that is already open.
 
 const { once } = require("node:events");
+const { createServer } = require("node:http");
 const buildApp = require("./app");
-const { settings, publicOrigin } = require("./config/settings");
+const { settings } = require("./config/settings");
+const scheduledJobs = require("./services/cron");
+const { startScheduledWork } = require("./services/cron/runner");
 
+/** How long requests under way may take to finish, once the server is told to stop. */
+const GRACE_MS = 25_000;
+// Longer than a proxy keeps an idle connection, so that it never reuses one as it closes.
+const KEEP_ALIVE_MS = 125_000;
+
+async function finishRequests(server) {
+  const closed = once(server.close(), "close");
+  server.prependListener("request", (req, res) => res.setHeader("Connection", "close"));
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+  await closed;
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/** @returns a function that stops serving, once the work under way is done. */
 module.exports = async function serve() {
-  const server = buildApp().listen(settings.port, settings.host);
-  await once(server, "listening");
+  const stopScheduledWork = await startScheduledWork(scheduledJobs);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, buildApp());
+  await once(server.listen(settings.port, settings.host), "listening");
   settings.port = server.address().port;
-  console.log(`Handover is ready at ${publicOrigin()}`);
-  return server;
+  return () => Promise.all([finishRequests(server), stopScheduledWork()]);
 };

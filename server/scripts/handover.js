@@ -1,18 +1,17 @@
 #!/usr/bin/env node
 // The handover command.
 
-const logger = require("../config/logger");
-const { loadSettings } = require("../config/settings");
-const db = require("../database");
-const serve = require("../serve");
+const dotenv = require("dotenv");
+const { USAGE, readCommand } = require("./readCommand");
 
-async function start() {
-  logger.level = loadSettings().logLevel;
-  await db.open();
-  await serve();
+async function main() {
+  const command = readCommand(process.argv.slice(2));
+  if (command.name === "help") return console.log(USAGE);
+  dotenv.config({ quiet: true });
+  await require("./commands")(command);
 }
 
-start().catch((error) => {
+main().catch((error) => {
   console.error(error.message);
   process.exit(1);
 });

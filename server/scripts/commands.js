@@ -1,0 +1,64 @@
+// Carries out a command: opens the database, does the work, and serves if that is asked for.
+
+const { once } = require("node:events");
+const { setTimeout: sleep } = require("node:timers/promises");
+const logger = require("../config/logger");
+const { settings, loadSettings, publicOrigin } = require("../config/settings");
+const db = require("../database");
+const serve = require("../serve");
+const OperatorInviteService = require("../services/access/OperatorInviteService");
+const { listenForCommands, askServer } = require("./controlSocket");
+const tasks = require("./tasks");
+
+const BUSY_WAIT_MS = 30_000;
+
+async function serveUntilStopped() {
+  const stopped = Promise.race(["SIGTERM", "SIGINT"].map((signal) => once(process, signal)));
+  const stops = [await serve()];
+  if (db.embedded && !settings.inMemory) {
+    stops.push(await listenForCommands((name, input) => tasks[name](input)));
+  }
+  const firstStaffLink = await OperatorInviteService.firstStaffLink();
+  if (firstStaffLink) console.log(`Create the first staff account at ${firstStaffLink}`);
+  console.log(`Handover is ready at ${publicOrigin()}`);
+
+  await stopped;
+  // A terminal and npm each send a Ctrl-C, and the second must not cut the first short.
+  process.on("SIGINT", () => {}).on("SIGTERM", () => {});
+  await Promise.all(stops.map((stop) => stop()));
+}
+
+/** Does a task here if the database can be opened, or else in the server that has it open. */
+async function perform(name, input) {
+  const deadline = Date.now() + BUSY_WAIT_MS;
+  for (;;) {
+    try {
+      await db.connect();
+      return await tasks[name](input);
+    } catch (error) {
+      if (error.code !== "DATA_DIR_IN_USE" || Date.now() > deadline) throw error;
+    }
+    const output = await askServer(name, input);
+    if (output !== null) return output;
+    // The holder is another command, or a server that is still starting.
+    await sleep(250);
+  }
+}
+
+module.exports = async function runCommand({ name, input }) {
+  logger.level = loadSettings().logLevel;
+  const serves = name === "start" || name === "demo";
+  if (settings.inMemory && !serves) {
+    throw new Error("An in-memory database is only for the start and demo commands.");
+  }
+  try {
+    if (name === "start") await db.open();
+    else if (name === "demo")
+      console.log(await perform(name, { ...input, password: settings.demoPassword }));
+    else console.log(await perform(name, input));
+    // A demo that a running server filled has nothing left to serve.
+    if (serves && db.sequelize) await serveUntilStopped();
+  } finally {
+    await db.close();
+  }
+};
