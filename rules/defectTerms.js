@@ -35,6 +35,12 @@ const CLOSED_HOW_LABELS = {
 /** The category and item of a defect that the catalogue does not list. */
 const SOMETHING_ELSE = "Something else";
 
+/** The category and item of all common property feedback. */
+const COMMON_PROPERTY = "Common property";
+
+/** The dashboard's age bands, as the first and last day since lodging. */
+const AGE_BANDS = { "0-7": [0, 7], "8-30": [8, 30], "31+": [31, null] };
+
 module.exports = {
   STATUS_LABELS,
   SEVERITY_LABELS,
@@ -42,4 +48,6 @@ module.exports = {
   CLOSE_REASON_LABELS,
   CLOSED_HOW_LABELS,
   SOMETHING_ELSE,
+  COMMON_PROPERTY,
+  AGE_BANDS,
 };

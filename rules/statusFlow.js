@@ -13,6 +13,8 @@ const judge = (actor, { isCommon }) => actor === (isCommon ? "staff" : "owner");
 // `to` is absent where the status stays. `newRound` moves go back to the contractor.
 const ACTIONS = {
   assign: { by: staff, from: ["lodged", ...UNDER_REPAIR], to: "assigned" },
+  // Its contractor has left the development.
+  release: { by: staff, from: UNDER_REPAIR, to: "lodged" },
   start: { by: contractor, from: ["assigned"], to: "inProgress" },
   markDone: { by: contractor, from: ["inProgress"], to: "done" },
   cantDo: { by: contractor, from: UNDER_REPAIR },

@@ -29,8 +29,8 @@ exports.up = (run) =>
       level int,
       catalogue_item_id uuid REFERENCES catalogue_items,
       room text,
-      category text,
-      item text,
+      category text NOT NULL,
+      item text NOT NULL,
       location_note text NOT NULL,
       severity text CHECK (severity IN ('low', 'medium', 'high')),
       status text NOT NULL
@@ -42,6 +42,8 @@ exports.up = (run) =>
       blocked_reason text,
       lodged_by uuid NOT NULL REFERENCES users,
       lodged_at timestamptz NOT NULL,
+      -- lodged_at's day in the development's timezone.
+      lodged_on date NOT NULL,
       waiting_since timestamptz NOT NULL,
       reminded_at timestamptz,
       -- The day on which the contractor marked this round done.
@@ -52,12 +54,15 @@ exports.up = (run) =>
       contractor_note text,
       masked_common_area text,
       masked_room text,
-      masked_category text,
-      masked_item text,
+      masked_category text NOT NULL,
+      masked_item text NOT NULL,
       masked_note text NOT NULL,
       -- Orders the queue: the earliest target first, and closed cases last.
       due_on date GENERATED ALWAYS AS
         (CASE WHEN status = 'closed' THEN 'infinity' ELSE target_date END) STORED,
+      search_text text GENERATED ALWAYS AS
+        (lower(coalesce(unit_ref, common_area) || ' ' || coalesce(room, '') || ' ' || item || ' '
+          || location_note)) STORED,
       UNIQUE (development_id, case_number),
       CHECK (is_common = (unit_id IS NULL)),
       CHECK (NOT is_common OR severity IS NULL),

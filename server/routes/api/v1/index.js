@@ -20,4 +20,5 @@ module.exports = [
   require("./usualContractorRouter"),
   require("./calendarRouter"),
   require("./bookingsRouter"),
+  require("./inspectionsRouter"),
 ].flatMap((router) => router.routes);

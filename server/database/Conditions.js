@@ -1,0 +1,43 @@
+// Builds a WHERE clause in which every value is bound, never pasted.
+
+class Conditions {
+  bind = {};
+  #clauses = [];
+
+  /** Binds a value and returns its placeholder. */
+  value(value) {
+    const name = `v${Object.keys(this.bind).length}`;
+    this.bind[name] = value;
+    return `$${name}`;
+  }
+
+  add(clause) {
+    this.#clauses.push(`(${clause})`);
+    return this;
+  }
+
+  equals(column, value) {
+    return this.add(`${column} = ${this.value(value)}`);
+  }
+
+  /** A single id is compared with `=`, which lets an index on the column also give the order. */
+  oneOf(column, ids) {
+    if (ids.length === 1) return this.equals(column, ids[0]);
+    return this.add(`${column} = ANY(${this.value(ids)}::uuid[])`);
+  }
+
+  /** SQL that is true when the lower-case `text` holds every word of `search`. */
+  holdsWords(text, search) {
+    const literal = (word) => word.replace(/[\\%_]/g, "\\$&");
+    return search
+      .split(/\s+/)
+      .map((word) => `${text} LIKE lower(${this.value(`%${literal(word)}%`)})`)
+      .join(" AND ");
+  }
+
+  toString() {
+    return this.#clauses.join(" AND ");
+  }
+}
+
+module.exports = Conditions;

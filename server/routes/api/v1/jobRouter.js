@@ -1,0 +1,44 @@
+// A contractor's jobs and schedule.
+
+const { z } = require("zod");
+const JobSerializer = require("../../../serializers/JobSerializer");
+const JobService = require("../../../services/defects/JobService");
+const { notesOf, requireCase } = require("../../caseReplies");
+const { filters } = require("../../defectSchemas");
+const { byId, paging } = require("../../fields");
+const { guardedRouter } = require("../../guardedRouter");
+const sendCsv = require("../../sendCsv");
+
+const router = guardedRouter();
+const roles = ["contractor"];
+
+const jobFilters = filters
+  .pick({ developmentId: true, block: true, q: true })
+  .extend({ status: z.enum(["open", "closed"]).optional(), ...paging });
+
+router.get(
+  "/jobs",
+  { summary: "List your jobs by visit, then target", roles, query: jobFilters },
+  async ({ caller, query }) => {
+    const { rows, nextCursor } = await JobService.page(caller, query);
+    const jobs = rows.map((job) => JobSerializer.job(job, caller));
+    return { jobs, notes: await notesOf(rows), nextCursor };
+  },
+);
+
+router.get(
+  "/jobs/:id",
+  { summary: "Get one of your jobs", roles, params: byId },
+  ({ caller, params }) => requireCase(caller, params.id),
+);
+
+router.get(
+  "/exports/schedule.csv",
+  { summary: "Export your schedule: unit, date and time", roles },
+  async ({ caller }, res) => {
+    const rows = JobSerializer.schedule(await JobService.schedule(caller));
+    await sendCsv(res, "schedule.csv", JobSerializer.SCHEDULE_COLUMNS, [rows]);
+  },
+);
+
+module.exports = router;

@@ -1,0 +1,61 @@
+// Photos and signatures: upload, a signed URL, and the file behind it.
+
+const { z } = require("zod");
+const { settings } = require("../../../config/settings");
+const { notFound } = require("../../../errors");
+const readImage = require("../../../middleware/readImage");
+const Caller = require("../../../services/Caller");
+const { linksFor, isLiveLink } = require("../../../services/media/mediaLinks");
+const MediaService = require("../../../services/media/MediaService");
+const MediaStore = require("../../../services/media/MediaStore");
+const { id } = require("../../fields");
+const { EVERY_ROLE, guardedRouter } = require("../../guardedRouter");
+
+const router = guardedRouter();
+
+router.post(
+  "/media",
+  {
+    summary: "Upload a JPEG, PNG or WebP image as the multipart field `file`",
+    roles: EVERY_ROLE,
+    before: [readImage],
+    status: 201,
+  },
+  async ({ caller, req }) => ({ storageKey: await MediaService.upload(caller, req.file.buffer) }),
+);
+
+router.get(
+  "/media/:key",
+  {
+    summary: "Get short-lived URLs for an image",
+    roles: EVERY_ROLE,
+    params: z.object({ key: id }),
+  },
+  async ({ caller, params }) => {
+    await MediaService.requireAccess(caller, params.key);
+    const { url, thumbnailUrl, expires } = linksFor(params.key, caller.id);
+    return { url, thumbnailUrl, expiresAt: new Date(expires * 1000) };
+  },
+);
+
+router.get(
+  "/media/:key/:size",
+  {
+    summary: "Download an image by its signed URL",
+    roles: "public",
+    params: z.object({ key: id, size: z.enum(MediaStore.SIZES) }),
+    query: z.object({ user: id, expires: z.coerce.number().int(), signature: z.string() }),
+  },
+  async ({ params: { key, size }, query }, res) => {
+    if (!isLiveLink(key, query)) throw notFound("photo");
+    await MediaService.requireAccess(await Caller.ofUser(query.user), key);
+    const options = { root: settings.mediaDir, cacheControl: false, lastModified: false };
+    await new Promise((resolve, reject) => {
+      res.sendFile(MediaStore.nameOf(key, size), options, (error) =>
+        error && error.code !== "ECONNABORTED" ? reject(error) : resolve(res.end()),
+      );
+    });
+  },
+);
+
+module.exports = router;

@@ -1,0 +1,29 @@
+// The reply about one case, as its reader may see it now. It is null-valued when they may not.
+
+const { notFound } = require("../errors");
+const DefectSerializer = require("../serializers/DefectSerializer");
+const JobSerializer = require("../serializers/JobSerializer");
+const DefectService = require("../services/defects/DefectService");
+const JobService = require("../services/defects/JobService");
+
+const notesOf = async (jobs) => (await JobService.notesOf(jobs)).map(JobSerializer.note);
+
+async function jobReply(job, caller) {
+  if (!job) return { job: null, notes: [] };
+  return { job: JobSerializer.job(job, caller), notes: await notesOf([job]) };
+}
+
+async function caseReply(caller, id) {
+  if (caller.role === "contractor") return jobReply(await JobService.find(caller, id), caller);
+  const defect = await DefectService.find(caller, id);
+  return { defect: defect && DefectSerializer.detail(defect, caller) };
+}
+
+/** As `caseReply`, but a case out of reach is a 404. */
+async function requireCase(caller, id) {
+  const reply = await caseReply(caller, id);
+  if (reply.defect ?? reply.job) return reply;
+  throw notFound("job" in reply ? "job" : "case");
+}
+
+module.exports = { notesOf, jobReply, caseReply, requireCase };

@@ -1,0 +1,103 @@
+// What owners and staff receive of a defect.
+
+const { todayIn } = require("../../rules/dates");
+const { waitingOn } = require("../../rules/statusFlow");
+const { daysRemaining, isOverdue } = require("../../rules/targets");
+const PhotoSerializer = require("./PhotoSerializer");
+const pick = require("./pick");
+
+const OWNER_FIELDS = [
+  "id",
+  "caseNumber",
+  "developmentId",
+  "unitId",
+  "unitRef",
+  "isCommon",
+  "commonArea",
+  "level",
+  "catalogueItemId",
+  "room",
+  "category",
+  "item",
+  "locationNote",
+  "severity",
+  "status",
+  "round",
+  "contractorId",
+  "targetDate",
+  "visitAt",
+  "lodgedAt",
+  "closedAt",
+  "closedHow",
+  "waitingSince",
+  "blockedReason",
+  "afterLiability",
+];
+const FIELDS = {
+  owner: OWNER_FIELDS,
+  staff: [...OWNER_FIELDS, "contractorName", "contractorNote"],
+};
+
+const ENTRY_FIELDS = ["id", "action", "fromStatus", "toStatus", "round", "actorRole"];
+const OWNER_DETAIL = ["targetDate", "visitAt", "closedHow", "reason", "withheld"];
+const EXPLAINED_TO_OWNER = ["reject", "close", "withdraw", "reopen", "setTarget"];
+
+const ENTRY_EXTRAS = {
+  staff: (entry) => ({
+    ...pick(entry, ["note", "actorId", "actorName"]),
+    detail: entry.detail ?? {},
+  }),
+  owner: ({ action, note, detail }) => ({
+    note: EXPLAINED_TO_OWNER.includes(action) ? note : null,
+    detail: pick(detail ?? {}, OWNER_DETAIL),
+  }),
+};
+
+const timelineFor = (role, entries) =>
+  entries
+    .filter(({ action }) => role === "staff" || action !== "chase")
+    .map((entry) => ({
+      ...pick(entry, ENTRY_FIELDS),
+      ...ENTRY_EXTRAS[role](entry),
+      at: new Date(entry.at),
+    }));
+
+/** The first before photo and the latest round's first after photo. */
+function keyPhotos(photos) {
+  const afters = photos.filter(({ phase }) => phase === "after");
+  const latest = afters.find(({ round }) => round === afters.at(-1).round);
+  return [photos.find(({ phase }) => phase === "before"), latest].filter(Boolean);
+}
+
+/** A function that gives a defect's own fields and those worked out from today's date. */
+function summariser(caller) {
+  const days = new Map(caller.memberships.map(({ timezone }) => [timezone, todayIn(timezone)]));
+  return (defect, photos) => {
+    const { timezone } = caller.siteOf(defect.developmentId);
+    const today = days.get(timezone);
+    return Object.assign(pick(defect, FIELDS[caller.role]), {
+      timezone,
+      daysRemaining: daysRemaining(defect.targetDate, today),
+      overdue: isOverdue(defect, today),
+      waitingOn: waitingOn(defect),
+      photos: photos.map((photo) => ({
+        ...PhotoSerializer.forReader(photo, caller),
+        withheld: photo.withheld,
+      })),
+    });
+  };
+}
+
+class DefectSerializer {
+  static rows(defects, caller) {
+    const summarise = summariser(caller);
+    return defects.map((defect) => summarise(defect, keyPhotos(defect.photos ?? [])));
+  }
+
+  static detail(defect, caller) {
+    const timeline = timelineFor(caller.role, defect.timeline);
+    return { ...summariser(caller)(defect, defect.photos ?? []), timeline };
+  }
+}
+
+module.exports = DefectSerializer;

@@ -1,0 +1,52 @@
+// The one serializer of what a contractor receives.
+
+const { dayOf, timeOf } = require("../../rules/dates");
+const { placeOf } = require("../../rules/unitRefs");
+const PhotoSerializer = require("./PhotoSerializer");
+const pick = require("./pick");
+
+const JOB_FIELDS = [
+  "id",
+  "caseNumber",
+  "developmentName",
+  "timezone",
+  "unitRef",
+  "commonArea",
+  "level",
+  "room",
+  "locationNote",
+  "category",
+  "item",
+  "status",
+  "round",
+  "targetDate",
+  "visitAt",
+];
+const NOTE_FIELDS = ["id", "defectId", "round", "kind", "at"];
+
+class JobSerializer {
+  static SCHEDULE_COLUMNS = ["unit", "date", "time"];
+
+  static job(job, caller) {
+    const photos = job.photos.map((photo) => PhotoSerializer.forReader(photo, caller));
+    return { ...pick(job, JOB_FIELDS), photos };
+  }
+
+  static note(note) {
+    return { ...pick(note, NOTE_FIELDS), text: note.maskedText };
+  }
+
+  /** Rows under SCHEDULE_COLUMNS, by date, then time, then unit. */
+  static schedule(stops) {
+    const orderOf = ([unit, date, time]) => `${date} ${time || "24:00"} ${unit}`;
+    return stops
+      .map(({ visitAt, targetDate, timezone, ...place }) =>
+        visitAt
+          ? [placeOf(place), dayOf(visitAt, timezone), timeOf(visitAt, timezone)]
+          : [placeOf(place), targetDate, ""],
+      )
+      .sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
+  }
+}
+
+module.exports = JobSerializer;

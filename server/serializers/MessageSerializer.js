@@ -1,0 +1,91 @@
+// Words each kind of message, for one case and for several.
+
+const { KIND_LABELS } = require("../../rules/bookings");
+const { formatDay, formatInstant } = require("../../rules/dates");
+const { CANT_DO_LABELS } = require("../../rules/defectTerms");
+const { DUE_SOON_DAYS } = require("../../rules/targets");
+const { placeOf } = require("../../rules/unitRefs");
+const { countOf } = require("../../rules/wording");
+
+const visitOf = ({ detail, timezone }) =>
+  detail.visitAt ? `is set for ${formatInstant(detail.visitAt, timezone)}` : "is cancelled";
+
+// Kinds that can happen twice to one case give no figure, since it would count events, not cases.
+const WORDING = {
+  lodged: {
+    one: (m) => `New defect: ${m.subject}.`,
+    many: (m) => `${countOf(m.count, "new defect")} lodged at ${m.scope}.`,
+  },
+  assigned: {
+    one: (m) => `New job: ${m.subject}.`,
+    many: (m) => `${countOf(m.count, "new job")} at ${m.scope}.`,
+  },
+  removed: { many: (m) => `${countOf(m.count, "job")} at ${m.scope} went to another contractor.` },
+  unassigned: {
+    one: (m) => `${m.subject} needs a contractor.`,
+    many: (m) => `${countOf(m.count, "case")} at ${m.scope} need a contractor.`,
+  },
+  cantDo: {
+    one: (m) =>
+      `The contractor can't do ${m.subject}: ${CANT_DO_LABELS[m.detail.reason].toLowerCase()}.`,
+    many: (m) => `Contractors can't do several jobs at ${m.scope}.`,
+  },
+  done: {
+    one: (m) => `${m.subject} is marked done. Check it, then confirm or reject.`,
+    many: (m) => `${countOf(m.count, "repair")} at ${m.scope} are ready for you to check.`,
+  },
+  reminder: {
+    one: (m) => `Reminder: ${m.subject} is waiting for you to confirm or reject.`,
+    many: (m) => `Reminder: repairs at ${m.scope} are waiting for you to confirm or reject.`,
+  },
+  returned: {
+    one: (m) => `${m.subject} came back for rework.`,
+    many: (m) => `Several jobs at ${m.scope} came back for rework. Open each to see why.`,
+  },
+  chase: {
+    one: (m) => `Staff are chasing ${m.subject}.`,
+    many: (m) => `Staff are chasing several of your jobs at ${m.scope}.`,
+  },
+  visit: {
+    one: (m) => `The visit for ${m.subject} ${visitOf(m)}.`,
+    many: (m) => `Visits have changed at ${m.scope}. The latest ${visitOf(m)}.`,
+  },
+  target: {
+    one: (m) => `The target for ${m.subject} is now ${formatDay(m.detail.targetDate)}.`,
+    many: (m) => `Several repairs at ${m.scope} have new targets.`,
+  },
+  closed: {
+    one: (m) => `${m.subject} was closed by staff.`,
+    many: (m) => `${countOf(m.count, "case")} at ${m.scope} were closed by staff.`,
+  },
+  reopened: {
+    one: (m) => `${m.subject} was reopened by staff.`,
+    many: (m) => `${countOf(m.count, "case")} at ${m.scope} were reopened by staff.`,
+  },
+  booking: {
+    many: ({ scope, timezone, detail: { kind, status, startsAt } }) =>
+      `${KIND_LABELS[kind]} for ${scope}: staff ${status} ${formatInstant(startsAt, timezone)}.`,
+  },
+  digest: {
+    many: ({ scope, detail }) =>
+      `Your jobs at ${scope}: ${detail.overdue} overdue, ${detail.dueSoon} due within ${DUE_SOON_DAYS} days.`,
+  },
+};
+
+function textOf(message, timezone) {
+  const { kind, defectId, item, caseNumber, unitRef, developmentName, note } = message;
+  const { one, many } = WORDING[kind];
+  if (!defectId) return many({ ...message, timezone, scope: unitRef ?? developmentName });
+  const subject = `${item} at ${placeOf(message)} (case ${caseNumber})`;
+  return one({ ...message, timezone, subject }) + (note ? ` “${note}”` : "");
+}
+
+class MessageSerializer {
+  static forRecipient(message, caller) {
+    const { id, kind, defectId, developmentId, at, readAt } = message;
+    const text = textOf(message, caller.siteOf(developmentId).timezone);
+    return { id, kind, text, defectId, developmentId, at, readAt };
+  }
+}
+
+module.exports = MessageSerializer;

@@ -1,0 +1,61 @@
+// A development's live figures. Nothing is cached, and each uses the queue's own filters.
+
+const db = require("../../database");
+const BookingService = require("../bookings/BookingService");
+const DefectService = require("../defects/DefectService");
+
+const BOOKING_DAYS = 14;
+
+const CONTRACTOR_FIGURES = {
+  open: { status: "open" },
+  overdue: { overdue: true },
+  doneByTarget: { doneByTarget: true },
+  fixedFirstTime: { fixedFirstTime: true },
+};
+
+class DashboardService {
+  static async overview(caller, developmentId) {
+    const { timezone } = caller.siteOf(developmentId);
+    const units = await db.row(
+      `SELECT count(*) FILTER (WHERE handover_status <> 'pending')::int AS units_handed_over,
+         count(*)::int AS units_total
+       FROM units WHERE development_id = $developmentId`,
+      { developmentId },
+    );
+    const [{ counts }] = await DefectService.tally(caller, { developmentId, status: "open" }, [
+      {},
+      { overdue: true },
+    ]);
+    const [openDefects, overdue] = counts;
+    const bookingsPerDay = await BookingService.countsPerDay(developmentId, timezone, BOOKING_DAYS);
+    return { ...units, openDefects, overdue, bookingsPerDay };
+  }
+
+  /** A row for each current contractor, and each former one who still has cases to their name. */
+  static async contractorFigures(caller, developmentId) {
+    const figures = Object.values(CONTRACTOR_FIGURES);
+    const tallies = await DefectService.tally(
+      caller,
+      { developmentId },
+      figures,
+      "d.contractor_id",
+    );
+    const countsOf = new Map(tallies.map(({ key, counts }) => [key, counts]));
+    const contractors = await db.rows(
+      `SELECT id AS contractor_id, coalesce(company_name, display_name) AS contractor_name FROM users
+       WHERE role = 'contractor' AND id IN (
+         SELECT user_id FROM memberships
+         WHERE development_id = $developmentId AND unit_id IS NULL
+           AND (ended_at IS NULL OR user_id = ANY($withCases::uuid[])))
+       ORDER BY 2`,
+      { developmentId, withCases: [...countsOf.keys()] },
+    );
+    return contractors.map((contractor) => {
+      const counts = countsOf.get(contractor.contractorId);
+      const named = Object.keys(CONTRACTOR_FIGURES).map((name, i) => [name, counts?.[i] ?? 0]);
+      return { ...contractor, ...Object.fromEntries(named) };
+    });
+  }
+}
+
+module.exports = DashboardService;

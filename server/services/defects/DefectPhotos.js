@@ -1,0 +1,61 @@
+// Writes the rows that tie uploaded images to a defect.
+
+const db = require("../../database");
+const { insertRecords } = require("../../database/records");
+const { notFound } = require("../../errors");
+const MediaService = require("../media/MediaService");
+
+const LODGED = "defect_id = $defectId AND phase = 'before' AND round = 1 AND removed_at IS NULL";
+
+class DefectPhotos {
+  /** Only a fresh upload of the caller's own can be added, so no photo is proof twice. */
+  static async add(caller, { id: defectId, round }, phase, keys) {
+    await MediaService.attach(caller, keys);
+    const takenAt = new Date();
+    await insertRecords(
+      "photos",
+      keys.map((storageKey, position) => ({
+        defectId,
+        phase,
+        round,
+        position,
+        storageKey,
+        takenAt,
+      })),
+    );
+  }
+
+  /** The keys of the photos that the defect was lodged with, as corrected since. */
+  static async lodgedKeys(defectId) {
+    const photos = await db.rows(
+      `SELECT storage_key FROM photos WHERE ${LODGED} ORDER BY position`,
+      {
+        defectId,
+      },
+    );
+    return photos.map(({ storageKey }) => storageKey);
+  }
+
+  /** Makes `keys`, some kept from `earlierKeys` and some new, the defect's lodged photos. */
+  static async replaceLodged(caller, defectId, earlierKeys, keys) {
+    const added = keys.filter((key) => !earlierKeys.includes(key));
+    await DefectPhotos.add(caller, { id: defectId, round: 1 }, "before", added);
+    await db.rows(
+      `UPDATE photos SET position = coalesce(array_position($keys::uuid[], storage_key), position),
+         removed_at = CASE WHEN storage_key <> ALL($keys::uuid[]) THEN now() END
+       WHERE ${LODGED}`,
+      { defectId, keys },
+    );
+  }
+
+  static async setWithheld(defectId, storageKey, withheld) {
+    const found = await db.row(
+      `UPDATE photos SET withheld = $withheld
+       WHERE defect_id = $defectId AND storage_key = $storageKey RETURNING id`,
+      { defectId, storageKey, withheld },
+    );
+    if (!found) throw notFound("photo");
+  }
+}
+
+module.exports = DefectPhotos;

@@ -1,0 +1,120 @@
+// Reading defects, for owners and staff.
+
+const { z } = require("zod");
+const db = require("../../database");
+const { readCursor, pageOf } = require("../../database/cursors");
+const { AFTER_LIABILITY, filterClause, matching } = require("./defectFilters");
+
+const ORDER = "d.due_on, d.case_number, d.development_id";
+const SORT_KEY = z.tuple([
+  z.union([z.literal("infinity"), z.iso.date().startsWith("2")]),
+  z.int32(),
+  z.guid(),
+]);
+
+const sortKeyOf = ({ status, targetDate, caseNumber, developmentId }) => [
+  status === "closed" ? "infinity" : targetDate,
+  caseNumber,
+  developmentId,
+];
+
+const KEY = "d.id, d.status, d.target_date, d.case_number, d.development_id";
+
+const FIELDS = `${KEY}, d.is_common, d.unit_id, d.unit_ref, d.common_area, d.level,
+  d.catalogue_item_id, d.room, d.category, d.item, d.location_note, d.severity, d.round,
+  d.contractor_id, d.visit_at, d.blocked_reason, d.lodged_at, d.waiting_since, d.closed_at,
+  d.closed_how, d.contractor_note,
+  (${AFTER_LIABILITY}) IS TRUE AS after_liability,
+  (SELECT coalesce(company_name, display_name) FROM users WHERE id = d.contractor_id)
+    AS contractor_name`;
+
+const PHOTOS = `(
+  SELECT json_agg(json_build_object(
+      'storageKey', storage_key, 'phase', phase, 'round', round, 'withheld', withheld)
+    ORDER BY round, phase DESC, position)
+  FROM photos WHERE defect_id = d.id AND removed_at IS NULL) AS photos`;
+
+const TIMELINE = `(
+  SELECT json_agg(json_build_object(
+      'id', a.id, 'action', a.action, 'fromStatus', a.from_status, 'toStatus', a.to_status,
+      'round', a.round, 'note', a.note, 'detail', a.detail, 'at', a.at, 'actorRole', a.actor_role,
+      'actorId', a.actor_id, 'actorName', (SELECT display_name FROM users WHERE id = a.actor_id))
+    ORDER BY a.seq)
+  FROM audit_entries a WHERE a.defect_id = d.id) AS timeline`;
+
+async function readPage(fields, caller, { limit, cursor, ...filters }) {
+  const where = matching(caller, filters);
+  if (cursor) {
+    const key = readCursor(cursor, SORT_KEY).map((part) => where.value(part));
+    where.add(`(${ORDER}) > (${key})`);
+  }
+  const fetched = await db.rows(
+    `SELECT ${fields} FROM defects d WHERE ${where} ORDER BY ${ORDER} LIMIT ${limit + 1}`,
+    where.bind,
+  );
+  return pageOf(fetched, limit, sortKeyOf);
+}
+
+class DefectService {
+  /** One page, most urgent first and closed cases last. */
+  static page(caller, query) {
+    return readPage(`${FIELDS}, ${PHOTOS}`, caller, query);
+  }
+
+  /** The same page with ids alone, for acting on all that match. */
+  static pageOfIds(caller, query) {
+    return readPage(KEY, caller, query);
+  }
+
+  /**
+   * Every match, a batch at a time, without photos. The order is by case number, which no move
+   * changes, so a case is neither missed nor repeated while others work.
+   */
+  static async *inBatches(caller, filters, size) {
+    for (let last = 0; ;) {
+      const where = matching(caller, filters);
+      where.add(`d.case_number > ${where.value(last)}`);
+      const rows = await db.rows(
+        `SELECT ${FIELDS} FROM defects d WHERE ${where} ORDER BY d.case_number LIMIT ${size}`,
+        where.bind,
+      );
+      yield rows;
+      if (rows.length < size) return;
+      last = rows.at(-1).caseNumber;
+    }
+  }
+
+  static async count(caller, filters) {
+    const where = matching(caller, filters);
+    const sql = `SELECT count(*)::int FROM defects d WHERE ${where}`;
+    return (await db.row(sql, where.bind)).count;
+  }
+
+  /**
+   * Within one development's `filters`, counts each of the `figures` (a list of further filters)
+   * in one pass. Gives a row `{ counts }`, or one `{ key, counts }` for each value of `groupBy`.
+   */
+  static tally(caller, filters, figures, groupBy) {
+    const where = matching(caller, filters);
+    const sites = [caller.siteOf(filters.developmentId)];
+    const counts = figures.map(
+      (figure) => `count(*) FILTER (WHERE ${filterClause(where, sites, figure)})`,
+    );
+    return db.rows(
+      `SELECT ${groupBy ?? "NULL"} AS key, json_build_array(${counts}) AS counts
+       FROM defects d WHERE ${where} ${groupBy ? "GROUP BY 1" : ""}`,
+      where.bind,
+    );
+  }
+
+  /** One defect with its photos and timeline, or null if the caller cannot reach it. */
+  static async find(caller, id) {
+    const defect = await db.row(
+      `SELECT ${FIELDS}, ${PHOTOS}, ${TIMELINE} FROM defects d WHERE d.id = $id`,
+      { id },
+    );
+    return defect && caller.reaches(defect) ? defect : null;
+  }
+}
+
+module.exports = DefectService;

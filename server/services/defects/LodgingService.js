@@ -1,0 +1,83 @@
+// Lodging a defect in a unit, or feedback on common property.
+
+const { dayOf } = require("../../../rules/dates");
+const { COMMON_PROPERTY } = require("../../../rules/defectTerms");
+const { targetDateFor } = require("../../../rules/targets");
+const db = require("../../database");
+const { insertRecords } = require("../../database/records");
+const { conflict, forbidden, notFound } = require("../../errors");
+const announce = require("../messages/announce");
+const auditEntry = require("./auditEntry");
+const DefectPhotos = require("./DefectPhotos");
+const { describeDefect, requireDescription } = require("./describeDefect");
+const { maskedCopy } = require("./maskedCopy");
+const once = require("./once");
+const OwnerNameService = require("./OwnerNameService");
+
+async function inUnit(caller, request) {
+  // The share lock makes a sign-off or a change of owner wait for this defect.
+  const unit = await db.row(
+    `SELECT id AS unit_id, development_id, ref AS unit_ref, block, level
+     FROM units WHERE id = $unitId FOR SHARE`,
+    { unitId: request.unitId },
+  );
+  if (!unit || !caller.reaches(unit)) throw notFound("unit");
+  const description = await describeDefect(unit.developmentId, request);
+  return { ...unit, ...description, isCommon: false, severity: request.severity };
+}
+
+function onCommonProperty(caller, { developmentId, commonArea, level }) {
+  if (caller.role !== "staff") throw forbidden("Only staff can lodge common property feedback.");
+  caller.siteOf(developmentId);
+  const description = { category: COMMON_PROPERTY, item: COMMON_PROPERTY };
+  return { developmentId, commonArea, level, ...description, isCommon: true, unitId: null };
+}
+
+async function lodge(caller, request) {
+  const { repairDays, ...subject } = request.isCommon
+    ? onCommonProperty(caller, request)
+    : await inUnit(caller, request);
+  const wording = { ...subject, locationNote: request.locationNote };
+  requireDescription(wording);
+  const maskerOf = await OwnerNameService.maskers([subject.unitId]);
+
+  const { caseNumber, timezone, defaultRepairDays } = await db.row(
+    `UPDATE developments SET last_case_number = last_case_number + 1 WHERE id = $id
+     RETURNING last_case_number AS case_number, timezone, default_repair_days`,
+    { id: subject.developmentId },
+  );
+  const now = new Date();
+  const defect = {
+    id: request.id,
+    caseNumber,
+    ...wording,
+    ...maskedCopy(wording, maskerOf(subject.unitId)),
+    status: "lodged",
+    round: 1,
+    targetDate: targetDateFor(now, repairDays ?? defaultRepairDays, timezone),
+    lodgedBy: caller.id,
+    lodgedAt: now,
+    lodgedOn: dayOf(now, timezone),
+    waitingSince: now,
+  };
+  const [saved] = await insertRecords(
+    "defects",
+    [defect],
+    "ON CONFLICT (id) DO NOTHING RETURNING id",
+  );
+  if (!saved) throw conflict("idTaken", "That id is already in use. Send a new one.");
+
+  await DefectPhotos.add(caller, defect, "before", request.photoKeys);
+  const entry = { action: "lodge", detail: { targetDate: defect.targetDate } };
+  await insertRecords("audit_entries", [auditEntry(caller, defect, now, entry)]);
+  await announce([{ to: "staff", kind: "lodged", defect }], { actorId: caller.id });
+}
+
+class LodgingService {
+  /** Lodges a defect. The sender's repeat of its `id` changes nothing more. */
+  static lodge(caller, request) {
+    return once(caller, request.id, "lodge", () => lodge(caller, request));
+  }
+}
+
+module.exports = LodgingService;

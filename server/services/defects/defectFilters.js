@@ -1,0 +1,107 @@
+// The queue's filters as SQL on `defects d`. Lists, counts, exports and the dashboard all use them,
+// so a figure always equals the list that it opens.
+
+const { addDays, todayIn } = require("../../../rules/dates");
+const { AGE_BANDS } = require("../../../rules/defectTerms");
+const { DUE_SOON_DAYS } = require("../../../rules/targets");
+const Conditions = require("../../database/Conditions");
+
+// Openness is said through due_on, because that is what the indexes are ordered by.
+const IS_OPEN = "d.due_on < 'infinity'";
+const UNDER_REPAIR = "d.status IN ('assigned', 'inProgress')";
+
+const STATUS_GROUPS = {
+  open: IS_OPEN,
+  underRepair: `${IS_OPEN} AND ${UNDER_REPAIR}`,
+  closed: "d.due_on = 'infinity'",
+};
+
+const WAITING_ON = {
+  staff: "d.status = 'lodged' OR d.blocked_reason IS NOT NULL OR d.status = 'done' AND d.is_common",
+  contractor: `${UNDER_REPAIR} AND d.blocked_reason IS NULL`,
+  owner: "d.status = 'done' AND NOT d.is_common",
+};
+
+const AFTER_LIABILITY = `d.lodged_on > coalesce(
+  (SELECT liability_ends_on FROM units WHERE id = d.unit_id),
+  (SELECT liability_ends_on FROM developments WHERE id = d.development_id))`;
+
+const COLUMNS = {
+  unitId: "d.unit_id",
+  block: "d.block",
+  room: "d.room",
+  category: "d.category",
+  contractorId: "d.contractor_id",
+};
+
+// Each takes `day`, which gives the SQL for today plus a number of days.
+const FLAGS = {
+  overdue: (day) => `d.due_on < ${day(0)}`,
+  dueSoon: (day) => `d.due_on BETWEEN ${day(0)} AND ${day(DUE_SOON_DAYS)}`,
+  rework: () => "d.round > 1",
+  isCommon: () => "d.is_common",
+  cantDo: () => "d.blocked_reason IS NOT NULL",
+  afterLiability: () => AFTER_LIABILITY,
+  doneByTarget: () => "d.done_on <= d.target_date",
+  fixedFirstTime: () => `${STATUS_GROUPS.closed} AND d.round = 1 AND d.done_on IS NOT NULL`,
+};
+
+function searchClause(where, search) {
+  const [, prefix, number] = /^(case\s*#?|#)?\s*(\d{1,9})$/i.exec(search) ?? [];
+  if (!number) return where.holdsWords("d.search_text", search);
+  const isCase = `d.case_number = ${where.value(Number(number))}`;
+  // One or two digits are in nearly every unit ref, and would bury the case.
+  if (prefix || number.length < 3) return isCase;
+  return `${isCase} OR ${where.holdsWords("d.search_text", number)}`;
+}
+
+function dayIn(where, sites) {
+  return (offset) => {
+    const sql = ({ timezone }) => `${where.value(addDays(todayIn(timezone), offset))}::date`;
+    if (sites.length === 0) return "NULL::date";
+    if (sites.every(({ timezone }) => timezone === sites[0].timezone)) return sql(sites[0]);
+    const cases = sites.map((site) => `WHEN ${where.value(site.developmentId)} THEN ${sql(site)}`);
+    return `CASE d.development_id ${cases.join(" ")} END`;
+  };
+}
+
+/** SQL that is true for the defects that pass `filters`. Its values are bound in `where`. */
+function filterClause(where, sites, filters) {
+  const { status, waitingOn, age, q } = filters;
+  const day = dayIn(where, sites);
+  const clauses = [];
+  for (const [name, column] of Object.entries(COLUMNS)) {
+    if (filters[name]) clauses.push(`${column} = ${where.value(filters[name])}`);
+  }
+  for (const [name, sql] of Object.entries(FLAGS)) {
+    if (name in filters) clauses.push(filters[name] ? sql(day) : `(${sql(day)}) IS NOT TRUE`);
+  }
+  if (status) {
+    clauses.push(STATUS_GROUPS[status] ?? `${IS_OPEN} AND d.status = ${where.value(status)}`);
+  }
+  if (waitingOn) clauses.push(IS_OPEN, WAITING_ON[waitingOn]);
+  if (age) {
+    const [youngest, oldest] = AGE_BANDS[age];
+    clauses.push(`d.lodged_on <= ${day(-youngest)}`);
+    if (oldest) clauses.push(`d.lodged_on >= ${day(-oldest)}`);
+  }
+  if (q) clauses.push(searchClause(where, q));
+  return clauses.map((clause) => `(${clause})`).join(" AND ") || "true";
+}
+
+/** The conditions for the defects that an owner or staff can reach and that pass `filters`. */
+function matching(caller, filters) {
+  const sites = filters.developmentId ? [caller.siteOf(filters.developmentId)] : caller.memberships;
+  const where = new Conditions();
+  where.oneOf("d.development_id", [...new Set(sites.map(({ developmentId }) => developmentId))]);
+  if (caller.role !== "staff") where.oneOf("d.unit_id", caller.unitIds);
+  return where.add(filterClause(where, sites, filters));
+}
+
+module.exports = {
+  AFTER_LIABILITY,
+  FLAG_FILTERS: Object.keys(FLAGS),
+  STATUS_GROUPS,
+  filterClause,
+  matching,
+};
