@@ -34,7 +34,7 @@ const notesBesides = (page, id) => page.notes.filter((note) => note.defectId !==
 
 const asListRow = ({ timeline, photos, ...defect }) => ({ ...defect, photos: keyPhotos(photos) });
 
-function keepDefect(queryClient, defect) {
+export function keepDefect(queryClient, defect) {
   const row = asListRow(defect);
   queryClient.setQueryData(queryKeys.defect(defect.id), defect);
   changeHolders(queryClient, queryKeys.defectLists, "defects", defect.id, (page) => ({
