@@ -6,6 +6,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
+import { keepAppFiles } from "../device/appFiles";
 import { withLock } from "../device/tabs";
 import { noteServerAnswered } from "./connection";
 import Outbox from "./Outbox";
@@ -60,7 +61,7 @@ export default function accountDataFor(user) {
     await Promise.allSettled([persistQueryClientRestore(saving), outbox.load()]);
     if (!isCurrent()) return;
     mine.push(persistQueryClientSubscribe(saving), outbox.start());
-    Promise.allSettled([sweepStoredPhotos(), trimPhotoCache()]);
+    Promise.allSettled([sweepStoredPhotos(), trimPhotoCache(), keepAppFiles()]);
   }
 
   function close() {

@@ -1,0 +1,3 @@
+// An installed app already has its own files. See the browser's twin.
+
+export async function keepAppFiles() {}
