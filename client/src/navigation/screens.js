@@ -4,14 +4,19 @@
 import AccountScreen from "../components/account/AccountScreen";
 import JobScreen from "../components/jobs/JobScreen";
 import JobsScreen from "../components/jobs/JobsScreen";
+import CommonFeedbackScreen from "../components/lodging/CommonFeedbackScreen";
+import CorrectScreen from "../components/lodging/CorrectScreen";
+import LodgeScreen from "../components/lodging/LodgeScreen";
 import UnsentScreen from "../components/outbox/UnsentScreen";
 import MessagesScreen from "../components/messages/MessagesScreen";
 import { useUnreadCount } from "../hooks/useMessages";
+import { BOOKING_SCREENS } from "./bookingScreens";
 import { SETUP_SCREENS } from "./setupScreens";
 
 const EVERYONE = ["owner", "staff", "contractor"];
 
 export const SCREENS = {
+  ...BOOKING_SCREENS,
   ...SETUP_SCREENS,
   Messages: {
     component: MessagesScreen,
@@ -22,6 +27,24 @@ export const SCREENS = {
   },
   Jobs: { component: JobsScreen, title: "Jobs", path: "jobs", roles: ["contractor"] },
   Job: { component: JobScreen, title: "Job", path: "jobs/:id", roles: ["contractor"] },
+  Lodge: {
+    component: LodgeScreen,
+    title: "Lodge a defect",
+    path: "lodge",
+    roles: ["owner", "staff"],
+  },
+  Correct: {
+    component: CorrectScreen,
+    title: "Correct",
+    path: "cases/:id/correct",
+    roles: ["owner", "staff"],
+  },
+  CommonFeedback: {
+    component: CommonFeedbackScreen,
+    title: "Common property feedback",
+    path: "common-feedback",
+    roles: ["staff"],
+  },
   Unsent: { component: UnsentScreen, title: "Unsent work", path: "unsent", roles: EVERYONE },
   Account: { component: AccountScreen, title: "Account", path: "account", roles: EVERYONE },
 };

@@ -1,0 +1,49 @@
+// What became of the defect that was just submitted, as the outbox takes it to the server.
+
+import { formatDay } from "handover-rules/dates";
+import { placeOf } from "handover-rules/unitRefs";
+import { StyleSheet } from "react-native";
+import useDefect from "../../hooks/useDefect";
+import PendingBadge from "../outbox/PendingBadge";
+import RefusalNotice from "../outbox/RefusalNotice";
+import Photo from "../photos/Photo";
+import { Card, DueLabel, Row, Stack, Text } from "../shared";
+
+export default function LodgedCard({ id }) {
+  const { defect } = useDefect(id);
+  if (!defect) return null;
+  return (
+    <Card>
+      <Text variant="title" aria-live="polite">
+        {defect.caseNumber ? `Lodged as case ${defect.caseNumber}` : "Saved on this device"}
+      </Text>
+      <Row top gap="md">
+        <Photo photo={defect.photos[0]} size={72} label="First photo" />
+        <Stack gap="xs" style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {defect.catalogueItemId ? defect.item : defect.locationNote}
+          </Text>
+          <Text variant="small" tone="muted">
+            {defect.room ?? placeOf(defect)}
+          </Text>
+          <Row wrap style={styles.status}>
+            <PendingBadge row={defect} />
+            {defect.targetDate ? (
+              <>
+                <Text variant="small">Target {formatDay(defect.targetDate)}</Text>
+                <DueLabel defect={defect} />
+              </>
+            ) : null}
+          </Row>
+        </Stack>
+      </Row>
+      <RefusalNotice id={defect.id} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  // As tall as the badge, so that the buttons below stay put when the target takes its place.
+  status: { minHeight: 24 },
+});

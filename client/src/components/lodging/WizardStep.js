@@ -1,0 +1,124 @@
+// One step of the lodging wizard, in its frame: progress, the question, and the way on or back.
+
+import { useMutation } from "@tanstack/react-query";
+import { photosProblem } from "handover-rules/inputs";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { STEPS } from "../../hooks/useLodgeWizard";
+import usePreparingPhotos from "../../hooks/usePreparingPhotos";
+import { locationNoteProblem } from "../../utils/catalogueChoices";
+import PhotoPicker from "../photos/PhotoPicker";
+import { Button, Card, ErrorNotice, Notice, Row, Screen, Stack, Text } from "../shared";
+import AlreadyOpenNotice from "./AlreadyOpenNotice";
+import ChoiceStep from "./ChoiceStep";
+import NoteFields from "./NoteFields";
+import PrivacyLine from "./PrivacyLine";
+import ReviewStep from "./ReviewStep";
+import StepDots from "./StepDots";
+
+const QUESTIONS = {
+  room: "Which room?",
+  category: "Which part of it?",
+  item: "What is wrong?",
+  note: "Where exactly?",
+  photos: "Add photos",
+  review: "Check and submit",
+};
+
+const FORWARD_TITLES = { note: "Next", photos: "Review", review: "Submit" };
+
+/** What has been chosen before this step. "Something else" is both category and item. */
+function trailOf({ step, room, category, item }, unitRef) {
+  const chosen = step === "review" ? [] : [room, category, item].slice(0, STEPS.indexOf(step));
+  return [unitRef, ...new Set(chosen)].join(" › ");
+}
+
+const stepBefore = ({ step, catalogueItemId }) =>
+  step === "note" && !catalogueItemId ? "category" : STEPS[STEPS.indexOf(step) - 1];
+
+export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitted }) {
+  const { draft, change, goTo } = wizard;
+  const { step } = draft;
+  const [tried, setTried] = useState(false);
+  const preparing = usePreparingPhotos();
+  const submission = useMutation({ mutationFn: wizard.submit, onSuccess: onSubmitted });
+  const problem =
+    step === "photos" ? photosProblem(draft.photos.length, "before") : locationNoteProblem(draft);
+  const error = tried ? problem : null;
+
+  function forward() {
+    setTried(true);
+    if (problem) return;
+    if (step === "review") submission.mutate();
+    else goTo(STEPS[STEPS.indexOf(step) + 1]);
+  }
+
+  const footer = step !== "room" && (
+    <>
+      <ErrorNotice error={submission.error} />
+      <Row>
+        <Button
+          variant="grey"
+          icon="chevron-left"
+          title="Previous"
+          onPress={() => goTo(stepBefore(draft))}
+        />
+        {FORWARD_TITLES[step] && (
+          <Button
+            title={FORWARD_TITLES[step]}
+            loading={submission.isPending || preparing}
+            onPress={forward}
+            style={styles.forward}
+          />
+        )}
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <StepDots count={STEPS.length} index={STEPS.indexOf(step)} />
+      {wizard.resumed && step !== "room" && (
+        <Notice action={{ title: "Start again", onPress: () => wizard.restart() }}>
+          This is the defect that you had not finished.
+        </Notice>
+      )}
+      <Stack gap="xs">
+        <Text variant="small" tone="muted">
+          {trailOf(draft, unit.unitRef)}
+        </Text>
+        <Text variant="title" aria-live="polite">
+          {step === "note" && !draft.catalogueItemId ? QUESTIONS.item : QUESTIONS[step]}
+        </Text>
+      </Stack>
+      {!FORWARD_TITLES[step] && (
+        <ChoiceStep draft={draft} catalogue={catalogue} defects={defects} onChoose={change} />
+      )}
+      {step === "note" && (
+        <>
+          <AlreadyOpenNotice choice={draft} defects={defects} />
+          <Card>
+            <NoteFields form={draft} error={error} onChange={change} />
+          </Card>
+        </>
+      )}
+      {step === "photos" && (
+        <Card>
+          <PhotoPicker
+            label="One close up, and one that shows where it is"
+            pickerId={`lodge:${unit.unitId}`}
+            photos={draft.photos}
+            error={error}
+            onChange={(photos) => change({ photos })}
+          />
+        </Card>
+      )}
+      {step === "review" && (
+        <ReviewStep draft={draft} noteError={error} onChange={change} onGoTo={goTo} />
+      )}
+      {FORWARD_TITLES[step] && <PrivacyLine />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ forward: { flex: 1 } });
