@@ -30,6 +30,10 @@ class BookingSerializer {
     return bookings.map((booking) => BookingSerializer.booking(booking, caller));
   }
 
+  static unit({ id, ref, developmentId, handoverStatus, timezone, rescheduleCutoffHours }) {
+    return { id, ref, developmentId, handoverStatus, timezone, rescheduleCutoffHours };
+  }
+
   static csvRow(booking, timezone) {
     return [
       booking.unitRef,

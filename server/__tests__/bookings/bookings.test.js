@@ -70,6 +70,17 @@ test("acceptance check 3: after the cutoff only staff can change a booking", asy
   await change(staff, booking, { slotId: later.id }).expect(200);
 });
 
+test("owners are told when staff move or cancel their booking, and not of their own changes", async () => {
+  const told = async () => (await owner.get("/messages")).body.messages.map(({ text }) => text);
+  const booking = await booked(owner, slot, unit);
+  expect(await told()).toEqual([]);
+
+  const { body } = await change(staff, booking, { slotId: later.id });
+  expect(await told()).toEqual([expect.stringMatching(/#05-34: staff booked .*, 2:00 pm/)]);
+  await change(staff, body.booking, { status: "cancelled" });
+  expect(await told()).toEqual([expect.stringMatching(/staff cancelled .*, 2:00 pm/)]);
+});
+
 test("a slot that has started cannot be booked", async () => {
   await startSlotIn(slot.id, -1);
   expect((await book(staff, slot, unit).expect(409)).body.code).toBe("slotClosed");
@@ -126,7 +137,7 @@ test("another unit's and another development's bookings are not found", async ()
   }
   await book(elsewhere.owner, later, elsewhere.unit).expect(404);
   for (const route of ["day", "flagged", "counts"]) {
-    const query = { developmentId, date: slot.date, from: slot.date, days: 1 };
+    const query = { developmentId, date: slot.date };
     await elsewhere.staff.get(`/bookings/${route}`, query).expect(404);
     await owner.get(`/bookings/${route}`, query).expect(403);
   }
@@ -140,6 +151,8 @@ test("a day's count equals its list, and leaves out what was cancelled", async (
 
   const counts = await BookingService.countsPerDay(developmentId, SINGAPORE, 7);
   expect(counts).toEqual([0, 0, 0, 0, 0, 1, 0].map((count, i) => ({ date: dayAhead(i), count })));
+  const calendar = await staff.get("/bookings/counts", { developmentId });
+  expect(calendar.body.bookingsPerDay).toEqual([{ date: slot.date, count: 1 }]);
   const { body } = await staff.get("/bookings/day", { developmentId, date: slot.date });
   expect(body.bookings).toMatchObject([{ unitRef: "Blk 12 #05-34", bookedByName: "Test owner" }]);
 });

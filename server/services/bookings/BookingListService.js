@@ -1,10 +1,9 @@
 // Reads bookings: one, a unit's, a day's, those that need staff, and the export.
 
 const { HOLDS_A_PLACE } = require("../../../rules/bookings");
-const { addDays, todayIn } = require("../../../rules/dates");
+const { todayIn } = require("../../../rules/dates");
 const db = require("../../database");
 const { notFound } = require("../../errors");
-const HandoverService = require("./HandoverService");
 const HolidayService = require("./HolidayService");
 
 const HOLIDAY_NAME = HolidayService.nameSql("s.development_id", "s.date");
@@ -35,9 +34,8 @@ class BookingListService {
     return (await select(where, { unitId, kind }))[0];
   }
 
-  /** Every booking that a unit has had. */
-  static async ofUnit(caller, unitId) {
-    await HandoverService.unit(caller, unitId);
+  /** Every booking that a unit has had. The unit must be one that the caller can reach. */
+  static ofUnit(unitId) {
     return select("b.unit_id = $unitId", { unitId });
   }
 
@@ -61,15 +59,13 @@ class BookingListService {
     return select(OF_SITE, { developmentId });
   }
 
-  /** `[{ date, count }]` for `days` days from `from`, with zeros. Each equals `onDay`'s length. */
-  static countsPerDay(developmentId, from, days) {
+  /** `[{ date, count }]` for the days that have bookings. Each count is `onDay`'s length. */
+  static countsByDate(developmentId, from = "-infinity", to = "infinity") {
     return db.rows(
-      `SELECT day::date AS date, count(b.id)::int AS count
-       FROM generate_series($from::timestamp, $to::timestamp, '1 day') AS day
-         LEFT JOIN slots s ON ${OF_SITE} AND s.date = day::date
-         LEFT JOIN bookings b ON b.slot_id = s.id AND b.status = ANY($statuses)
-       GROUP BY day ORDER BY day`,
-      { developmentId, from, to: addDays(from, days - 1), statuses: HOLDS_A_PLACE },
+      `SELECT s.date, count(*)::int AS count FROM slots s JOIN bookings b ON b.slot_id = s.id
+       WHERE ${OF_SITE} AND s.date BETWEEN $from AND $to AND b.status = ANY($statuses)
+       GROUP BY s.date ORDER BY s.date`,
+      { developmentId, from, to, statuses: HOLDS_A_PLACE },
     );
   }
 }

@@ -8,9 +8,10 @@ const {
   mayBecome,
   stageProblem,
 } = require("../../../rules/bookings");
-const { formatInstant, todayIn } = require("../../../rules/dates");
+const { addDays, formatInstant, todayIn } = require("../../../rules/dates");
 const db = require("../../database");
 const { conflict, forbidden, invalid } = require("../../errors");
+const PushChannel = require("../messages/PushChannel");
 const BookingListService = require("./BookingListService");
 const HandoverService = require("./HandoverService");
 const SlotService = require("./SlotService");
@@ -18,6 +19,14 @@ const SlotService = require("./SlotService");
 function checkStage(kind, unit) {
   const problem = stageProblem(kind, unit.handoverStatus);
   if (problem) throw conflict("wrongStage", problem);
+}
+
+/** Owners hear of what staff book, move or cancel for them. */
+async function tellOwners(caller, { developmentId, unitId, kind, status, startsAt }) {
+  if (caller.role !== "staff") return;
+  const owners = await db.models.Membership.findAll({ where: { unitId, endedAt: null } });
+  const message = { kind: "booking", developmentId, unitId, detail: { kind, status, startsAt } };
+  await PushChannel.sendAll(owners.map(({ userId }) => [userId, message]));
 }
 
 async function insertBooking(caller, unit, slot) {
@@ -32,7 +41,9 @@ async function insertBooking(caller, unit, slot) {
     from: null,
     to: "booked",
   });
-  return BookingListService.find(caller, id);
+  const booking = await BookingListService.find(caller, id);
+  await tellOwners(caller, booking);
+  return booking;
 }
 
 async function writeStatus(caller, { id, unitId, slotId, status }, to) {
@@ -101,6 +112,7 @@ class BookingService {
     return db.transaction(async () => {
       const { unit, booking } = await lockForChange(caller, id, status);
       await writeStatus(caller, booking, status);
+      if (status === "cancelled") await tellOwners(caller, { ...booking, status });
       if (status === "attended" && unit.handoverStatus === "pending") {
         await handOverKeys(caller, unit);
       }
@@ -124,7 +136,7 @@ class BookingService {
    */
   static async attendInspection(caller, unit, bookingId) {
     const today = todayIn(unit.timezone);
-    const bookings = await BookingListService.ofUnit(caller, unit.id);
+    const bookings = await BookingListService.ofUnit(unit.id);
     const booking = bookings.findLast(
       ({ id, kind, status, date }) =>
         kind === "jointInspection" &&
@@ -136,8 +148,11 @@ class BookingService {
   }
 
   /** `[{ date, count }]` for `days` days from today in `timezone`. */
-  static countsPerDay(developmentId, timezone, days) {
-    return BookingListService.countsPerDay(developmentId, todayIn(timezone), days);
+  static async countsPerDay(developmentId, timezone, days) {
+    const today = todayIn(timezone);
+    const dates = Array.from({ length: days }, (_, offset) => addDays(today, offset));
+    const counts = await BookingListService.countsByDate(developmentId, today, dates.at(-1));
+    return dates.map((date) => counts.find((day) => day.date === date) ?? { date, count: 0 });
   }
 }
 

@@ -9,8 +9,6 @@ const { byId, day, id, inDevelopment } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
 const sendCsv = require("../../sendCsv");
 
-const MAX_CALENDAR_DAYS = 92;
-
 const router = guardedRouter();
 const ownersAndStaff = ["owner", "staff"];
 const staff = ["staff"];
@@ -21,8 +19,15 @@ const many = (bookings, caller) => ({ bookings: BookingSerializer.list(bookings,
 
 router.get(
   "/bookings",
-  { summary: "List every booking that a unit has had", roles: ownersAndStaff, query: ofUnit },
-  async ({ caller, query }) => many(await BookingListService.ofUnit(caller, query.unitId), caller),
+  {
+    summary: "Read a unit's handover status and its bookings",
+    roles: ownersAndStaff,
+    query: ofUnit,
+  },
+  async ({ caller, query }) => ({
+    unit: BookingSerializer.unit(await HandoverService.unit(caller, query.unitId)),
+    ...many(await BookingListService.ofUnit(query.unitId), caller),
+  }),
 );
 
 router.get(
@@ -44,17 +49,10 @@ router.get(
 
 router.get(
   "/bookings/counts",
-  {
-    summary: "Count the bookings on each of a run of days",
-    roles: staff,
-    query: inDevelopment.extend({
-      from: day,
-      days: z.coerce.number().int().min(1).max(MAX_CALENDAR_DAYS),
-    }),
-  },
-  async ({ caller, query: { developmentId, from, days } }) => {
+  { summary: "Count the bookings of each day that has any", roles: staff, query: inDevelopment },
+  async ({ caller, query: { developmentId } }) => {
     caller.siteOf(developmentId);
-    return { bookingsPerDay: await BookingListService.countsPerDay(developmentId, from, days) };
+    return { bookingsPerDay: await BookingListService.countsByDate(developmentId) };
   },
 );
 
@@ -93,10 +91,9 @@ router.patch(
 router.post(
   "/walk-ins",
   { summary: "Record keys collected without a booking", roles: staff, body: ofUnit, status: 201 },
-  async ({ caller, body }) => {
-    const { id, ref, handoverStatus } = await BookingService.recordWalkIn(caller, body.unitId);
-    return { unit: { id, ref, handoverStatus } };
-  },
+  async ({ caller, body }) => ({
+    unit: BookingSerializer.unit(await BookingService.recordWalkIn(caller, body.unitId)),
+  }),
 );
 
 router.get(
