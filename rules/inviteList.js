@@ -30,7 +30,8 @@ function readPerson({ email: cell = "", name: given = "", surname = "", company 
   }
   const [, shownName = "", address = cell] = cell.match(/^([^<]*)<([^<>]+)>$/) ?? [];
   const email = address.replace(/^mailto:|[;,]$/gi, "").toLowerCase();
-  const name = `${given} ${given.includes(surname) ? "" : surname}`.trim() || shownName.trim();
+  const hasSurname = ` ${given} `.includes(` ${surname} `);
+  const name = (hasSurname ? given : `${given} ${surname}`).trim() || shownName.trim();
 
   if (`${email}${name}${company}`.includes("\ufffd")) return { error: NOT_UTF8 };
   const problem = emailProblem(email);

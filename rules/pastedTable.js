@@ -59,7 +59,7 @@ function headerOf(cells, { headings, keyField }) {
     columns[field] = first;
     if (second !== undefined) repeated = `"${cells[first]}" and "${cells[second]}"`;
   }
-  return keyField in columns ? { columns, repeated } : null;
+  return keyField in columns || Object.keys(columns).length > 1 ? { columns, repeated } : null;
 }
 
 function readRow({ cells, badQuotes }, header, format) {
@@ -74,7 +74,9 @@ function readRow({ cells, badQuotes }, header, format) {
 
 /** Rows above the first header are titles, unless one of them reads as a record. */
 function withoutTitles(rows, format) {
-  const headerAt = rows.findIndex(({ cells }) => headerOf(cells, format));
+  const headerAt = rows.findIndex(
+    ({ cells }) => headerOf(cells, format)?.columns[format.keyField] >= 0,
+  );
   const above = rows.slice(0, Math.max(headerAt, 0));
   const holdsData = above.some((row) => readRow(row, null, format).value);
   return holdsData ? rows : rows.slice(above.length);
@@ -88,7 +90,7 @@ const refused = (line, error) => ({ records: [], problems: [{ line, error }] });
  * @param {string} format.noun What one row is, for messages.
  * @param {number} format.limit The most rows allowed.
  * @param {Object<string, RegExp[]>} format.headings Matched against a heading's lower-case letters.
- * @param {string} format.keyField A row is a header when it has this field's heading.
+ * @param {string} format.keyField The field that every header must have.
  * @param {Function} format.read Named fields to `{ value }` or `{ error }`.
  * @param {Function} format.readBare The same for the cells of a list with no header.
  * @param {Function} format.describe A value in words. Two rows described alike are duplicates.
@@ -108,6 +110,9 @@ function readTable(text, format) {
     const { line, cells } = row;
     const { value, error } = readRow(row, header, format);
     const newHeader = error && headerOf(cells, format);
+    if (newHeader && !(format.keyField in newHeader.columns)) {
+      return refused(line, `This header has no ${format.keyField} column.`);
+    }
     if (newHeader?.repeated) {
       const advice = `Keep one ${format.noun} on each line.`;
       return refused(line, `The columns ${newHeader.repeated} hold the same thing. ${advice}`);

@@ -59,6 +59,7 @@ function readUnit(cells, blockOf = () => "") {
   const inner = partsIn(unit);
   const blocks = [plain(cells.block), inner.block].filter(Boolean).map(blockIn);
   const levels = [plain(cells.level), inner.level].filter(Boolean).map(levelIn);
+  if (levels.length === 0 && cells.level === "") return refuse("The level is missing.");
   if (levels.length === 0) return refuse("Give the block, level and unit, like Blk 12 #05-34.");
 
   const block = blocks[0] ?? blockOf(levels[0], inner.unitNo);

@@ -25,6 +25,13 @@ test.each([
   });
 });
 
+test("adds a surname unless the name has it already", () => {
+  const { records } = owners(
+    "Unit,Name,Surname,Email\n#05-34,Tanya,Tan,a@a.sg\n#05-34,Tan Wei,Tan,b@a.sg",
+  );
+  expect(records.map(({ name }) => name)).toEqual(["Tanya Tan", "Tan Wei"]);
+});
+
 test("takes two owners of one unit, one owner of two, and no name", () => {
   const { records } = owners("A,1,1,a@example.com\nA,1,1,b@example.com\n12,1,1,,a@example.com");
   expect(records.map(({ unitRef, name }) => [unitRef, name])).toEqual([

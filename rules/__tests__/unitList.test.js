@@ -42,6 +42,8 @@ test("follows a header that comes again, and keeps units above the first one", (
 test.each([
   ["", 1, /list is empty/],
   ["Block,Level,Unit\n", 1, /list is empty/],
+  ["Block,Level\n12,5", 1, /no unit column/],
+  ["Block,Level,Unit\n12,,34", 2, /level is missing/],
   ["1,12,5,34", 1, /Add a header row/],
   ["Block,Unit\n12,5/12/2027", 2, /made this unit a date/],
   ["Block,Level,Unit\n12,5,1\n,5,2", 3, /block is missing/],
