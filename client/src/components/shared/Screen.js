@@ -9,7 +9,15 @@ import { colors, spacing, widths } from "../../services/styles/tokens";
 
 export const columnStyle = (wide) => [styles.column, wide && styles.wide];
 
-export default function Screen({ wide, scroll = true, footer, onRefresh, scrollRef, children }) {
+export default function Screen({
+  wide,
+  scroll = true,
+  footer,
+  onRefresh,
+  scrollRef,
+  scrollEnabled,
+  children,
+}) {
   const pull = usePullToRefresh(onRefresh);
   const insets = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -33,6 +41,7 @@ export default function Screen({ wide, scroll = true, footer, onRefresh, scrollR
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            scrollEnabled={scrollEnabled}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={pull ? <RefreshControl {...pull} /> : undefined}

@@ -1,0 +1,41 @@
+// One kind of appointment for a unit: its live booking, or the way to make one.
+
+import { useNavigation } from "@react-navigation/native";
+import { KIND_LABELS, stageProblem } from "handover-rules/bookings";
+import { isLive } from "../../utils/appointments";
+import { Button, Card, Chip, Text } from "../shared";
+import BookingActions from "./BookingActions";
+import BookingTime from "./BookingTime";
+
+/** `children` are further actions, shown while the unit is at this stage. */
+export default function AppointmentCard({ kind, unit, bookings, children }) {
+  const navigation = useNavigation();
+  const booking = bookings.find((each) => each.kind === kind && isLive(each));
+  const problem = stageProblem(kind, unit.handoverStatus);
+  const title = KIND_LABELS[kind];
+
+  if (problem) {
+    return (
+      <Card title={title}>
+        <Text tone="muted">{problem}</Text>
+      </Card>
+    );
+  }
+  return (
+    <Card title={title} action={booking && <Chip label="Booked" tone="primary" icon="check" />}>
+      {booking ? (
+        <>
+          <BookingTime booking={booking} unit={unit} />
+          <BookingActions booking={booking} unit={unit} />
+        </>
+      ) : (
+        <Button
+          icon="calendar"
+          title={`Book ${title.toLowerCase()}`}
+          onPress={() => navigation.navigate("BookSlot", { kind, unitId: unit.id })}
+        />
+      )}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+// The owner's appointments: what is booked, what can be, and what has been signed.
+
+import { KIND_LABELS } from "handover-rules/bookings";
+import { formatInstant } from "handover-rules/dates";
+import { useMembership } from "../../context/SessionContext";
+import { useUnitBookings } from "../../hooks/bookingQueries";
+import useRefreshBookings from "../../hooks/useRefreshBookings";
+import { isLive } from "../../utils/appointments";
+import SignOffsCard from "../inspections/SignOffsCard";
+import { Card, EmptyState, ListRow, QueryState, Screen } from "../shared";
+import AppointmentCard from "./AppointmentCard";
+import BookingStatusChip from "./BookingStatusChip";
+
+function EarlierBookings({ unit, bookings }) {
+  const earlier = bookings.filter((booking) => !isLive(booking)).reverse();
+  if (earlier.length === 0) return null;
+  return (
+    <Card flush title="Earlier bookings">
+      {earlier.map((booking) => (
+        <ListRow
+          key={booking.id}
+          title={KIND_LABELS[booking.kind]}
+          detail={formatInstant(booking.startsAt, unit.timezone, "D MMM YYYY, h:mm a")}
+          right={<BookingStatusChip booking={booking} />}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function Appointments({ unitId }) {
+  const query = useUnitBookings(unitId);
+  return (
+    <QueryState query={query}>
+      {(data) => (
+        <>
+          <AppointmentCard kind="keyCollection" {...data} />
+          <AppointmentCard kind="jointInspection" {...data} />
+          <SignOffsCard unit={data.unit} />
+          <EarlierBookings {...data} />
+        </>
+      )}
+    </QueryState>
+  );
+}
+
+export default function AppointmentsScreen() {
+  const { membership } = useMembership();
+  const refresh = useRefreshBookings();
+  return (
+    <Screen onRefresh={refresh}>
+      {membership ? (
+        <Appointments unitId={membership.unitId} />
+      ) : (
+        <EmptyState icon="home" title="No unit" hint="Ask your managing agent for an invite." />
+      )}
+    </Screen>
+  );
+}

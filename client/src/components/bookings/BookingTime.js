@@ -1,0 +1,29 @@
+// When a booking is, with a warning if its day has since become a holiday.
+
+import { formatDay } from "handover-rules/dates";
+import { useUser } from "../../context/SessionContext";
+import { timeRange } from "../../utils/appointments";
+import { Notice, Stack, Text } from "../shared";
+
+const HOLIDAY_ADVICE = {
+  owner: "Your managing agent will move this appointment.",
+  staff: "Move this booking to another day.",
+};
+
+export default function BookingTime({ booking, unit, detail }) {
+  const { role } = useUser();
+  return (
+    <>
+      <Stack gap="xs">
+        {detail ? <Text tone="muted">{detail}</Text> : null}
+        <Text variant="strong">{formatDay(booking.date, "dddd D MMMM YYYY")}</Text>
+        <Text>{timeRange(booking, unit.timezone)}</Text>
+      </Stack>
+      {booking.holidayName ? (
+        <Notice tone="warning" title={`This day is now a holiday: ${booking.holidayName}`}>
+          {HOLIDAY_ADVICE[role]}
+        </Notice>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+// Staff's bookings, a day at a time, under whatever needs their attention.
+
+import { formatDay } from "handover-rules/dates";
+import { countOf } from "handover-rules/wording";
+import { useState } from "react";
+import { useDayBookings, useFlaggedBookings } from "../../hooks/bookingQueries";
+import useRefreshBookings from "../../hooks/useRefreshBookings";
+import useToday from "../../hooks/useToday";
+import { Button, EmptyState, ExportButton, Notice, PagedList, Row, Screen, Text } from "../shared";
+import BookingModal from "./BookingModal";
+import BookingRow from "./BookingRow";
+import DaySwitcher from "./DaySwitcher";
+import IncompleteYearNotice from "./IncompleteYearNotice";
+import UnitFinder from "./UnitFinder";
+import withDevelopment from "./withDevelopment";
+
+function FlaggedNotice({ flagged, onShow }) {
+  if (flagged.length === 0) return null;
+  const onHolidays = flagged.filter((booking) => booking.holidayName).length;
+  const unmarked = flagged.length - onHolidays;
+  const tasks = [
+    onHolidays > 0 && `Move ${countOf(onHolidays, "booking")} off a holiday.`,
+    unmarked > 0 && `Mark ${countOf(unmarked, "past booking")} as attended or no-show.`,
+  ];
+  return (
+    <Notice tone="warning" icon="flag" action={{ title: "Show flagged bookings", onPress: onShow }}>
+      {tasks.filter(Boolean).join(" ")}
+    </Notice>
+  );
+}
+
+function BookingsScreen({ membership, route, navigation }) {
+  const { developmentId, timezone } = membership;
+  const today = useToday(timezone);
+  const date = route.params?.date ?? today;
+  const showFlagged = route.params?.flagged === "true";
+  const ofDay = useDayBookings({ developmentId, date });
+  const flagged = useFlaggedBookings(developmentId);
+  const refresh = useRefreshBookings();
+  const [opened, setOpened] = useState(null);
+  const query = showFlagged ? flagged : ofDay;
+
+  const header = showFlagged ? (
+    <Row between wrap>
+      <Text variant="heading">Flagged bookings</Text>
+      <Button
+        compact
+        variant="grey"
+        title="Back to the day"
+        onPress={() => navigation.setParams({ flagged: undefined })}
+      />
+    </Row>
+  ) : (
+    <>
+      <Row wrap>
+        <UnitFinder developmentId={developmentId} />
+        <ExportButton
+          compact
+          title="Export CSV"
+          path="/exports/bookings.csv"
+          params={{ developmentId }}
+          filename="bookings.csv"
+        />
+      </Row>
+      <IncompleteYearNotice
+        developmentId={developmentId}
+        onOpen={() => navigation.navigate("Holidays")}
+      />
+      <FlaggedNotice
+        flagged={flagged.data ?? []}
+        onShow={() => navigation.setParams({ flagged: "true" })}
+      />
+      <DaySwitcher
+        membership={membership}
+        date={date}
+        count={ofDay.data?.length}
+        onChange={(day) => navigation.setParams({ date: day })}
+      />
+    </>
+  );
+
+  const empty = showFlagged ? (
+    <EmptyState icon="check-circle" title="No bookings are flagged" />
+  ) : (
+    <EmptyState
+      icon="calendar"
+      title={`No bookings on ${formatDay(date, "D MMMM")}`}
+      hint="Owners book from the weekly slots that you open."
+      action={{ title: "Weekly slots", onPress: () => navigation.navigate("SlotTemplates") }}
+    />
+  );
+
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        query={{ ...query, refetch: refresh }}
+        items={query.data ?? []}
+        header={header}
+        empty={empty}
+        renderItem={({ item }) => (
+          <BookingRow
+            booking={item}
+            timezone={timezone}
+            withDate={showFlagged}
+            onPress={() => setOpened(item)}
+          />
+        )}
+      />
+      {opened && (
+        <BookingModal booking={opened} site={membership} onDismiss={() => setOpened(null)} />
+      )}
+    </Screen>
+  );
+}
+
+export default withDevelopment(BookingsScreen);

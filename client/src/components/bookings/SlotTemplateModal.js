@@ -1,0 +1,86 @@
+// Adds weekly slots or, given a template, edits or removes it.
+
+import { KIND_LABELS } from "handover-rules/bookings";
+import { countOf } from "handover-rules/wording";
+import { useState } from "react";
+import { useBookingChange } from "../../hooks/bookingQueries";
+import useDraft from "../../hooks/useDraft";
+import { addTemplates, editTemplate, removeTemplate } from "../../services/api/slots";
+import { Button, Dialog, ErrorNotice, Text, useConfirm, useToast } from "../shared";
+import SlotTemplateFields from "./SlotTemplateFields";
+import { BLANK_FORM, formOf, isValid, problemsOf, templatesOf } from "./templateForm";
+
+const BOOKINGS_STAND = "Bookings already made stay as they are.";
+
+export default function SlotTemplateModal({ site, kind, template, onDismiss }) {
+  const toast = useToast();
+  const [confirm, confirmDialog] = useConfirm();
+  const [tried, setTried] = useState(false);
+  const {
+    draft: form,
+    setDraft,
+    clearDraft,
+  } = useDraft(
+    `slots:${template?.id ?? `${site.developmentId}:${kind}`}`,
+    template ? formOf(template) : BLANK_FORM,
+  );
+  const templates = templatesOf(form, kind);
+
+  function close() {
+    onDismiss();
+    clearDraft();
+  }
+  const finish = (message) => () => {
+    toast(message);
+    close();
+  };
+  const save = useBookingChange(
+    () =>
+      template
+        ? editTemplate(template.id, templates[0])
+        : addTemplates(site.developmentId, templates),
+    finish(`${countOf(templates.length, "weekly slot")} saved`),
+  );
+  const remove = useBookingChange(removeTemplate, finish("Weekly slot removed"));
+
+  function submit() {
+    setTried(true);
+    if (isValid(form)) save.mutate();
+  }
+
+  async function askToRemove() {
+    const question = { title: "Remove this weekly slot?", message: BOOKINGS_STAND };
+    if (await confirm({ ...question, confirmTitle: "Remove slot", danger: true }))
+      remove.mutate(template.id);
+  }
+
+  const actions = (
+    <>
+      {template ? (
+        <Button variant="text" title="Remove" loading={remove.isPending} onPress={askToRemove} />
+      ) : (
+        <Button variant="text" title="Discard" onPress={close} />
+      )}
+      <Button title="Save" loading={save.isPending} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Dialog visible title={`${KIND_LABELS[kind]} slots`} onDismiss={onDismiss} actions={actions}>
+      <ErrorNotice error={save.error ?? remove.error} />
+      {template ? (
+        <Text variant="small" tone="muted">
+          {BOOKINGS_STAND}
+        </Text>
+      ) : null}
+      <SlotTemplateFields
+        form={form}
+        problems={tried ? problemsOf(form) : {}}
+        single={Boolean(template)}
+        site={site}
+        onChange={setDraft}
+      />
+      {confirmDialog}
+    </Dialog>
+  );
+}

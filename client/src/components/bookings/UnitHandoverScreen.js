@@ -1,0 +1,87 @@
+// One unit's handover, for staff: its appointments, walk-in, inspection and history.
+
+import { HANDOVER_LABELS } from "handover-rules/bookings";
+import { useBookingChange, useUnitBookings } from "../../hooks/bookingQueries";
+import useRefreshBookings from "../../hooks/useRefreshBookings";
+import { recordWalkIn } from "../../services/api/bookings";
+import { isLive } from "../../utils/appointments";
+import SignOffsCard from "../inspections/SignOffsCard";
+import {
+  Button,
+  Chip,
+  ErrorNotice,
+  QueryState,
+  Row,
+  Screen,
+  Text,
+  useConfirm,
+  useToast,
+} from "../shared";
+import AppointmentCard from "./AppointmentCard";
+import HandoverHistoryCard from "./HandoverHistoryCard";
+
+const STATUS_TONES = { pending: "neutral", signedOff: "success" };
+
+function WalkInButton({ unit, bookings }) {
+  const toast = useToast();
+  const [confirm, confirmDialog] = useConfirm();
+  const walkIn = useBookingChange(recordWalkIn, () => toast("Keys recorded as collected"));
+
+  async function ask() {
+    const freed = bookings.some(isLive) ? " Its booking will be cancelled." : "";
+    const message = `This records that the keys to ${unit.ref} were collected.${freed}`;
+    if (await confirm({ title: "Record a walk-in?", message, confirmTitle: "Keys collected" })) {
+      walkIn.mutate(unit.id);
+    }
+  }
+
+  return (
+    <>
+      <Button
+        variant="grey"
+        icon="key"
+        title="Record a walk-in"
+        loading={walkIn.isPending}
+        onPress={ask}
+      />
+      <ErrorNotice error={walkIn.error} />
+      {confirmDialog}
+    </>
+  );
+}
+
+export default function UnitHandoverScreen({ route, navigation }) {
+  const { unitId } = route.params;
+  const query = useUnitBookings(unitId);
+  const refresh = useRefreshBookings();
+  return (
+    <Screen onRefresh={refresh}>
+      <QueryState query={query}>
+        {({ unit, bookings }) => (
+          <>
+            <Row between wrap>
+              <Text variant="title">{unit.ref}</Text>
+              <Chip
+                label={HANDOVER_LABELS[unit.handoverStatus]}
+                tone={STATUS_TONES[unit.handoverStatus] ?? "primary"}
+              />
+            </Row>
+            <AppointmentCard kind="keyCollection" unit={unit} bookings={bookings}>
+              <WalkInButton unit={unit} bookings={bookings} />
+            </AppointmentCard>
+            <AppointmentCard kind="jointInspection" unit={unit} bookings={bookings}>
+              <Button
+                variant="grey"
+                icon="clipboard"
+                title="Run joint inspection"
+                onPress={() => navigation.navigate("InspectionRun", { unitId })}
+              />
+            </AppointmentCard>
+            <SignOffsCard unit={unit} />
+            <HandoverHistoryCard unit={unit} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

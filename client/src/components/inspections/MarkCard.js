@@ -1,0 +1,50 @@
+// One defect at a joint inspection, to be accepted or marked as still outstanding.
+
+import { markLabel } from "handover-rules/inspections";
+import { LIMITS } from "handover-rules/limits";
+import PhotoStrip from "../photos/PhotoStrip";
+import { Card, Fact, FilterPills, Notice, Row, StatusChip, TextField } from "../shared";
+import DefectSummary from "./DefectSummary";
+
+const PHASES = Object.entries({ before: "Before", after: "After" });
+const CHOICES = [true, false].map((accepted) => ({
+  value: accepted,
+  label: markLabel({ accepted }),
+}));
+
+/** `changed` says that an earlier mark no longer stands. `onMark` gets the fields that change. */
+export default function MarkCard({ defect, mark, changed, onMark }) {
+  const photosOf = (phase) => defect.photos.filter((photo) => photo.phase === phase);
+  return (
+    <Card>
+      <DefectSummary defect={defect} chip={<StatusChip status={defect.status} />} />
+      <Row gap="md">
+        {PHASES.map(
+          ([phase, title]) =>
+            photosOf(phase).length > 0 && (
+              <Fact key={phase} label={title}>
+                <PhotoStrip photos={photosOf(phase)} label={`${title} photo`} />
+              </Fact>
+            ),
+        )}
+      </Row>
+      {changed && <Notice tone="warning">This changed after you marked it. Mark it again.</Notice>}
+      <FilterPills
+        wrap
+        label={`Case ${defect.caseNumber}`}
+        options={CHOICES}
+        value={mark?.accepted}
+        onChange={(accepted) => onMark({ accepted })}
+      />
+      {mark?.accepted === false && (
+        <TextField
+          multiline
+          label="What is still to do (optional)"
+          value={mark.note}
+          maxLength={LIMITS.noteLength}
+          onChangeText={(note) => onMark({ note })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,83 @@
+// The first step of a joint inspection: a mark for each of the unit's defects.
+
+import { useNavigation } from "@react-navigation/native";
+import { countOf } from "handover-rules/wording";
+import { Button, EmptyState, Notice, PagedList, Row, Screen, Text } from "../shared";
+import { areaRows, rowType } from "./areaRows";
+import MarkCard from "./MarkCard";
+
+export default function MarkStep({ unit, run, query }) {
+  const navigation = useNavigation();
+  const { defects, unmarked, askedAgain } = run;
+  const closed = unmarked.filter((defect) => defect.status === "closed");
+
+  const header = askedAgain ? (
+    <Notice tone="warning" title="The list has changed">
+      Mark what is shown here. Your other marks and the signature are kept.
+    </Notice>
+  ) : (
+    <>
+      <Row between wrap>
+        <Text variant="title">{unit.ref}</Text>
+        <Button
+          compact
+          variant="grey"
+          icon="plus"
+          title="Lodge a defect"
+          onPress={() => navigation.navigate("Lodge", { unitId: unit.id })}
+        />
+      </Row>
+      {closed.length > 0 && (
+        <Button
+          variant="grey"
+          icon="check"
+          title={`Accept the ${closed.length} already closed`}
+          onPress={() => run.mark(closed, { accepted: true })}
+        />
+      )}
+    </>
+  );
+
+  const footer = (
+    <>
+      <Text variant="label" center aria-live="polite">
+        {`${defects.length - unmarked.length} of ${countOf(defects.length, "defect")} marked`}
+      </Text>
+      <Button
+        title="Continue to signature"
+        disabled={unmarked.length > 0}
+        onPress={run.startSigning}
+      />
+    </>
+  );
+
+  return (
+    <Screen scroll={false} footer={footer}>
+      <PagedList
+        query={query}
+        items={areaRows(askedAgain ?? defects)}
+        getItemType={rowType}
+        extraData={run}
+        header={header}
+        empty={
+          <EmptyState
+            icon="check-circle"
+            title="No defects lodged"
+            hint="The owner can sign off the unit as it is."
+          />
+        }
+        renderItem={({ item }) =>
+          item.heading ? (
+            <Text variant="heading">{item.heading}</Text>
+          ) : (
+            <MarkCard
+              defect={item}
+              {...run.markOf(item)}
+              onMark={(fields) => run.mark([item], fields)}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+// Opens the browser's print dialog on a page of HTML. expo-print would print the app's own screen.
+
+export const PRINT_LABEL = "Print or save as PDF";
+
+/** The browser names a saved PDF after the page's title. */
+export async function printPdf({ html }) {
+  const frame = Object.assign(document.createElement("iframe"), { srcdoc: html, tabIndex: -1 });
+  frame.setAttribute("sandbox", "allow-same-origin allow-modals");
+  frame.setAttribute("aria-hidden", "true");
+  frame.style.cssText = "position: fixed; width: 0; height: 0; border: 0";
+  await new Promise((resolve) => {
+    frame.addEventListener("load", resolve);
+    document.body.append(frame);
+  });
+  frame.contentWindow.addEventListener("afterprint", () => setTimeout(() => frame.remove()));
+  frame.contentWindow.print();
+}
