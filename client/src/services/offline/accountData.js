@@ -8,6 +8,7 @@ import {
 } from "@tanstack/react-query-persist-client";
 import { keepAppFiles } from "../device/appFiles";
 import { withLock } from "../device/tabs";
+import { clearBulkPlans } from "./bulkPlans";
 import { noteServerAnswered } from "./connection";
 import Outbox from "./Outbox";
 import { clearPhotoCache, trimPhotoCache } from "./photoCache";
@@ -36,7 +37,7 @@ const newQueryClient = () =>
 /** Empties the caches unless they are this account's. Outboxes stay, each for its own account. */
 async function claimCaches(accountId) {
   if ((await AsyncStorage.getItem(CACHE_OWNER)) === accountId) return;
-  await Promise.all([clearSavedReads(), clearPhotoCache()]);
+  await Promise.all([clearSavedReads(), clearPhotoCache(), clearBulkPlans()]);
   await AsyncStorage.setItem(CACHE_OWNER, accountId);
 }
 

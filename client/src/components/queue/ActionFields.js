@@ -1,0 +1,224 @@
+// The fields of each staff action. Every part takes `{ form, errors, onChange, site, defect }`,
+// where `defect` is absent when the action is on many cases.
+
+import { addDays, formatDay } from "handover-rules/dates";
+import { CLOSE_REASON_LABELS, SEVERITY_LABELS } from "handover-rules/defectTerms";
+import { countOf } from "handover-rules/wording";
+import useCatalogue from "../../hooks/useCatalogue";
+import useToday from "../../hooks/useToday";
+import { optionsOf } from "../../utils/options";
+import { NO_SEVERITY, readersOfNote } from "../../utils/staffActions";
+import {
+  Checkbox,
+  DateField,
+  Field,
+  FilterPills,
+  Select,
+  Stack,
+  Text,
+  TextField,
+  TimeField,
+} from "../shared";
+import ContractorField from "./ContractorField";
+
+const QUICK_TARGET_DAYS = [7, 14, 30];
+const SEVERITIES = optionsOf({ ...SEVERITY_LABELS, [NO_SEVERITY]: "No severity" });
+
+/** A Select's, DateField's or TimeField's props for one of the form's values. */
+const choice = ({ form, errors, onChange }, name) => ({
+  value: form[name],
+  error: errors[name],
+  onChange: (value) => onChange({ [name]: value }),
+});
+
+function DayField({ site: { developmentId, timezone }, ...field }) {
+  const today = useToday(timezone);
+  return <DateField developmentId={developmentId} timezone={timezone} minDay={today} {...field} />;
+}
+
+function NoteField({ label = "Note (optional)", action, form, errors, onChange, defect }) {
+  return (
+    <TextField
+      multiline
+      label={label}
+      hint={readersOfNote(action, defect)}
+      value={form.note ?? ""}
+      error={errors.note}
+      onChangeText={(note) => onChange({ note })}
+    />
+  );
+}
+
+// Targets count calendar days, so one may fall on a holiday.
+function OptionalTarget(props) {
+  const { site, defect } = props;
+  return (
+    <DayField
+      site={site}
+      label="New target (optional)"
+      placeholder={defect ? `Keep ${formatDay(defect.targetDate)}` : "Keep each case's target"}
+      allowHolidays
+      clearable
+      {...choice(props, "targetDate")}
+    />
+  );
+}
+
+const AssignFields = (props) => (
+  <>
+    <ContractorField site={props.site} defect={props.defect} {...choice(props, "contractorId")} />
+    <OptionalTarget {...props} />
+  </>
+);
+
+function TargetFields(props) {
+  const { site, defect } = props;
+  const today = useToday(site.timezone);
+  const target = choice(props, "targetDate");
+  const quick = QUICK_TARGET_DAYS.map((days) => ({
+    value: addDays(today, days),
+    label: `In ${days} days`,
+  }));
+  return (
+    <>
+      <Stack gap="sm">
+        <DayField
+          site={site}
+          label="New target"
+          hint={defect && `It is now ${formatDay(defect.targetDate)}.`}
+          allowHolidays
+          {...target}
+        />
+        <FilterPills
+          wrap
+          label="Quick targets"
+          options={quick}
+          value={target.value}
+          onChange={target.onChange}
+        />
+      </Stack>
+      <NoteField {...props} label="Reason (optional)" />
+    </>
+  );
+}
+
+function VisitFields(props) {
+  const { form, onChange, site, defect, jobsInUnit } = props;
+  return (
+    <>
+      {!form.noVisit && (
+        <>
+          <DayField site={site} label="Day" {...choice(props, "day")} />
+          <TimeField label="Time" {...choice(props, "time")} />
+        </>
+      )}
+      <Stack gap="xs">
+        {jobsInUnit > 1 && (
+          <Checkbox
+            label={`For all ${countOf(jobsInUnit, "job")} that ${defect.contractorName} has in ${defect.unitRef}`}
+            checked={form.wholeUnit}
+            onChange={(wholeUnit) => onChange({ wholeUnit })}
+          />
+        )}
+        {!defect || defect.visitAt || form.noVisit ? (
+          <Checkbox
+            label="Cancel the visit instead"
+            checked={form.noVisit}
+            onChange={(noVisit) => onChange({ noVisit })}
+          />
+        ) : null}
+      </Stack>
+      <Text variant="small" tone="muted">
+        {defect?.isCommon
+          ? "The contractor is told."
+          : "The owner and the contractor are both told."}
+      </Text>
+    </>
+  );
+}
+
+function chaseEffect(defect) {
+  if (!defect)
+    return "Each contractor gets a message. Where the work is done, the owner is reminded to confirm it instead.";
+  return defect.status === "done"
+    ? "The work is done, so the owner is reminded to confirm it."
+    : `${defect.contractorName} gets a message about this job.`;
+}
+
+const ChaseFields = (props) => (
+  <>
+    <Text>{chaseEffect(props.defect)}</Text>
+    <NoteField {...props} />
+  </>
+);
+
+function CorrectFields(props) {
+  const { data: catalogue = [] } = useCatalogue(props.site.developmentId);
+  const items = catalogue.map(({ id, room, category, item }) => ({
+    value: id,
+    label: `${room}: ${item}`,
+    detail: category,
+  }));
+  return (
+    <>
+      <Select
+        label="Room and item"
+        clearLabel="Leave as they are"
+        options={items}
+        {...choice(props, "catalogueItemId")}
+      />
+      <Select
+        label="Severity"
+        clearLabel="Leave as it is"
+        options={SEVERITIES}
+        {...choice(props, "severity")}
+      />
+      <Text variant="small" tone="muted">
+        Targets stay as they are. Common property has no item or severity to correct.
+      </Text>
+    </>
+  );
+}
+
+function CloseFields(props) {
+  const { form, onChange } = props;
+  return (
+    <>
+      <Field label="Why (optional)">
+        <FilterPills
+          wrap
+          label="Why"
+          options={optionsOf(CLOSE_REASON_LABELS)}
+          value={form.reason}
+          onChange={(reason) => onChange({ reason: reason === form.reason ? null : reason })}
+        />
+      </Field>
+      <NoteField {...props} label="Note" />
+    </>
+  );
+}
+
+const ReopenFields = (props) => (
+  <>
+    <Text>
+      This starts a new round: the work goes back to its contractor, or to the queue if it has none.
+    </Text>
+    <NoteField {...props} label="What is still wrong" />
+    <OptionalTarget {...props} />
+  </>
+);
+
+const FIELDS = {
+  assign: AssignFields,
+  setTarget: TargetFields,
+  setVisit: VisitFields,
+  chase: ChaseFields,
+  correct: CorrectFields,
+  close: CloseFields,
+  reopen: ReopenFields,
+};
+
+export default function ActionFields(props) {
+  const Fields = FIELDS[props.action];
+  return <Fields {...props} />;
+}

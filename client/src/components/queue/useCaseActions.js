@@ -1,0 +1,94 @@
+// Takes staff actions: on one case through the outbox, and on many as a bulk run.
+// The caller renders `dialogs`, and `notice` if it can be left with a run unfinished.
+
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { countOf } from "handover-rules/wording";
+import { useState } from "react";
+import useBulkRun from "../../hooks/useBulkRun";
+import { useContractorOptions, useUsualContractors } from "../../hooks/useContractors";
+import useHolidays from "../../hooks/useHolidays";
+import useOutbox from "../../hooks/useOutbox";
+import { STAFF_ACTIONS } from "../../utils/staffActions";
+import { Notice, useToast } from "../shared";
+import ActionModal from "./ActionModal";
+import BulkRunModal from "./BulkRunModal";
+
+const QUEUED = "Saved on this device. It is sent when there is a connection.";
+
+/**
+ * @param {object} site `{ developmentId, timezone }`
+ * @param {boolean} [options.resumes] offer to finish a run that a restart cut short
+ * @param {function} [options.onTaken] called once an action is sent, queued or under way
+ */
+export default function useCaseActions(site, { resumes, onTaken } = {}) {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const toast = useToast();
+  const { move } = useOutbox();
+  const [asked, setAsked] = useState(null);
+  const [runHidden, setRunHidden] = useState(false);
+  const bulk = useBulkRun(site.developmentId, {
+    resumes,
+    onAllMoved: ({ plan, moved }) =>
+      toast(STAFF_ACTIONS[plan.action].result(countOf(moved, "case"))),
+  });
+
+  // Read ahead, so that the dialogs have their choices without a connection.
+  useContractorOptions(site.developmentId);
+  useUsualContractors(site.developmentId);
+  useHolidays(site.developmentId);
+
+  /** `cases` is `{ defect }`, `{ rows, count }` or `{ filters, except, count }`. */
+  function begin(action, cases) {
+    if (bulk.run && !cases.defect) setRunHidden(false);
+    else if (action === "correct" && cases.defect)
+      navigation.navigate("Correct", { id: cases.defect.id });
+    else setAsked({ action, cases });
+  }
+
+  async function send(cases, fields, shown) {
+    const { action } = asked;
+    if (!cases.defect) {
+      setRunHidden(false);
+      if (!bulk.run) return bulk.start(action, fields, cases);
+      throw new Error(
+        "An earlier action on several cases is unfinished. Deal with that one first.",
+      );
+    }
+    const sent = await move(cases.defect, action, fields, { shown, wait: true });
+    toast(sent ? STAFF_ACTIONS[action].result(`case ${cases.defect.caseNumber}`) : QUEUED);
+  }
+
+  function onSent() {
+    setAsked(null);
+    onTaken?.();
+  }
+
+  const dialogs = asked ? (
+    <ActionModal
+      {...asked}
+      site={site}
+      send={send}
+      onSent={onSent}
+      onDismiss={() => setAsked(null)}
+    />
+  ) : (
+    bulk.run &&
+    focused &&
+    !runHidden && (
+      <BulkRunModal
+        bulk={bulk}
+        onHide={() => setRunHidden(true)}
+        onOpenCase={(id) => navigation.push("Case", { id })}
+      />
+    )
+  );
+
+  const notice = bulk.run && runHidden && (
+    <Notice tone="warning" action={{ title: "Review", onPress: () => setRunHidden(false) }}>
+      {`Unfinished: ${STAFF_ACTIONS[bulk.run.plan.action].heading(countOf(bulk.run.plan.total, "case"))}`}
+    </Notice>
+  );
+
+  return { begin, dialogs, notice };
+}

@@ -1,0 +1,3 @@
+/** A table of labels as the options of a Select or a row of pills. */
+export const optionsOf = (labels) =>
+  Object.entries(labels).map(([value, label]) => ({ value, label }));
