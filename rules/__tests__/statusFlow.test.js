@@ -1,0 +1,27 @@
+const fc = require("fast-check");
+const { mayAct, outcomeOf, waitingOn } = require("../statusFlow");
+
+const ROLES = ["owner", "staff", "contractor"];
+const FORWARD = ["assign", "start", "markDone", "confirm"];
+const ACTIONS = [...FORWARD, "reject", "withdraw", "close", "reopen", "release", "chase", "cantDo"];
+const attempts = fc.array(
+  fc.tuple(fc.constantFrom(...ACTIONS), fc.constantFrom(...ROLES), fc.boolean()),
+  { minLength: 60, maxLength: 200 },
+);
+
+test("whatever is tried, the one waited for can move on and no contractor closes a case", () => {
+  fc.assert(
+    fc.property(fc.boolean(), attempts, (isCommon, tried) => {
+      let defect = { status: "lodged", round: 1, isCommon };
+      for (const [action, role, hasContractor] of tried) {
+        if (!mayAct(action, role, defect)) continue;
+        const next = { ...defect, ...outcomeOf(action, defect, { hasContractor }) };
+        expect(next.round - defect.round).toBe(["reject", "reopen"].includes(action) ? 1 : 0);
+        if (next.status === "closed") expect(role).not.toBe("contractor");
+        else expect(FORWARD.some((step) => mayAct(step, waitingOn(next), next))).toBe(true);
+        defect = next;
+      }
+    }),
+    { seed: 4 },
+  );
+});
