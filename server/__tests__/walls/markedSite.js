@@ -1,0 +1,146 @@
+// A development in which one unit's owners have left their identity wherever it can be typed or
+// embedded, and in which every kind of record exists.
+
+const { randomUUID } = require("node:crypto");
+const db = require("../../database");
+const { accept, invite, PASSWORD } = require("../support/access");
+const { book, dayAhead, openSlot } = require("../support/bookings");
+const { lodge, move, picture, repair, reread, sendPhoto } = require("../support/defects");
+const { api } = require("../support/server");
+const { makeSite } = require("../support/site");
+
+const OWNER = {
+  name: "Zhivago Quillfeather",
+  email: "zq.marker@walls.example",
+  phone: "9876 1543",
+};
+const NAME_ON_INVITE = "Xanthippe Vorlander";
+const FORMER_NAME = "Ozymandias Brightwater";
+const FORMER_OWNER = "Ignatius Marchbanks";
+
+/** Only the unit's owners and the development's staff may ever receive these. */
+const IDENTITY = [
+  ...[OWNER.name, NAME_ON_INVITE, FORMER_NAME, FORMER_OWNER].flatMap((name) => name.split(" ")),
+  "zq.marker",
+  "walls.example",
+  OWNER.phone,
+  OWNER.phone.replace(" ", ""),
+];
+/** Its contractor may read this too, but nobody else. */
+const REPAIR_WORDS = "efflorescence";
+
+const TEXT = `${REPAIR_WORDS}, ask ${OWNER.name}, ${NAME_ON_INVITE}, ${FORMER_NAME} or ${FORMER_OWNER} on ${OWNER.phone} or ${OWNER.email}`;
+
+const markedPhoto = () =>
+  picture()
+    .withExif({
+      IFD0: { Artist: OWNER.name, ImageDescription: TEXT },
+      IFD3: { GPSLatitudeRef: "N", GPSLatitude: "1/1 17/1 0/1" },
+    })
+    .withXmp(`<x:xmpmeta xmlns:x="adobe:ns:meta/">${TEXT}</x:xmpmeta>`)
+    .jpeg()
+    .toBuffer();
+
+async function uploadMarked(person) {
+  const sent = sendPhoto(person, await markedPhoto(), `${OWNER.name} ${OWNER.phone}.jpg`);
+  return (await sent.expect(201)).body.storageKey;
+}
+
+async function joinAs(site, inviteFields, fields) {
+  const { body } = await accept((await invite(site, inviteFields)).code, fields).expect(201);
+  return { ...body.user, ...api(body.accessToken) };
+}
+
+/** A job that has been through every action that takes text or a photo. */
+async function markedJob(site) {
+  const { staff, owner, contractor } = site;
+  const photoKeys = [await uploadMarked(owner), await uploadMarked(owner)];
+  const fields = { catalogueItemId: undefined, room: `${OWNER.name}'s room`, locationNote: TEXT };
+  const defect = await lodge(site, { ...fields, photoKeys });
+  const act = (person, action, more) =>
+    move(person, defect, action, { note: TEXT, ...more }).expect(200);
+
+  await act(owner, "correct", { locationNote: `Again: ${TEXT}` });
+  await act(staff, "assign", { contractorId: contractor.id });
+  await repair(contractor, defect);
+  await act(owner, "reject", { photoKeys: [await uploadMarked(owner)] });
+  await act(staff, "close");
+  await act(staff, "reopen");
+  await act(staff, "setTarget", { targetDate: dayAhead(20) });
+  await act(staff, "chase");
+  await act(staff, "withholdPhoto", { storageKey: photoKeys[1], withheld: true });
+  return { job: defect, shownKey: photoKeys[0], withheldKey: photoKeys[1] };
+}
+
+async function signInspection(site, defects) {
+  const signatureKey = await uploadMarked(site.staff);
+  const marks = [];
+  for (const defect of defects) {
+    const { id, status, round } = await reread(site, defect);
+    marks.push({ defectId: id, status, round, accepted: false, note: TEXT });
+  }
+  const signed = {
+    id: randomUUID(),
+    unitId: site.unit.id,
+    signerName: OWNER.name,
+    signatureKey,
+    marks,
+  };
+  await site.staff.post("/inspections", signed).expect(201);
+  return signed;
+}
+
+async function makeMarkedSite() {
+  const plain = await makeSite();
+  const { staff, contractor, developmentId, unit } = plain;
+  const former = await joinAs(plain, {}, { displayName: FORMER_OWNER });
+  await staff.delete(`/memberships/${former.memberships[0].id}`).expect(200);
+  const owner = await joinAs(
+    plain,
+    { email: OWNER.email, name: NAME_ON_INVITE },
+    { displayName: FORMER_NAME, phone: OWNER.phone, credential: { password: PASSWORD } },
+  );
+  const site = { ...plain, owner };
+
+  const { job, shownKey, withheldKey } = await markedJob(site);
+  const reworded = await lodge(site, { photoKeys: [await uploadMarked(owner)] });
+  await move(staff, reworded, "reword", { note: TEXT }).expect(200);
+  await move(staff, reworded, "assign", { contractorId: contractor.id }).expect(200);
+  const unassigned = await lodge(site, {
+    locationNote: TEXT,
+    photoKeys: [await uploadMarked(owner)],
+  });
+
+  const slot = await openSlot(site);
+  const { booking } = (await book(owner, slot, unit).expect(201)).body;
+  await staff.post("/walk-ins", { unitId: unit.id }).expect(201);
+  const inspection = await signInspection(site, [job, reworded, unassigned]);
+  const holiday = { developmentId, date: dayAhead(90), name: "Site closed" };
+  await staff.post("/holidays", holiday).expect(201);
+
+  // The owner takes this name only now, so all that was typed above must be masked again.
+  await owner.patch("/me", { displayName: OWNER.name }).expect(200);
+
+  const privateKeys = [
+    withheldKey,
+    inspection.signatureKey,
+    unassigned.photos[0].storageKey,
+    await uploadMarked(owner),
+  ];
+  return {
+    ...site,
+    job,
+    unassigned,
+    shownKey,
+    privateKeys,
+    slot,
+    booking,
+    inspection,
+    holiday: await db.row("SELECT id FROM holidays WHERE development_id = $developmentId", {
+      developmentId,
+    }),
+    openInvite: await invite(site, { name: NAME_ON_INVITE }),
+  };
+}
+
+module.exports = { IDENTITY, OWNER, REPAIR_WORDS, makeMarkedSite, markedPhoto };
