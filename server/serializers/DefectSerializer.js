@@ -1,6 +1,7 @@
 // What owners and staff receive of a defect.
 
 const { todayIn } = require("../../rules/dates");
+const { keyPhotos } = require("../../rules/photos");
 const { waitingOn } = require("../../rules/statusFlow");
 const { daysRemaining, isOverdue } = require("../../rules/targets");
 const PhotoSerializer = require("./PhotoSerializer");
@@ -61,13 +62,6 @@ const timelineFor = (role, entries) =>
       ...ENTRY_EXTRAS[role](entry),
       at: new Date(entry.at),
     }));
-
-/** The first before photo and the latest round's first after photo. */
-function keyPhotos(photos) {
-  const afters = photos.filter(({ phase }) => phase === "after");
-  const latest = afters.find(({ round }) => round === afters.at(-1).round);
-  return [photos.find(({ phase }) => phase === "before"), latest].filter(Boolean);
-}
 
 /** A function that gives a defect's own fields and those worked out from today's date. */
 function summariser(caller) {

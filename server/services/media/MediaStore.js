@@ -3,14 +3,10 @@
 const fs = require("node:fs/promises");
 const path = require("node:path");
 const { settings } = require("../../config/settings");
+const syncToDisk = require("../../database/syncToDisk");
 
 const SUFFIXES = { full: ".jpg", thumbnail: ".thumb.jpg" };
 const SIZES = Object.keys(SUFFIXES);
-
-async function syncFolder(folder) {
-  const handle = await fs.open(folder, "r");
-  await handle.sync().finally(() => handle.close());
-}
 
 async function writeWhole(file, bytes) {
   const unfinished = `${file}.part`;
@@ -39,11 +35,11 @@ class MediaStore {
   static async save(key, images) {
     const folder = path.dirname(MediaStore.pathOf(key, "full"));
     if (await fs.mkdir(folder, { recursive: true })) {
-      await syncFolder(settings.mediaDir);
-      await syncFolder(settings.dataDir);
+      await syncToDisk(settings.mediaDir);
+      await syncToDisk(settings.dataDir);
     }
     await Promise.all(SIZES.map((size) => writeWhole(MediaStore.pathOf(key, size), images[size])));
-    await syncFolder(folder);
+    await syncToDisk(folder);
   }
 
   static async remove(key) {
