@@ -21,4 +21,5 @@ module.exports = [
   require("./calendarRouter"),
   require("./bookingsRouter"),
   require("./inspectionsRouter"),
+  require("./openApiRouter"),
 ].flatMap((router) => router.routes);

@@ -18,6 +18,7 @@ router.post(
   {
     summary: "Upload a JPEG, PNG or WebP image as the multipart field `file`",
     roles: EVERY_ROLE,
+    consumes: "multipart/form-data",
     before: [readImage],
     status: 201,
   },
