@@ -11,13 +11,17 @@ import UnsentScreen from "../components/outbox/UnsentScreen";
 import MessagesScreen from "../components/messages/MessagesScreen";
 import { useUnreadCount } from "../hooks/useMessages";
 import { BOOKING_SCREENS } from "./bookingScreens";
+import { DEFECT_SCREENS } from "./defectScreens";
 import { SETUP_SCREENS } from "./setupScreens";
+import { STAFF_SCREENS } from "./staffScreens";
 
 const EVERYONE = ["owner", "staff", "contractor"];
 
 export const SCREENS = {
   ...BOOKING_SCREENS,
+  ...DEFECT_SCREENS,
   ...SETUP_SCREENS,
+  ...STAFF_SCREENS,
   Messages: {
     component: MessagesScreen,
     title: "Messages",

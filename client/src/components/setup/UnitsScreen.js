@@ -5,7 +5,7 @@ import { formatDay } from "handover-rules/dates";
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import useUnits from "../../hooks/useUnits";
-import { Button, EmptyState, PagedList, Screen, SearchField, Text } from "../shared";
+import { Button, EmptyState, PagedList, Pill, Row, Screen, SearchField, Text } from "../shared";
 import inDevelopment from "./inDevelopment";
 import NoMatches from "./NoMatches";
 import RowCard from "./RowCard";
@@ -18,12 +18,14 @@ const detailOf = ({ handoverStatus, liabilityEndsOn }) =>
     liabilityEndsOn && `Liability ends ${formatDay(liabilityEndsOn)}`,
   );
 
-function UnitsScreen({ site, navigation }) {
+function UnitsScreen({ site, route, navigation }) {
   const query = useUnits(site.developmentId);
   const [search, setSearch] = useState("");
   const [opened, setOpened] = useState(null);
   const units = query.data ?? [];
-  const shown = matching(units, search, ({ ref }) => ref);
+  const handedOver = route.params?.handedOver === "true";
+  const listed = handedOver ? units.filter((unit) => unit.handoverStatus !== "pending") : units;
+  const shown = matching(listed, search, ({ ref }) => ref);
   const blocks = new Set(shown.map(({ block }) => block));
 
   return (
@@ -43,9 +45,18 @@ function UnitsScreen({ site, navigation }) {
           units.length > 0 && (
             <>
               <SearchField label="Search units" value={search} onChangeText={setSearch} />
-              <Text variant="small" tone="muted">
-                {`${countOf(shown.length, "unit")} in ${countOf(blocks.size, "block")}`}
-              </Text>
+              <Row between wrap>
+                <Text variant="small" tone="muted">
+                  {`${countOf(shown.length, "unit")} in ${countOf(blocks.size, "block")}`}
+                </Text>
+                <Pill
+                  label="Handed over"
+                  selected={handedOver}
+                  onPress={() =>
+                    navigation.setParams({ handedOver: handedOver ? undefined : "true" })
+                  }
+                />
+              </Row>
             </>
           )
         }

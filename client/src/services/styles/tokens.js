@@ -73,4 +73,4 @@ export const shadows = {
 /** The least width and height of anything that can be tapped. */
 export const TOUCH = 44;
 
-export const widths = { form: 460, readable: 720, desk: 900, wide: 1280 };
+export const widths = { form: 460, readable: 720, desk: 900, table: 1100, wide: 1280 };

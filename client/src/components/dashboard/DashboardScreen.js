@@ -1,0 +1,29 @@
+// A development at a glance. Every figure opens the list that it counts.
+
+import { useRefreshDashboard } from "../../hooks/useDashboard";
+import { optionsOf } from "../../utils/options";
+import inDevelopment from "../setup/inDevelopment";
+import { FilterPills, Screen } from "../shared";
+import CommonPropertyTab from "./CommonPropertyTab";
+import OverviewTab from "./OverviewTab";
+
+const TABS = optionsOf({ overview: "Overview", common: "Common property" });
+
+function DashboardScreen({ site, route, navigation }) {
+  const refresh = useRefreshDashboard();
+  const tab = route.params?.tab === "common" ? "common" : "overview";
+  return (
+    <Screen wide onRefresh={refresh}>
+      <FilterPills
+        wrap
+        label="Figures for"
+        options={TABS}
+        value={tab}
+        onChange={(next) => navigation.setParams({ tab: next })}
+      />
+      {tab === "common" ? <CommonPropertyTab site={site} /> : <OverviewTab site={site} />}
+    </Screen>
+  );
+}
+
+export default inDevelopment(DashboardScreen);

@@ -1,0 +1,38 @@
+// The cases that cannot move until staff act, by what each needs.
+
+import { Fragment } from "react";
+import { STAFF_TASKS } from "../../hooks/useDashboard";
+import useOpenTab from "../../hooks/useOpenTab";
+import { Card, Divider, ListRow, Text } from "../shared";
+
+const WORDS = {
+  toAssign: { title: "To assign", detail: "No contractor yet" },
+  cantDo: { title: "Can't do", detail: "A contractor is held up" },
+  toConfirm: { title: "To confirm", detail: "Common property repairs" },
+};
+
+export default function StaffTasksCard({ tasks, style }) {
+  const openTab = useOpenTab();
+  return (
+    <Card flush title="Waiting for staff" style={style}>
+      {Object.entries(STAFF_TASKS).map(([name, filters]) => {
+        const figure = tasks[name].toLocaleString("en-SG");
+        return (
+          <Fragment key={name}>
+            <Divider />
+            <ListRow
+              {...WORDS[name]}
+              label={`${WORDS[name].title}: ${figure}, ${WORDS[name].detail}`}
+              right={
+                <Text variant="strong" tone={tasks[name] > 0 ? "plain" : "muted"}>
+                  {figure}
+                </Text>
+              }
+              onPress={() => openTab("Cases", filters)}
+            />
+          </Fragment>
+        );
+      })}
+    </Card>
+  );
+}

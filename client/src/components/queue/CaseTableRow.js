@@ -1,0 +1,168 @@
+// The queue as a table, at desk width: one case's row, and the heads of the columns.
+
+import { formatDay } from "handover-rules/dates";
+import { placeOf } from "handover-rules/unitRefs";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import useToday from "../../hooks/useToday";
+import { colors, radius, spacing, TOUCH } from "../../services/styles/tokens";
+import { caseNameOf, waitedOf } from "../defects/caseWords";
+import DefectChips, { chipWordsOf } from "../defects/DefectChips";
+import { areaOf, isNamedByNote, titleOf } from "../jobs/jobWords";
+import Photo from "../photos/Photo";
+import { Chip, DueLabel, Row, Text, Touchable } from "../shared";
+import { describeDue } from "../shared/DueLabel";
+import CaseCheckbox from "./CaseCheckbox";
+import { AFTER_LIABILITY, comingVisitOf, triageLineOf } from "./queueWords";
+
+const PARTIES = { staff: "Staff", contractor: "Contractor", owner: "Owner" };
+
+function Lines({ first, second, variant = "small" }) {
+  return (
+    <View style={styles.lines}>
+      {first ? (
+        <Text variant={variant} numberOfLines={2}>
+          {first}
+        </Text>
+      ) : null}
+      {second ? (
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {second}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const aboutOf = (defect) =>
+  [areaOf(defect), !isNamedByNote(defect) && defect.locationNote].filter(Boolean).join(" · ");
+
+const COLUMNS = [
+  {
+    head: "Place",
+    flex: 13,
+    cell: (defect) => <Lines variant="label" first={placeOf(defect)} second={caseNameOf(defect)} />,
+  },
+  {
+    head: "Defect",
+    flex: 27,
+    cell: (defect) => (
+      <Row gap="md">
+        <Photo photo={defect.photos[0]} size={TOUCH} style={styles.photo} />
+        <Lines variant="label" first={titleOf(defect)} second={aboutOf(defect)} />
+      </Row>
+    ),
+  },
+  {
+    head: "Status",
+    flex: 18,
+    cell: (defect) => (
+      <DefectChips defect={defect}>
+        {defect.afterLiability && <Chip tone="warning" label={AFTER_LIABILITY} />}
+      </DefectChips>
+    ),
+  },
+  {
+    head: "Contractor",
+    flex: 17,
+    cell: (defect) => (
+      <Lines
+        first={defect.contractorName}
+        second={defect.contractorName ? comingVisitOf(defect) : "None"}
+      />
+    ),
+  },
+  {
+    head: "Waiting for",
+    flex: 10,
+    cell: (defect, today) => (
+      <Lines first={PARTIES[defect.waitingOn]} second={waitedOf(defect, today)} />
+    ),
+  },
+  {
+    head: "Target",
+    flex: 15,
+    cell: (defect) =>
+      !defect.unsent && (
+        <>
+          <DueLabel defect={defect} />
+          <Lines second={defect.status !== "closed" && formatDay(defect.targetDate)} />
+        </>
+      ),
+  },
+];
+
+// Each row speaks for itself, so a screen reader has no use for the heads.
+export function CaseTableHead() {
+  return (
+    <Row aria-hidden gap="md" style={styles.head}>
+      {COLUMNS.map(({ head, flex }) => (
+        <Text key={head} variant="caption" tone="neutral" style={{ flex }}>
+          {head}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+function CaseTableRow({ defect, selected, onToggle, onOpen }) {
+  const today = useToday(defect.timezone);
+  const spoken = [
+    titleOf(defect),
+    caseNameOf(defect),
+    placeOf(defect),
+    areaOf(defect),
+    ...chipWordsOf(defect),
+    !defect.unsent && describeDue(defect, today).text,
+    triageLineOf(defect, today),
+  ];
+  return (
+    <View style={[styles.row, selected && styles.selected]}>
+      <CaseCheckbox defect={defect} selected={selected} onToggle={onToggle} />
+      <Touchable
+        aria-label={spoken.filter(Boolean).join(", ")}
+        onPress={() => onOpen(defect.id)}
+        style={[styles.cells, selected && styles.selected]}
+      >
+        {COLUMNS.map(({ head, flex, cell }) => (
+          <View key={head} style={{ flex }}>
+            {cell(defect, today)}
+          </View>
+        ))}
+      </Touchable>
+    </View>
+  );
+}
+
+export default memo(CaseTableRow);
+
+const styles = StyleSheet.create({
+  head: {
+    paddingLeft: TOUCH + spacing.xs,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+    borderTopLeftRadius: radius.md,
+    borderTopRightRadius: radius.md,
+    backgroundColor: colors.slate[200],
+  },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  cells: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.primary[50] },
+  lines: { flexShrink: 1 },
+  photo: { borderRadius: radius.sm },
+});

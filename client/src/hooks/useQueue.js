@@ -1,0 +1,50 @@
+// The cases that match the queue's filters, a page at a time, and how many there are.
+
+import { useIsFocused } from "@react-navigation/native";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { fetchDefects } from "../services/api/defects";
+import { queryKeys } from "../services/api/queryKeys";
+import { serverFilters } from "../utils/queueFilters";
+import useCaseCount from "./useCaseCount";
+import useWithOutbox from "./useWithOutbox";
+
+const PAGE_ROWS = 50;
+
+// A case whose target moves between two requests can come in both pages.
+const rowsOf = (pages) => [
+  ...new Map(pages.flatMap((page) => page.defects).map((row) => [row.id, row])).values(),
+];
+
+export default function useQueue(developmentId, chosen) {
+  const filters = serverFilters(developmentId, chosen);
+  // The list is read afresh whenever it comes into view, so it agrees with the figure that led here.
+  const options = {
+    subscribed: useIsFocused(),
+    staleTime: 0,
+    placeholderData: keepPreviousData,
+    meta: { persist: !chosen.q },
+  };
+  const query = useInfiniteQuery({
+    queryKey: queryKeys.defectList(filters),
+    queryFn: ({ pageParam, signal }) =>
+      fetchDefects({ ...filters, limit: PAGE_ROWS, cursor: pageParam }, signal),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    ...options,
+  });
+  const counted = useCaseCount(filters, options);
+
+  const fetched = useMemo(() => query.data && rowsOf(query.data.pages), [query.data]);
+  const unfiltered = Object.keys(chosen).length === 0;
+  const rows = useWithOutbox(fetched, unfiltered ? { developmentId } : {});
+
+  return {
+    filters,
+    rows,
+    count: counted.data,
+    /** The rows or the count are still those of the filters before. */
+    outdated: query.isPlaceholderData || counted.isPlaceholderData,
+    query: { ...query, refetch: () => Promise.all([query.refetch(), counted.refetch()]) },
+  };
+}
