@@ -42,6 +42,7 @@ export default function useDefect(id) {
   const query = useQuery({
     queryKey: queryKeys.defect(id),
     enabled: !unsent,
+    staleTime: 0,
     async queryFn({ signal }) {
       const defect = await fetchDefect(id, signal);
       keepDefect(queryClient, defect);

@@ -2,6 +2,7 @@
 
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useMembership } from "../context/SessionContext";
+import useDefectsAtHand from "../hooks/useDefectsAtHand";
 import useReadyToLodge from "../hooks/useReadyToLodge";
 import useReturnToPicker from "../hooks/useReturnToPicker";
 import { ErrorBoundary } from "../components/shared";
@@ -20,6 +21,7 @@ export default function RoleTabs({ tabs: allTabs }) {
   const rail = useWide();
   useReceiveMessages();
   useReadyToLodge();
+  useDefectsAtHand();
   useReturnToPicker();
   return (
     <Tab.Navigator

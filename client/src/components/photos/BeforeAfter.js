@@ -9,7 +9,7 @@ import GalleryModal from "./GalleryModal";
 import Photo from "./Photo";
 import PhotoButton from "./PhotoButton";
 
-function Side({ title, photos: [first, ...rest], onOpen }) {
+function Side({ title, photos: [first, ...rest], full, onOpen }) {
   const propsOf = (photo, index) => ({
     photo,
     label: `${title} photo ${index + 1}`,
@@ -21,7 +21,7 @@ function Side({ title, photos: [first, ...rest], onOpen }) {
         {title}
       </Text>
       {first ? (
-        <PhotoButton {...propsOf(first, 0)} style={styles.large} />
+        <PhotoButton {...propsOf(first, 0)} full={full} style={styles.large} />
       ) : (
         <Photo label={`No ${title.toLowerCase()} photo yet`} style={styles.large} />
       )}
@@ -34,14 +34,14 @@ function Side({ title, photos: [first, ...rest], onOpen }) {
   );
 }
 
-export default function BeforeAfter({ before, after }) {
+export default function BeforeAfter({ before, after, full }) {
   const [opened, setOpened] = useState(null);
   const photos = [...before, ...after];
   const open = (photo) => setOpened(photos.indexOf(photo));
   return (
     <Row top gap="md">
-      <Side title="Before" photos={before} onOpen={open} />
-      <Side title="After" photos={after} onOpen={open} />
+      <Side title="Before" photos={before} full={full} onOpen={open} />
+      <Side title="After" photos={after} full={full} onOpen={open} />
       <GalleryModal photos={photos} index={opened} onClose={() => setOpened(null)} />
     </Row>
   );

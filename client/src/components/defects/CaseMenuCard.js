@@ -1,0 +1,52 @@
+// What else can be done from a case.
+
+import { useNavigation } from "@react-navigation/native";
+import { mayAct } from "handover-rules/statusFlow";
+import { Fragment } from "react";
+import { Card, Divider, ListRow } from "../shared";
+
+export default function CaseMenuCard({ defect, role, onWithdraw }) {
+  const { navigate } = useNavigation();
+  const { id, unitId, room, isCommon, unsent } = defect;
+  const rows = [
+    mayAct("correct", role, defect) && {
+      icon: "edit-2",
+      title: "Correct",
+      detail: isCommon ? "The place, description or photos" : "The room, item, note or photos",
+      onPress: () => navigate("Correct", { id }),
+    },
+    !isCommon && {
+      icon: "copy",
+      title: "Same again",
+      detail: "Lodge this defect for another spot",
+      onPress: () => navigate("Lodge", { sameAs: id }),
+    },
+    !isCommon && {
+      icon: "plus",
+      title: "Lodge another in this room",
+      onPress: () => navigate("Lodge", { unitId, room }),
+    },
+    !unsent && {
+      icon: "eye",
+      title: "What the contractor sees",
+      detail: role === "staff" ? "Reword the note or withhold a photo" : undefined,
+      onPress: () => navigate("ContractorView", { id }),
+    },
+    mayAct("withdraw", role, defect) && {
+      icon: "corner-up-left",
+      title: "Withdraw",
+      detail: "If it was lodged by mistake",
+      onPress: onWithdraw,
+    },
+  ];
+  return (
+    <Card flush>
+      {rows.filter(Boolean).map((row, index) => (
+        <Fragment key={row.title}>
+          {index > 0 && <Divider />}
+          <ListRow {...row} label={row.title} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,142 @@
+// One case from lodgement to closure, for its owner and for staff.
+
+import { mayAct } from "handover-rules/statusFlow";
+import { useLayoutEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useUser } from "../../context/SessionContext";
+import useDefect from "../../hooks/useDefect";
+import useJudging from "../../hooks/useJudging";
+import useWide from "../../hooks/useWide";
+import { widths } from "../../services/styles/tokens";
+import RefusalNotice from "../outbox/RefusalNotice";
+import StaffActions from "../queue/StaffActions";
+import { Loading, Notice, QueryState, Row, Screen, Stack } from "../shared";
+import CaseMenuCard from "./CaseMenuCard";
+import CaseSummaryCard from "./CaseSummaryCard";
+import { caseNameOf } from "./caseWords";
+import JudgeButtons from "./JudgeButtons";
+import NextMoveCard from "./NextMoveCard";
+import RejectModal from "./RejectModal";
+import RoundCard from "./RoundCard";
+import TimelineCard from "./TimelineCard";
+import WithdrawModal from "./WithdrawModal";
+
+/** Newest first. A case opened from its list row may lack the photos of some. */
+const earlierRoundsOf = ({ round, photos }) =>
+  [...new Set(photos.map((photo) => photo.round))]
+    .filter((each) => each < round)
+    .sort((a, b) => b - a);
+
+function StaleNotice({ defect, query: { error, refetch } }) {
+  if (!error || (error.offline && !defect.partial)) return null;
+  return (
+    <Notice
+      icon={error.offline ? "wifi-off" : "alert-triangle"}
+      tone={error.offline ? "neutral" : "warning"}
+      action={{ title: "Retry", onPress: refetch }}
+    >
+      {error.offline
+        ? "The timeline and any other photos load when you are online."
+        : error.message}
+    </Notice>
+  );
+}
+
+function Case({ defect, query, onWithdraw }) {
+  const { role } = useUser();
+  const wide = useWide();
+  const { confirmAll, rejectingId, setRejecting } = useJudging();
+  const mayJudge = mayAct("confirm", role, defect);
+
+  const summary = <CaseSummaryCard defect={defect} />;
+  const photos = <RoundCard defect={defect} round={defect.round} />;
+  const nextMove = (
+    <NextMoveCard defect={defect} role={role}>
+      {role === "staff" && !defect.unsent && <StaffActions defect={defect} />}
+    </NextMoveCard>
+  );
+  const earlier = earlierRoundsOf(defect).map((round) => (
+    <RoundCard key={round} defect={defect} round={round} />
+  ));
+  const timeline = (
+    <>
+      <StaleNotice defect={defect} query={query} />
+      {defect.partial && query.isFetching && <Loading />}
+      <TimelineCard defect={defect} />
+    </>
+  );
+  const menu = <CaseMenuCard defect={defect} role={role} onWithdraw={onWithdraw} />;
+  const judging = mayJudge && (
+    <JudgeButtons
+      onReject={() => setRejecting(defect.id)}
+      onConfirm={() => confirmAll([defect])}
+      style={wide && styles.deskButtons}
+    />
+  );
+
+  return (
+    <Screen wide={wide} footer={judging} onRefresh={defect.unsent ? undefined : query.refetch}>
+      <RefusalNotice id={defect.id} />
+      {wide ? (
+        <Row top gap="lg">
+          <Stack gap="lg" style={styles.main}>
+            {summary}
+            {photos}
+            {earlier}
+          </Stack>
+          <Stack gap="lg" style={styles.side}>
+            {nextMove}
+            {timeline}
+            {menu}
+          </Stack>
+        </Row>
+      ) : (
+        <>
+          {summary}
+          {mayJudge && photos}
+          {nextMove}
+          {!mayJudge && photos}
+          {menu}
+          {timeline}
+          {earlier}
+        </>
+      )}
+      {mayJudge && rejectingId ? (
+        <RejectModal defect={defect} onClose={() => setRejecting(undefined)} />
+      ) : null}
+    </Screen>
+  );
+}
+
+export default function CaseScreen({ route, navigation }) {
+  const { defect, ...query } = useDefect(route.params.id);
+  const [withdrawing, setWithdrawing] = useState(false);
+  const title = defect ? caseNameOf(defect) : "Case";
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  if (!defect) {
+    return (
+      <Screen>
+        <QueryState query={query}>{() => <Loading />}</QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <Case key={defect.id} defect={defect} query={query} onWithdraw={() => setWithdrawing(true)} />
+      {withdrawing && (
+        <WithdrawModal
+          defect={defect}
+          onDismiss={() => setWithdrawing(false)}
+          onWithdrawn={() => navigation.goBack()}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flex: 3 },
+  side: { flex: 2 },
+  deskButtons: { alignSelf: "flex-end", width: widths.form },
+});

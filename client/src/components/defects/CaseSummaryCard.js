@@ -1,0 +1,37 @@
+// What is wrong, where, and by when it is to be put right.
+
+import { SEVERITY_LABELS } from "handover-rules/defectTerms";
+import { placeOf } from "handover-rules/unitRefs";
+import { areaOf, isNamedByNote, titleOf } from "../jobs/jobWords";
+import { Card, Chip, Divider, Stack, Text } from "../shared";
+import DefectChips from "./DefectChips";
+import TargetLine from "./TargetLine";
+
+export default function CaseSummaryCard({ defect }) {
+  const { severity, status, locationNote, afterLiability } = defect;
+  const namedByNote = isNamedByNote(defect);
+  const severityIsMarked = severity === "high" && status !== "closed";
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Text variant="label" tone="primary">
+          {[placeOf(defect), areaOf(defect)].join(" · ")}
+        </Text>
+        <Text selectable variant={namedByNote ? "strong" : "heading"}>
+          {titleOf(defect)}
+        </Text>
+        {locationNote && !namedByNote ? <Text selectable>{locationNote}</Text> : null}
+      </Stack>
+      <DefectChips defect={defect}>
+        {severity && !severityIsMarked ? (
+          <Chip label={`${SEVERITY_LABELS[severity]} severity`} />
+        ) : null}
+        {afterLiability && (
+          <Chip label="Lodged after the liability period" tone="warning" icon="shield-off" />
+        )}
+      </DefectChips>
+      <Divider />
+      <TargetLine defect={defect} />
+    </Card>
+  );
+}

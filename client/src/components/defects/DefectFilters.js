@@ -1,0 +1,57 @@
+// Narrows an owner's list by words, room and view.
+
+import { countOf } from "handover-rules/wording";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { VIEWS } from "../../utils/defectViews";
+import { groupByArea } from "../../utils/groupByArea";
+import { FilterPills, Row, SearchField, Select } from "../shared";
+
+export const NO_FILTERS = { view: "all", room: null, search: "" };
+
+/** `defects` is the whole unit's, and `counts` is of those that the room and search leave. */
+export default function DefectFilters({ filters, onChange, defects, counts }) {
+  const change = (changed) => onChange({ ...filters, ...changed });
+  const rooms = useMemo(
+    () =>
+      groupByArea(defects).map((room) => ({
+        value: room.area,
+        label: room.area,
+        detail: countOf(room.defects.length, "defect"),
+      })),
+    [defects],
+  );
+  const views = Object.entries(VIEWS)
+    .filter(([view, { always }]) => always || counts[view] > 0 || view === filters.view)
+    .map(([view, { label }]) => ({ value: view, label, count: counts[view] }));
+
+  return (
+    <>
+      <Row wrap>
+        <View style={styles.search}>
+          <SearchField
+            label="Search defects"
+            value={filters.search}
+            onChangeText={(search) => change({ search })}
+          />
+        </View>
+        <Select
+          pill
+          label="Room"
+          clearLabel="All rooms"
+          value={filters.room}
+          options={rooms}
+          onChange={(room) => change({ room })}
+        />
+      </Row>
+      <FilterPills
+        label="Defects to show"
+        value={filters.view}
+        options={views}
+        onChange={(view) => change({ view })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 200 } });

@@ -1,0 +1,90 @@
+// Where a case stands: how far it has come, who has the next move, or how it closed.
+
+import { formatDay, formatInstant } from "handover-rules/dates";
+import { CANT_DO_LABELS, CLOSED_HOW_LABELS } from "handover-rules/defectTerms";
+import { OPEN, UNDER_REPAIR } from "handover-rules/statusFlow";
+import { StyleSheet, View } from "react-native";
+import useToday from "../../hooks/useToday";
+import { colors, radius, spacing, tones } from "../../services/styles/tokens";
+import { Card, Fact, Row, Stack, Text } from "../shared";
+import { STATUS_TONES } from "../shared/StatusChip";
+import { waitedOf, waitingForOf } from "./caseWords";
+
+const STAGES = [...OPEN, "closed"];
+
+const NEXT_MOVES = {
+  lodged: "To assign a contractor",
+  assigned: "To start the repair",
+  inProgress: "To finish the repair",
+  done: "To check the repair, and confirm or reject it",
+};
+
+function nextMoveOf({ status, unsent, blockedReason }) {
+  if (unsent) return "It goes to your managing agent when there is a connection.";
+  if (!blockedReason) return NEXT_MOVES[status];
+  return `To clear what stopped the contractor: ${CANT_DO_LABELS[blockedReason].toLowerCase()}`;
+}
+
+function headlineOf(defect, role, today) {
+  if (defect.unsent) return "Saved on this device";
+  if (defect.status === "closed") return CLOSED_HOW_LABELS[defect.closedHow];
+  return [waitingForOf(defect, role), waitedOf(defect, today)].filter(Boolean).join(" ");
+}
+
+/** It repeats the status chip for the eye alone. */
+function StageBar({ status }) {
+  const reached = { backgroundColor: tones[STATUS_TONES[status]].solid };
+  return (
+    <Row aria-hidden gap="xs">
+      {STAGES.map((stage, index) => (
+        <View key={stage} style={[styles.stage, index <= STAGES.indexOf(status) && reached]} />
+      ))}
+    </Row>
+  );
+}
+
+function factsOf(defect) {
+  const { status, contractorName, visitAt, lodgedAt, targetDate, timezone } = defect;
+  const underRepair = UNDER_REPAIR.includes(status);
+  return Object.entries({
+    Contractor: status !== "lodged" && contractorName,
+    Visit: underRepair && (visitAt ? formatInstant(visitAt, timezone) : "Not set yet"),
+    "Lodged on": lodgedAt && formatInstant(lodgedAt, timezone, "D MMM YYYY"),
+    "Target was": status === "closed" && targetDate && formatDay(targetDate),
+  }).filter(([, value]) => value);
+}
+
+export default function NextMoveCard({ defect, role, children }) {
+  const today = useToday(defect.timezone);
+  const nextMove = nextMoveOf(defect);
+  const facts = factsOf(defect);
+  return (
+    <Card>
+      <Stack gap="xs" aria-live="polite">
+        <Text variant="heading">{headlineOf(defect, role, today)}</Text>
+        {nextMove ? (
+          <Text variant="small" tone="muted">
+            {nextMove}
+          </Text>
+        ) : null}
+      </Stack>
+      {!defect.unsent && <StageBar status={defect.status} />}
+      {facts.length > 0 && (
+        <Row wrap top style={styles.facts}>
+          {facts.map(([label, value]) => (
+            <Fact key={label} label={label} style={styles.fact}>
+              {value}
+            </Fact>
+          ))}
+        </Row>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.slate[200] },
+  facts: { columnGap: spacing.xl },
+  fact: { maxWidth: "100%" },
+});

@@ -1,0 +1,40 @@
+// One round of a case: its photos, before beside after, and why the round was needed.
+
+import { defectPhotosOf, photosOf } from "../../utils/jobHistory";
+import DefectPhotos from "../jobs/DefectPhotos";
+import BeforeAfter from "../photos/BeforeAfter";
+import { Card, Fact, Stack, Text } from "../shared";
+
+const RETURNS = { reject: "Sent back because", reopen: "Reopened because" };
+
+/** A rejection is recorded in the round that it ends, and a reopening in the one that it starts. */
+const startOfRound = ({ timeline }, round) =>
+  timeline.find(
+    (entry) =>
+      (entry.toStatus === "rejected" && entry.round === round - 1) ||
+      (entry.action === "reopen" && entry.round === round),
+  );
+
+function RoundPhotos({ defect, round }) {
+  const before = defectPhotosOf(defect, round);
+  const after = photosOf(defect, "after", round);
+  if (after.length > 0) return <BeforeAfter before={before} after={after} full />;
+  return (
+    <Stack gap="xs">
+      <Text variant="label" tone="muted">
+        {before[0]?.round > 1 ? "Sent back with the rejection" : "Before"}
+      </Text>
+      <DefectPhotos photos={before} />
+    </Stack>
+  );
+}
+
+export default function RoundCard({ defect, round }) {
+  const returned = startOfRound(defect, round);
+  return (
+    <Card title={defect.round > 1 ? `Round ${round}` : undefined}>
+      <RoundPhotos defect={defect} round={round} />
+      {returned?.note ? <Fact label={RETURNS[returned.action]}>{returned.note}</Fact> : null}
+    </Card>
+  );
+}

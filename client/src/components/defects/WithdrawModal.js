@@ -1,0 +1,29 @@
+// Takes back a defect that nobody has been given yet.
+
+import useNoteForm from "../../hooks/useNoteForm";
+import { useToast } from "../shared";
+import NoteModal from "./NoteModal";
+
+export default function WithdrawModal({ defect, onDismiss, onWithdrawn }) {
+  const toast = useToast();
+  const form = useNoteForm(defect, "withdraw", {
+    onQueued() {
+      toast("Defect withdrawn");
+      onWithdrawn();
+    },
+  });
+  return (
+    <NoteModal
+      form={form}
+      title="Withdraw this defect?"
+      intro={
+        defect.unsent
+          ? "It has not been sent yet. It is removed from this device, with its photos."
+          : "The case is closed with no repair. Only your managing agent can reopen it."
+      }
+      field={{ label: "Reason (optional)" }}
+      submit={{ title: "Withdraw defect", variant: "danger" }}
+      onDismiss={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+// Each audit entry in plain words, with the icon and tone of its dot.
+
+import { formatDay, formatInstant } from "handover-rules/dates";
+import { CANT_DO_LABELS, CLOSED_HOW_LABELS } from "handover-rules/defectTerms";
+
+const ROLES = { owner: "Owner", staff: "Staff", contractor: "Contractor" };
+
+const CORRECTED_FIELDS = {
+  room: "room",
+  item: "item",
+  locationNote: "note",
+  severity: "severity",
+  commonArea: "area",
+  level: "level",
+  photoKeys: "photos",
+};
+
+const look = (icon, tone, title) => ({ icon, tone, title });
+
+const withTarget = (title, { targetDate }) =>
+  targetDate ? `${title}, with the target ${formatDay(targetDate)}` : title;
+
+const closing = ({ detail }, otherwise) =>
+  look("check", "success", CLOSED_HOW_LABELS[detail.closedHow] ?? otherwise);
+
+function correction({ detail: { before = {} } }) {
+  const fields = Object.keys(CORRECTED_FIELDS).filter((field) => field in before);
+  const what = fields.map((field) => CORRECTED_FIELDS[field]).join(", ");
+  return look("edit-2", "neutral", what ? `Corrected: ${what}` : "Details corrected");
+}
+
+function rejection({ fromStatus, toStatus }) {
+  if (fromStatus !== "rejected") return look("x", "danger", "Repair rejected");
+  const title =
+    toStatus === "lodged" ? "Back with staff to assign again" : "Assigned to the contractor again";
+  return look("rotate-ccw", "primary", title);
+}
+
+const LOOKS = {
+  lodge: () => look("flag", "neutral", "Defect lodged"),
+  assign: ({ detail }) =>
+    look(
+      "user-check",
+      "primary",
+      withTarget(`Assigned to ${detail.contractorName ?? "a contractor"}`, detail),
+    ),
+  release: () =>
+    look("user-x", "warning", "The contractor left the site, so it is to be reassigned"),
+  start: () => look("tool", "warning", "Work started"),
+  markDone: () => look("camera", "accent", "Work marked done"),
+  cantDo: ({ detail }) =>
+    look("slash", "warning", `Could not be done: ${CANT_DO_LABELS[detail.reason].toLowerCase()}`),
+  confirm: (entry) => closing(entry, "Confirmed fixed"),
+  reject: rejection,
+  withdraw: () => look("corner-up-left", "neutral", CLOSED_HOW_LABELS.withdrawn),
+  close: (entry) => closing(entry, CLOSED_HOW_LABELS.staff),
+  reopen: ({ detail }) => look("rotate-ccw", "danger", withTarget("Reopened", detail)),
+  chase: ({ fromStatus }) =>
+    look("bell", "warning", fromStatus === "done" ? "Reminder sent to confirm" : "Chased"),
+  setTarget: ({ detail }) =>
+    look("target", "primary", `Target moved to ${formatDay(detail.targetDate)}`),
+  setVisit: ({ detail: { visitAt } }, timezone) =>
+    look(
+      "calendar",
+      "primary",
+      visitAt ? `Visit set for ${formatInstant(visitAt, timezone)}` : "Visit cancelled",
+    ),
+  correct: correction,
+  reword: () => look("message-square", "neutral", "Note for the contractor changed"),
+  withholdPhoto: ({ detail: { withheld } }) =>
+    withheld
+      ? look("eye-off", "neutral", "A photo was withheld from the contractor")
+      : look("eye", "neutral", "A photo was released to the contractor"),
+};
+
+/** An installed app can be older than its server, and so meet an action that it does not know. */
+export const lookOf = (entry, timezone) =>
+  LOOKS[entry.action]?.(entry, timezone) ?? look("circle", "neutral", "Case updated");
+
+/** Only staff are sent names. */
+export function bylineOf({ actorRole, actorName, at }, timezone) {
+  const who = actorName ? `${actorName} (${actorRole})` : ROLES[actorRole];
+  return `${who} · ${formatInstant(at, timezone, "D MMM YYYY, h:mm a")}`;
+}

@@ -1,0 +1,48 @@
+// The owner's home: their unit, what needs them now, and what comes next.
+
+import { useQueryClient } from "@tanstack/react-query";
+import { useSession } from "../../context/SessionContext";
+import useOpenTab from "../../hooks/useOpenTab";
+import useUnitOverview from "../../hooks/useUnitOverview";
+import HandoverChecklistCard from "../bookings/HandoverChecklistCard";
+import NextAppointmentCard from "../bookings/NextAppointmentCard";
+import withOwnUnit from "../defects/withOwnUnit";
+import { QueryState, Row, Screen, Tile } from "../shared";
+import LiabilityNotice from "./LiabilityNotice";
+import NeedsYouCard from "./NeedsYouCard";
+import NextVisitCard from "./NextVisitCard";
+import OtherUnitsCard from "./OtherUnitsCard";
+import UnitCard from "./UnitCard";
+
+function DefectTiles({ counts }) {
+  const openTab = useOpenTab();
+  const tileOf = (view) => ({ value: counts[view], onPress: () => openTab("Defects", { view }) });
+  return (
+    <Row wrap gap="md">
+      <Tile label="Open defects" {...tileOf("open")} />
+      <Tile label="Closed" tone="success" {...tileOf("closed")} />
+    </Row>
+  );
+}
+
+function HomeScreen({ membership }) {
+  const queryClient = useQueryClient();
+  const { reloadUser } = useSession();
+  const { query, defects, today, counts } = useUnitOverview(membership);
+  const refresh = () => Promise.all([reloadUser(), queryClient.invalidateQueries()]);
+
+  return (
+    <Screen onRefresh={refresh}>
+      <UnitCard membership={membership} counts={counts} />
+      <NeedsYouCard counts={counts} />
+      <NextVisitCard defects={defects} today={today} />
+      <QueryState query={query}>{() => <DefectTiles counts={counts} />}</QueryState>
+      <NextAppointmentCard membership={membership} />
+      <LiabilityNotice endsOn={membership.liabilityEndsOn} today={today} />
+      <HandoverChecklistCard membership={membership} />
+      <OtherUnitsCard />
+    </Screen>
+  );
+}
+
+export default withOwnUnit(HomeScreen);

@@ -1,0 +1,51 @@
+// When a contractor next comes, and for what. They cannot phone, so this is how the owner learns.
+
+import { useNavigation } from "@react-navigation/native";
+import { dayOf, formatInstant } from "handover-rules/dates";
+import { countOf } from "handover-rules/wording";
+import { StyleSheet } from "react-native";
+import { spacing } from "../../services/styles/tokens";
+import { nextVisitOf } from "../../utils/defectViews";
+import { titleOf } from "../jobs/jobWords";
+import Photo from "../photos/Photo";
+import { Card, Chip, ListRow, Stack, Text } from "../shared";
+
+const MOST_SHOWN = 3;
+
+export default function NextVisitCard({ defects, today }) {
+  const navigation = useNavigation();
+  const visited = nextVisitOf(defects, today);
+  if (visited.length === 0) return null;
+
+  const [{ visitAt, timezone }] = visited;
+  const rooms = [...new Set(visited.map(({ room }) => room))].join(", ");
+  const isToday = dayOf(visitAt, timezone) === today;
+  return (
+    <Card
+      flush
+      title="Next contractor visit"
+      action={isToday && <Chip label="Today" tone="accent" />}
+    >
+      <Stack gap="xs" style={styles.when}>
+        <Text variant="strong">{formatInstant(visitAt, timezone, "dddd D MMMM, h:mm a")}</Text>
+        <Text variant="small" tone="muted">
+          For {countOf(visited.length, "defect")} in: {rooms}. Someone needs to let them in.
+        </Text>
+      </Stack>
+      {visited.slice(0, MOST_SHOWN).map((defect) => (
+        <ListRow
+          key={defect.id}
+          left={<Photo photo={defect.photos[0]} size={44} />}
+          title={titleOf(defect)}
+          detail={defect.room}
+          label={`Open case ${defect.caseNumber}: ${titleOf(defect)}`}
+          onPress={() => navigation.navigate("Case", { id: defect.id })}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  when: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

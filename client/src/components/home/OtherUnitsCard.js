@@ -1,0 +1,39 @@
+// The owner's other units, each with what it needs. A tap switches to it.
+
+import { useMembership } from "../../context/SessionContext";
+import useUnitOverview from "../../hooks/useUnitOverview";
+import { Card, ListRow } from "../shared";
+
+function UnitRow({ membership, onPress }) {
+  const { query, counts } = useUnitOverview(membership);
+  const detail = [
+    membership.developmentName,
+    query.data && `${counts.open} open`,
+    counts.toConfirm > 0 && `${counts.toConfirm} to confirm`,
+    counts.overdue > 0 && `${counts.overdue} overdue`,
+  ]
+    .filter(Boolean)
+    .join(" · ");
+  return (
+    <ListRow
+      icon="home"
+      title={membership.unitRef}
+      detail={detail}
+      label={`Switch to ${membership.unitRef}, ${detail}`}
+      onPress={onPress}
+    />
+  );
+}
+
+export default function OtherUnitsCard() {
+  const { membership, memberships, select } = useMembership();
+  const others = memberships.filter(({ id }) => id !== membership.id);
+  if (others.length === 0) return null;
+  return (
+    <Card flush title={others.length > 1 ? "Your other units" : "Your other unit"}>
+      {others.map((other) => (
+        <UnitRow key={other.id} membership={other} onPress={() => select(other.id)} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+// The owner's unit, how far its repairs have come, and the way to lodge another defect.
+
+import { useNavigation } from "@react-navigation/native";
+import { countOf } from "handover-rules/wording";
+import { Button, Card, ProgressBar, Stack, Text } from "../shared";
+
+export default function UnitCard({ membership: { unitId, unitRef, developmentName }, counts }) {
+  const navigation = useNavigation();
+  const progress = `${counts.closed} of ${countOf(counts.all, "defect")} closed`;
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Text variant="title">{unitRef}</Text>
+        <Text tone="muted">{developmentName}</Text>
+      </Stack>
+      {counts.all > 0 && (
+        <Stack gap="sm">
+          <ProgressBar tone="success" value={counts.closed / counts.all} label={progress} />
+          <Text variant="small" tone="muted">
+            {progress}
+          </Text>
+        </Stack>
+      )}
+      <Button
+        icon="plus"
+        title="Lodge a defect"
+        onPress={() => navigation.navigate("Lodge", { unitId })}
+      />
+    </Card>
+  );
+}

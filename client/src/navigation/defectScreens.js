@@ -1,0 +1,32 @@
+// The owner's home, and the screens that follow a defect.
+
+import CaseScreen from "../components/defects/CaseScreen";
+import ContractorViewScreen from "../components/defects/ContractorViewScreen";
+import DefectsScreen from "../components/defects/DefectsScreen";
+import ToConfirmScreen from "../components/defects/ToConfirmScreen";
+import HomeScreen from "../components/home/HomeScreen";
+import useToConfirmCount from "../hooks/useToConfirmCount";
+
+export const DEFECT_SCREENS = {
+  Home: { component: HomeScreen, title: "Home", path: "home", roles: ["owner"] },
+  Defects: {
+    component: DefectsScreen,
+    title: "Defects",
+    path: "defects",
+    roles: ["owner"],
+    useBadge: useToConfirmCount,
+  },
+  ToConfirm: {
+    component: ToConfirmScreen,
+    title: "To confirm",
+    path: "to-confirm",
+    roles: ["owner"],
+  },
+  Case: { component: CaseScreen, title: "Case", path: "cases/:id", roles: ["owner", "staff"] },
+  ContractorView: {
+    component: ContractorViewScreen,
+    title: "What the contractor sees",
+    path: "cases/:id/contractor-view",
+    roles: ["owner", "staff"],
+  },
+};
