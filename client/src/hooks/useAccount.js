@@ -10,7 +10,8 @@ const PASSKEYS = ["passkeys"];
 export const useSaveDetails = () =>
   useMutation({ mutationFn: async (fields) => updateUser(await account.updateAccount(fields)) });
 
-export const useChangePassword = () => useMutation({ mutationFn: account.changePassword });
+export const useChangePassword = () =>
+  useMutation({ mutationFn: async (fields) => updateUser(await account.changePassword(fields)) });
 
 export function usePasskeys() {
   const queryClient = useQueryClient();

@@ -42,12 +42,16 @@ export default function AccountScreen() {
           onPress={() => setEditing("details")}
         />
         <Divider />
-        <ListRow icon="lock" title="Change password" onPress={() => setEditing("password")} />
+        <ListRow
+          icon="lock"
+          title={user.hasPassword ? "Change password" : "Set a password"}
+          onPress={() => setEditing("password")}
+        />
       </Card>
       <PasskeysCard />
       <SignOutButton />
       {editing === "details" && <DetailsModal user={user} onClose={close} />}
-      {editing === "password" && <PasswordModal onClose={close} />}
+      {editing === "password" && <PasswordModal user={user} onClose={close} />}
     </Screen>
   );
 }

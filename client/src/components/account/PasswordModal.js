@@ -5,13 +5,19 @@ import useForm from "../../hooks/useForm";
 import { CHECKS, KNOWN_PASSWORD, NEW_PASSWORD } from "../access/fields";
 import { Button, Dialog, ErrorNotice, TextField, useToast } from "../shared";
 
-export default function PasswordModal({ onClose }) {
+export default function PasswordModal({ user, onClose }) {
   const toast = useToast();
   const change = useChangePassword();
-  const form = useForm({ currentPassword: "", password: "" }, { password: CHECKS.newPassword });
+  const form = useForm(
+    { currentPassword: "", password: "" },
+    {
+      ...(user.hasPassword && { currentPassword: CHECKS.knownPassword }),
+      password: CHECKS.newPassword,
+    },
+  );
 
   function onSuccess() {
-    toast("Password changed");
+    toast("Password saved");
     onClose();
   }
 
@@ -24,16 +30,17 @@ export default function PasswordModal({ onClose }) {
   return (
     <Dialog
       visible
-      title="Change password"
+      title={user.hasPassword ? "Change password" : "Set a password"}
       onDismiss={onClose}
       actions={<Button title="Save password" loading={change.isPending} onPress={submit} />}
     >
-      <TextField
-        {...KNOWN_PASSWORD}
-        {...form.field("currentPassword")}
-        label="Current password"
-        hint="Leave this empty if you have only ever used a passkey."
-      />
+      {user.hasPassword && (
+        <TextField
+          {...KNOWN_PASSWORD}
+          {...form.field("currentPassword")}
+          label="Current password"
+        />
+      )}
       <TextField {...NEW_PASSWORD} {...form.field("password")} onSubmitEditing={submit} />
       <ErrorNotice error={change.error} />
     </Dialog>

@@ -7,7 +7,7 @@ export const readAccount = async () => (await http.get("/me")).data.user;
 export const updateAccount = async (fields) =>
   (await http.patch("/me", fields, { repeatable: true })).data.user;
 
-export const changePassword = (fields) => http.post("/me/password", fields);
+export const changePassword = async (fields) => (await http.post("/me/password", fields)).data.user;
 
 export const listPasskeys = async () => (await http.get("/me/passkeys")).data.passkeys;
 

@@ -1,0 +1,82 @@
+// Runs the real app against a real server on an in-memory database.
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, configure, render, screen } from "@testing-library/react-native";
+import { AxiosError, getAdapter } from "axios";
+import { Blob } from "node:buffer";
+import { Linking } from "react-native";
+import { apiOf } from "../../../e2e/support/api";
+import { startServer } from "../../../e2e/support/server";
+import { makeSite } from "../../../e2e/support/site";
+import App from "../../App";
+import http from "../../src/services/api/http";
+import { adoptSession, endSession } from "../../src/services/session/sessionStore";
+import { isOnline, setOnline } from "./device";
+import { camera } from "./fakeCamera";
+import { phoneFormData, wipeFileSystem } from "./fakeFileSystem";
+
+configure({ asyncUtilTimeout: 20_000 });
+
+global.FormData = phoneFormData(global.NodeFormData, Blob);
+
+const send = getAdapter("http");
+
+/** `intercept(config, send)` may be set to watch, drop or delay calls. It is unset after each test. */
+export const network = { intercept: null };
+
+async function overNetwork(config) {
+  if (!isOnline()) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
+  return network.intercept ? network.intercept(config, send) : send(config);
+}
+
+/** Call once at the top of a test file. Gives `{ server, newSite }`. */
+export function withServer() {
+  const world = { newSite: (options) => makeSite(world.server, options) };
+
+  beforeAll(async () => {
+    world.server = await startServer({ DATABASE_URL: "memory://" });
+    Object.assign(http.defaults, {
+      baseURL: `${world.server.url}/api/v1`,
+      adapter: overNetwork,
+      proxy: false,
+    });
+  });
+
+  beforeEach(async () => {
+    network.intercept = null;
+    setOnline(true);
+    wipeFileSystem();
+    camera.reset();
+    await endSession();
+    await AsyncStorage.clear();
+  });
+
+  afterAll(() => world.server.stop());
+
+  world.signIn = async ({ email, password }) =>
+    adoptSession(await apiOf(world.server).post("/auth/sign-in", { email, password }));
+
+  /** Opens the app as `person` (or signed out, for null), at `path` if one is given. */
+  world.openApp = async (person, path) => {
+    if (person) await world.signIn(person);
+    await launch(path);
+  };
+
+  return world;
+}
+
+async function launch(path) {
+  Linking.getInitialURL.mockResolvedValue(path ? `handover:/${path}` : null);
+  render(<App />);
+  await screen.findAllByRole("heading");
+}
+
+/** Closes the app and opens it again, on what the device has stored. */
+export async function restartApp(path) {
+  screen.unmount();
+  await launch(path);
+}
+
+export const goOffline = () => act(async () => setOnline(false));
+
+export const goOnline = () => act(async () => setOnline(true));
