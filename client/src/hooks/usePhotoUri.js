@@ -1,7 +1,7 @@
 // The address on this device of a photo: undefined while it is fetched, null when it cannot be.
 
 import { useEffect, useEffectEvent, useState } from "react";
-import { photoUri } from "../services/offline/photoCache";
+import { cachedThumbnailUri, photoUri } from "../services/offline/photoCache";
 import { photoId } from "../utils/photoId";
 import useIsOnline from "./useIsOnline";
 
@@ -11,10 +11,13 @@ export default function usePhotoUri(photo, size) {
   const [found, setFound] = useState(null);
   // Every refetch signs the URLs anew, which is no reason to look again.
   const find = useEffectEvent(() => photoUri(photo, size).catch(() => null));
+  const findStandIn = useEffectEvent(() => cachedThumbnailUri(photo).catch(() => null));
 
   useEffect(() => {
     if (!id) return undefined;
     let wanted = true;
+    const standIn = (uri) => setFound((now) => (now?.id === id && now.uri ? now : { id, uri }));
+    if (size === "full") findStandIn().then((uri) => wanted && uri && standIn(uri));
     find().then((uri) => wanted && setFound({ id, uri }));
     return () => {
       wanted = false;

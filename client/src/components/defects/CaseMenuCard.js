@@ -12,13 +12,13 @@ export default function CaseMenuCard({ defect, role, onWithdraw }) {
     mayAct("correct", role, defect) && {
       icon: "edit-2",
       title: "Correct",
-      detail: isCommon ? "The place, description or photos" : "The room, item, note or photos",
+      detail: isCommon ? "Place, description or photos" : "Room, item, note or photos",
       onPress: () => navigate("Correct", { id }),
     },
     !isCommon && {
       icon: "copy",
       title: "Same again",
-      detail: "Lodge this defect for another spot",
+      detail: "For another spot",
       onPress: () => navigate("Lodge", { sameAs: id }),
     },
     !isCommon && {
@@ -44,7 +44,7 @@ export default function CaseMenuCard({ defect, role, onWithdraw }) {
       {rows.filter(Boolean).map((row, index) => (
         <Fragment key={row.title}>
           {index > 0 && <Divider />}
-          <ListRow {...row} label={row.title} />
+          <ListRow {...row} />
         </Fragment>
       ))}
     </Card>

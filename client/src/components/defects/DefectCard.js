@@ -1,42 +1,37 @@
 // One defect in an owner's or a staff list.
 
+import { CLOSED_HOW_LABELS } from "handover-rules/defectTerms";
 import { placeOf } from "handover-rules/unitRefs";
 import { memo } from "react";
-import { StyleSheet } from "react-native";
-import useToday from "../../hooks/useToday";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "../../services/styles/tokens";
 import { areaOf, isNamedByNote, titleOf } from "../jobs/jobWords";
 import Photo from "../photos/Photo";
 import { Card, Row, Stack, Text } from "../shared";
-import { describeDue } from "../shared/DueLabel";
 import { caseNameOf } from "./caseWords";
-import DefectChips, { chipWordsOf } from "./DefectChips";
+import DefectChips from "./DefectChips";
 import TargetLine from "./TargetLine";
 
 /**
  * @param {boolean} [props.showPlace] for a list that spans units
- * @param {string} [props.detail] one more line, such as who the case waits on
+ * @param {string} [props.detail] a last line, in place of how the case closed
  */
 function DefectCard({ defect, onOpen, showPlace, detail, style }) {
-  const today = useToday(defect.timezone);
   const about = [caseNameOf(defect), showPlace && placeOf(defect), defect.room && areaOf(defect)];
-  const due = !defect.unsent && describeDue(defect, today).text;
-  const spoken = [titleOf(defect), ...about, ...chipWordsOf(defect), due, detail];
+  const lastLine = detail ?? CLOSED_HOW_LABELS[defect.closedHow];
 
   return (
-    <Card
-      onPress={() => onOpen(defect.id)}
-      label={spoken.filter(Boolean).join(", ")}
-      style={[styles.card, style]}
-    >
+    <Card onPress={() => onOpen(defect.id)} style={[styles.card, style]}>
       <Row top gap="md">
-        <Photo photo={defect.photos[0]} size={72} />
+        <View aria-hidden>
+          <Photo photo={defect.photos[0]} size={72} />
+        </View>
         <Stack gap="xs" style={styles.words}>
-          <Text variant="caption" tone="muted">
-            {about.filter(Boolean).join(" · ")}
-          </Text>
           <Text variant="strong" numberOfLines={2}>
             {titleOf(defect)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {about.filter(Boolean).join(" · ")}
           </Text>
           {defect.locationNote && !isNamedByNote(defect) ? (
             <Text variant="small" tone="muted" numberOfLines={1}>
@@ -47,9 +42,9 @@ function DefectCard({ defect, onOpen, showPlace, detail, style }) {
         </Stack>
       </Row>
       <TargetLine defect={defect} />
-      {detail ? (
+      {lastLine ? (
         <Text variant="small" tone="muted">
-          {detail}
+          {lastLine}
         </Text>
       ) : null}
     </Card>

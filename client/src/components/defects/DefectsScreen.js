@@ -1,6 +1,6 @@
 // The owner's defects, room by room. Its filters and search run on the device.
 
-import { useCallback, useMemo, useRef, useState, useEffect } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import useUnitOverview from "../../hooks/useUnitOverview";
 import { countsOf, inView, rowsByRoom, searchDefects, VIEWS } from "../../utils/defectViews";
@@ -54,7 +54,7 @@ function DefectsScreen({ membership, route, navigation }) {
         <Button
           compact
           variant="grey"
-          title={`Check ${totals.toConfirm} done`}
+          title={`${totals.toConfirm} to confirm`}
           onPress={() => navigation.navigate("ToConfirm")}
           style={styles.button}
         />

@@ -5,7 +5,7 @@ import { CANT_DO_LABELS, CLOSED_HOW_LABELS } from "handover-rules/defectTerms";
 import { OPEN, UNDER_REPAIR } from "handover-rules/statusFlow";
 import { StyleSheet, View } from "react-native";
 import useToday from "../../hooks/useToday";
-import { colors, radius, spacing, tones } from "../../services/styles/tokens";
+import { colors, radius, tones } from "../../services/styles/tokens";
 import { Card, Fact, Row, Stack, Text } from "../shared";
 import { STATUS_TONES } from "../shared/StatusChip";
 import { waitedOf, waitingForOf } from "./caseWords";
@@ -13,22 +13,21 @@ import { waitedOf, waitingForOf } from "./caseWords";
 const STAGES = [...OPEN, "closed"];
 
 const NEXT_MOVES = {
-  lodged: "To assign a contractor",
-  assigned: "To start the repair",
-  inProgress: "To finish the repair",
-  done: "To check the repair, and confirm or reject it",
+  lodged: "Next, a contractor is assigned.",
+  assigned: "Next, the repair is started.",
+  inProgress: "The repair has started.",
+  done: "The repair is to be confirmed or rejected.",
 };
 
 function nextMoveOf({ status, unsent, blockedReason }) {
   if (unsent) return "It goes to your managing agent when there is a connection.";
   if (!blockedReason) return NEXT_MOVES[status];
-  return `To clear what stopped the contractor: ${CANT_DO_LABELS[blockedReason].toLowerCase()}`;
+  return `The contractor is held up: ${CANT_DO_LABELS[blockedReason].toLowerCase()}.`;
 }
 
-function headlineOf(defect, role, today) {
+function headlineOf(defect, role) {
   if (defect.unsent) return "Saved on this device";
-  if (defect.status === "closed") return CLOSED_HOW_LABELS[defect.closedHow];
-  return [waitingForOf(defect, role), waitedOf(defect, today)].filter(Boolean).join(" ");
+  return CLOSED_HOW_LABELS[defect.closedHow] ?? waitingForOf(defect, role);
 }
 
 /** It repeats the status chip for the eye alone. */
@@ -43,10 +42,12 @@ function StageBar({ status }) {
   );
 }
 
-function factsOf(defect) {
+function factsOf(defect, today) {
   const { status, contractorName, visitAt, lodgedAt, targetDate, timezone } = defect;
   const underRepair = UNDER_REPAIR.includes(status);
+  const waited = waitedOf(defect, today);
   return Object.entries({
+    Waiting: waited && waited[0].toUpperCase() + waited.slice(1),
     Contractor: status !== "lodged" && contractorName,
     Visit: underRepair && (visitAt ? formatInstant(visitAt, timezone) : "Not set yet"),
     "Lodged on": lodgedAt && formatInstant(lodgedAt, timezone, "D MMM YYYY"),
@@ -57,11 +58,11 @@ function factsOf(defect) {
 export default function NextMoveCard({ defect, role, children }) {
   const today = useToday(defect.timezone);
   const nextMove = nextMoveOf(defect);
-  const facts = factsOf(defect);
+  const facts = factsOf(defect, today);
   return (
     <Card>
       <Stack gap="xs" aria-live="polite">
-        <Text variant="heading">{headlineOf(defect, role, today)}</Text>
+        <Text variant="heading">{headlineOf(defect, role)}</Text>
         {nextMove ? (
           <Text variant="small" tone="muted">
             {nextMove}
@@ -70,7 +71,7 @@ export default function NextMoveCard({ defect, role, children }) {
       </Stack>
       {!defect.unsent && <StageBar status={defect.status} />}
       {facts.length > 0 && (
-        <Row wrap top style={styles.facts}>
+        <Row wrap top gap="md">
           {facts.map(([label, value]) => (
             <Fact key={label} label={label} style={styles.fact}>
               {value}
@@ -85,6 +86,5 @@ export default function NextMoveCard({ defect, role, children }) {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.slate[200] },
-  facts: { columnGap: spacing.xl },
-  fact: { maxWidth: "100%" },
+  fact: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
 });

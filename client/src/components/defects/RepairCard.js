@@ -38,16 +38,12 @@ function RepairCard({ defect, selected, onSelect, onOpen, onReject, onConfirm })
   return (
     <Card>
       <Row top>
-        <Touchable
-          aria-label={`Open ${name}: ${titleOf(defect)}`}
-          onPress={() => onOpen(defect.id)}
-          style={styles.words}
-        >
-          <Text variant="caption" tone="muted">
-            {about.filter(Boolean).join(" · ")}
-          </Text>
+        <Touchable onPress={() => onOpen(defect.id)} style={styles.words}>
           <Text variant="strong" numberOfLines={3}>
             {titleOf(defect)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {about.filter(Boolean).join(" · ")}
           </Text>
           {defect.locationNote && !isNamedByNote(defect) ? (
             <Text variant="small" tone="muted" numberOfLines={2}>

@@ -26,6 +26,6 @@ export default function RoomHeading({ area, defects, today }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.sm, rowGap: 0 },
+  heading: { paddingTop: spacing.sm },
   shrink: { flexShrink: 1 },
 });

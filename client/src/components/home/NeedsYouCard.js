@@ -55,7 +55,7 @@ export default function NeedsYouCard({ counts: { toConfirm, overdue } }) {
   return (
     <Card flush title="For your attention">
       {needs.map(({ icon, tone, ...row }) => (
-        <ListRow key={icon} {...row} label={row.title} left={<Mark icon={icon} tone={tone} />} />
+        <ListRow key={icon} {...row} left={<Mark icon={icon} tone={tone} />} />
       ))}
     </Card>
   );

@@ -29,7 +29,7 @@ export default function NextVisitCard({ defects, today }) {
       <Stack gap="xs" style={styles.when}>
         <Text variant="strong">{formatInstant(visitAt, timezone, "dddd D MMMM, h:mm a")}</Text>
         <Text variant="small" tone="muted">
-          For {countOf(visited.length, "defect")} in: {rooms}. Someone needs to let them in.
+          Someone needs to be home, for {countOf(visited.length, "defect")}: {rooms}.
         </Text>
       </Stack>
       {visited.slice(0, MOST_SHOWN).map((defect) => (
@@ -38,7 +38,6 @@ export default function NextVisitCard({ defects, today }) {
           left={<Photo photo={defect.photos[0]} size={44} />}
           title={titleOf(defect)}
           detail={defect.room}
-          label={`Open case ${defect.caseNumber}: ${titleOf(defect)}`}
           onPress={() => navigation.navigate("Case", { id: defect.id })}
         />
       ))}

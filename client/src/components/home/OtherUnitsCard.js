@@ -14,15 +14,7 @@ function UnitRow({ membership, onPress }) {
   ]
     .filter(Boolean)
     .join(" · ");
-  return (
-    <ListRow
-      icon="home"
-      title={membership.unitRef}
-      detail={detail}
-      label={`Switch to ${membership.unitRef}, ${detail}`}
-      onPress={onPress}
-    />
-  );
+  return <ListRow icon="home" title={membership.unitRef} detail={detail} onPress={onPress} />;
 }
 
 export default function OtherUnitsCard() {

@@ -4,15 +4,12 @@ import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import { Button, Card, ProgressBar, Stack, Text } from "../shared";
 
-export default function UnitCard({ membership: { unitId, unitRef, developmentName }, counts }) {
+export default function UnitCard({ membership: { unitId, unitRef }, counts }) {
   const navigation = useNavigation();
   const progress = `${counts.closed} of ${countOf(counts.all, "defect")} closed`;
   return (
     <Card>
-      <Stack gap="xs">
-        <Text variant="title">{unitRef}</Text>
-        <Text tone="muted">{developmentName}</Text>
-      </Stack>
+      <Text variant="title">{unitRef}</Text>
       {counts.all > 0 && (
         <Stack gap="sm">
           <ProgressBar tone="success" value={counts.closed / counts.all} label={progress} />

@@ -60,6 +60,9 @@ export async function photoUri(photo, size) {
   return (await cached(size)) ?? cached("thumbnail");
 }
 
+/** The thumbnail, if it is on the device. It shows while the full photo is on its way. */
+export const cachedThumbnailUri = ({ storageKey }) => folder.uriOf(nameOf(storageKey, "thumbnail"));
+
 async function prefetchWaiting() {
   prefetchers += 1;
   for (const [name, { photo, size }] of waiting) {
