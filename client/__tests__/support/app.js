@@ -13,7 +13,7 @@ import http from "../../src/services/api/http";
 import { adoptSession, endSession } from "../../src/services/session/sessionStore";
 import { isOnline, setOnline } from "./device";
 import { camera } from "./fakeCamera";
-import { phoneFormData, wipeFileSystem } from "./fakeFileSystem";
+import { downloads, phoneFormData, wipeFileSystem } from "./fakeFileSystem";
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -40,6 +40,11 @@ export function withServer() {
       adapter: overNetwork,
       proxy: false,
     });
+    downloads.fetch = async (url) => {
+      const { pathname, search } = new URL(url);
+      const options = { baseURL: world.server.url, anonymous: true, responseType: "arraybuffer" };
+      return (await http.get(`${pathname}${search}`, options)).data;
+    };
   });
 
   beforeEach(async () => {

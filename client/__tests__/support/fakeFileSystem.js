@@ -2,12 +2,13 @@
 // without its folder, no overwriting unless asked, no deleting what is not there.
 
 import { Buffer } from "node:buffer";
-import { get } from "node:http";
-import { buffer } from "node:stream/consumers";
 
 /** Each file's `{ bytes, savedAt }`, by URI. */
 export const files = new Map();
 const folders = new Set();
+
+/** `fetch(url)` gives a download's bytes. It reaches nothing until a test has a server. */
+export const downloads = { fetch: () => Promise.reject(new Error("UnableToDownload")) };
 
 export const Paths = {
   document: { uri: "file:///documents" },
@@ -45,10 +46,7 @@ export class File {
 
   static async downloadFileAsync(url, destination, { idempotent } = {}) {
     must(idempotent || !destination.exists, "DestinationAlreadyExists");
-    const response = await new Promise((resolve, reject) => get(url, resolve).on("error", reject));
-    const bytes = await buffer(response);
-    must(response.statusCode === 200, `UnableToDownload: ${response.statusCode}`);
-    destination.write(bytes);
+    destination.write(await downloads.fetch(url));
     return destination;
   }
 
