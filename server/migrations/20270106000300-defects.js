@@ -70,7 +70,6 @@ exports.up = (run) =>
     );
     CREATE INDEX defects_queue ON defects (development_id, due_on, case_number);
     CREATE INDEX defects_of_unit ON defects (unit_id);
-    CREATE INDEX defects_of_contractor ON defects (contractor_id, due_on, case_number);
 
     CREATE TABLE photos (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

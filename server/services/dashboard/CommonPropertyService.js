@@ -27,11 +27,7 @@ async function levelsOf(developmentId) {
 
 class CommonPropertyService {
   static async overview(caller, developmentId) {
-    const [{ counts }] = await DefectService.tally(
-      caller,
-      { developmentId, isCommon: true },
-      CELLS,
-    );
+    const counts = await DefectService.countEach(caller, { developmentId, isCommon: true }, CELLS);
     const groups = {};
     CELLS.forEach(({ group, age = "all" }, index) => {
       groups[group] = { ...groups[group], [age]: counts[index] };

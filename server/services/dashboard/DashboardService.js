@@ -22,25 +22,24 @@ class DashboardService {
        FROM units WHERE development_id = $developmentId`,
       { developmentId },
     );
-    const [{ counts }] = await DefectService.tally(caller, { developmentId, status: "open" }, [
-      {},
-      { overdue: true },
-    ]);
-    const [openDefects, overdue] = counts;
+    const [openDefects, overdue] = await DefectService.countEach(
+      caller,
+      { developmentId, status: "open" },
+      [{}, { overdue: true }],
+    );
     const bookingsPerDay = await BookingService.countsPerDay(developmentId, timezone, BOOKING_DAYS);
     return { ...units, openDefects, overdue, bookingsPerDay };
   }
 
   /** A row for each current contractor, and each former one who still has cases to their name. */
   static async contractorFigures(caller, developmentId) {
-    const figures = Object.values(CONTRACTOR_FIGURES);
-    const tallies = await DefectService.tally(
-      caller,
-      { developmentId },
-      figures,
-      "d.contractor_id",
-    );
-    const countsOf = new Map(tallies.map(({ key, counts }) => [key, counts]));
+    const figures = [];
+    for (const [name, filters] of Object.entries(CONTRACTOR_FIGURES)) {
+      figures.push([
+        name,
+        await DefectService.countByContractor(caller, { developmentId, ...filters }),
+      ]);
+    }
     const contractors = await db.rows(
       `SELECT id AS contractor_id, coalesce(company_name, display_name) AS contractor_name FROM users
        WHERE role = 'contractor' AND id IN (
@@ -48,11 +47,13 @@ class DashboardService {
          WHERE development_id = $developmentId AND unit_id IS NULL
            AND (ended_at IS NULL OR user_id = ANY($withCases::uuid[])))
        ORDER BY 2`,
-      { developmentId, withCases: [...countsOf.keys()] },
+      { developmentId, withCases: figures.flatMap(([, counts]) => [...counts.keys()]) },
     );
     return contractors.map((contractor) => {
-      const counts = countsOf.get(contractor.contractorId);
-      const named = Object.keys(CONTRACTOR_FIGURES).map((name, i) => [name, counts?.[i] ?? 0]);
+      const named = figures.map(([name, counts]) => [
+        name,
+        counts.get(contractor.contractorId) ?? 0,
+      ]);
       return { ...contractor, ...Object.fromEntries(named) };
     });
   }

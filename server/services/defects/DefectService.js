@@ -3,7 +3,7 @@
 const { z } = require("zod");
 const db = require("../../database");
 const { readCursor, pageOf } = require("../../database/cursors");
-const { AFTER_LIABILITY, filterClause, matching } = require("./defectFilters");
+const { filterClause, matching } = require("./defectFilters");
 
 const ORDER = "d.due_on, d.case_number, d.development_id";
 const SORT_KEY = z.tuple([
@@ -23,8 +23,7 @@ const KEY = "d.id, d.status, d.target_date, d.case_number, d.development_id";
 const FIELDS = `${KEY}, d.is_common, d.unit_id, d.unit_ref, d.common_area, d.level,
   d.catalogue_item_id, d.room, d.category, d.item, d.location_note, d.severity, d.round,
   d.contractor_id, d.visit_at, d.blocked_reason, d.lodged_at, d.waiting_since, d.closed_at,
-  d.closed_how, d.contractor_note,
-  (${AFTER_LIABILITY}) IS TRUE AS after_liability,
+  d.closed_how, d.contractor_note, d.after_liability,
   (SELECT coalesce(company_name, display_name) FROM users WHERE id = d.contractor_id)
     AS contractor_name`;
 
@@ -90,21 +89,25 @@ class DefectService {
     return (await db.row(sql, where.bind)).count;
   }
 
-  /**
-   * Within one development's `filters`, counts each of the `figures` (a list of further filters)
-   * in one pass. Gives a row `{ counts }`, or one `{ key, counts }` for each value of `groupBy`.
-   */
-  static tally(caller, filters, figures, groupBy) {
+  /** How many match for each contractor, as a map from the contractor's id. */
+  static async countByContractor(caller, filters) {
     const where = matching(caller, filters);
-    const sites = [caller.siteOf(filters.developmentId)];
-    const counts = figures.map(
-      (figure) => `count(*) FILTER (WHERE ${filterClause(where, sites, figure)})`,
-    );
-    return db.rows(
-      `SELECT ${groupBy ?? "NULL"} AS key, json_build_array(${counts}) AS counts
-       FROM defects d WHERE ${where} ${groupBy ? "GROUP BY 1" : ""}`,
+    const rows = await db.rows(
+      `SELECT d.contractor_id, count(*)::int FROM defects d WHERE ${where} GROUP BY 1`,
       where.bind,
     );
+    return new Map(rows.map(({ contractorId, count }) => [contractorId, count]));
+  }
+
+  /** Within one development's `filters`, counts each of a list of further filters in one pass. */
+  static async countEach(caller, filters, further) {
+    const where = matching(caller, filters);
+    const sites = [caller.siteOf(filters.developmentId)];
+    const counts = further.map(
+      (each) => `count(*) FILTER (WHERE ${filterClause(where, sites, each)})`,
+    );
+    const sql = `SELECT json_build_array(${counts}) AS counts FROM defects d WHERE ${where}`;
+    return (await db.row(sql, where.bind)).counts;
   }
 
   /** One defect with its photos and timeline, or null if the caller cannot reach it. */

@@ -6,6 +6,7 @@ const db = require("../../database");
 const Conditions = require("../../database/Conditions");
 const { readCursor, pageOf } = require("../../database/cursors");
 
+// The indexes jobs_in_order and jobs_search hold these same expressions.
 const IS_CLOSED = "(j.status = 'closed')";
 const ORDER = `${IS_CLOSED}, coalesce(j.visit_at, 'infinity'), j.target_date, j.id`;
 const SORT_KEY = z.tuple([
@@ -14,8 +15,8 @@ const SORT_KEY = z.tuple([
   z.iso.date().startsWith("2"),
   z.guid(),
 ]);
-const SEARCHED = `lower(concat_ws(' ', 'case', j.case_number, j.unit_ref, j.common_area, j.room,
-  j.category, j.item, j.location_note))`;
+const SEARCHED = `lower('case ' || j.case_number::text || ' ' || coalesce(j.unit_ref, j.common_area)
+  || ' ' || coalesce(j.room, '') || ' ' || j.category || ' ' || j.item || ' ' || j.location_note)`;
 
 const sortKeyOf = (job) => [
   job.status === "closed",

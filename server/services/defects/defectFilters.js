@@ -22,10 +22,6 @@ const WAITING_ON = {
   owner: "d.status = 'done' AND NOT d.is_common",
 };
 
-const AFTER_LIABILITY = `d.lodged_on > coalesce(
-  (SELECT liability_ends_on FROM units WHERE id = d.unit_id),
-  (SELECT liability_ends_on FROM developments WHERE id = d.development_id))`;
-
 const COLUMNS = {
   unitId: "d.unit_id",
   block: "d.block",
@@ -41,7 +37,7 @@ const FLAGS = {
   rework: () => "d.round > 1",
   isCommon: () => "d.is_common",
   cantDo: () => "d.blocked_reason IS NOT NULL",
-  afterLiability: () => AFTER_LIABILITY,
+  afterLiability: () => "d.after_liability",
   doneByTarget: () => "d.done_on <= d.target_date",
   fixedFirstTime: () => `${STATUS_GROUPS.closed} AND d.round = 1 AND d.done_on IS NOT NULL`,
 };
@@ -99,7 +95,6 @@ function matching(caller, filters) {
 }
 
 module.exports = {
-  AFTER_LIABILITY,
   FLAG_FILTERS: Object.keys(FLAGS),
   STATUS_GROUPS,
   filterClause,

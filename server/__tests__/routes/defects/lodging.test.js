@@ -138,8 +138,15 @@ test("a defect lodged after the liability period is accepted and flagged", async
   const late = await lodge(site);
   const inTime = await lodge(site, { by: site.otherOwner, unitId: site.otherUnit.id });
   expect([late.afterLiability, inTime.afterLiability]).toEqual([true, false]);
-  const { body } = await site.staff.get("/defects", { afterLiability: true });
-  expect(body.defects.map(({ id }) => id)).toEqual([late.id]);
+
+  const flaggedAfter = async (model, id, liabilityEndsOn) => {
+    await db.models[model].update({ liabilityEndsOn }, { where: { id } });
+    const { body } = await site.staff.get("/defects", { afterLiability: true });
+    return body.defects.map((defect) => defect.id);
+  };
+  expect(await flaggedAfter("Unit", site.otherUnit.id, null)).toEqual([late.id, inTime.id]);
+  expect(await flaggedAfter("Unit", site.unit.id, today())).toEqual([inTime.id]);
+  expect(await flaggedAfter("Development", site.developmentId, null)).toEqual([]);
 });
 
 describe("correcting", () => {
