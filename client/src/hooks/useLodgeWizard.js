@@ -17,7 +17,7 @@ function freshDraft({ room, sameAs }) {
   return { ...blank, ...choiceOf(sameAs), severity: sameAs.severity, locationNote, step: "photos" };
 }
 
-const holdsWork = ({ photos, locationNote }) => photos.length > 0 || Boolean(locationNote);
+export const holdsWork = ({ photos, locationNote }) => photos.length > 0 || Boolean(locationNote);
 
 /**
  * @param {{unitId, unitRef, developmentId, timezone}} unit

@@ -1,18 +1,12 @@
 // Where on common property a defect is, and what is wrong. There is no severity.
 
 import { LIMITS } from "handover-rules/limits";
-import { StyleSheet } from "react-native";
-import { Field, FilterPills, Stack, TextField } from "../shared";
+import { FilterPills, Stack, TextField } from "../shared";
 
-const AREAS = [
-  "Lift lobby",
-  "Corridor",
-  "Staircase",
-  "Car park",
-  "Pool",
-  "Garden",
-  "Bin centre",
-].map((area) => ({ value: area, label: area }));
+const AREAS = ["Lift lobby", "Corridor", "Staircase", "Car park", "Pool", "Garden"].map((area) => ({
+  value: area,
+  label: area,
+}));
 
 const HEIGHTS = [
   { value: false, label: "Above ground" },
@@ -33,31 +27,31 @@ export default function CommonFields({ form, errors, onChange }) {
           onChangeText={setArea}
         />
         <FilterPills
+          wrap
           label="Usual areas"
           options={AREAS}
           value={form.commonArea}
           onChange={setArea}
         />
       </Stack>
-      <Field label="Floor">
+      <Stack gap="sm">
+        <TextField
+          label="Level"
+          placeholder={form.basement ? "1 for B1, 2 for B2" : undefined}
+          inputMode="numeric"
+          maxLength={2}
+          value={form.levelNumber}
+          error={errors.level}
+          onChangeText={(levelNumber) => onChange({ levelNumber })}
+        />
         <FilterPills
           wrap
-          label="Floor"
+          label="Above or below ground"
           options={HEIGHTS}
           value={form.basement}
           onChange={(basement) => onChange({ basement })}
         />
-      </Field>
-      <TextField
-        label="Level"
-        hint={form.basement ? "1 is B1, 2 is B2" : undefined}
-        inputMode="numeric"
-        maxLength={2}
-        value={form.levelNumber}
-        error={errors.level}
-        onChangeText={(levelNumber) => onChange({ levelNumber })}
-        style={styles.level}
-      />
+      </Stack>
       <TextField
         multiline
         label="Description"
@@ -69,5 +63,3 @@ export default function CommonFields({ form, errors, onChange }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ level: { maxWidth: 240 } });

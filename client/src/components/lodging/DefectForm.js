@@ -6,7 +6,7 @@ import usePreparingPhotos from "../../hooks/usePreparingPhotos";
 import { locationNoteProblem } from "../../utils/catalogueChoices";
 import { placeProblems } from "../../utils/commonPlace";
 import PhotoPicker from "../photos/PhotoPicker";
-import { Button, Card, ErrorNotice, Screen, Text } from "../shared";
+import { Button, Card, ErrorNotice, Notice, Screen, Text } from "../shared";
 import CommonFields from "./CommonFields";
 import ItemFields from "./ItemFields";
 import NoteFields from "./NoteFields";
@@ -43,7 +43,7 @@ export default function DefectForm({
       <ErrorNotice error={submission.error} />
       {tried && !isValid && (
         <Text variant="small" tone="danger" center>
-          Something above needs your attention first.
+          Check the fields marked in red.
         </Text>
       )}
       <Button title={submitTitle} loading={submission.isPending || preparing} onPress={submit} />
@@ -62,12 +62,17 @@ export default function DefectForm({
             <NoteFields form={form} error={errors.locationNote} onChange={onChange} />
           </>
         )}
-        <PhotoPicker
-          pickerId={pickerId}
-          photos={form.photos}
-          error={errors.photos}
-          onChange={(photos) => onChange({ photos })}
-        />
+        {form.partial ? (
+          // A correction replaces the whole list, and this device knows only the first of them.
+          <Notice icon="image">The photos can be changed once this case has loaded in full.</Notice>
+        ) : (
+          <PhotoPicker
+            pickerId={pickerId}
+            photos={form.photos}
+            error={errors.photos}
+            onChange={(photos) => onChange({ photos })}
+          />
+        )}
       </Card>
       <PrivacyLine />
     </Screen>

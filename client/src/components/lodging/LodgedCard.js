@@ -26,14 +26,14 @@ export default function LodgedCard({ id }) {
           <Text variant="small" tone="muted">
             {defect.room ?? placeOf(defect)}
           </Text>
+          <Text variant="small">
+            {defect.targetDate
+              ? `Target ${formatDay(defect.targetDate)}`
+              : "Target set once it is sent"}
+          </Text>
           <Row wrap style={styles.status}>
             <PendingBadge row={defect} />
-            {defect.targetDate ? (
-              <>
-                <Text variant="small">Target {formatDay(defect.targetDate)}</Text>
-                <DueLabel defect={defect} />
-              </>
-            ) : null}
+            {defect.targetDate ? <DueLabel defect={defect} /> : null}
           </Row>
         </Stack>
       </Row>
@@ -44,6 +44,6 @@ export default function LodgedCard({ id }) {
 
 const styles = StyleSheet.create({
   words: { flex: 1 },
-  // As tall as the badge, so that the buttons below stay put when the target takes its place.
+  // As tall as the badge, so that the buttons below stay put when the countdown takes its place.
   status: { minHeight: 24 },
 });

@@ -1,12 +1,7 @@
 // A unit defect's note, and how serious it is.
 
 import { SEVERITY_LABELS } from "handover-rules/defectTerms";
-import { Field, FilterPills, TextField } from "../shared";
-
-const SEVERITIES = [
-  { value: null, label: "Not sure" },
-  ...Object.entries(SEVERITY_LABELS).map(([value, label]) => ({ value, label })),
-];
+import { Field, Pill, Row, TextField } from "../shared";
 
 export default function NoteFields({ form, error, onChange }) {
   const listed = Boolean(form.catalogueItemId);
@@ -23,13 +18,17 @@ export default function NoteFields({ form, error, onChange }) {
         onChangeText={(locationNote) => onChange({ locationNote })}
       />
       <Field label="Severity (optional)">
-        <FilterPills
-          wrap
-          label="Severity"
-          options={SEVERITIES}
-          value={form.severity}
-          onChange={(severity) => onChange({ severity })}
-        />
+        <Row wrap>
+          {Object.entries(SEVERITY_LABELS).map(([severity, label]) => (
+            <Pill
+              key={severity}
+              label={label}
+              aria-label={`${label} severity`}
+              selected={form.severity === severity}
+              onPress={() => onChange({ severity: form.severity === severity ? null : severity })}
+            />
+          ))}
+        </Row>
       </Field>
     </>
   );

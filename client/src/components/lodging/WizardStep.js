@@ -4,11 +4,11 @@ import { useMutation } from "@tanstack/react-query";
 import { photosProblem } from "handover-rules/inputs";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { STEPS } from "../../hooks/useLodgeWizard";
+import { holdsWork, STEPS } from "../../hooks/useLodgeWizard";
 import usePreparingPhotos from "../../hooks/usePreparingPhotos";
 import { locationNoteProblem } from "../../utils/catalogueChoices";
 import PhotoPicker from "../photos/PhotoPicker";
-import { Button, Card, ErrorNotice, Notice, Row, Screen, Stack, Text } from "../shared";
+import { Button, Card, ErrorNotice, Notice, Row, Screen, Stack, Text, useConfirm } from "../shared";
 import AlreadyOpenNotice from "./AlreadyOpenNotice";
 import ChoiceStep from "./ChoiceStep";
 import NoteFields from "./NoteFields";
@@ -40,6 +40,7 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
   const { draft, change, goTo } = wizard;
   const { step } = draft;
   const [tried, setTried] = useState(false);
+  const [confirm, confirmDialog] = useConfirm();
   const preparing = usePreparingPhotos();
   const submission = useMutation({ mutationFn: wizard.submit, onSuccess: onSubmitted });
   const problem =
@@ -51,6 +52,16 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
     if (problem) return;
     if (step === "review") submission.mutate();
     else goTo(STEPS[STEPS.indexOf(step) + 1]);
+  }
+
+  async function startAgain() {
+    const question = {
+      title: "Start again?",
+      message: "The note and photos of the unfinished defect will be lost.",
+      confirmTitle: "Discard it",
+      danger: true,
+    };
+    if (!holdsWork(draft) || (await confirm(question))) wizard.restart();
   }
 
   const footer = step !== "room" && (
@@ -79,7 +90,7 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
     <Screen footer={footer}>
       <StepDots count={STEPS.length} index={STEPS.indexOf(step)} />
       {wizard.resumed && step !== "room" && (
-        <Notice action={{ title: "Start again", onPress: () => wizard.restart() }}>
+        <Notice action={{ title: "Start again", onPress: startAgain }}>
           This is the defect that you had not finished.
         </Notice>
       )}
@@ -105,7 +116,7 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
       {step === "photos" && (
         <Card>
           <PhotoPicker
-            label="One close up, and one that shows where it is"
+            label="A close-up, and a wider view"
             pickerId={`lodge:${unit.unitId}`}
             photos={draft.photos}
             error={error}
@@ -117,6 +128,7 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
         <ReviewStep draft={draft} noteError={error} onChange={change} onGoTo={goTo} />
       )}
       {FORWARD_TITLES[step] && <PrivacyLine />}
+      {confirmDialog}
     </Screen>
   );
 }

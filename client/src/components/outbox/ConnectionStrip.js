@@ -1,7 +1,7 @@
 // The strip under the header: amber while waiting, teal while sending, rose after a failure,
 // and hidden when there is nothing to say.
 
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import { StyleSheet, View } from "react-native";
 import useDebounced from "../../hooks/useDebounced";
@@ -50,6 +50,7 @@ function LastUpdated({ tone }) {
 
 function Strip() {
   const navigation = useNavigation();
+  const route = useRoute();
   const { sendNow } = useOutbox();
   const unsent = useUnsent();
   const online = useIsOnline();
@@ -59,7 +60,7 @@ function Strip() {
   if (!state) return null;
 
   const { tone, icon, title, share, retry } = state;
-  const opens = hasWaiting || unsent.refused.length > 0;
+  const opens = route.name !== "Unsent" && (hasWaiting || unsent.refused.length > 0);
   const Frame = opens ? Touchable : View;
   return (
     <View role="status" style={{ backgroundColor: tones[tone].soft }}>

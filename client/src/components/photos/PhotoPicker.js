@@ -18,7 +18,7 @@ function AddTile({ icon, title, onPress }) {
   return (
     <Touchable aria-label={title} onPress={onPress} style={[styles.tile, styles.add]}>
       <Icon name={icon} size={24} color={colors.primary[700]} />
-      <Text variant="caption" tone="primary" center>
+      <Text variant="caption" tone="primary" center style={styles.addTitle}>
         {title}
       </Text>
     </Touchable>
@@ -90,7 +90,7 @@ export default function PhotoPicker({ label = "Photos", pickerId = label, ...fie
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: TILE,
+    width: TILE,
     minHeight: TILE,
     alignItems: "center",
     justifyContent: "center",
@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     borderColor: colors.primary[600],
     backgroundColor: colors.primary[50],
   },
+  addTitle: { paddingHorizontal: spacing.xs },
   preparing: { backgroundColor: colors.slate[200] },
   remove: {
     position: "absolute",
