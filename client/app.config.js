@@ -1,7 +1,88 @@
+// The app's native and web configuration. Its settings are SERVER_URL and APP_ID: see docs/phones.md.
+
+const crashReports = require("./crashReports.config");
+const { version } = require("./package.json");
+const { colors } = require("./src/services/styles/palette");
+
+const SERVER_URL = process.env.SERVER_URL || "http://localhost:3000";
+const APP_ID = process.env.APP_ID || "com.example.handover";
+
+if (!/^https?:\/\/[^/]+\/?$/.test(SERVER_URL)) {
+  throw new Error("SERVER_URL must be an address such as https://handover.example.com");
+}
+const server = new URL(SERVER_URL);
+
+// Phones trust a server with the app's links and passkeys only over HTTPS.
+const associated = server.protocol === "https:";
+
+const linksFilter = {
+  action: "VIEW",
+  autoVerify: true,
+  category: ["BROWSABLE", "DEFAULT"],
+  data: ["/invite/", "/reset/"].map((pathPrefix) => ({
+    scheme: "https",
+    host: server.hostname,
+    pathPrefix,
+  })),
+};
+
+// Firebase comes through Swift Package Manager, which needs dynamic frameworks.
+const crashReportPlugins = [
+  ...crashReports.packages,
+  ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
+];
+
 module.exports = {
   name: "Handover",
   slug: "handover",
+  version,
   scheme: "handover",
+  icon: "./assets/icon.png",
   userInterfaceStyle: "light",
-  web: { output: "single" },
+  backgroundColor: colors.page,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    ...(associated && {
+      associatedDomains: [`applinks:${server.hostname}`, `webcredentials:${server.hostname}`],
+    }),
+    ...(crashReports.enabled && { googleServicesFile: crashReports.files.ios }),
+  },
+  android: {
+    package: APP_ID,
+    // A restored copy of the outbox would have neither its session nor all of its photos.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/mark.png",
+      backgroundColor: colors.primary[700],
+    },
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    ...(associated && { intentFilters: [linksFilter] }),
+    ...(crashReports.enabled && { googleServicesFile: crashReports.files.android }),
+  },
+  web: {
+    output: "single",
+    lang: "en-SG",
+    favicon: "./assets/badge.png",
+    themeColor: colors.header,
+  },
+  plugins: [
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "Handover uses the camera to photograph defects and finished repairs.",
+        photosPermission: "Handover lets you choose photos of defects and finished repairs.",
+        microphonePermission: false,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/mark.png", imageWidth: 200, backgroundColor: colors.header },
+    ],
+    ...(crashReports.enabled ? crashReportPlugins : []),
+  ],
+  extra: { serverUrl: server.origin, crashReports: crashReports.enabled },
 };

@@ -2,12 +2,12 @@
 
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useMemo } from "react";
+import { useState } from "react";
 import { ErrorBoundary } from "../components/shared";
 import { useUser } from "../context/SessionContext";
-import { getSession } from "../services/session/sessionStore";
 import { navigationTheme } from "../services/styles/themes";
 import AppHeader from "./AppHeader";
+import { linksFor } from "./links";
 import RoleTabs from "./RoleTabs";
 import { routesFor } from "./routes";
 
@@ -19,19 +19,11 @@ const documentTitle = {
 
 export default function AppNavigator() {
   const user = useUser();
-  const role = user?.role;
-  const { first, tabs, stack, access, linking } = useMemo(() => routesFor(role), [role]);
-
-  // The link that launched the app is followed once, not again after each sign-in or sign-out.
-  const followLink = getSession().launchUserId === user?.id;
+  const [{ tabs, stack, access, paths }] = useState(() => routesFor(user?.role));
+  const [links] = useState(() => linksFor(paths));
 
   return (
-    <NavigationContainer
-      theme={navigationTheme}
-      linking={linking}
-      initialState={followLink ? undefined : { routes: [{ name: first }] }}
-      documentTitle={documentTitle}
-    >
+    <NavigationContainer theme={navigationTheme} {...links} documentTitle={documentTitle}>
       <Stack.Navigator
         screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
         screenOptions={{ header: (props) => <AppHeader {...props} /> }}

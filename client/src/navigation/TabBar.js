@@ -2,7 +2,7 @@
 
 import { StyleSheet, View } from "react-native";
 import { Badge } from "react-native-paper";
-import { Icon, Row, Text, Touchable } from "../components/shared";
+import { AppMark, Icon, Row, Text, Touchable } from "../components/shared";
 import { colors, radius, spacing, TOUCH } from "../services/styles/tokens";
 
 const useNoBadge = () => 0;
@@ -62,7 +62,7 @@ export default function TabBar({ tabs, rail, state, navigation, insets }) {
   return (
     <View style={[styles.rail, { paddingTop: insets.top }]}>
       <Row style={styles.brand}>
-        <Icon name="key" color={colors.primary[300]} />
+        <AppMark size={28} />
         <Text variant="strong" tone="inverse">
           Handover
         </Text>

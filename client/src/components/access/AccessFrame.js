@@ -1,9 +1,9 @@
 // The frame of the screens before sign-in: the app's mark on dark slate, over one card.
 
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, radius, spacing, widths } from "../../services/styles/tokens";
-import { Card, Icon, Stack, Text } from "../shared";
+import { colors, spacing, widths } from "../../services/styles/tokens";
+import { AppMark, Card, Stack, Text } from "../shared";
 
 export default function AccessFrame({ title, below, children }) {
   const { top, bottom } = useSafeAreaInsets();
@@ -15,9 +15,7 @@ export default function AccessFrame({ title, below, children }) {
         contentContainerStyle={{ paddingBottom: bottom + spacing.xl }}
       >
         <Stack gap="xs" style={styles.band}>
-          <View style={styles.mark}>
-            <Icon name="key" size={26} color={colors.white} />
-          </View>
+          <AppMark size={56} />
           <Text variant="title" tone="inverse" aria-level={1}>
             Handover
           </Text>
@@ -47,12 +45,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xxl,
     paddingBottom: spacing.xl + OVERLAP,
     backgroundColor: colors.header,
-  },
-  mark: {
-    padding: spacing.md,
-    marginBottom: spacing.xs,
-    borderRadius: radius.lg,
-    backgroundColor: colors.primary[600],
   },
   tagline: { color: colors.slate[300] },
   column: {

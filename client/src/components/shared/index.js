@@ -1,6 +1,7 @@
 // The UI kit.
 
 export { Divider } from "react-native-paper";
+export { default as AppMark } from "./AppMark";
 export { default as Button } from "./Button";
 export { default as Card } from "./Card";
 export { default as Checkbox } from "./Checkbox";

@@ -1,29 +1,8 @@
-// The design tokens: every colour, size and typeface in the app. The ramps are Tailwind's.
+// The design tokens: every colour, size and typeface in the app.
 
-const SHADES = [50, 100, 200, 300, 400, 500, 600, 700, 800, 900];
-const ramp = (values) =>
-  Object.fromEntries(values.split(" ").map((value, index) => [SHADES[index], value]));
+import { colors } from "./palette";
 
-const slate = ramp(
-  "#f8fafc #f1f5f9 #e2e8f0 #cbd5e1 #94a3b8 #64748b #475569 #334155 #1e293b #0f172a",
-);
-
-export const colors = {
-  primary: ramp("#f0fdfa #ccfbf1 #99f6e4 #5eead4 #2dd4bf #14b8a6 #0d9488 #0f766e #115e59 #134e4a"),
-  accent: ramp("#fff7ed #ffedd5 #fed7aa #fdba74 #fb923c #f97316 #ea580c #c2410c #9a3412 #7c2d12"),
-  success: ramp("#ecfdf5 #d1fae5 #a7f3d0 #6ee7b7 #34d399 #10b981 #059669 #047857 #065f46 #064e3b"),
-  warning: ramp("#fffbeb #fef3c7 #fde68a #fcd34d #fbbf24 #f59e0b #d97706 #b45309 #92400e #78350f"),
-  danger: ramp("#fff1f2 #ffe4e6 #fecdd3 #fda4af #fb7185 #f43f5e #e11d48 #be123c #9f1239 #881337"),
-  slate,
-  white: "#ffffff",
-  page: slate[100],
-  card: "#ffffff",
-  border: slate[200],
-  text: slate[900],
-  muted: slate[600],
-  header: slate[800],
-  scrim: "rgba(15, 23, 42, 0.6)",
-};
+export { colors };
 
 const toneOf = (shades) => ({
   wash: shades[50],
@@ -39,7 +18,7 @@ export const tones = {
   success: toneOf(colors.success),
   warning: toneOf(colors.warning),
   danger: toneOf(colors.danger),
-  neutral: toneOf(slate),
+  neutral: toneOf(colors.slate),
 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
