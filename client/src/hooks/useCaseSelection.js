@@ -11,7 +11,7 @@ function between(rows, fromId, toId) {
 }
 
 /** A change of filters empties the selection. */
-export default function useCaseSelection({ filters, rows, count }) {
+export default function useCaseSelection({ filters, rows, count, query }) {
   const list = JSON.stringify(filters);
   const [state, setState] = useState(() => nothingIn(list));
   if (state.list !== list) setState(nothingIn(list));
@@ -46,7 +46,12 @@ export default function useCaseSelection({ filters, rows, count }) {
     rows: all ? null : toggledRows,
     has: (id) => all !== toggled.has(id),
     toggle,
-    selectAll: () => setState({ ...nothingIn(list), all: true }),
+    // A list that is wholly loaded is taken as shown, so a case that arrives later is not swept in.
+    selectAll: () =>
+      setState({
+        ...nothingIn(list),
+        ...(query.hasNextPage ? { all: true } : { toggled: new Set(rows.map(({ id }) => id)) }),
+      }),
     clear: () => setState(nothingIn(list)),
   };
 }

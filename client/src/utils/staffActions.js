@@ -33,7 +33,7 @@ export const STAFF_ACTIONS = {
   setTarget: {
     title: "Set target",
     icon: "flag",
-    heading: (cases) => `New target for ${cases}`,
+    heading: (cases) => `Set target for ${cases}`,
     result: (cases) => `Set a new target for ${cases}`,
     problems: ({ targetDate, note }, { today }) => ({
       targetDate: needed(targetDate, "Choose the new target.") ?? pastProblem(targetDate, today),
@@ -44,7 +44,7 @@ export const STAFF_ACTIONS = {
   setVisit: {
     title: "Set visit",
     icon: "calendar",
-    heading: (cases) => `Visit for ${cases}`,
+    heading: (cases) => `Set visit for ${cases}`,
     result: (cases) => `Updated the visit for ${cases}`,
     problems: ({ noVisit, day, time }, { today }) =>
       noVisit

@@ -13,7 +13,9 @@ const TALLEST_BAR = 96;
 
 function DayBar({ date, count, holiday, busiest, isToday }) {
   const openTab = useOpenTab();
-  const spoken = [`${formatDay(date, "dddd D MMMM")}: ${countOf(count, "booking")}`, holiday];
+  const weekday = isToday ? "Today" : formatDay(date, "ddd");
+  const day = formatDay(date, "D");
+  const spoken = [`${weekday} ${day}: ${countOf(count, "booking")}`, holiday];
   const caption = { variant: "caption", maxFontSizeMultiplier: 1.4 };
   return (
     <Touchable
@@ -21,20 +23,22 @@ function DayBar({ date, count, holiday, busiest, isToday }) {
       onPress={() => openTab("Bookings", { date })}
       style={[styles.day, holiday && styles.holiday]}
     >
-      {holiday ? <Icon name="sun" size={16} color={colors.slate[700]} /> : null}
-      <Text {...caption} tone={count > 0 ? "plain" : "muted"}>
-        {count}
-      </Text>
+      <View style={styles.date}>
+        <Text {...caption} tone={isToday ? "primary" : "muted"}>
+          {weekday}
+        </Text>
+        <Text {...caption}>{day}</Text>
+      </View>
       <View
         style={[
           styles.bar,
           count > 0 && [styles.filled, { height: (count / busiest) * TALLEST_BAR }],
         ]}
       />
-      <Text {...caption} tone={isToday ? "primary" : "muted"}>
-        {isToday ? "Today" : formatDay(date, "ddd")}
+      <Text {...caption} tone={count > 0 ? "plain" : "muted"}>
+        {count}
       </Text>
-      <Text {...caption}>{formatDay(date, "D")}</Text>
+      {holiday ? <Icon name="sun" size={16} color={colors.slate[700]} /> : null}
     </Touchable>
   );
 }
@@ -97,11 +101,12 @@ const styles = StyleSheet.create({
   day: {
     flex: 1,
     alignItems: "center",
-    justifyContent: "flex-end",
+    flexDirection: "column-reverse",
     gap: 2,
     paddingVertical: spacing.xs,
     borderRadius: radius.sm,
   },
+  date: { alignItems: "center" },
   holiday: { backgroundColor: colors.slate[200] },
   bar: {
     width: "60%",

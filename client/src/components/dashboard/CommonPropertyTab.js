@@ -65,7 +65,6 @@ export default function CommonPropertyTab({ site }) {
           compact
           icon="plus"
           title="Add feedback"
-          label="Add feedback on common property"
           onPress={() => navigation.navigate("CommonFeedback")}
         />
         <Button

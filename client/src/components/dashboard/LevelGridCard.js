@@ -36,7 +36,6 @@ function LevelCell({ site, level, inspectedAt, confirm }) {
   return (
     <Touchable
       role="checkbox"
-      aria-label={`${name} inspected`}
       aria-checked={Boolean(inspectedAt)}
       disabled={isPending}
       onPress={toggle}

@@ -22,7 +22,6 @@ export default function StaffTasksCard({ tasks, style }) {
             <Divider />
             <ListRow
               {...WORDS[name]}
-              label={`${WORDS[name].title}: ${figure}, ${WORDS[name].detail}`}
               right={
                 <Text variant="strong" tone={tasks[name] > 0 ? "plain" : "muted"}>
                   {figure}

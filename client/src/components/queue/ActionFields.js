@@ -85,7 +85,7 @@ function TargetFields(props) {
         <DayField
           site={site}
           label="New target"
-          hint={defect && `It is now ${formatDay(defect.targetDate)}.`}
+          hint={defect && `The current target is ${formatDay(defect.targetDate)}.`}
           allowHolidays
           {...target}
         />

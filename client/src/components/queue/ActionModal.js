@@ -10,7 +10,7 @@ import ActionFields from "./ActionFields";
 
 export default function ActionModal({ action, cases, site, send, onSent, onDismiss }) {
   const { defect, rows = [], count } = cases;
-  const { title, heading } = STAFF_ACTIONS[action];
+  const { heading } = STAFF_ACTIONS[action];
   const { ready, sending, failure, fields, submit } = useActionForm({
     action,
     cases,
@@ -29,7 +29,7 @@ export default function ActionModal({ action, cases, site, send, onSent, onDismi
       onDismiss={sending ? () => {} : onDismiss}
       actions={
         <Button
-          title={cancelsVisit ? "Cancel visit" : defect ? title : `${title} (${subject})`}
+          title={cancelsVisit ? "Cancel visit" : heading(subject)}
           disabled={!ready}
           loading={sending}
           onPress={submit}

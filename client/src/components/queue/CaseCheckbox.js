@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { caseNameOf } from "../defects/caseWords";
 import { Checkbox } from "../shared";
 
-export default function CaseCheckbox({ defect, selected, onToggle, style }) {
+export default function CaseCheckbox({ defect, selected, onToggle }) {
   const shifted = useRef(false);
 
   function toggle() {
@@ -14,10 +14,7 @@ export default function CaseCheckbox({ defect, selected, onToggle, style }) {
   }
 
   return (
-    <View
-      style={style}
-      onPointerDown={({ nativeEvent }) => (shifted.current = nativeEvent.shiftKey)}
-    >
+    <View onPointerDown={({ nativeEvent }) => (shifted.current = nativeEvent.shiftKey)}>
       <Checkbox
         hideLabel
         label={`Select ${caseNameOf(defect).toLowerCase()}`}

@@ -7,15 +7,13 @@ import { StyleSheet, View } from "react-native";
 import useToday from "../../hooks/useToday";
 import { colors, radius, spacing, TOUCH } from "../../services/styles/tokens";
 import { caseNameOf, waitedOf } from "../defects/caseWords";
-import DefectChips, { chipWordsOf } from "../defects/DefectChips";
-import { areaOf, isNamedByNote, titleOf } from "../jobs/jobWords";
+import { titleOf } from "../jobs/jobWords";
 import Photo from "../photos/Photo";
-import { Chip, DueLabel, Row, Text, Touchable } from "../shared";
-import { describeDue } from "../shared/DueLabel";
+import { ROLE_LABELS } from "../setup/setupWords";
+import { DueLabel, Row, Text, Touchable } from "../shared";
 import CaseCheckbox from "./CaseCheckbox";
-import { AFTER_LIABILITY, comingVisitOf, triageLineOf } from "./queueWords";
-
-const PARTIES = { staff: "Staff", contractor: "Contractor", owner: "Owner" };
+import CaseChips from "./CaseChips";
+import { aboutOf, comingVisitOf } from "./queueWords";
 
 function Lines({ first, second, variant = "small" }) {
   return (
@@ -34,9 +32,6 @@ function Lines({ first, second, variant = "small" }) {
   );
 }
 
-const aboutOf = (defect) =>
-  [areaOf(defect), !isNamedByNote(defect) && defect.locationNote].filter(Boolean).join(" · ");
-
 const COLUMNS = [
   {
     head: "Place",
@@ -45,7 +40,7 @@ const COLUMNS = [
   },
   {
     head: "Defect",
-    flex: 27,
+    flex: 28,
     cell: (defect) => (
       <Row gap="md">
         <Photo photo={defect.photos[0]} size={TOUCH} style={styles.photo} />
@@ -55,28 +50,24 @@ const COLUMNS = [
   },
   {
     head: "Status",
-    flex: 18,
-    cell: (defect) => (
-      <DefectChips defect={defect}>
-        {defect.afterLiability && <Chip tone="warning" label={AFTER_LIABILITY} />}
-      </DefectChips>
-    ),
+    flex: 19,
+    cell: (defect) => <CaseChips defect={defect} />,
   },
   {
     head: "Contractor",
-    flex: 17,
+    flex: 16,
     cell: (defect) => (
       <Lines
         first={defect.contractorName}
-        second={defect.contractorName ? comingVisitOf(defect) : "None"}
+        second={defect.contractorName ? comingVisitOf(defect) : "No contractor"}
       />
     ),
   },
   {
-    head: "Waiting for",
-    flex: 10,
+    head: "Next move",
+    flex: 9,
     cell: (defect, today) => (
-      <Lines first={PARTIES[defect.waitingOn]} second={waitedOf(defect, today)} />
+      <Lines first={ROLE_LABELS[defect.waitingOn]} second={waitedOf(defect, today)} />
     ),
   },
   {
@@ -92,7 +83,7 @@ const COLUMNS = [
   },
 ];
 
-// Each row speaks for itself, so a screen reader has no use for the heads.
+// A row is read out as one button, so a screen reader has no use for the heads.
 export function CaseTableHead() {
   return (
     <Row aria-hidden gap="md" style={styles.head}>
@@ -107,20 +98,10 @@ export function CaseTableHead() {
 
 function CaseTableRow({ defect, selected, onToggle, onOpen }) {
   const today = useToday(defect.timezone);
-  const spoken = [
-    titleOf(defect),
-    caseNameOf(defect),
-    placeOf(defect),
-    areaOf(defect),
-    ...chipWordsOf(defect),
-    !defect.unsent && describeDue(defect, today).text,
-    triageLineOf(defect, today),
-  ];
   return (
     <View style={[styles.row, selected && styles.selected]}>
       <CaseCheckbox defect={defect} selected={selected} onToggle={onToggle} />
       <Touchable
-        aria-label={spoken.filter(Boolean).join(", ")}
         onPress={() => onOpen(defect.id)}
         style={[styles.cells, selected && styles.selected]}
       >

@@ -22,16 +22,20 @@ export default function ContractorField({ site, defect, ...field }) {
   const named = (contractors.data ?? []).map((option) =>
     option.value === usualId ? { ...option, detail: usualHere } : option,
   );
-  const hint = defect
-    ? field.value === usualId && usualHere
-    : "A case that already has a contractor is assigned afresh.";
+
+  function hint() {
+    if (!defect) return "A case that already has a contractor is assigned afresh.";
+    if (defect.contractorName) return `It is with ${defect.contractorName} now.`;
+    return usualId && field.value === usualId ? usualHere : undefined;
+  }
+
   return (
     <>
       {!contractors.data && <ErrorNotice error={contractors.error} onRetry={contractors.refetch} />}
       <Select
         label="Contractor"
         options={!defect && usual?.size ? [EACH_USUAL, ...named] : named}
-        hint={(field.value || !defect) && hint ? hint : undefined}
+        hint={hint()}
         {...field}
       />
     </>

@@ -1,31 +1,22 @@
-// What a row of the queue says about a case's next move.
+// What a row of the queue says about a case.
 
 import { waitedOf, waitingForOf } from "../defects/caseWords";
-import { visitOf } from "../jobs/jobWords";
+import { areaOf, isNamedByNote, visitOf } from "../jobs/jobWords";
 
-export const AFTER_LIABILITY = "After liability";
+const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
-/** "Waiting for Ace Tiling for 3 days", or "" once closed. */
-export function waitOf(defect, today) {
-  const { waitingOn, contractorName } = defect;
-  const party =
-    waitingOn === "contractor" && contractorName
-      ? `Waiting for ${contractorName}`
-      : waitingForOf(defect, "staff");
-  return [party, waitedOf(defect, today)].filter(Boolean).join(" ");
-}
+/** "Kitchen · Floor · Under the sink". */
+export const aboutOf = (defect) =>
+  joined([areaOf(defect), !isNamedByNote(defect) && defect.locationNote], " · ");
 
 /** A visit matters only until the work is done. */
 export const comingVisitOf = (defect) =>
   defect.visitAt && !["done", "closed"].includes(defect.status) ? visitOf(defect) : null;
 
-/** The wait, and what else staff triage by. */
-export const triageLineOf = (defect, today) =>
-  [
-    waitOf(defect, today),
-    defect.waitingOn !== "contractor" && defect.contractorName,
-    comingVisitOf(defect),
-    defect.afterLiability && AFTER_LIABILITY,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+/** "Waiting for Ace Tiling for 3 days", and any visit. It is empty once the case is closed. */
+export function nextMoveOf(defect, today) {
+  const { waitingOn, contractorName } = defect;
+  const named = waitingOn === "contractor" && contractorName;
+  const party = named ? `Waiting for ${contractorName}` : waitingForOf(defect, "staff");
+  return joined([joined([party, waitedOf(defect, today)], " "), comingVisitOf(defect)], " · ");
+}

@@ -6,6 +6,7 @@ import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import useBulkRun from "../../hooks/useBulkRun";
 import { useContractorOptions, useUsualContractors } from "../../hooks/useContractors";
+import useDebounced from "../../hooks/useDebounced";
 import useHolidays from "../../hooks/useHolidays";
 import useOutbox from "../../hooks/useOutbox";
 import { STAFF_ACTIONS } from "../../utils/staffActions";
@@ -27,6 +28,9 @@ export default function useCaseActions(site, { resumes, onTaken } = {}) {
   const { move } = useOutbox();
   const [asked, setAsked] = useState(null);
   const [runHidden, setRunHidden] = useState(false);
+  // The progress dialog waits until the form has gone: a quick run then shows none, and iOS is
+  // not asked to present one dialog while it dismisses another.
+  const formJustShown = useDebounced(asked);
   const bulk = useBulkRun(site.developmentId, {
     resumes,
     onAllMoved: ({ plan, moved }) =>
@@ -75,6 +79,7 @@ export default function useCaseActions(site, { resumes, onTaken } = {}) {
   ) : (
     bulk.run &&
     focused &&
+    !formJustShown &&
     !runHidden && (
       <BulkRunModal
         bulk={bulk}

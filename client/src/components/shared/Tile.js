@@ -1,6 +1,6 @@
 // A large figure over a small label, under a coloured edge. Tiles share a wrapping Row.
 
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing, tones } from "../../services/styles/tokens";
 import Card from "./Card";
 import Text from "./Text";
@@ -13,12 +13,14 @@ export default function Tile({ label, value, detail, tone = "primary", onPress, 
       label={[`${label}: ${figure}`, detail].filter(Boolean).join(", ")}
       style={[styles.tile, { borderTopColor: tones[tone].solid }, style]}
     >
-      <Text variant="figure" tone={tone === "danger" ? tone : "plain"}>
-        {figure}
-      </Text>
-      <Text variant="label" tone="muted">
-        {label}
-      </Text>
+      <View style={styles.labelFirst}>
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+        <Text variant="figure" tone={tone === "danger" ? tone : "plain"}>
+          {figure}
+        </Text>
+      </View>
       {detail ? (
         <Text variant="caption" tone="muted">
           {detail}
@@ -30,4 +32,6 @@ export default function Tile({ label, value, detail, tone = "primary", onPress, 
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: 140, alignSelf: "stretch", gap: spacing.xs, borderTopWidth: 4 },
+  // The label is read before the figure, as in the spoken name, and drawn under it.
+  labelFirst: { flexDirection: "column-reverse", gap: spacing.xs },
 });
