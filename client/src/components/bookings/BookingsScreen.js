@@ -6,13 +6,13 @@ import { useState } from "react";
 import { useDayBookings, useFlaggedBookings } from "../../hooks/bookingQueries";
 import useRefreshBookings from "../../hooks/useRefreshBookings";
 import useToday from "../../hooks/useToday";
+import inDevelopment from "../setup/inDevelopment";
 import { Button, EmptyState, ExportButton, Notice, PagedList, Row, Screen, Text } from "../shared";
 import BookingModal from "./BookingModal";
 import BookingRow from "./BookingRow";
 import DaySwitcher from "./DaySwitcher";
 import IncompleteYearNotice from "./IncompleteYearNotice";
 import UnitFinder from "./UnitFinder";
-import withDevelopment from "./withDevelopment";
 
 function FlaggedNotice({ flagged, onShow }) {
   if (flagged.length === 0) return null;
@@ -29,8 +29,8 @@ function FlaggedNotice({ flagged, onShow }) {
   );
 }
 
-function BookingsScreen({ membership, route, navigation }) {
-  const { developmentId, timezone } = membership;
+function BookingsScreen({ site, route, navigation }) {
+  const { developmentId, timezone } = site;
   const today = useToday(timezone);
   const date = route.params?.date ?? today;
   const showFlagged = route.params?.flagged === "true";
@@ -71,7 +71,7 @@ function BookingsScreen({ membership, route, navigation }) {
         onShow={() => navigation.setParams({ flagged: "true" })}
       />
       <DaySwitcher
-        membership={membership}
+        site={site}
         date={date}
         count={ofDay.data?.length}
         onChange={(day) => navigation.setParams({ date: day })}
@@ -106,11 +106,9 @@ function BookingsScreen({ membership, route, navigation }) {
           />
         )}
       />
-      {opened && (
-        <BookingModal booking={opened} site={membership} onDismiss={() => setOpened(null)} />
-      )}
+      {opened && <BookingModal booking={opened} site={site} onDismiss={() => setOpened(null)} />}
     </Screen>
   );
 }
 
-export default withDevelopment(BookingsScreen);
+export default inDevelopment(BookingsScreen);

@@ -10,7 +10,7 @@ import useToday from "../../hooks/useToday";
 import { spacing } from "../../services/styles/tokens";
 import { Button, Card, DayCalendar, Dialog, IconButton, Row, Text } from "../shared";
 
-function LoadCalendar({ membership: { developmentId, timezone }, date, onChange }) {
+function LoadCalendar({ site: { developmentId, timezone }, date, onChange }) {
   const { data: counts = [] } = useBookingCounts(developmentId);
 
   function describeDay(day) {
@@ -29,10 +29,10 @@ function LoadCalendar({ membership: { developmentId, timezone }, date, onChange 
   );
 }
 
-export default function DaySwitcher({ membership, date, count, onChange }) {
+export default function DaySwitcher({ site, date, count, onChange }) {
   const [choosing, setChoosing] = useState(false);
-  const today = useToday(membership.timezone);
-  const { data: holidays } = useHolidays(membership.developmentId);
+  const today = useToday(site.timezone);
+  const { data: holidays } = useHolidays(site.developmentId);
   const facts = [
     date === today && "Today",
     holidays?.find((holiday) => holiday.date === date)?.name,
@@ -77,7 +77,7 @@ export default function DaySwitcher({ membership, date, count, onChange }) {
         onDismiss={() => setChoosing(false)}
         actions={<Button variant="text" title="Today" onPress={() => choose(today)} />}
       >
-        <LoadCalendar membership={membership} date={date} onChange={choose} />
+        <LoadCalendar site={site} date={date} onChange={choose} />
       </Dialog>
     </Card>
   );

@@ -8,6 +8,7 @@ import useDraft from "../../hooks/useDraft";
 import useHolidays from "../../hooks/useHolidays";
 import useToday from "../../hooks/useToday";
 import { addHoliday, removeHoliday } from "../../services/api/holidays";
+import inDevelopment from "../setup/inDevelopment";
 import {
   Button,
   Card,
@@ -24,7 +25,6 @@ import {
   useToast,
 } from "../shared";
 import IncompleteYearNotice from "./IncompleteYearNotice";
-import withDevelopment from "./withDevelopment";
 
 const BLANK = { date: null, name: "" };
 
@@ -115,7 +115,7 @@ function HolidayList({ holidays }) {
   );
 }
 
-function HolidaysScreen({ membership: { developmentId, timezone } }) {
+function HolidaysScreen({ site: { developmentId, timezone } }) {
   const today = useToday(timezone);
   const query = useHolidays(developmentId);
   return (
@@ -129,4 +129,4 @@ function HolidaysScreen({ membership: { developmentId, timezone } }) {
   );
 }
 
-export default withDevelopment(HolidaysScreen);
+export default inDevelopment(HolidaysScreen);

@@ -7,9 +7,9 @@ import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import { useTemplates } from "../../hooks/bookingQueries";
 import { timeRange } from "../../utils/appointments";
+import inDevelopment from "../setup/inDevelopment";
 import { Button, Card, EmptyState, FilterPills, ListRow, PagedList, Screen, Text } from "../shared";
 import SlotTemplateModal from "./SlotTemplateModal";
-import withDevelopment from "./withDevelopment";
 
 const KINDS = Object.entries(KIND_LABELS).map(([value, label]) => ({ value, label }));
 
@@ -31,8 +31,8 @@ const byWeekday = (templates) =>
     templates: templates.filter(({ weekday }) => weekday === index + 1),
   })).filter((day) => day.templates.length > 0);
 
-function SlotTemplatesScreen({ membership }) {
-  const query = useTemplates(membership.developmentId);
+function SlotTemplatesScreen({ site }) {
+  const query = useTemplates(site.developmentId);
   const [kind, setKind] = useState("keyCollection");
   const [editing, setEditing] = useState(null);
 
@@ -80,7 +80,7 @@ function SlotTemplatesScreen({ membership }) {
       />
       {editing && (
         <SlotTemplateModal
-          site={membership}
+          site={site}
           kind={kind}
           template={editing.template}
           onDismiss={() => setEditing(null)}
@@ -90,4 +90,4 @@ function SlotTemplatesScreen({ membership }) {
   );
 }
 
-export default withDevelopment(SlotTemplatesScreen);
+export default inDevelopment(SlotTemplatesScreen);

@@ -36,7 +36,8 @@ export default function SignatureField({ value, onChange, onDrawing, error }) {
         {attempt === 0 ? (
           <Image
             source={{ uri: value }}
-            alt="The owner's signature"
+            accessible
+            accessibilityLabel="The owner's signature"
             contentFit="contain"
             cachePolicy="none"
             style={size}

@@ -33,7 +33,7 @@ export default function MessagesScreen({ navigation }) {
   const markAll = useMarkRead();
   const unread = inbox.data?.unread;
 
-  function open({ id, readAt, defectId, developmentId }) {
+  function open({ id, kind, readAt, defectId, developmentId }) {
     if (!readAt) markOne.mutate([id]);
     if (defectId) return navigation.navigate(detail, { id: defectId });
 
@@ -41,7 +41,7 @@ export default function MessagesScreen({ navigation }) {
       (each) => each?.developmentId === developmentId,
     );
     if (about) select(about.id);
-    return openTab(list);
+    return openTab(kind === "booking" ? "Appointments" : list);
   }
 
   return (

@@ -5,7 +5,7 @@ import { useUnitBookings } from "../../hooks/bookingQueries";
 import useReport from "../../hooks/useReport";
 import useUnits from "../../hooks/useUnits";
 import { PRINT_LABEL } from "../../services/device/print";
-import withDevelopment from "../bookings/withDevelopment";
+import inDevelopment from "../setup/inDevelopment";
 import {
   Button,
   Card,
@@ -60,39 +60,36 @@ function UnitReport({ unitId }) {
   );
 }
 
-function SubjectSelect({ developmentId, unitId, onChange }) {
-  const { data: units = [] } = useUnits(developmentId);
-  const options = units.map(({ id, ref }) => ({ value: id, label: ref }));
-  return (
-    <Select
-      label="Report on"
-      clearLabel={COMMON}
-      options={options}
-      value={unitId}
-      onChange={onChange}
-    />
-  );
-}
-
-function ReportScreen({ membership, route, navigation }) {
-  const isStaff = useUser().role === "staff";
-  const unitId = route.params?.unitId ?? membership.unitId;
+function StaffReport({ site, route, navigation }) {
+  const unitId = route.params?.unitId;
+  const { data: units = [] } = useUnits(site.developmentId);
   return (
     <Screen>
-      {isStaff && (
-        <SubjectSelect
-          developmentId={membership.developmentId}
-          unitId={unitId}
-          onChange={(id) => navigation.setParams({ unitId: id ?? undefined })}
-        />
-      )}
+      <Select
+        label="Report on"
+        clearLabel={COMMON}
+        options={units.map(({ id, ref }) => ({ value: id, label: ref }))}
+        value={unitId}
+        onChange={(id) => navigation.setParams({ unitId: id ?? undefined })}
+      />
       {unitId ? (
         <UnitReport key={unitId} unitId={unitId} />
       ) : (
-        <ReportCard site={membership} subject={COMMON} />
+        <ReportCard site={site} subject={COMMON} />
       )}
     </Screen>
   );
 }
 
-export default withDevelopment(ReportScreen);
+const StaffReportInDevelopment = inDevelopment(StaffReport);
+
+export default function ReportScreen(props) {
+  const { role } = useUser();
+  const { membership } = useMembership();
+  if (role === "staff") return <StaffReportInDevelopment {...props} />;
+  return (
+    <Screen>
+      <UnitReport unitId={props.route.params?.unitId ?? membership?.unitId} />
+    </Screen>
+  );
+}

@@ -1,7 +1,7 @@
 // One rounded cell of the calendar: the day's number over its caption.
 
 import { formatDay } from "handover-rules/dates";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, radius, tones } from "../../services/styles/tokens";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -18,31 +18,35 @@ export default function CalendarDay({ day, caption, today, onPress, ...state }) 
   const { backgroundColor, color } = lookOf(state);
   const name = [formatDay(day, "dddd D MMMM YYYY"), caption, state.selected && "selected"];
   return (
-    <Touchable
-      aria-label={name.filter(Boolean).join(", ")}
-      disabled={state.disabled}
-      onPress={onPress}
-      style={[styles.cell, { backgroundColor }, today && styles.today]}
-    >
-      <Text
-        variant={state.disabled ? "body" : "strong"}
-        maxFontSizeMultiplier={1.6}
-        style={{ color }}
-      >
-        {Number(day.slice(8))}
-      </Text>
-      {caption ? (
+    <View style={styles.cell}>
+      {/* The words lie over the button, since its spoken name puts the date between them. */}
+      <Touchable
+        aria-label={name.filter(Boolean).join(", ")}
+        disabled={state.disabled}
+        onPress={onPress}
+        style={[StyleSheet.absoluteFill, styles.button, { backgroundColor }, today && styles.today]}
+      />
+      <View aria-hidden style={styles.words}>
         <Text
-          variant="caption"
-          center
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.2}
-          style={[styles.caption, { color }]}
+          variant={state.disabled ? "body" : "strong"}
+          maxFontSizeMultiplier={1.6}
+          style={{ color }}
         >
-          {caption}
+          {Number(day.slice(8))}
         </Text>
-      ) : null}
-    </Touchable>
+        {caption ? (
+          <Text
+            variant="caption"
+            center
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+            style={[styles.caption, { color }]}
+          >
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+    </View>
   );
 }
 
@@ -50,12 +54,12 @@ const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
     alignSelf: "stretch",
-    alignItems: "center",
     justifyContent: "center",
     minHeight: 50,
     marginHorizontal: 1,
-    borderRadius: radius.sm,
   },
+  button: { borderRadius: radius.sm },
+  words: { alignItems: "center", pointerEvents: "none" },
   today: { borderWidth: 1, borderColor: colors.primary[600] },
   caption: { maxWidth: "100%", fontSize: 10, lineHeight: 12 },
 });

@@ -18,7 +18,7 @@ const STYLE = markup`<style>
   p { margin: 0 0 2pt; white-space: pre-wrap; }
   small { display: block; margin-bottom: 2pt; font-size: 7.5pt; font-weight: 600; }
   .whole { break-inside: avoid; page-break-inside: avoid; }
-  .row { display: grid; grid-template-columns: 1fr 35mm 35mm 28mm 23mm; margin-top: -1px; }
+  .row { display: grid; grid-template-columns: 7fr 4fr 4fr 3fr 2.7fr; margin-top: -1px; }
   .row { border: 1px solid; }
   .row > div { padding: 4pt; min-width: 0; }
   .row > div + div { border-left: 1px solid; }
