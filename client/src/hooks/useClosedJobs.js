@@ -5,8 +5,7 @@ import { useMemo } from "react";
 import { fetchJobs } from "../services/api/jobs";
 import { queryKeys } from "../services/api/queryKeys";
 
-const KEPT = { meta: { keepAfterSend: true } };
-const PASSING = { meta: { keepAfterSend: true, persist: false }, gcTime: 0 };
+const PASSING = { meta: { persist: false }, gcTime: 0 };
 
 /** @param {{ developmentId?: string, block?: string, q?: string }} [filters] */
 export default function useClosedJobs(filters = {}) {
@@ -16,7 +15,7 @@ export default function useClosedJobs(filters = {}) {
     queryFn: ({ pageParam, signal }) => fetchJobs({ ...params, cursor: pageParam }, signal),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    ...(Object.values(filters).some(Boolean) ? PASSING : KEPT),
+    ...(Object.values(filters).some(Boolean) && PASSING),
   });
   const pages = query.data?.pages;
   return { query, jobs: useMemo(() => pages?.flatMap((page) => page.jobs) ?? [], [pages]) };

@@ -8,15 +8,17 @@ import { queryKeys } from "../services/api/queryKeys";
 import { notesByJob } from "../utils/jobHistory";
 import useWithOutbox from "./useWithOutbox";
 
-/** The list can run to megabytes. Messages, the contractor's own moves and a pull keep it fresh. */
-const FRESH_MS = 5 * 60_000;
+// Thousands of jobs run to megabytes, so a longer list is refetched less often. A message or a
+// pull refreshes it at any time.
+const FRESH_MS_PER_JOB = 200;
+const freshFor = ({ state }) => (state.data?.jobs.length ?? 0) * FRESH_MS_PER_JOB + 15_000;
 
 export default function useOpenJobs() {
   const query = useQuery({
     queryKey: queryKeys.jobList({ status: "open" }),
     queryFn: ({ signal }) => fetchOpenJobs(signal),
-    staleTime: FRESH_MS,
-    meta: { keepAfterSend: true },
+    staleTime: freshFor,
+    meta: { patchedInFull: true },
   });
   const notes = query.data?.notes;
   return {

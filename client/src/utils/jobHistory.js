@@ -1,5 +1,7 @@
 // Reads a job's photos and notes, which span every round, as "now" and "earlier".
 
+import { dayOf, todayIn } from "handover-rules/dates";
+
 const RETURNS = ["reject", "reopen"];
 
 export const photosOf = (job, phase, round = job.round) =>
@@ -19,9 +21,17 @@ export const returnNoteOf = (notes, round) =>
 export const remarksOf = (job, notes) =>
   notes.filter((note) => note.round === job.round && !RETURNS.includes(note.kind)).reverse();
 
-/** "cantDo", "chase" or undefined. `blockedReason` is a report that is still in the outbox. */
-export const lastRemarkOf = (job, notes = []) =>
-  job.blockedReason ? "cantDo" : remarksOf(job, notes)[0]?.kind;
+/**
+ * "cantDo", "chase" or undefined. A "Can't do" stands for that day, unless a later visit is set.
+ * `blockedReason` is one that is still in the outbox.
+ */
+export function standingRemarkOf(job, notes = []) {
+  if (job.blockedReason) return "cantDo";
+  const [last] = remarksOf(job, notes);
+  if (last?.kind !== "cantDo") return last?.kind;
+  const lapsed = job.visitAt > last.at || dayOf(last.at, job.timezone) !== todayIn(job.timezone);
+  return lapsed ? undefined : "cantDo";
+}
 
 /** Each round before the present one, newest first, with the note that ended it. */
 export function earlierAttemptsOf(job, notes) {

@@ -56,7 +56,7 @@ export default function CantDoModal({ visible, job, others, onDismiss, onReporte
       </Field>
       {offerOthers && (
         <Checkbox
-          label={`Also for the ${countOf(others.length, "other job")} here`}
+          label={`Also report ${countOf(others.length, "other job")} here`}
           checked={wholeStop}
           onChange={(checked) => change({ wholeStop: checked })}
         />

@@ -35,6 +35,6 @@ export default function DefectPhotos({ photos }) {
 const styles = StyleSheet.create({
   share: { flex: 1 },
   third: { width: "31%" },
-  wide: { width: "100%", aspectRatio: 16 / 9 },
-  square: { width: "100%", aspectRatio: 1 },
+  wide: { width: "100%", aspectRatio: 16 / 9, maxHeight: 260 },
+  square: { width: "100%", aspectRatio: 1, maxHeight: 220 },
 });

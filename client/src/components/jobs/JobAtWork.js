@@ -4,11 +4,11 @@ import { useNavigation } from "@react-navigation/native";
 import { mayAct } from "handover-rules/statusFlow";
 import { placeOf } from "handover-rules/unitRefs";
 import { countOf } from "handover-rules/wording";
-import { useLayoutEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import useOpenJobs from "../../hooks/useOpenJobs";
 import useOutbox from "../../hooks/useOutbox";
 import useRepairProof from "../../hooks/useRepairProof";
-import { lastRemarkOf } from "../../utils/jobHistory";
+import { standingRemarkOf } from "../../utils/jobHistory";
 import { othersAtStop } from "../../utils/jobOrder";
 import RefusalNotice from "../outbox/RefusalNotice";
 import { PhotoTiles } from "../photos/PhotoPicker";
@@ -17,6 +17,18 @@ import CantDoModal from "./CantDoModal";
 import JobSummary from "./JobSummary";
 import OtherJobsCard from "./OtherJobsCard";
 import WorkBar from "./WorkBar";
+
+/** Scrolls the before and after photos into view together whenever there is a new one to compare. */
+function usePhotosInView(count) {
+  const scroller = useRef(null);
+  const top = useRef(0);
+  const seen = useRef(count);
+  useEffect(() => {
+    if (count > seen.current) scroller.current?.scrollTo({ y: top.current });
+    seen.current = count;
+  }, [count]);
+  return { scroller, onPhotosLayout: ({ nativeEvent }) => (top.current = nativeEvent.layout.y) };
+}
 
 export default function JobAtWork({ job, notes, saved, onRefresh }) {
   const navigation = useNavigation();
@@ -27,9 +39,11 @@ export default function JobAtWork({ job, notes, saved, onRefresh }) {
   const [saving, setSaving] = useState(false);
   const [reporting, setReporting] = useState(false);
 
+  const { scroller, onPhotosLayout } = usePhotosInView(proof.photos.length);
+
   const others = othersAtStop(job, open.jobs);
   const doable = others.filter(
-    (other) => lastRemarkOf(other, open.notes.get(other.id)) !== "cantDo",
+    (other) => standingRemarkOf(other, open.notes.get(other.id)) !== "cantDo",
   );
   const show = ({ id }) => navigation.setParams({ id });
   const showFailure = (error) => toast(error.message, { tone: "danger" });
@@ -37,7 +51,7 @@ export default function JobAtWork({ job, notes, saved, onRefresh }) {
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <Button compact variant="grey" title="Can't do" onPress={() => setReporting(true)} />
+        <Button compact variant="onDark" title="Can't do" onPress={() => setReporting(true)} />
       ),
     });
     return () => navigation.setOptions({ headerRight: undefined });
@@ -48,7 +62,7 @@ export default function JobAtWork({ job, notes, saved, onRefresh }) {
       toast(`${news} ${countOf(left.length, "more job")} here.`);
       show(left[0]);
     } else {
-      toast(`${news} That is all for ${placeOf(job)}.`);
+      toast(`${news} That is all for now at ${placeOf(job)}.`);
       navigation.goBack();
     }
   }
@@ -79,9 +93,9 @@ export default function JobAtWork({ job, notes, saved, onRefresh }) {
   );
 
   return (
-    <Screen footer={bar} onRefresh={onRefresh}>
+    <Screen scrollRef={scroller} footer={bar} onRefresh={onRefresh}>
       <RefusalNotice id={job.id} />
-      <JobSummary job={job} notes={notes} showPlace={false}>
+      <JobSummary job={job} notes={notes} showPlace={false} onPhotosLayout={onPhotosLayout}>
         <PhotoTiles
           label="After photos"
           photos={proof.photos}

@@ -3,34 +3,28 @@
 import { formatDay } from "handover-rules/dates";
 import { placeOf } from "handover-rules/unitRefs";
 import { memo } from "react";
-import { StyleSheet } from "react-native";
-import useToday from "../../hooks/useToday";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "../../services/styles/tokens";
 import { defectPhotosOf } from "../../utils/jobHistory";
 import PendingBadge from "../outbox/PendingBadge";
 import Photo from "../photos/Photo";
 import { Card, DueLabel, Row, Stack, StatusChip, Text } from "../shared";
-import { describeDue } from "../shared/DueLabel";
 import JobChips, { marksOf } from "./JobChips";
 import { areaOf, isNamedByNote, titleOf } from "./jobWords";
 
 const NO_NOTES = [];
 
 function JobCard({ job, notes = NO_NOTES, onOpen }) {
-  const due = describeDue(job, useToday(job.timezone)).text;
-  const marks = marksOf(job, notes).map((mark) => mark.label);
+  const marks = marksOf(job, notes);
   const started = job.status === "inProgress";
-  const spoken = [titleOf(job), areaOf(job), placeOf(job), due, ...marks];
 
   return (
-    <Card
-      onPress={() => onOpen(job.id)}
-      label={spoken.filter(Boolean).join(", ")}
-      style={styles.card}
-    >
+    <Card onPress={() => onOpen(job.id)} style={styles.card}>
       <Row top gap="md">
-        <Photo photo={defectPhotosOf(job)[0]} size={80} />
-        <Stack gap="xs" style={styles.words}>
+        <View aria-hidden>
+          <Photo photo={defectPhotosOf(job)[0]} size={80} />
+        </View>
+        <Stack style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
             {titleOf(job)}
           </Text>
@@ -40,6 +34,9 @@ function JobCard({ job, notes = NO_NOTES, onOpen }) {
               {job.locationNote}
             </Text>
           ) : null}
+          <Text variant="caption" tone="muted">
+            {placeOf(job)} · Case {job.caseNumber}
+          </Text>
           <Row wrap between>
             <DueLabel defect={job} />
             <Text variant="small" tone="muted">
@@ -63,5 +60,5 @@ export default memo(JobCard);
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md, gap: spacing.sm },
-  words: { flex: 1 },
+  words: { flex: 1, gap: 2 },
 });

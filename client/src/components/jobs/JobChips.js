@@ -1,7 +1,7 @@
 // What stands out about a job that is still to do: it came back, was chased or is held up.
 
 import { isRework } from "handover-rules/statusFlow";
-import { lastRemarkOf } from "../../utils/jobHistory";
+import { standingRemarkOf } from "../../utils/jobHistory";
 import { isToDo } from "../../utils/jobOrder";
 import { Chip } from "../shared";
 
@@ -10,12 +10,11 @@ const REMARKS = {
   chase: { label: "Chased", tone: "warning", icon: "bell" },
 };
 
-/** The chips' props, for those who also need their words in a spoken name. */
 export function marksOf(job, notes) {
   if (!isToDo(job)) return [];
   return [
     isRework(job) && { label: "Rework", tone: "danger", icon: "rotate-ccw" },
-    REMARKS[lastRemarkOf(job, notes)],
+    REMARKS[standingRemarkOf(job, notes)],
   ].filter(Boolean);
 }
 

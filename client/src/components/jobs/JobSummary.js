@@ -12,14 +12,14 @@ import { RemarkNotices, ReturnNotice } from "./JobNotices";
  * @param {boolean} [props.showPlace] false where the screen's title already names the unit
  * @param {React.ReactNode} [props.children] shown under the defect's photos, in the same card
  */
-export default function JobSummary({ job, notes, showPlace = true, children }) {
+export default function JobSummary({ job, notes, showPlace = true, onPhotosLayout, children }) {
   const before = defectPhotosOf(job);
   const after = photosOf(job, "after");
   return (
     <Stack gap="md">
       <ReturnNotice job={job} notes={notes} />
       <JobFactsCard job={job} notes={notes} showPlace={showPlace} />
-      <Card>
+      <Card onLayout={onPhotosLayout}>
         {after.length > 0 ? (
           <BeforeAfter before={before} after={after} />
         ) : (

@@ -3,10 +3,12 @@
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
 import useJobList from "../../hooks/useJobList";
 import useJobsAtHand from "../../hooks/useJobsAtHand";
+import useWide from "../../hooks/useWide";
 import { VIEWS } from "../../utils/jobOrder";
-import { EmptyState, ExportButton, FilterPills, PagedList, Screen } from "../shared";
+import { EmptyState, ExportButton, PagedList, Screen } from "../shared";
 import JobCard from "./JobCard";
 import JobFilters, { NO_FILTERS } from "./JobFilters";
+import JobViewBar from "./JobViewBar";
 import StopHeading from "./StopHeading";
 
 const EMPTY = {
@@ -33,6 +35,7 @@ const kindOf = (row) => (row.jobs ? "stop" : "job");
 const exportControl = () => (
   <ExportButton
     compact
+    variant="onDark"
     title="Export"
     label="Export schedule"
     path="/exports/schedule.csv"
@@ -47,6 +50,7 @@ export default function JobsScreen({ navigation }) {
   useJobsAtHand();
   useLayoutEffect(() => navigation.setOptions({ headerRight: exportControl }), [navigation]);
 
+  const wide = useWide();
   const list = useRef(null);
   const rows = useMemo(() => stops.flatMap((stop) => [stop, ...stop.jobs]), [stops]);
   const open = useCallback((id) => navigation.navigate("Job", { id }), [navigation]);
@@ -59,22 +63,11 @@ export default function JobsScreen({ navigation }) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  // The views sit at the foot, where a thumb reaches them from anywhere in a long list.
-  const views = (
-    <FilterPills
-      label="Jobs to show"
-      value={view}
-      onChange={show}
-      options={Object.entries(VIEWS).map(([value, { label }]) => ({
-        value,
-        label,
-        count: countOf(value),
-      }))}
-    />
-  );
+  // On a phone the views sit at the foot, where a thumb reaches them from anywhere in a long list.
+  const views = <JobViewBar view={view} onChange={show} countOf={countOf} />;
 
   return (
-    <Screen scroll={false} footer={views}>
+    <Screen scroll={false} footer={wide ? null : views}>
       <PagedList
         ref={list}
         query={query}
@@ -87,7 +80,12 @@ export default function JobsScreen({ navigation }) {
             <JobCard job={item} notes={notes.get(item.id)} onOpen={open} />
           )
         }
-        header={<JobFilters {...{ filters, sites, blocks, offerOverdue }} onChange={setFilters} />}
+        header={
+          <>
+            {wide && views}
+            <JobFilters {...{ filters, sites, blocks, offerOverdue }} onChange={setFilters} />
+          </>
+        }
         empty={
           filtered ? (
             <EmptyState

@@ -1,6 +1,7 @@
 // What else is to do in the same unit, so that nothing is left behind.
 
 import { countOf } from "handover-rules/wording";
+import { View } from "react-native";
 import { defectPhotosOf } from "../../utils/jobHistory";
 import Photo from "../photos/Photo";
 import { Card, ListRow } from "../shared";
@@ -15,10 +16,13 @@ export default function OtherJobsCard({ jobs, onOpen }) {
       {jobs.slice(0, MOST_SHOWN).map((job) => (
         <ListRow
           key={job.id}
-          left={<Photo photo={defectPhotosOf(job)[0]} size={48} />}
+          left={
+            <View aria-hidden>
+              <Photo photo={defectPhotosOf(job)[0]} size={48} />
+            </View>
+          }
           title={titleOf(job)}
           detail={areaOf(job)}
-          label={`Go to ${titleOf(job)}, case ${job.caseNumber}`}
           onPress={() => onOpen(job)}
         />
       ))}

@@ -4,9 +4,9 @@ import { formatInstant } from "handover-rules/dates";
 import { SOMETHING_ELSE } from "handover-rules/defectTerms";
 
 /** Common property and "Something else" have no catalogue item, so their note names them. */
-export const isNamedByNote = (job) => !job.item || job.item === SOMETHING_ELSE;
+export const isNamedByNote = (job) => !job.unitRef || job.item === SOMETHING_ELSE;
 
-export const titleOf = (job) => (isNamedByNote(job) && job.locationNote) || job.item || "Repair";
+export const titleOf = (job) => (isNamedByNote(job) && job.locationNote) || job.item;
 
 /** "Kitchen · Floor". */
 export const areaOf = ({ room, category }) =>
@@ -15,7 +15,7 @@ export const areaOf = ({ room, category }) =>
 export const visitOf = ({ visitAt, timezone }) =>
   `Visit ${formatInstant(visitAt, timezone, "ddd D MMM, h:mm a")}`;
 
-export const whenOf = (note, { timezone }) => formatInstant(note.at, timezone, "D MMM, h:mm a");
+export const whenOf = (note, { timezone }) => formatInstant(note.at, timezone, "D MMM");
 
 /** Staff judge common property in the owner's place. */
 export const judgeOf = (job) => (job.unitRef ? "the owner" : "staff");

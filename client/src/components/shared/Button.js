@@ -11,6 +11,7 @@ import Touchable from "./Touchable";
 const LOOKS = {
   primary: { backgroundColor: colors.primary[700], color: colors.white },
   grey: { backgroundColor: colors.slate[200], color: colors.slate[800] },
+  onDark: { backgroundColor: colors.slate[700], color: colors.white },
   text: { color: colors.primary[700] },
   danger: { backgroundColor: colors.danger[700], color: colors.white },
 };

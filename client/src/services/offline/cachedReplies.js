@@ -14,10 +14,11 @@ const listsUnder = (queryClient, queryKey) =>
   queryClient.getQueryCache().findAll({ queryKey, predicate: hasData });
 
 /** Changes each page of a list, paged or not, and leaves the list as old as it was. */
-function changePages(queryClient, { queryKey, state }, change) {
-  const { data, dataUpdatedAt } = state;
+function changePages(queryClient, list, change) {
+  const { data, dataUpdatedAt, isInvalidated } = list.state;
   const changed = data.pages ? { ...data, pages: data.pages.map(change) } : change(data);
-  queryClient.setQueryData(queryKey, changed, { updatedAt: dataUpdatedAt });
+  queryClient.setQueryData(list.queryKey, changed, { updatedAt: dataUpdatedAt });
+  if (isInvalidated) list.invalidate();
 }
 
 /** Changes the pages that hold row `id` in their `field`, in every list under `queryKey`. */
@@ -92,8 +93,12 @@ export async function keepReply(queryClient, id, { defect, job, notes }) {
   await new Promise((resolve) => notifyManager.schedule(resolve));
 }
 
+/** A `patchedInFull` list already holds every reply, so it is refetched only if it was due anyway. */
+const isUpToDate = (query) =>
+  query.meta?.keepAfterSend || (query.meta?.patchedInFull && !query.isStale());
+
 /** Refetches what is on screen, once a run of the outbox has changed something. */
 export async function refreshReads(queryClient) {
   await cancelReads(queryClient, { type: "active" });
-  await queryClient.invalidateQueries({ predicate: (query) => !query.meta?.keepAfterSend });
+  await queryClient.invalidateQueries({ predicate: (query) => !isUpToDate(query) });
 }
