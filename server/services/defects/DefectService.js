@@ -44,8 +44,14 @@ const TIMELINE = `(
 async function readPage(fields, caller, { limit, cursor, ...filters }) {
   const where = matching(caller, filters);
   if (cursor) {
-    const key = readCursor(cursor, SORT_KEY).map((part) => where.value(part));
-    where.add(`(${ORDER}) > (${key})`);
+    const key = readCursor(cursor, SORT_KEY);
+    const [dueOn, caseNumber, developmentId] = key.map((part) => where.value(part));
+    // Among closed cases the index can only seek if it is told that due_on no longer varies.
+    where.add(
+      key[0] === "infinity"
+        ? `d.due_on = ${dueOn} AND (d.case_number, d.development_id) > (${caseNumber}, ${developmentId})`
+        : `(${ORDER}) > (${dueOn}, ${caseNumber}, ${developmentId})`,
+    );
   }
   const fetched = await db.rows(
     `SELECT ${fields} FROM defects d WHERE ${where} ORDER BY ${ORDER} LIMIT ${limit + 1}`,

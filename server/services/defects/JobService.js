@@ -8,7 +8,7 @@ const { readCursor, pageOf } = require("../../database/cursors");
 
 // The indexes jobs_in_order and jobs_search hold these same expressions.
 const IS_CLOSED = "(j.status = 'closed')";
-const ORDER = `${IS_CLOSED}, coalesce(j.visit_at, 'infinity'), j.target_date, j.id`;
+const ORDER = [IS_CLOSED, "coalesce(j.visit_at, 'infinity')", "j.target_date", "j.id"];
 const SORT_KEY = z.tuple([
   z.boolean(),
   z.union([z.literal("infinity"), z.iso.datetime().startsWith("2")]),
@@ -42,7 +42,10 @@ class JobService {
     if (block) where.add(`starts_with(j.unit_ref, ${where.value(`Blk ${block} `)})`);
     if (q) where.add(where.holdsWords(SEARCHED, q));
     if (cursor) {
-      where.add(`(${ORDER}) > (${readCursor(cursor, SORT_KEY).map((part) => where.value(part))})`);
+      // The index can only seek if a part of the order that the filter fixes is left out.
+      const from = status ? 1 : 0;
+      const key = readCursor(cursor, SORT_KEY).slice(from);
+      where.add(`(${ORDER.slice(from)}) > (${key.map((part) => where.value(part))})`);
     }
     const fetched = await db.rows(
       `SELECT * FROM contractor_jobs j WHERE ${where} ORDER BY ${ORDER} LIMIT ${limit + 1}`,

@@ -224,6 +224,23 @@ describe("bulk actions", () => {
     });
   });
 
+  test("closed cases and jobs page on from where they stopped", async () => {
+    const defects = [];
+    while (defects.length < 3) defects.push(await defectIn(site, "assigned"));
+    await bulk(defects, "close", { note: "Done" }).expect(200);
+    for (const [person, list] of [
+      [site.staff, "defects"],
+      [site.contractor, "jobs"],
+    ]) {
+      const page = async (cursor) =>
+        (await person.get(`/${list}`, { status: "closed", limit: 2, cursor })).body;
+      const first = await page();
+      const rest = await page(first.nextCursor);
+      const numbers = [...first[list], ...rest[list]].map(({ caseNumber }) => caseNumber);
+      expect([numbers.sort(), rest.nextCursor]).toEqual([[1, 2, 3], null]);
+    }
+  });
+
   test("more than 1,000 are refused whole", async () => {
     const many = Array.from({ length: 1001 }, () => ({ id: randomUUID() }));
     expect((await bulk(many, "chase").expect(422)).body.error).toMatch("1,000");
