@@ -20,10 +20,15 @@ export default function useSetupForm(
 ) {
   const { draft, setDraft, clearDraft, ready } = useDraft(name, NO_EDITS);
   const [tried, setTried] = useState(false);
+  const [touched, setTouched] = useState(false);
   const values = { ...initial, ...draft };
   const problems = check(values);
 
-  const edit = (fields) => setDraft((edits) => ({ ...edits, ...fields }));
+  function edit(fields) {
+    setTouched(true);
+    setDraft((edits) => ({ ...edits, ...fields }));
+  }
+
   const stateOf = (field) => ({ value: values[field], error: tried ? problems[field] : null });
 
   async function submit() {
@@ -45,6 +50,9 @@ export default function useSetupForm(
     values,
     edit,
     submit,
+    /** The form opened on edits from an earlier visit, which could pass for saved values. */
+    resumed: !touched && Object.keys(draft).length > 0,
+    discard: clearDraft,
     saving: change.isPending,
     error: change.error,
     /** Props for a TextField. */

@@ -1,6 +1,7 @@
 // A short set-up form in a dialog. `extra` is a second button, such as Archive.
 
 import { Button, Dialog, ErrorNotice } from "../shared";
+import ResumedNotice from "./ResumedNotice";
 
 export default function FormModal({ form, title, action = "Save", extra, onDismiss, children }) {
   return (
@@ -16,6 +17,7 @@ export default function FormModal({ form, title, action = "Save", extra, onDismi
       }
     >
       {children}
+      <ResumedNotice form={form} />
       <ErrorNotice error={form.error} />
     </Dialog>
   );

@@ -1,6 +1,7 @@
 // The frame of a set-up form: its fields on a card, over a save button that stays in reach.
 
 import { Button, Card, ErrorNotice, Loading, Screen, Stack } from "../shared";
+import ResumedNotice from "./ResumedNotice";
 
 export default function FormScreen({ form, action, intro, children }) {
   if (!form.ready) return <Loading />;
@@ -17,6 +18,7 @@ export default function FormScreen({ form, action, intro, children }) {
       <Card>
         <Stack gap="lg">{children}</Stack>
       </Card>
+      <ResumedNotice form={form} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 // Adds units one at a time. The block and level stay, ready for the next door along.
 
 import { unitPartProblems } from "handover-rules/unitRefs";
+import { useState } from "react";
 import { useAddUnit } from "../../hooks/useSetup";
 import useSetupForm from "../../hooks/useSetupForm";
 import { TextField, useToast } from "../shared";
@@ -9,14 +10,15 @@ import { NUMBER_FIELD } from "./setupWords";
 
 export default function OneUnitForm({ developmentId, intro }) {
   const toast = useToast();
+  const [floor, setFloor] = useState({ block: "", level: "" });
   const form = useSetupForm(`oneUnit:${developmentId}`, {
-    initial: { block: "", level: "", unitNo: "" },
+    initial: { ...floor, unitNo: "" },
     check: unitPartProblems,
     change: useAddUnit(),
     toRequest: (parts) => ({ ...parts, developmentId, level: Number(parts.level) }),
     onSaved({ ref }, { block, level }) {
       toast(`${ref} added`);
-      form.edit({ block, level });
+      setFloor({ block, level });
     },
   });
 

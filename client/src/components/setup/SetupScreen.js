@@ -40,7 +40,7 @@ const MENU = {
     {
       screen: "SlotTemplates",
       icon: "clock",
-      title: "Slot templates",
+      title: "Weekly slots",
       detail: "Days, times and capacity",
     },
     { screen: "Holidays", icon: "sun", title: "Holidays", detail: "Days that cannot be booked" },
