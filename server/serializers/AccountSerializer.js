@@ -1,38 +1,31 @@
 // A user's own account. A contractor's memberships name the site and nothing more.
 
-const site = ({ id, developmentId, developmentName, timezone }) => ({
-  id,
-  developmentId,
-  developmentName,
-  timezone,
-});
+const pick = require("./pick");
 
-const siteAndUnit = (membership) => ({
-  ...site(membership),
-  unitId: membership.unitId,
-  unitRef: membership.unitRef,
-  handoverStatus: membership.handoverStatus,
-  liabilityEndsOn: membership.liabilityEndsOn,
-  rescheduleCutoffHours: membership.rescheduleCutoffHours,
-  defaultRepairDays: membership.defaultRepairDays,
-});
+const USER = ["id", "role", "displayName", "email", "phone", "companyName"];
+const SITE = ["id", "developmentId", "developmentName", "timezone"];
+const SITE_AND_UNIT = [
+  ...SITE,
+  "unitId",
+  "unitRef",
+  "handoverStatus",
+  "liabilityEndsOn",
+  "rescheduleCutoffHours",
+  "defaultRepairDays",
+];
 
 class AccountSerializer {
-  static user({ id, role, displayName, email, phone, companyName, passwordHash, memberships }) {
+  static user(user) {
+    const fields = user.role === "contractor" ? SITE : SITE_AND_UNIT;
     return {
-      id,
-      role,
-      displayName,
-      email,
-      phone,
-      companyName,
-      hasPassword: Boolean(passwordHash),
-      memberships: memberships.map(role === "contractor" ? site : siteAndUnit),
+      ...pick(user, USER),
+      hasPassword: Boolean(user.passwordHash),
+      memberships: user.memberships.map((membership) => pick(membership, fields)),
     };
   }
 
-  static passkey({ id, createdAt, lastUsedAt }) {
-    return { id, createdAt, lastUsedAt };
+  static passkey(passkey) {
+    return pick(passkey, ["id", "createdAt", "lastUsedAt"]);
   }
 }
 

@@ -24,6 +24,7 @@ const smtp = new SMTPServer({
     done(address.startsWith("gone") ? new Error("No such user") : null),
   async onData(stream, { envelope }, done) {
     const raw = await readText(stream);
+    smtp.emit("held");
     await gate;
     const [headers] = raw.split("\r\n\r\n");
     const code = raw.replaceAll("=\r\n", "").match(/\/(?:invite|reset)\/(\w+)/)[1];
@@ -76,6 +77,19 @@ test("a thousand invites are answered before any mail is taken", async () => {
   expect(sent.length).toBeGreaterThanOrEqual(10);
   expect(new Set(inbox.flatMap(({ to }) => to)).size).toBe(sent.length);
   expect(inbox).toHaveLength(sent.length);
+});
+
+test("an invite reissued while its mail is on the way is mailed again", async () => {
+  let open;
+  gate = new Promise((resolve) => (open = resolve));
+  const held = once(smtp, "held");
+  const { id } = await invite(site);
+  await held;
+  await site.staff.post(`/invites/${id}/reissue`).expect(200);
+  open();
+  expect(await mailStates()).toEqual(["sent"]);
+  await accept(inbox[0].code).expect(410);
+  await accept(inbox[1].code).expect(201);
 });
 
 test("a refused address is marked, and holds up nobody", async () => {

@@ -52,8 +52,12 @@ async function claimNext() {
   return claimed && (await withNewLinks(await findInvites("i.id = $id", claimed)))[0];
 }
 
+/** An invite that was reissued meanwhile has no tries, and stays queued for its new link. */
 const record = ({ id }, state) =>
-  db.rows("UPDATE invites SET mail_state = $state WHERE id = $id", { id, state });
+  db.rows("UPDATE invites SET mail_state = $state WHERE id = $id AND mail_tries > 0", {
+    id,
+    state,
+  });
 
 async function sendQueued(send) {
   for (let invite = await claimNext(); invite; invite = await claimNext()) {
