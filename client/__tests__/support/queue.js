@@ -1,0 +1,34 @@
+// What tests do on the staff's screens.
+
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { addDays, SINGAPORE, todayIn } from "handover-rules/dates";
+
+export const inDays = (days) => addDays(todayIn(SINGAPORE), days);
+
+export const press = async (name, role = "button") =>
+  userEvent.press(await screen.findByRole(role, { name }));
+
+/** Opens a Select and takes one of its choices. */
+export async function choose(label, option) {
+  await press(new RegExp(`^${label}: `));
+  await press(option, "radio");
+}
+
+export async function select(...defects) {
+  for (const { caseNumber } of defects) await press(`Select case ${caseNumber}`, "checkbox");
+}
+
+/** Waits until the queue lists exactly these cases. */
+export function expectListed(defects, { anyOrder } = {}) {
+  const ordered = (labels) => (anyOrder ? labels.sort() : labels);
+  const expected = ordered(defects.map(({ caseNumber }) => `Select case ${caseNumber}`));
+  return waitFor(() => {
+    const boxes = screen.queryAllByLabelText(/^Select case \d+$/, { includeHiddenElements: true });
+    expect(ordered(boxes.map(({ props }) => props.accessibilityLabel))).toEqual(expected);
+  });
+}
+
+export const reread = async (site, { id }) => (await site.staff.get(`/defects/${id}`)).defect;
+
+export const entriesOf = async (site, defect, action) =>
+  (await reread(site, defect)).timeline.filter((entry) => entry.action === action);

@@ -1,0 +1,119 @@
+const { formatDay } = require("../../rules/dates");
+const {
+  test,
+  expect,
+  signIn,
+  button,
+  openTab,
+  shown,
+  expectAccessible,
+  DESK,
+} = require("../support/fixtures");
+const { inDays, caseRows, caseRow } = require("./steps");
+
+/** Opens a figure's list, checks that it holds as many cases, and comes back. */
+async function expectFigureOpens(page, name, count) {
+  const from = page.url();
+  await button(page, name).click();
+  await expect(page).toHaveURL(/\/cases/);
+  const counted = count > 0 ? new RegExp(`^${count} (open cases?|cases? match)`) : "No cases match";
+  await expect(shown(page, counted)).toBeVisible();
+  await expect(caseRows(page)).toHaveCount(count);
+  await page.goBack();
+  await expect(page).toHaveURL(from);
+}
+
+test("acceptance check 9: overdue dashboard", async ({ page, site }) => {
+  await site.lodge({ status: "assigned" });
+  await site.lodge({ status: "closed", targetDate: inDays(-3) });
+  const late = await site.lodge({ status: "assigned", targetDate: inDays(-3) });
+  await signIn(page, site.staff);
+
+  await expect(button(page, "Overdue: 1")).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Overdue: 1").click();
+
+  await expect(button(page, "Remove filter: Overdue")).toBeVisible();
+  await expect(caseRows(page)).toHaveCount(1);
+  await expect(caseRow(page, late)).toBeVisible();
+  await expect(shown(page, "3 days overdue")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("each figure equals the list that it opens", async ({ pageOf, site }) => {
+  await site.lodge();
+  await site.lodge({ targetDate: inDays(-1) });
+  await site.lodge({ status: "closed" });
+  await site.lodge({ status: "done", targetDate: inDays(-2) });
+  const stuck = await site.lodge({ status: "assigned" });
+  await site.move(site.contractor, stuck, "cantDo", { reason: "noAccess" });
+  for (const status of ["assigned", "done", "closed"]) await site.lodge({ isCommon: true, status });
+  const page = await pageOf(site.staff, { viewport: DESK });
+
+  const overview = { "Open defects": 6, Overdue: 2, "Waiting for staff": 4 };
+  const contractor = { Open: 4, Overdue: 1, "Done by target": 3, "Fixed first time": 2 };
+  const tasks = { "To assign": 2, "Can't do": 1, "To confirm": 1 };
+  for (const [name, count] of Object.entries(overview)) {
+    await expectFigureOpens(page, `${name}: ${count}`, count);
+  }
+  for (const [name, count] of Object.entries(contractor)) {
+    await expectFigureOpens(page, `Ace Tiling, ${name}: ${count}`, count);
+  }
+  for (const [name, count] of Object.entries(tasks)) {
+    await expectFigureOpens(page, new RegExp(`^${name} .* ${count}$`), count);
+  }
+  await expectAccessible(page);
+
+  await page.getByRole("radio", { name: "Common property" }).click();
+  const common = { Total: 3, Outstanding: 2, "Pending rectification": 1 };
+  for (const [name, count] of Object.entries(common)) {
+    await expectFigureOpens(page, new RegExp(`^${name}: ${count},`), count);
+    await expectFigureOpens(page, `${name}, 0–7 days: ${count}`, count);
+    await expectFigureOpens(page, `${name}, 8–30 days: 0`, 0);
+    await expectFigureOpens(page, `${name}, Over 30 days: 0`, 0);
+  }
+  await expectAccessible(page);
+});
+
+test("the units tile and a booking bar open what they count", async ({ page, site }) => {
+  await site.staff.post("/walk-ins", { unitId: site.unit.id });
+  await signIn(page, site.staff);
+
+  await button(page, "Units handed over: 1, of 2 units").click();
+  await expect(shown(page, "1 unit in 1 block")).toBeVisible();
+  await expect(shown(page, site.unit.ref)).toBeVisible();
+  await button(page, "Back").click();
+
+  await button(page, new RegExp(`^${formatDay(inDays(3), "ddd D")}: 0 bookings`)).click();
+  await expect(shown(page, `No bookings on ${formatDay(inDays(3), "D MMMM")}`)).toBeVisible();
+});
+
+test("the figures refresh by themselves", async ({ page, site }) => {
+  const defect = await site.lodge();
+  await page.clock.install();
+  await signIn(page, site.staff);
+  await expect(button(page, "Overdue: 0")).toBeVisible();
+
+  // No message tells staff of this change, so only the dashboard's own timer can bring it.
+  await site.move(site.staff, defect, "setTarget", { targetDate: inDays(-1) });
+  await page.clock.fastForward(20_000);
+  await expect(button(page, "Overdue: 1")).toBeVisible();
+});
+
+test("the switcher changes the figures, and drops the other site's filters", async ({
+  page,
+  site,
+}) => {
+  await site.lodge({ status: "assigned" });
+  await site.staff.post("/developments", { name: "Wisteria Court" });
+  await signIn(page, site.staff);
+  await button(page, "Ace Tiling, Open: 1").click();
+  await expect(button(page, "Remove filter: Ace Tiling")).toBeVisible();
+
+  await button(page, /Tembusu Rise/).click();
+  await page.getByRole("radio", { name: "Wisteria Court" }).click();
+  await expect(shown(page, "No open cases")).toBeVisible();
+  await openTab(page, "Dashboard");
+  await expect(button(page, "Open defects: 0")).toBeVisible();
+  await expect(shown(page, "This development has no units yet")).toBeVisible();
+});
