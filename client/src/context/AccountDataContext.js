@@ -6,6 +6,7 @@ import { createContext, use, useEffect, useState } from "react";
 import accountDataFor from "../services/offline/accountData";
 import { watchConnection } from "../services/offline/connection";
 import { removeAllDrafts } from "../services/offline/drafts";
+import { releasePhotos, unsentPhotos } from "../services/offline/storedPhotos";
 import { useSignOutStep, useUser } from "./SessionContext";
 
 const AccountData = createContext(null);
@@ -30,7 +31,10 @@ export function AccountDataProvider({ children }) {
 
   useSignOutStep({
     warning: () => unsentWarning(data.outbox),
-    clear: () => removeAllDrafts(data.accountId),
+    async clear() {
+      await removeAllDrafts(data.accountId);
+      await releasePhotos(await unsentPhotos.names());
+    },
   });
 
   return (

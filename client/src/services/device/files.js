@@ -41,6 +41,11 @@ export function openFolder(folderName) {
 
     remove: async (name) => existing(name)?.delete(),
 
+    names: async () =>
+      directory()
+        .list()
+        .map((file) => file.name),
+
     list: async () =>
       directory()
         .list()

@@ -1,6 +1,6 @@
 // Lasting folders of files in a browser: one IndexedDB database a folder.
 
-import { clear, createStore, del, entries, get, set } from "idb-keyval";
+import { clear, createStore, del, entries, get, keys, set } from "idb-keyval";
 
 export function openFolder(folderName) {
   const store = createStore(folderName, "files");
@@ -42,6 +42,8 @@ export function openFolder(folderName) {
       await del(name, store);
       forgetUrl(name);
     },
+
+    names: () => keys(store),
 
     list: async () =>
       (await entries(store)).map(([name, { blob, savedAt }]) => ({

@@ -4,7 +4,7 @@
 import { randomUUID } from "expo-crypto";
 import { joinOtherTabs } from "../device/tabs";
 import { keepReply, refreshReads } from "./cachedReplies";
-import { noteServerAnswered, onChanceToSend } from "./connection";
+import { noteFailure, noteServerAnswered, onChanceToSend } from "./connection";
 import deliver, { isRefusal } from "./deliver";
 import {
   localNamesOf,
@@ -151,6 +151,7 @@ export default class Outbox {
       const sent = await deliver(this.store, { id, defectId }, () => this.sender.active);
       if (sent) await this.acknowledge(sent);
     } catch (error) {
+      noteFailure(error);
       // After sign-out the answer was to nobody, or to the next account.
       if (!isRefusal(error) || !this.sender.active) throw error;
       const jobGone = this.role === "contractor" && error.code === "notFound";

@@ -9,7 +9,7 @@ import {
 import { keepAppFiles } from "../device/appFiles";
 import { withLock } from "../device/tabs";
 import { clearBulkPlans } from "./bulkPlans";
-import { noteServerAnswered } from "./connection";
+import { noteFailure, noteServerAnswered } from "./connection";
 import Outbox from "./Outbox";
 import { clearPhotoCache, trimPhotoCache } from "./photoCache";
 import { clearSavedReads, savedReadsOptions } from "./savedReads";
@@ -21,7 +21,7 @@ const CACHE_OWNER = "cache-owner";
 // outside the outbox fails at once.
 const newQueryClient = () =>
   new QueryClient({
-    queryCache: new QueryCache({ onSuccess: noteServerAnswered }),
+    queryCache: new QueryCache({ onSuccess: noteServerAnswered, onError: noteFailure }),
     defaultOptions: {
       queries: {
         networkMode: "always",

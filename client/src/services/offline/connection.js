@@ -32,6 +32,11 @@ export const onConnectionChange = (listener) => onlineManager.subscribe(listener
 /** An answer from the server outranks whatever the system says about the network. */
 export const noteServerAnswered = () => onlineManager.setOnline(true);
 
+/** After a call that got no reply, the next probe is not waited for. */
+export function noteFailure(error) {
+  if (error.offline && isOnline()) NetInfo.refresh();
+}
+
 /** Calls `listener` when the connection returns or the app comes to the front. */
 export function onChanceToSend(listener) {
   const stops = [onlineManager, focusManager].map((manager) =>

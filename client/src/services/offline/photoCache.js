@@ -36,7 +36,8 @@ function downloadOnce(photo, size) {
   const name = nameOf(photo.storageKey, size);
   if (!downloads.has(name)) {
     const download = fetchInto(name, photo, size).finally(async () => {
-      if (!downloads.delete(name)) await folder.remove(name);
+      if (downloads.get(name) === download) downloads.delete(name);
+      else if (!downloads.has(name)) await folder.remove(name);
     });
     downloads.set(name, download);
   }
@@ -79,8 +80,7 @@ async function prefetchWaiting() {
 
 /** Fetches ahead the thumbnails of these photos, and then the full photos if asked. */
 export async function prefetchPhotos(photos, { full = false } = {}) {
-  const files = await folder.list().catch(() => []);
-  const have = new Set(files.map(({ name }) => name));
+  const have = new Set(await folder.names().catch(() => []));
   for (const size of full ? ["thumbnail", "full"] : ["thumbnail"]) {
     for (const photo of photos.filter((each) => each?.thumbnailUrl)) {
       const name = nameOf(photo.storageKey, size);
@@ -107,8 +107,7 @@ export const dropPhotos = (storageKeys) => dropFiles(namesOf(storageKeys));
 
 export async function keepOnlyPhotos(storageKeys) {
   const kept = new Set(namesOf([...storageKeys]));
-  const files = await folder.list();
-  const known = [...files.map(({ name }) => name), ...waiting.keys(), ...downloads.keys()];
+  const known = [...(await folder.names()), ...waiting.keys(), ...downloads.keys()];
   await dropFiles(known.filter((name) => !kept.has(name)));
 }
 
