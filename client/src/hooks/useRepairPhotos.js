@@ -1,4 +1,4 @@
-// The before and after photos of a listed repair: all of them if they were fetched ahead.
+// The before and after photos of a listed repair: all of them, in full, if it was fetched ahead.
 
 import { useQuery } from "@tanstack/react-query";
 import { fetchDefect } from "../services/api/defects";
@@ -13,5 +13,9 @@ export default function useRepairPhotos(row) {
   });
   const round = row.photos.findLast(({ phase }) => phase === "after")?.round;
   const source = detail && photosOf(detail, "after", round).length > 0 ? detail : row;
-  return { before: defectPhotosOf(source, round), after: photosOf(source, "after", round) };
+  return {
+    before: defectPhotosOf(source, round),
+    after: photosOf(source, "after", round),
+    full: source === detail,
+  };
 }

@@ -83,11 +83,11 @@ function Case({ defect, query, onWithdraw }) {
             {summary}
             {photos}
             {earlier}
+            {menu}
           </Stack>
           <Stack gap="lg" style={styles.side}>
             {nextMove}
             {timeline}
-            {menu}
           </Stack>
         </Row>
       ) : (

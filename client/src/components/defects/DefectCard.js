@@ -14,11 +14,10 @@ import TargetLine from "./TargetLine";
 
 /**
  * @param {boolean} [props.showPlace] for a list that spans units
- * @param {string} [props.detail] a last line, in place of how the case closed
+ * @param {string} [props.detail] one more line, such as who the case waits on
  */
 function DefectCard({ defect, onOpen, showPlace, detail, style }) {
   const about = [caseNameOf(defect), showPlace && placeOf(defect), defect.room && areaOf(defect)];
-  const lastLine = detail ?? CLOSED_HOW_LABELS[defect.closedHow];
 
   return (
     <Card onPress={() => onOpen(defect.id)} style={[styles.card, style]}>
@@ -41,10 +40,10 @@ function DefectCard({ defect, onOpen, showPlace, detail, style }) {
           <DefectChips defect={defect} />
         </Stack>
       </Row>
-      <TargetLine defect={defect} />
-      {lastLine ? (
+      <TargetLine defect={defect} closedHow={CLOSED_HOW_LABELS[defect.closedHow]} />
+      {detail ? (
         <Text variant="small" tone="muted">
-          {lastLine}
+          {detail}
         </Text>
       ) : null}
     </Card>

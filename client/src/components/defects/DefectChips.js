@@ -1,6 +1,6 @@
 // A defect's status, and what else stands out about it.
 
-import { CANT_DO_LABELS, STATUS_LABELS } from "handover-rules/defectTerms";
+import { CANT_DO_LABELS } from "handover-rules/defectTerms";
 import { isRework } from "handover-rules/statusFlow";
 import PendingBadge from "../outbox/PendingBadge";
 import { Chip, Row, StatusChip } from "../shared";
@@ -14,13 +14,6 @@ function marksOf(defect) {
     severity === "high" && { label: "High severity", tone: "danger", icon: "alert-triangle" },
   ].filter(Boolean);
 }
-
-/** The chips' words, for a spoken name. */
-export const chipWordsOf = (defect) => [
-  STATUS_LABELS[defect.status],
-  ...marksOf(defect).map((mark) => mark.label),
-  defect.refused ? "Not sent" : defect.pending && "Pending upload",
-];
 
 export default function DefectChips({ defect, children }) {
   return (

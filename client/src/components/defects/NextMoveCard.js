@@ -13,14 +13,14 @@ import { waitedOf, waitingForOf } from "./caseWords";
 const STAGES = [...OPEN, "closed"];
 
 const NEXT_MOVES = {
-  lodged: "Next, a contractor is assigned.",
-  assigned: "Next, the repair is started.",
+  lodged: "No contractor is assigned yet.",
+  assigned: "The repair has not started yet.",
   inProgress: "The repair has started.",
-  done: "The repair is to be confirmed or rejected.",
+  done: "The repair is marked done, and needs checking.",
 };
 
-function nextMoveOf({ status, unsent, blockedReason }) {
-  if (unsent) return "It goes to your managing agent when there is a connection.";
+function nextMoveOf({ status, unsent, refused, blockedReason }) {
+  if (unsent) return refused ? "Correct it to send it again." : "It is sent when you are online.";
   if (!blockedReason) return NEXT_MOVES[status];
   return `The contractor is held up: ${CANT_DO_LABELS[blockedReason].toLowerCase()}.`;
 }
@@ -86,5 +86,5 @@ export default function NextMoveCard({ defect, role, children }) {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.slate[200] },
-  fact: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+  fact: { flexGrow: 1, flexBasis: "45%" },
 });

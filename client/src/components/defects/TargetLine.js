@@ -3,7 +3,8 @@
 import { formatDay } from "handover-rules/dates";
 import { DueLabel, Row, Text } from "../shared";
 
-export default function TargetLine({ defect, pattern }) {
+/** `closedHow` takes the place of the target date on a closed case. */
+export default function TargetLine({ defect, closedHow }) {
   if (defect.unsent) {
     return (
       <Text variant="small" tone="muted">
@@ -11,14 +12,15 @@ export default function TargetLine({ defect, pattern }) {
       </Text>
     );
   }
+  const aside = defect.status === "closed" ? closedHow : `Target ${formatDay(defect.targetDate)}`;
   return (
     <Row wrap between>
       <DueLabel defect={defect} />
-      {defect.status !== "closed" && (
+      {aside ? (
         <Text variant="small" tone="muted">
-          Target {formatDay(defect.targetDate, pattern)}
+          {aside}
         </Text>
-      )}
+      ) : null}
     </Row>
   );
 }

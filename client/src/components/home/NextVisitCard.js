@@ -29,7 +29,7 @@ export default function NextVisitCard({ defects, today }) {
       <Stack gap="xs" style={styles.when}>
         <Text variant="strong">{formatInstant(visitAt, timezone, "dddd D MMMM, h:mm a")}</Text>
         <Text variant="small" tone="muted">
-          Someone needs to be home, for {countOf(visited.length, "defect")}: {rooms}.
+          For {countOf(visited.length, "defect")} ({rooms}). Someone needs to be home.
         </Text>
       </Stack>
       {visited.slice(0, MOST_SHOWN).map((defect) => (

@@ -1,10 +1,27 @@
 // A row of pills of which one is selected. It scrolls sideways unless told to wrap.
 
+import { useEffect, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import Pill from "./Pill";
 import Row from "./Row";
 
+/** How much of the row stays in view before the selected pill. */
+const LEAD = 120;
+
+const reveal = (scroller, x = 0) => scroller?.scrollTo({ x: Math.max(0, x - LEAD) });
+
 export default function FilterPills({ label, options, value, onChange, wrap }) {
+  const scroller = useRef(null);
+  const lefts = useRef(new Map());
+  useEffect(() => {
+    reveal(scroller.current, lefts.current.get(value));
+  }, [value]);
+
+  function place(option, { x }) {
+    lefts.current.set(option.value, x);
+    if (option.value === value) reveal(scroller.current, x);
+  }
+
   const pills = (
     <Row role="radiogroup" aria-label={label} wrap={wrap}>
       {options.map((option) => (
@@ -17,6 +34,7 @@ export default function FilterPills({ label, options, value, onChange, wrap }) {
               : `${option.label} (${option.count.toLocaleString("en-SG")})`
           }
           selected={option.value === value}
+          onLayout={({ nativeEvent }) => place(option, nativeEvent.layout)}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -26,6 +44,7 @@ export default function FilterPills({ label, options, value, onChange, wrap }) {
 
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
