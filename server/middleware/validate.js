@@ -2,6 +2,7 @@
 
 const { invalid } = require("../errors");
 
+const LONGEST_LIST = 5000;
 const KINDS = { string: "text", int: "a whole number", array: "a list", object: "a JSON object" };
 
 function wordIssue(issue) {
@@ -29,14 +30,28 @@ function isStorable(value) {
   return typeof value !== "object" || value === null || Object.values(value).every(isStorable);
 }
 
+const mapFields = (input, change) =>
+  Object.fromEntries(Object.entries(input).map(([field, value]) => [field, change(value)]));
+
+const isTooLong = (value) => Array.isArray(value) && value.length > LONGEST_LIST;
+
+/** zod describes every bad entry of a list, and a megabyte of them would fill the memory. */
+const withListsCut = (input) =>
+  Object.values(input).some(isTooLong)
+    ? mapFields(input, (value) => (isTooLong(value) ? value.slice(0, LONGEST_LIST + 1) : value))
+    : input;
+
 /** A message that is already a sentence stands alone; a fragment follows the field's name. */
 module.exports = function validate(schema, input) {
-  const { data, error } = schema.safeParse(input, { error: wordIssue });
+  const { data, error } = schema.safeParse(withListsCut(input), { error: wordIssue });
   if (error) {
     const [{ path, message }] = error.issues;
     const field = path.filter((step) => typeof step === "string").join(".");
     const subject = field ? `"${field}"` : "The request";
     throw invalid(/^[A-Z]/.test(message) ? message : `${subject} ${message}.`, { field });
+  }
+  if (Object.values(data).some(isTooLong)) {
+    throw invalid(`A list can have at most ${LONGEST_LIST.toLocaleString("en-SG")} entries.`);
   }
   if (!isStorable(data)) throw invalid("The text holds a character that cannot be stored.");
   return data;
