@@ -10,4 +10,7 @@ const describeError = (error) => ({
   stack: error.stack?.split("\n").filter((line) => /^\s+at /.test(line)),
 });
 
-module.exports = pino({ serializers: { err: describeError } });
+// When the log's own disk is full, lines wait for room instead of ending the process.
+const output = pino.destination({ sync: false }).on("error", () => {});
+
+module.exports = pino({ serializers: { err: describeError } }, output);
