@@ -1,17 +1,17 @@
 // The design tokens in the forms that Paper and React Navigation take.
 
 import Feather from "@expo/vector-icons/Feather";
-import { DefaultTheme } from "@react-navigation/native";
-import { configureFonts, MD3LightTheme } from "react-native-paper";
+import { DefaultTheme as NavigationDefaults } from "@react-navigation/native";
+import { configureFonts, DefaultTheme as PaperDefaults } from "react-native-paper";
 import { colors, fonts } from "./tokens";
 
 const face = (fontFamily) => ({ fontFamily, fontWeight: "normal" });
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PaperDefaults,
   fonts: configureFonts({ config: { ...face(fonts.medium), letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaults.colors,
     primary: colors.primary[700],
     secondary: colors.accent[700],
     error: colors.danger[700],
@@ -33,7 +33,7 @@ export const paperSettings = {
 };
 
 export const navigationTheme = {
-  ...DefaultTheme,
+  ...NavigationDefaults,
   colors: {
     primary: colors.primary[700],
     background: colors.page,
