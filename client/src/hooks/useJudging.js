@@ -1,6 +1,7 @@
 // Confirms repairs, and tracks the one whose rejection is being written.
 
 import { useNavigation, useRoute } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
 import { countOf } from "handover-rules/wording";
 import { useCallback } from "react";
 import { useToast } from "../components/shared";
@@ -11,20 +12,16 @@ export default function useJudging() {
   const { move } = useOutbox();
   const toast = useToast();
 
-  const confirmAll = useCallback(
-    async (defects) => {
-      try {
-        for (const defect of defects) await move(defect, "confirm");
-        toast(`${countOf(defects.length, "repair")} confirmed`);
-      } catch (error) {
-        toast(error.message, { tone: "danger" });
-      }
+  const { mutate: confirmAll, isPending: confirming } = useMutation({
+    async mutationFn(defects) {
+      for (const defect of defects) await move(defect, "confirm");
+      toast(`${countOf(defects.length, "repair")} confirmed`);
     },
-    [move, toast],
-  );
+    onError: (error) => toast(error.message, { tone: "danger" }),
+  });
 
   // It is in the route, so the form comes back if Android closes the app behind the camera.
   const rejectingId = useRoute().params?.rejecting;
   const setRejecting = useCallback((id) => navigation.setParams({ rejecting: id }), [navigation]);
-  return { confirmAll, rejectingId, setRejecting };
+  return { confirmAll, confirming, rejectingId, setRejecting };
 }

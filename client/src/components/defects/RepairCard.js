@@ -14,6 +14,8 @@ import { Card, Checkbox, Icon, Row, Text, Touchable } from "../shared";
 import { caseNameOf } from "./caseWords";
 import JudgeButtons from "./JudgeButtons";
 
+const VERDICTS = { ...CLOSED_HOW_LABELS, confirmed: "Confirmed" };
+
 function Verdict({ defect }) {
   const closed = defect.status === "closed";
   const tone = closed ? "success" : "danger";
@@ -21,7 +23,7 @@ function Verdict({ defect }) {
     <Row wrap aria-live="polite" style={styles.verdict}>
       <Icon name={closed ? "check-circle" : "rotate-ccw"} color={tones[tone].text} />
       <Text variant="strong" tone={tone}>
-        {closed ? CLOSED_HOW_LABELS[defect.closedHow] : "Sent back for rework"}
+        {closed ? VERDICTS[defect.closedHow] : "Sent back"}
       </Text>
       <PendingBadge row={defect} />
     </Row>

@@ -25,7 +25,7 @@ function useRepairs(defects) {
 
 function ToConfirmScreen({ membership, navigation }) {
   const { defects, ...query } = useUnitDefects(membership.unitId);
-  const { confirmAll, rejectingId, setRejecting } = useJudging();
+  const { confirmAll, confirming, rejectingId, setRejecting } = useJudging();
   const [ask, question] = useConfirm();
   const [selection, setSelection] = useState({});
 
@@ -44,13 +44,13 @@ function ToConfirmScreen({ membership, navigation }) {
       message: "A confirmed case is closed. Only your managing agent can reopen it.",
       confirmTitle: "Yes, confirm",
     });
-    if (agreed) await confirmAll(selected);
+    if (agreed) confirmAll(selected);
   }
 
   function footer() {
     if (selected.length > 0) {
       const title = `Confirm ${selected.length} selected`;
-      return <Button icon="check" title={title} onPress={confirmSelected} />;
+      return <Button icon="check" title={title} loading={confirming} onPress={confirmSelected} />;
     }
     const finished = repairs.length > 0 && waiting.length === 0;
     return finished && <Button title="All checked. Go back" onPress={navigation.goBack} />;
