@@ -17,6 +17,7 @@ const id = z.guid().toLowerCase();
 const day = z.iso.date("must be a date such as 2027-01-31").refine(inRange, OUT_OF_RANGE);
 const instant = z.iso
   .datetime({ offset: true, error: "must be a time such as 2027-01-31T09:00:00+08:00" })
+  .regex(/(Z|[+-](0\d|1[0-4]):\d\d)$/, "must be within 14 hours of UTC")
   .refine(inRange, OUT_OF_RANGE);
 
 /** One short line, such as a name or a room. */
