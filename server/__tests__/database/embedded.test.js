@@ -10,6 +10,9 @@ const { scratchFolder } = require("../support/databases");
 let dataDir;
 beforeAll(async () => {
   dataDir = scratchFolder();
+  // What a first start leaves when it is killed while it copies its files in.
+  fs.mkdirSync(`${dataDir}/database.unfinished`);
+  fs.writeFileSync(`${dataDir}/database.unfinished/PG_VERSION`, "19\n");
   loadSettings({ DATA_DIR: dataDir });
   await db.open();
   await db.rows("CREATE TABLE tally (id int PRIMARY KEY, count int, filler text)");
@@ -19,6 +22,10 @@ afterAll(() => db.close());
 afterEach(() => jest.restoreAllMocks());
 
 const tally = async () => (await db.row("SELECT count FROM tally WHERE id = 0")).count;
+
+test("a half-made database is made again", () => {
+  expect(fs.readdirSync(dataDir).sort()).toEqual(["database", "database.lock"]);
+});
 
 test("the folder cannot be opened twice", async () => {
   await expect(openEmbedded({ dataDir })).rejects.toThrow("Another handover process");
@@ -56,6 +63,16 @@ test("upkeep gives back the space of dead rows", async () => {
   const swollen = await size();
   await embeddedUpkeep.run();
   expect(await size()).toBeLessThan(swollen / 10);
+});
+
+test("after a failed sync it restarts from its log, with every earlier commit", async () => {
+  const { engine } = db.embedded;
+  jest.spyOn(fs, "fsyncSync").mockImplementationOnce(() => {
+    throw Object.assign(new Error("I/O error"), { code: "EIO" });
+  });
+  await expect(db.rows("INSERT INTO tally VALUES (-2, 0)")).rejects.toThrow("halted");
+  expect(await tally()).toBe(3);
+  expect(db.embedded.engine === engine).toBe(false);
 });
 
 test("rows and the signing key outlast a restart, and a newer database is refused", async () => {

@@ -38,10 +38,10 @@ function useServer(env = {}) {
 /** A request to any path, such as a photo's URL. */
 const request = () => supertest(server);
 
-/** `api(token).get(path, query)`, `.post(path, body)` and so on, under /api/v1. */
-function api(token) {
+/** `api(token).get(path, query)`, `.post(path, body)` and so on, under /api/v1 of any `origin`. */
+function api(token, origin) {
   const call = (method) => (route, data) => {
-    const pending = request()[method](`/api/v1${route}`);
+    const pending = supertest(origin ?? server)[method](`/api/v1${route}`);
     if (token) pending.auth(token, { type: "bearer" });
     if (data === undefined) return pending;
     return method === "get" ? pending.query(data) : pending.send(data);

@@ -60,9 +60,10 @@ async function restorePhotos(file) {
 async function restoreRows(file) {
   const counts = { rows: 0, photos: 0 };
   for await (const { name, bytes } of readArchive(file)) {
-    if (MEDIA_ENTRY.test(name)) break;
+    if (name === "manifest.json") continue;
+    // The photos come after all the rows.
     const table = ROWS_ENTRY.exec(name)?.[1];
-    if (!table) continue;
+    if (!table) break;
     const lines = (await gunzip(bytes)).toString().trimEnd().split("\n");
     await bulk.insertJson(table, await bulk.storedColumns(table), `[${lines.join()}]`);
     counts.rows += lines.length;

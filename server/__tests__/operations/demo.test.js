@@ -1,0 +1,102 @@
+// The demo's sample data is what real use would have left.
+
+const { SINGAPORE, todayIn } = require("../../../rules/dates");
+const { OPEN } = require("../../../rules/statusFlow");
+const db = require("../../database");
+const { DEVELOPMENT_ID: developmentId } = require("../../seeders/demoSite");
+const { DEMO_EMAILS } = require("../../seeders/people");
+const seedDemo = require("../../seeders/seedDemo");
+const { lodge, move } = require("../support/defects");
+const { PASSWORD, signIn } = require("../support/openSite");
+const { useServer, request, api } = require("../support/server");
+
+useServer();
+
+const people = {};
+const statusesOf = (rows) => [...new Set(rows.map(({ status }) => status))].sort();
+
+beforeAll(async () => {
+  await seedDemo({ units: 40, defects: 600, password: PASSWORD });
+  for (const [role, email] of Object.entries(DEMO_EMAILS))
+    people[role] = await signIn(undefined, email);
+});
+
+test("it has the size asked for, about 30% open and many of those overdue", async () => {
+  const { dashboard } = (await people.staff.get("/dashboard", { developmentId })).body;
+  expect((await people.staff.get("/defects/count")).body.count).toBe(600);
+  expect(dashboard).toMatchObject({ unitsTotal: 40, unitsHandedOver: 34 });
+  expect(dashboard.openDefects / 600).toBeCloseTo(0.3, 1);
+  expect(dashboard.overdue).toBeGreaterThan(dashboard.openDefects / 3);
+  expect(dashboard.bookingsPerDay.some(({ count }) => count > 0)).toBe(true);
+});
+
+test("the owner and the contractor have something in every state", async () => {
+  const { defects } = (await people.owner.get("/defects", { limit: 200 })).body;
+  expect(statusesOf(defects)).toEqual([...OPEN, "closed"].sort());
+  expect(defects.some(({ round }) => round > 1)).toBe(true);
+  const { jobs } = (await people.contractor.get("/jobs", { limit: 200 })).body;
+  expect(statusesOf(jobs)).toEqual(expect.arrayContaining(["assigned", "inProgress", "done"]));
+  for (const person of Object.values(people)) {
+    expect((await person.get("/messages")).body.unread).toBeGreaterThan(0);
+  }
+});
+
+test("every history is an unbroken chain, in the past, that ends at the defect's status", async () => {
+  const broken = await db.rows(
+    `SELECT * FROM (
+       SELECT e.*, d.status, d.lodged_at, lag(to_status) OVER history AS previous,
+         lag(at) OVER history AS previous_at, lead(seq) OVER history IS NULL AS is_last
+       FROM defects d LEFT JOIN audit_entries e ON e.defect_id = d.id
+       WINDOW history AS (PARTITION BY d.id ORDER BY seq)) entry
+     WHERE seq IS NULL OR from_status IS DISTINCT FROM previous OR at > now()
+       OR at < coalesce(previous_at, lodged_at) OR (is_last AND to_status <> status)`,
+  );
+  expect(broken).toEqual([]);
+});
+
+test("no unit lodges before it has its keys, and no slot is overfilled or miscounted", async () => {
+  const early = await db.rows(
+    `SELECT id FROM defects d WHERE NOT is_common AND NOT EXISTS (SELECT FROM handover_changes c
+       WHERE c.unit_id = d.unit_id AND to_status = 'keysCollected' AND c.at < d.lodged_at)`,
+  );
+  const miscounted = await db.rows(
+    `SELECT id FROM slots s WHERE booked_count > capacity
+       OR booked_count <> (SELECT count(*) FROM bookings WHERE slot_id = s.id)`,
+  );
+  expect({ early, miscounted }).toEqual({ early: [], miscounted: [] });
+});
+
+test("the contractor sees masked notes and real photos", async () => {
+  const { body, text } = await people.contractor.get("/jobs", { limit: 200 });
+  expect(text).toContain("[hidden]");
+  expect(text).not.toMatch(/Wei Ming|\+65 8000/);
+  const done = body.jobs.find(({ status }) => status === "done");
+  expect(done.photos.map(({ phase }) => phase)).toEqual(
+    expect.arrayContaining(["before", "after"]),
+  );
+  for (const { url, thumbnailUrl } of done.photos) {
+    await request().get(url).expect(200).expect("Content-Type", "image/jpeg");
+    await request().get(thumbnailUrl).expect(200);
+  }
+});
+
+test("work carries on from where the demo leaves it", async () => {
+  const [done] = (await people.owner.get("/defects", { status: "done" })).body.defects;
+  await move(people.owner, done, "confirm").expect(200);
+  const site = {
+    owner: people.owner,
+    unit: { id: done.unitId },
+    item: { id: done.catalogueItemId },
+  };
+  const lodged = await lodge(site);
+  expect(lodged.caseNumber).toBe(601);
+  expect(lodged.targetDate > todayIn(SINGAPORE)).toBe(true);
+});
+
+test("a second run keeps the data and sets a new password", async () => {
+  const { password, wasThere } = await seedDemo();
+  expect(wasThere).toBe(true);
+  await api().post("/auth/sign-in", { email: DEMO_EMAILS.staff, password: PASSWORD }).expect(401);
+  const staff = await signIn(undefined, DEMO_EMAILS.staff, password);
+  expect((await staff.get("/units", { developmentId })).body.units).toHaveLength(40);
+});

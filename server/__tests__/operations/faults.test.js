@@ -1,0 +1,89 @@
+// A full disk or a lost database is a 503, and service resumes in the same process.
+
+const { once } = require("node:events");
+const fs = require("node:fs");
+const net = require("node:net");
+const path = require("node:path");
+const { POSTGRES_URL, scratchFolder, createPostgresDatabase } = require("../support/databases");
+const { lodge, lodgement, picture, reread, sendPhoto } = require("../support/defects");
+const { openSite } = require("../support/openSite");
+const { eventually, startHandover, killAll } = require("../support/processes");
+
+const UNAVAILABLE = { status: 503, body: { code: "unavailable" } };
+
+afterEach(killAll);
+
+/** Sends a lodgement again, as the outbox would, and checks that it took effect once. */
+async function expectResumes(site, waiting, earlier) {
+  await eventually(async () => (await site.owner.post("/defects", waiting)).status !== 503);
+  for (const defect of [waiting, ...earlier]) {
+    expect(await reread(site, defect)).toMatchObject({
+      timeline: [{ action: "lodge" }],
+      photos: [{}],
+    });
+  }
+}
+
+test("a full disk under the embedded database", async () => {
+  const FULL_DISK = path.join(scratchFolder(), "full");
+  const NODE_OPTIONS = `--require ${JSON.stringify(require.resolve("../support/fullDisk"))}`;
+  const site = await openSite(
+    await startHandover({ DATA_DIR: scratchFolder(), FULL_DISK, NODE_OPTIONS }),
+  );
+  const earlier = [];
+
+  for (let time = 0; time < 2; time++) {
+    earlier.push(await lodge(site));
+    const waiting = await lodgement(site, site.owner);
+    fs.writeFileSync(FULL_DISK, "");
+    expect(await sendPhoto(site.owner, await picture().jpeg().toBuffer())).toMatchObject(
+      UNAVAILABLE,
+    );
+    const tries = await Promise.all([1, 2, 3].map(() => site.owner.post("/defects", waiting)));
+    expect(tries).toMatchObject([UNAVAILABLE, UNAVAILABLE, UNAVAILABLE]);
+    fs.rmSync(FULL_DISK);
+    await expectResumes(site, waiting, earlier);
+  }
+});
+
+/** A loopback relay to PostgreSQL. It drops any connection over which `cutsAt` is sent. */
+async function relayTo(url) {
+  const target = new URL(url);
+  const relay = { cutsAt: null };
+  const server = net.createServer((near) => {
+    const far = net.connect(target.port || 5432, target.hostname);
+    const cut = () => [near, far].forEach((socket) => socket.destroy());
+    [near, far].forEach((socket) => socket.on("error", cut).on("close", cut));
+    near.on("data", (bytes) => {
+      if (relay.cutsAt !== null && bytes.includes(relay.cutsAt)) cut();
+      else far.write(bytes);
+    });
+    far.pipe(near);
+  });
+  await once(server.listen(0, "127.0.0.1").unref(), "listening");
+  const relayed = Object.assign(new URL(url), { host: `127.0.0.1:${server.address().port}` });
+  return Object.assign(relay, { url: relayed.href, close: () => server.close() });
+}
+
+(POSTGRES_URL ? test : test.skip)("a connection to PostgreSQL lost at any point", async () => {
+  const postgres = await createPostgresDatabase();
+  const relay = await relayTo(postgres.url);
+  try {
+    const site = await openSite(
+      await startHandover({ DATA_DIR: scratchFolder(), DATABASE_URL: relay.url }),
+    );
+    const earlier = [await lodge(site)];
+    for (const cutsAt of ["", "START TRANSACTION", "INSERT INTO audit_entries", "COMMIT"]) {
+      const waiting = await lodgement(site, site.owner);
+      relay.cutsAt = cutsAt;
+      expect(await site.owner.post("/defects", waiting)).toMatchObject(UNAVAILABLE);
+      expect(await site.owner.post("/defects", waiting)).toMatchObject(UNAVAILABLE);
+      relay.cutsAt = null;
+      await expectResumes(site, waiting, earlier);
+    }
+  } finally {
+    await killAll();
+    relay.close();
+    await postgres.drop();
+  }
+});
