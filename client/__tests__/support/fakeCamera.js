@@ -39,7 +39,7 @@ const launch = async () =>
 export const imagePicker = {
   requestCameraPermissionsAsync: async () => ({ granted: camera.allowed }),
   launchCameraAsync: launch,
-  launchImageLibraryAsync: launch,
+  launchImageLibraryAsync: jest.fn(launch),
   async getPendingResultAsync() {
     const { leftOver } = camera;
     camera.leftOver = null;
@@ -54,7 +54,9 @@ export const imageManipulator = {
       resize: (size) => camera.resizes.push(size),
       release() {},
       async renderAsync() {
-        const bytes = new File(uri).bytesSync();
+        const bytes = uri.startsWith("data:")
+          ? Buffer.from(uri.split(",")[1], "base64")
+          : new File(uri).bytesSync();
         if (bytes.length === 0) throw new Error("Could not load the image");
         return { saveAsync: async () => ({ uri: fileOf(bytes) }), release() {} };
       },

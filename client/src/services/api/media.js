@@ -9,9 +9,7 @@ const UPLOAD_MS = 120_000;
 export async function uploadPhoto(part) {
   const form = new FormData();
   form.append("file", part);
-  // On a phone axios would otherwise call the body URL-encoded, which Android refuses to send.
-  const headers = { "Content-Type": "multipart/form-data" };
-  const response = await http.post("/media", form, { headers, timeout: UPLOAD_MS });
+  const response = await http.post("/media", form, { timeout: UPLOAD_MS });
   return checkedReply(response, "storageKey").storageKey;
 }
 

@@ -1,0 +1,32 @@
+import {
+  isOnline,
+  noteFailure,
+  noteServerAnswered,
+  watchConnection,
+} from "../../src/services/offline/connection";
+import { netInfo, setOnline } from "../support/device";
+
+test("the connection is probed at our own health route, and nowhere else", async () => {
+  const configure = jest.spyOn(netInfo, "configure");
+  watchConnection();
+
+  const [{ reachabilityUrl, reachabilityTest }] = configure.mock.lastCall;
+  expect(reachabilityUrl).toBe("http://localhost/api/v1/health");
+  expect([
+    await reachabilityTest({ status: 200 }),
+    await reachabilityTest({ status: 503 }),
+  ]).toEqual([true, false]);
+});
+
+test("an answer from the server outranks the system, and silence has the system look again", () => {
+  const refresh = jest.spyOn(netInfo, "refresh");
+  watchConnection();
+  setOnline(false);
+  noteFailure({ offline: true });
+  expect([isOnline(), refresh.mock.calls.length]).toEqual([false, 0]);
+
+  noteServerAnswered();
+  noteFailure({ status: 500 });
+  noteFailure({ offline: true });
+  expect([isOnline(), refresh.mock.calls.length]).toEqual([true, 1]);
+});

@@ -1,0 +1,109 @@
+import {
+  choosePictures,
+  compressPicture,
+  recoverPictures,
+  takePicture,
+} from "../../src/services/device/camera";
+import { openFolder } from "../../src/services/device/files";
+import { withLock } from "../../src/services/device/tabs";
+import { camera, imagePicker, picture } from "../support/fakeCamera";
+import {
+  downloads,
+  emptySystemCache,
+  File,
+  files,
+  wipeFileSystem,
+} from "../support/fakeFileSystem";
+
+beforeEach(() => {
+  wipeFileSystem();
+  camera.reset();
+});
+
+describe("the camera", () => {
+  test("a refusal, a cancellation and a picture are told apart", async () => {
+    const taken = picture();
+    camera.next.push(null, [taken]);
+    expect([await takePicture(), await takePicture()]).toEqual([[], [taken]]);
+
+    camera.allowed = false;
+    expect(await takePicture()).toBeNull();
+  });
+
+  test("the library is asked for no more than there is room for", async () => {
+    await choosePictures(4);
+    expect(imagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ selectionLimit: 4 }),
+    );
+  });
+
+  test("a picture left over from a closed app is given once", async () => {
+    const left = picture();
+    camera.leftOver = [left];
+    expect([await recoverPictures(), await recoverPictures()]).toEqual([[left], []]);
+  });
+
+  test.each([
+    [4032, 3024, [{ width: 1600 }]],
+    [3024, 4032, [{ height: 1600 }]],
+    [1600, 900, []],
+  ])(
+    "a picture of %i by %i is cut on its long edge, and never enlarged",
+    async (width, height, resizes) => {
+      await compressPicture(picture({ width, height }));
+      expect(camera.resizes).toEqual(resizes);
+    },
+  );
+});
+
+describe("a folder", () => {
+  const folder = openFolder("test");
+
+  test("keeps a copy that outlives the system's cache, and can be uploaded", async () => {
+    await folder.copyIn("a.jpg", picture({ bytes: "pixels" }).uri);
+    emptySystemCache();
+
+    const part = await folder.formPart("a.jpg");
+    expect(part).toMatchObject({ name: "a.jpg", type: "image/jpeg" });
+    expect(await new File(part.uri).text()).toBe("pixels");
+    expect(await folder.list()).toEqual([{ name: "a.jpg", bytes: 6, savedAt: expect.any(Number) }]);
+  });
+
+  test("gives null for a missing file, and goes on working once cleared", async () => {
+    await folder.writeText("a", "one");
+    await folder.clear();
+    await folder.remove("a");
+    expect(
+      await Promise.all([folder.uriOf("a"), folder.readText("a"), folder.formPart("a")]),
+    ).toEqual([null, null, null]);
+
+    await folder.writeText("b", "two");
+    expect(await folder.names()).toEqual(["b"]);
+  });
+
+  test("never holds half a download", async () => {
+    jest.spyOn(File, "downloadFileAsync").mockImplementationOnce(async (url, destination) => {
+      destination.write("hal");
+      throw new Error("The connection was lost");
+    });
+    await expect(folder.download("a.jpg", "a-url")).rejects.toThrow("lost");
+    expect(await folder.names()).toEqual([]);
+
+    downloads.fetch = async () => "whole";
+    await folder.download("a.jpg", "a-url");
+    expect(await folder.readText("a.jpg")).toBe("whole");
+    expect(files.size).toBe(1);
+  });
+});
+
+test("work under one lock takes turns, and a failure frees the lock", async () => {
+  const events = [];
+  const work = (name) => async () => {
+    events.push(`${name} begins`);
+    await new Promise((resolve) => setTimeout(resolve));
+    events.push(`${name} ends`);
+    throw new Error(name);
+  };
+  await Promise.allSettled([withLock("lock", work("a")), withLock("lock", work("b"))]);
+  expect(events).toEqual(["a begins", "a ends", "b begins", "b ends"]);
+});

@@ -1,0 +1,132 @@
+// The outbox and the caches in a browser: offline, across reloads and across tabs.
+
+const {
+  button,
+  expect,
+  expectAccessible,
+  openTab,
+  shown,
+  signIn,
+  test,
+} = require("../support/fixtures");
+const { lodgeRockingTile, submitWithPhotos } = require("../support/lodging");
+
+const countOf = async ({ staff, developmentId }) =>
+  (await staff.get("/defects/count", { developmentId })).count;
+
+async function openWizard(page, site) {
+  await signIn(page, site.owner, "/lodge");
+  await expect(button(page, "Kitchen")).toBeVisible();
+}
+
+/** The text of each file in one of the app's folders, by name. */
+const filesIn = (page, folder) =>
+  page.evaluate(async (name) => {
+    const answer = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    if (!(await indexedDB.databases()).some((each) => each.name === name)) return {};
+    const store = (await answer(indexedDB.open(name))).transaction("files").objectStore("files");
+    const [names, files] = await Promise.all([answer(store.getAllKeys()), answer(store.getAll())]);
+    const texts = await Promise.all(files.map(({ blob }) => blob.text()));
+    return Object.fromEntries(names.map((each, index) => [each, texts[index]]));
+  }, folder);
+
+const namesIn = async (page, folder) => Object.keys(await filesIn(page, folder));
+
+const savedReads = async (page) => (await filesIn(page, "cached-reads"))["reads.json"] ?? "";
+
+test("acceptance check 11: offline lodging", async ({ page, context, site }) => {
+  await openWizard(page, site);
+  await context.setOffline(true);
+  await lodgeRockingTile(page, { photos: 2 });
+  await button(page, "Finish").click();
+  await openTab(page, "Defects");
+  await expect(shown(page, "Pending upload").last()).toBeVisible();
+  await expect(shown(page, "Offline. 1 change waiting")).toBeVisible();
+  expect(await countOf(site)).toBe(0);
+
+  await context.setOffline(false);
+  await expect(shown(page, "14 days left").last()).toBeVisible();
+  await expect(shown(page, "Pending upload")).toHaveCount(0);
+  const { defects } = await site.owner.get("/defects");
+  expect(defects).toHaveLength(1);
+  expect((await site.owner.get(`/defects/${defects[0].id}`)).defect.photos).toHaveLength(2);
+  await expect.poll(() => namesIn(page, "unsent-photos")).toEqual([]);
+});
+
+test.describe("with the server stopped", () => {
+  test.use({ ownServer: {} });
+
+  test("the app reopens on its last copy, its photos and its outbox", async ({
+    page,
+    server,
+    site,
+  }) => {
+    await site.lodge({ locationNote: "Lodged yesterday" });
+    await openWizard(page, site);
+    await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+    await expect.poll(() => savedReads(page)).toContain("Lodged yesterday");
+    await expect.poll(() => savedReads(page)).toContain("Hairline crack");
+    await expect.poll(() => namesIn(page, "cached-photos")).toHaveLength(1);
+
+    await server.halt();
+    await page.reload();
+    await lodgeRockingTile(page, { note: "Lodged today" });
+    await page.goto("/defects");
+    await expect(shown(page, "Lodged yesterday")).toBeVisible();
+    await expect(shown(page, "Lodged today")).toBeVisible();
+    await expect(shown(page, /^Last updated .* ago$/)).toBeVisible();
+    await expect(page.locator("img[src^='blob:']").filter({ visible: true })).toHaveCount(2);
+
+    await server.resume();
+    await expect.poll(() => countOf(site), { timeout: 30_000 }).toBe(2);
+  });
+});
+
+test("two tabs follow one outbox, and send each photo once", async ({ page, context, site }) => {
+  await openWizard(page, site);
+  const other = await context.newPage();
+  await other.goto("/unsent");
+  await expect(shown(other, "Everything has been sent")).toBeVisible();
+  const uploads = [];
+  context.on(
+    "request",
+    (request) => request.url().endsWith("/api/v1/media") && uploads.push(request),
+  );
+
+  await context.setOffline(true);
+  await lodgeRockingTile(page, { photos: 3 });
+  await expect(shown(other, "1 change to send")).toBeVisible();
+  await expectAccessible(other);
+  await context.setOffline(false);
+
+  await expect(shown(other, "Everything has been sent")).toBeVisible();
+  await expect(shown(page, "Lodged as case 1")).toBeVisible();
+  expect(uploads).toHaveLength(3);
+});
+
+test("150 defects lodged offline all arrive, and the list is not refetched for each", async ({
+  page,
+  context,
+  site,
+}) => {
+  test.setTimeout(600_000);
+  await openWizard(page, site);
+  await context.setOffline(true);
+  await lodgeRockingTile(page);
+  for (let lodged = 1; lodged < 150; lodged += 1) {
+    await button(page, "Same again").click();
+    await submitWithPhotos(page, 1);
+  }
+  await expect(shown(page, "Offline. 150 changes waiting")).toBeVisible();
+  await button(page, "Finish").click();
+  await openTab(page, "Defects");
+
+  const listReads = [];
+  page.on("request", (request) => request.url().includes("/defects?") && listReads.push(request));
+  await context.setOffline(false);
+  await expect.poll(() => countOf(site), { timeout: 300_000 }).toBe(150);
+  await expect(shown(page, /Pending upload|Sending/)).toHaveCount(0);
+  expect(listReads.length).toBeLessThan(5);
+  await expect.poll(() => namesIn(page, "unsent-photos")).toEqual([]);
+});
