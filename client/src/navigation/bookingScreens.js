@@ -20,7 +20,7 @@ export const BOOKING_SCREENS = {
   BookSlot: both(BookSlotScreen, "Book", "book"),
   Bookings: staff(BookingsScreen, "Bookings", "bookings"),
   UnitHandover: staff(UnitHandoverScreen, "Unit handover", "units/:unitId"),
-  SlotTemplates: staff(SlotTemplatesScreen, "Weekly slots", "setup/slots"),
+  SlotTemplates: staff(SlotTemplatesScreen, "Slot templates", "setup/slots"),
   Holidays: staff(HolidaysScreen, "Holidays", "setup/holidays"),
   InspectionRun: staff(InspectionRunScreen, "Joint inspection", "units/:unitId/inspection"),
   SignOff: both(SignOffScreen, "Sign-off record", "sign-offs/:id"),

@@ -39,9 +39,9 @@ function BookSlot({ unit, kind, booking, navigation }) {
 
   const save = useBookingChange(
     ({ id }) => (booking ? changeBooking(booking.id, { slotId: id }) : bookSlot(unit.id, id)),
-    (reply, booked) => {
-      toast(`Booked for ${appointmentTime(booked, unit.timezone)}`);
-      navigation.goBack();
+    () => {
+      toast("Booking confirmed");
+      if (navigation.isFocused()) navigation.goBack();
       clearDraft();
     },
   );

@@ -106,4 +106,4 @@ export default function BookingActions({ booking, unit, onDone }) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: "45%" } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: "45%" } });

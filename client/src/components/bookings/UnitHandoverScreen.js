@@ -20,7 +20,7 @@ import {
 import AppointmentCard from "./AppointmentCard";
 import HandoverHistoryCard from "./HandoverHistoryCard";
 
-const STATUS_TONES = { pending: "neutral", signedOff: "success" };
+const STATUS_TONES = { pending: "warning", signedOff: "success" };
 
 function WalkInButton({ unit, bookings }) {
   const toast = useToast();

@@ -2,12 +2,14 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
+import { useRef } from "react";
 import { Button, EmptyState, Notice, PagedList, Row, Screen, Text } from "../shared";
 import { areaRows, rowType } from "./areaRows";
 import MarkCard from "./MarkCard";
 
 export default function MarkStep({ unit, run, query }) {
   const navigation = useNavigation();
+  const list = useRef(null);
   const { defects, unmarked, askedAgain } = run;
   const closed = unmarked.filter((defect) => defect.status === "closed");
 
@@ -38,11 +40,26 @@ export default function MarkStep({ unit, run, query }) {
     </>
   );
 
+  const rows = areaRows(askedAgain ?? defects);
+  function showUnmarked() {
+    const index = rows.findIndex((row) => unmarked.includes(row));
+    list.current.scrollToIndex({ index, animated: true });
+  }
+
   const footer = (
     <>
-      <Text variant="label" center aria-live="polite">
-        {`${defects.length - unmarked.length} of ${countOf(defects.length, "defect")} marked`}
-      </Text>
+      <Row between wrap>
+        <Text variant="label" aria-live="polite">
+          {`${defects.length - unmarked.length} of ${countOf(defects.length, "defect")} marked`}
+        </Text>
+        <Button
+          compact
+          variant="text"
+          title="Next unmarked"
+          disabled={unmarked.length === 0}
+          onPress={showUnmarked}
+        />
+      </Row>
       <Button
         title="Continue to signature"
         disabled={unmarked.length > 0}
@@ -55,7 +72,8 @@ export default function MarkStep({ unit, run, query }) {
     <Screen scroll={false} footer={footer}>
       <PagedList
         query={query}
-        items={areaRows(askedAgain ?? defects)}
+        items={rows}
+        ref={list}
         getItemType={rowType}
         extraData={run}
         header={header}

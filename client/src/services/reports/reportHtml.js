@@ -12,10 +12,10 @@ import { markup } from "./markup";
 // table row on one page or repeats a table's header.
 const STYLE = markup`<style>
   @page { size: A4; margin: 14mm; }
-  body { margin: 0; font: 9.5pt/1.35 system-ui, sans-serif; overflow-wrap: anywhere; }
+  body { margin: 0 2px; font: 9.5pt/1.35 system-ui, sans-serif; overflow-wrap: anywhere; }
   h1 { margin: 0; font-size: 18pt; }
   h2 { margin: 14pt 0 4pt; font-size: 12pt; }
-  p { margin: 0 0 2pt; white-space: pre-wrap; }
+  p { margin: 0 0 2pt; }
   small { display: block; margin-bottom: 2pt; font-size: 7.5pt; font-weight: 600; }
   .whole { break-inside: avoid; page-break-inside: avoid; }
   .row { display: grid; grid-template-columns: 7fr 4fr 4fr 3fr 2.7fr; margin-top: -1px; }
