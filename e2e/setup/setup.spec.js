@@ -1,5 +1,13 @@
 const { text: readText } = require("node:stream/consumers");
-const { test, expect, button, signIn, shown, expectAccessible } = require("../support/fixtures");
+const {
+  test,
+  expect,
+  button,
+  openTab,
+  signIn,
+  shown,
+  expectAccessible,
+} = require("../support/fixtures");
 const { apiOf } = require("../support/api");
 const { PASSWORD } = require("../support/site");
 
@@ -146,6 +154,7 @@ test("settings are checked and saved, and a second development comes into view",
   await expect(shown(page, "Settings saved")).toBeVisible();
   expect((await site.owner.get("/me")).user.memberships[0].defaultRepairDays).toBe(30);
 
+  await openTab(page, "Setup");
   await button(page, "New development").click();
   await field(page, "Development name").fill("Saga Green");
   await button(page, "Create development").click();
