@@ -27,7 +27,12 @@ const env = {
 };
 
 const run = (bin, args, cwd) =>
-  execFileSync(process.execPath, [require.resolve(bin), ...args], { cwd, env, encoding: "utf8" });
+  execFileSync(process.execPath, [require.resolve(bin), ...args], {
+    cwd,
+    env,
+    encoding: "utf8",
+    stdio: "pipe",
+  });
 
 function prebuild(name, extraFiles = {}) {
   const folder = path.join(scratch, name);
@@ -122,6 +127,9 @@ try {
   checkProjectsWithCrashReports();
   console.log("The iOS and Android projects generate, with and without crash reports.");
   checkBundles();
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
 } finally {
   fs.rmSync(scratch, { recursive: true, force: true });
 }

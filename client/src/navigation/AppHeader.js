@@ -9,11 +9,11 @@ import { colors, spacing } from "../services/styles/tokens";
 import MembershipSwitcher from "./MembershipSwitcher";
 
 export default function AppHeader({ navigation, options, back, tab, switcher }) {
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const isStaff = useUser()?.role === "staff";
   return (
     <View>
-      <View style={[styles.header, { paddingTop: top }]}>
+      <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         <View style={styles.bar}>
           {back && (
             <IconButton onDark icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
@@ -53,5 +53,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
-  firstTitle: { flexShrink: 0, maxWidth: "70%", paddingHorizontal: spacing.sm },
+  firstTitle: {
+    flexShrink: 0,
+    marginRight: "auto",
+    maxWidth: "70%",
+    paddingHorizontal: spacing.sm,
+  },
 });

@@ -1,9 +1,11 @@
-// The tab bar and its badges. It grows with the text size, which the stock bar does not.
+// The tab bar and its badges. It wraps as text grows, where the stock bar would cut its labels.
 
 import { StyleSheet, View } from "react-native";
-import { Badge } from "react-native-paper";
 import { AppMark, Icon, Row, Text, Touchable } from "../components/shared";
 import { colors, radius, spacing, TOUCH } from "../services/styles/tokens";
+
+/** Past this, a phone's text size would leave the bar more room than the screen. */
+const LARGEST_LABEL = 1.6;
 
 const useNoBadge = () => 0;
 
@@ -26,16 +28,21 @@ function TabItem({ tab, selected, rail, onPress }) {
       </View>
       <Text
         variant={rail ? "label" : "caption"}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={[{ color }, !rail && styles.barLabel]}
+        maxFontSizeMultiplier={LARGEST_LABEL}
+        style={[styles.label, { color }]}
       >
         {title}
       </Text>
       {count > 0 && (
-        <Badge size={18} style={rail ? styles.railBadge : styles.barBadge}>
+        <Text
+          variant="caption"
+          tone="inverse"
+          center
+          maxFontSizeMultiplier={LARGEST_LABEL}
+          style={[styles.badge, rail ? styles.railBadge : styles.barBadge]}
+        >
           {count > 99 ? "99+" : count}
-        </Badge>
+        </Text>
       )}
     </Touchable>
   );
@@ -60,7 +67,7 @@ export default function TabBar({ tabs, rail, state, navigation, insets }) {
     );
   }
   return (
-    <View style={[styles.rail, { paddingTop: insets.top }]}>
+    <View style={[styles.rail, { paddingTop: insets.top, paddingLeft: insets.left + spacing.md }]}>
       <Row style={styles.brand}>
         <AppMark size={28} />
         <Text variant="strong" tone="inverse">
@@ -77,16 +84,25 @@ export default function TabBar({ tabs, rail, state, navigation, insets }) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
+    flexWrap: "wrap",
     backgroundColor: colors.card,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  barItem: { flexGrow: 1, flexShrink: 1, alignItems: "center", gap: 2, paddingVertical: 6 },
+  barItem: { flexGrow: 1, alignItems: "center", gap: 2, paddingHorizontal: 2, paddingVertical: 6 },
   barIcon: { paddingHorizontal: 14, paddingVertical: spacing.xs, borderRadius: radius.pill },
   barIconSelected: { backgroundColor: colors.primary[100] },
-  barLabel: { maxWidth: "100%" },
+  label: { flexShrink: 1 },
+  badge: {
+    minWidth: 18,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    overflow: "hidden",
+    borderRadius: 9,
+    backgroundColor: colors.danger[700],
+  },
   barBadge: { position: "absolute", top: 2, left: "54%" },
-  rail: { width: 200, paddingHorizontal: spacing.md, backgroundColor: colors.slate[900] },
+  rail: { minWidth: 200, paddingHorizontal: spacing.md, backgroundColor: colors.slate[900] },
   brand: { minHeight: 60, paddingHorizontal: spacing.md },
   railItems: { gap: spacing.xs, paddingTop: spacing.sm },
   railItem: {
@@ -98,5 +114,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   railItemSelected: { backgroundColor: colors.primary[700] },
-  railBadge: { alignSelf: "center", marginLeft: "auto" },
+  railBadge: { marginLeft: "auto" },
 });

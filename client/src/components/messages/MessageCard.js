@@ -24,7 +24,7 @@ export default function MessageCard({ message: { kind, text, at, readAt }, onPre
   const [icon, tone] = LOOKS[kind] ?? ["info", "neutral"];
   const age = formatAge(Math.min(Date.parse(at), new Date().getTime()));
   return (
-    <Card onPress={onPress} label={`${readAt ? "" : "New. "}${text} ${age}`}>
+    <Card onPress={onPress}>
       <Row top gap="md">
         <View style={[styles.icon, { backgroundColor: tones[tone].soft }]}>
           <Icon name={icon} size={18} color={tones[tone].text} />

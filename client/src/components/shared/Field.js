@@ -8,8 +8,8 @@ import Text from "./Text";
 /** The box that every kind of field draws around its value. */
 export const boxStyle = ({ error, focused }) => [
   styles.box,
-  focused && styles.focused,
   error && styles.invalid,
+  focused && styles.focused,
 ];
 
 export default function Field({ label, error, hint, style, children }) {
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderColor: colors.slate[400],
+    borderColor: colors.slate[500],
     borderRadius: radius.md,
     backgroundColor: colors.card,
   },

@@ -20,7 +20,7 @@ export default function Screen({
 }) {
   const pull = usePullToRefresh(onRefresh);
   const insets = useSafeAreaInsets();
-  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const aboveTabBar = use(BottomTabBarHeightContext) > 0;
 
   // KeyboardAvoidingView measures from its parent, so it must be told how tall the header is.
   const frame = useRef(null);
