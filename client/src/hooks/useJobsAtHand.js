@@ -10,7 +10,8 @@ import { isToDo, stopsInWorkOrder } from "../utils/jobOrder";
 import useClosedJobs from "./useClosedJobs";
 import useOpenJobs from "./useOpenJobs";
 
-/** Every open job has its thumbnails. Full photos are large, so only the jobs next in line do. */
+// How many of the jobs next in line have their photos fetched ahead.
+const JOBS_WITH_THUMBNAILS = 3000;
 const JOBS_WITH_FULL_PHOTOS = 300;
 
 async function dropAllBut(queryClient, jobs) {
@@ -29,13 +30,13 @@ async function dropAllBut(queryClient, jobs) {
 
 async function fetchPhotosAhead(jobs) {
   const toDo = stopsInWorkOrder(jobs.filter(isToDo)).flatMap((stop) => stop.jobs);
+  const inLine = [...new Set([...toDo, ...jobs])].slice(0, JOBS_WITH_THUMBNAILS);
   const next = toDo.slice(0, JOBS_WITH_FULL_PHOTOS);
-  await prefetchPhotos(next.flatMap((job) => job.photos));
   await prefetchPhotos(
     next.flatMap((job) => defectPhotosOf(job)),
     { full: true },
   );
-  await prefetchPhotos([...toDo, ...jobs].flatMap((job) => job.photos));
+  await prefetchPhotos(inLine.flatMap((job) => job.photos));
 }
 
 export default function useJobsAtHand() {

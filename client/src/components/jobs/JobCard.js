@@ -37,13 +37,13 @@ function JobCard({ job, notes = NO_NOTES, onOpen }) {
           <Text variant="caption" tone="muted">
             {placeOf(job)} · Case {job.caseNumber}
           </Text>
-          <Row wrap between>
-            <DueLabel defect={job} />
-            <Text variant="small" tone="muted">
-              {formatDay(job.targetDate, "[Target] D MMM")}
-            </Text>
-          </Row>
         </Stack>
+      </Row>
+      <Row wrap between>
+        <DueLabel defect={job} />
+        <Text variant="small" tone="muted">
+          {formatDay(job.targetDate, "[Target] D MMM")}
+        </Text>
       </Row>
       {started || marks.length > 0 || job.pending || job.refused ? (
         <Row wrap>

@@ -3,7 +3,7 @@
 
 import { LIMITS } from "handover-rules/limits";
 import { useState } from "react";
-import { Linking, StyleSheet, View } from "react-native";
+import { Linking, StyleSheet, useWindowDimensions, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import usePhotoPicking from "../../hooks/usePhotoPicking";
 import { colors, radius, spacing, TOUCH } from "../../services/styles/tokens";
@@ -15,8 +15,9 @@ import PhotoButton from "./PhotoButton";
 const TILE = 92;
 
 function AddTile({ icon, title, onPress }) {
+  const width = TILE * Math.max(useWindowDimensions().fontScale, 1);
   return (
-    <Touchable aria-label={title} onPress={onPress} style={[styles.tile, styles.add]}>
+    <Touchable aria-label={title} onPress={onPress} style={[styles.tile, styles.add, { width }]}>
       <Icon name={icon} size={24} color={colors.primary[700]} />
       <Text variant="caption" tone="primary" center style={styles.addTitle}>
         {title}

@@ -9,6 +9,7 @@ import ErrorNotice from "./ErrorNotice";
 import Loading from "./Loading";
 import QueryState from "./QueryState";
 import { columnStyle } from "./Screen";
+import WhileShown from "./WhileShown";
 
 const idOf = (item) => item.id;
 
@@ -33,33 +34,35 @@ export default function PagedList({
   }
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={idOf}
-      renderItem={(info) => (
-        <View style={[column, { paddingBottom: gap }]}>{renderItem(info)}</View>
-      )}
-      ListHeaderComponent={
-        <View style={[column, styles.header, header && styles.filled]}>{header}</View>
-      }
-      ListEmptyComponent={
-        <View style={column}>
-          {query ? <QueryState query={query}>{() => empty}</QueryState> : empty}
-        </View>
-      }
-      ListFooterComponent={
-        <View style={[column, styles.footer]}>
-          {query?.isFetchingNextPage && <Loading />}
-          {query?.isFetchNextPageError && <ErrorNotice error={query.error} onRetry={loadMore} />}
-        </View>
-      }
-      onEndReached={loadMore}
-      onEndReachedThreshold={1.5}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={STAY_AT_TOP}
-      {...pull}
-      {...props}
-    />
+    <WhileShown>
+      <FlashList
+        data={items}
+        keyExtractor={idOf}
+        renderItem={(info) => (
+          <View style={[column, { paddingBottom: gap }]}>{renderItem(info)}</View>
+        )}
+        ListHeaderComponent={
+          <View style={[column, styles.header, header && styles.filled]}>{header}</View>
+        }
+        ListEmptyComponent={
+          <View style={column}>
+            {query ? <QueryState query={query}>{() => empty}</QueryState> : empty}
+          </View>
+        }
+        ListFooterComponent={
+          <View style={[column, styles.footer]}>
+            {query?.isFetchingNextPage && <Loading />}
+            {query?.isFetchNextPageError && <ErrorNotice error={query.error} onRetry={loadMore} />}
+          </View>
+        }
+        onEndReached={loadMore}
+        onEndReachedThreshold={1.5}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={STAY_AT_TOP}
+        {...pull}
+        {...props}
+      />
+    </WhileShown>
   );
 }
 

@@ -8,6 +8,8 @@ const VERSION = 1;
 const MAX_CHARACTERS = 8_000_000;
 const MAX_QUERIES = 1000;
 const MAX_PAGES = 3;
+// They expire in minutes and are over half of a list. The photo cache asks for new ones.
+const PHOTO_LINKS = /,"(?:url|thumbnailUrl)":"[^"]*"/g;
 
 const folder = openFolder("cached-reads");
 /** Each query's data as JSON, so that a save serialises only what has changed. */
@@ -19,7 +21,7 @@ function dataJson(data) {
     const kept = data.pageParams
       ? { pages: data.pages.slice(0, MAX_PAGES), pageParams: data.pageParams.slice(0, MAX_PAGES) }
       : data;
-    jsonOfData.set(data, JSON.stringify(kept));
+    jsonOfData.set(data, JSON.stringify(kept).replace(PHOTO_LINKS, ""));
   }
   return jsonOfData.get(data);
 }
