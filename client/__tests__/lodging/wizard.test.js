@@ -191,7 +191,7 @@ describe("correcting", () => {
     await press("Floor: Hollow tile", "radio");
     await press("Save correction");
 
-    await screen.findByText("Correction saved");
+    await screen.findByText(/^Correction saved/);
     await waitFor(async () => expect((await reread(defect)).room).toBe("Foyer"));
     const { item, locationNote, photos } = await reread(defect);
     expect([item, locationNote, photos.length]).toEqual(["Hollow tile", "Under the sink", 2]);

@@ -27,8 +27,8 @@ function Correction({ defect, navigation }) {
       const { request, shown } = correctionOf(defect, form);
       // Saving a refused lodge offers it to the server again, even unchanged.
       if (Object.keys(request).length === 0 && !defect.unsent) return;
-      await move(defect, "correct", request, { shown, wait: !defect.unsent });
-      toast("Correction saved");
+      const sent = await move(defect, "correct", request, { shown, wait: !defect.unsent });
+      toast(sent ? "Correction saved" : "Correction saved on this device");
     },
     onSuccess() {
       clearDraft();
