@@ -10,7 +10,7 @@ export default function usePhotoUri(photo, size) {
   const online = useIsOnline();
   const [found, setFound] = useState(null);
   // Every refetch signs the URLs anew, which is no reason to look again.
-  const find = useEffectEvent(() => photoUri(photo, size).catch(() => null));
+  const find = useEffectEvent((isWanted) => photoUri(photo, size, isWanted).catch(() => null));
   const findStandIn = useEffectEvent(() => cachedThumbnailUri(photo).catch(() => null));
 
   useEffect(() => {
@@ -18,7 +18,7 @@ export default function usePhotoUri(photo, size) {
     let wanted = true;
     const standIn = (uri) => setFound((now) => (now?.id === id && now.uri ? now : { id, uri }));
     if (size === "full") findStandIn().then((uri) => wanted && uri && standIn(uri));
-    find().then((uri) => wanted && setFound({ id, uri }));
+    find(() => wanted).then((uri) => wanted && setFound({ id, uri }));
     return () => {
       wanted = false;
     };

@@ -1,6 +1,7 @@
 // The server's photos, kept on the device by storage key: their URLs expire, their pixels do not.
 // expo-image's own disk cache can neither fetch ahead nor drop by key, and a browser has none.
 
+import takingTurns from "../../utils/takingTurns";
 import { absoluteUrl } from "../api/http";
 import { fetchPhotoLinks } from "../api/media";
 import { openFolder } from "../device/files";
@@ -8,6 +9,7 @@ import { unsentPhotos } from "./storedPhotos";
 
 const MAX_BYTES = 500 * 1024 * 1024;
 const PREFETCHES_AT_ONCE = 3;
+const THUMBNAILS_AT_ONCE = 4;
 const LINKS = { thumbnail: "thumbnailUrl", full: "url" };
 
 const folder = openFolder("cached-photos");
@@ -16,6 +18,8 @@ const downloads = new Map();
 /** Photos to fetch ahead, by file name, oldest request first. */
 const waiting = new Map();
 let prefetchers = 0;
+// A fast scroll passes hundreds of thumbnails, which must not hold up the rows it stops at.
+const inTurn = takingTurns(THUMBNAILS_AT_ONCE);
 
 const nameOf = (storageKey, size) => `${size}-${storageKey}.jpg`;
 const namesOf = (storageKeys) =>
@@ -48,16 +52,18 @@ function downloadOnce(photo, size) {
  * An address on this device for a stored or a server's photo, downloading it if need be. A
  * thumbnail stands in for a full photo that cannot be fetched.
  * @param {"thumbnail"|"full"} size
+ * @param {function} [isWanted] asked before a download starts
  * @returns {Promise<string|null>} null when there is nothing to show
  */
-export async function photoUri(photo, size) {
+export async function photoUri(photo, size, isWanted = () => true) {
   const stored = photo.localName && (await unsentPhotos.uriOf(photo.localName));
   if (stored || !photo.storageKey) return stored || null;
 
   const cached = (cachedSize) => folder.uriOf(nameOf(photo.storageKey, cachedSize));
   const atHand = (await cached(size)) ?? (await cached("full"));
   if (atHand) return atHand;
-  await Promise.allSettled([downloadOnce(photo, size)]);
+  const download = () => isWanted() && downloadOnce(photo, size);
+  await Promise.allSettled([size === "thumbnail" ? inTurn(download) : download()]);
   return (await cached(size)) ?? cached("thumbnail");
 }
 
