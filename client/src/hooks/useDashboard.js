@@ -1,6 +1,5 @@
 // The dashboard's figures. They are read again every few seconds while it is in view.
 
-import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import {
   fetchCommonProperty,
@@ -9,6 +8,7 @@ import {
   markLevel,
 } from "../services/api/dashboard";
 import { countCases } from "../services/api/queue";
+import useWhileInView from "./useWhileInView";
 
 const REFRESH_MS = 15_000;
 const DASHBOARD = "dashboard";
@@ -35,9 +35,7 @@ function useFigures(name, fetch, developmentId) {
   return useQuery({
     queryKey: [DASHBOARD, name, developmentId],
     queryFn: () => fetch(developmentId),
-    subscribed: useIsFocused(),
-    staleTime: 0,
-    refetchInterval: REFRESH_MS,
+    ...useWhileInView({ everyMs: REFRESH_MS }),
   });
 }
 

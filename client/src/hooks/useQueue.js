@@ -1,12 +1,12 @@
 // The cases that match the queue's filters, a page at a time, and how many there are.
 
-import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { fetchDefects } from "../services/api/defects";
 import { queryKeys } from "../services/api/queryKeys";
 import { serverFilters } from "../utils/queueFilters";
 import useCaseCount from "./useCaseCount";
+import useWhileInView from "./useWhileInView";
 import useWithOutbox from "./useWithOutbox";
 
 const PAGE_ROWS = 50;
@@ -18,10 +18,8 @@ const rowsOf = (pages) => [
 
 export default function useQueue(developmentId, chosen) {
   const filters = serverFilters(developmentId, chosen);
-  // The list is read afresh whenever it comes into view, so it agrees with the figure that led here.
   const options = {
-    subscribed: useIsFocused(),
-    staleTime: 0,
+    ...useWhileInView(),
     placeholderData: keepPreviousData,
     meta: { persist: !chosen.q },
   };

@@ -1,12 +1,15 @@
-// A table of counts, each of which opens its cases. On a phone a row's name sits over its figures.
+// A table of counts, each of which opens its cases. On a phone a row's name sits over its figures,
+// and with large text each figure takes a line of its own.
 
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import useOpenTab from "../../hooks/useOpenTab";
 import useWide from "../../hooks/useWide";
 import { colors, radius, spacing, TOUCH } from "../../services/styles/tokens";
 import { Text, Touchable } from "../shared";
 
-function Figure({ row, column }) {
+const LARGE_TEXT = 1.2;
+
+function Figure({ row, column, ownLine }) {
   const openTab = useOpenTab();
   const count = row.counts[column.key];
   const figure = count.toLocaleString("en-SG");
@@ -14,13 +17,14 @@ function Figure({ row, column }) {
     <Touchable
       aria-label={`${row.name}, ${column.head}: ${figure}`}
       onPress={() => openTab("Cases", { ...row.filters, ...column.filters })}
-      style={[styles.cell, styles.figure]}
+      style={[styles.figure, ownLine ? styles.ownLine : styles.cell]}
     >
-      <Text
-        variant="strong"
-        tone={count === 0 ? "muted" : (column.tone ?? "primary")}
-        maxFontSizeMultiplier={1.4}
-      >
+      {ownLine && (
+        <Text variant="small" style={styles.name}>
+          {column.head}
+        </Text>
+      )}
+      <Text variant="strong" tone={count === 0 ? "muted" : (column.tone ?? "primary")}>
         {figure}
       </Text>
     </Touchable>
@@ -33,33 +37,29 @@ function Figure({ row, column }) {
  */
 export default function FigureTable({ columns, rows }) {
   const wide = useWide();
+  const stacked = useWindowDimensions().fontScale > LARGE_TEXT && !wide;
   return (
     <View>
-      <View aria-hidden style={[styles.line, wide && styles.wideLine, styles.heads]}>
-        {wide && <View style={styles.name} />}
-        <View style={[styles.cells, wide && styles.wideCells]}>
-          {columns.map(({ key, head }) => (
-            <Text
-              key={key}
-              variant="caption"
-              tone="muted"
-              center
-              maxFontSizeMultiplier={1.4}
-              style={styles.cell}
-            >
-              {head}
-            </Text>
-          ))}
+      {!stacked && (
+        <View aria-hidden style={[styles.line, wide && styles.wideLine, styles.heads]}>
+          {wide && <View style={styles.name} />}
+          <View style={[styles.cells, wide && styles.wideCells]}>
+            {columns.map(({ key, head }) => (
+              <Text key={key} variant="caption" tone="muted" center style={styles.cell}>
+                {head}
+              </Text>
+            ))}
+          </View>
         </View>
-      </View>
+      )}
       {rows.map((row) => (
         <View key={row.key} style={[styles.line, wide && styles.wideLine]}>
           <Text variant="label" style={wide && styles.name}>
             {row.name}
           </Text>
-          <View style={[styles.cells, wide && styles.wideCells]}>
+          <View style={stacked ? styles.stack : [styles.cells, wide && styles.wideCells]}>
             {columns.map((column) => (
-              <Figure key={column.key} row={row} column={column} />
+              <Figure key={column.key} row={row} column={column} ownLine={stacked} />
             ))}
           </View>
         </View>
@@ -80,6 +80,8 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   cells: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xs },
   wideCells: { flex: 2 },
+  stack: { gap: spacing.xs },
+  ownLine: { flexDirection: "row", paddingHorizontal: spacing.sm },
   cell: { flex: 1 },
   figure: {
     alignItems: "center",

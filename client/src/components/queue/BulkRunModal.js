@@ -1,8 +1,8 @@
 // How far an action on many cases has come, and why each case that could not move did not.
 
 import { countOf } from "handover-rules/wording";
-import { FlatList, StyleSheet } from "react-native";
-import { spacing } from "../../services/styles/tokens";
+import { SectionList, StyleSheet } from "react-native";
+import { colors, spacing } from "../../services/styles/tokens";
 import { STAFF_ACTIONS } from "../../utils/staffActions";
 import {
   Button,
@@ -15,12 +15,14 @@ import {
   Text,
 } from "../shared";
 
+const CAN_CONTINUE = "Continue to finish it. No case is changed twice.";
+
 function Progress({ run: { plan, moved, refused, phase, error, restored } }) {
   const dealtWith = moved + refused.length;
   if (restored) {
     return (
       <Notice tone="warning" title="This was interrupted">
-        Continue to finish it. No case is changed twice.
+        {CAN_CONTINUE}{" "}
       </Notice>
     );
   }
@@ -33,11 +35,18 @@ function Progress({ run: { plan, moved, refused, phase, error, restored } }) {
       <ErrorNotice error={error} />
       {phase === "stopped" && (
         <Text variant="small" tone="muted">
-          Continue to finish it. No case is changed twice.
+          {CAN_CONTINUE}{" "}
         </Text>
       )}
     </>
   );
+}
+
+/** Thousands of refusals have only a few reasons between them. The rarest comes first. */
+function byReason(refused) {
+  const sections = new Map(refused.map(({ error }) => [error, { key: error, data: [] }]));
+  refused.forEach((refusal) => sections.get(refusal.error).data.push(refusal));
+  return [...sections.values()].sort((a, b) => a.data.length - b.data.length);
 }
 
 function Refusals({ refused, onOpenCase }) {
@@ -47,14 +56,18 @@ function Refusals({ refused, onOpenCase }) {
         variant="strong"
         tone="danger"
       >{`${countOf(refused.length, "case")} could not move`}</Text>
-      <FlatList
-        data={refused}
+      <SectionList
+        sections={byReason(refused)}
+        renderSectionHeader={({ section: { key, data } }) => (
+          <Text variant="label" style={styles.reason}>
+            {data.length > 1 ? `${key} (${countOf(data.length, "case")})` : key}
+          </Text>
+        )}
         style={styles.list}
         ItemSeparatorComponent={Divider}
-        renderItem={({ item: { id, caseNumber, error } }) => (
+        renderItem={({ item: { id, caseNumber } }) => (
           <ListRow
             title={caseNumber ? `Case ${caseNumber}` : "A case"}
-            detail={error}
             onPress={caseNumber ? () => onOpenCase(id) : undefined}
           />
         )}
@@ -97,4 +110,11 @@ export default function BulkRunModal({ bulk, onHide, onOpenCase }) {
   );
 }
 
-const styles = StyleSheet.create({ list: { flexGrow: 0, marginHorizontal: -spacing.lg } });
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  reason: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.slate[100],
+  },
+});

@@ -35,12 +35,12 @@ function Lines({ first, second, variant = "small" }) {
 const COLUMNS = [
   {
     head: "Place",
-    flex: 13,
+    size: { flex: 12, minWidth: 104 },
     cell: (defect) => <Lines variant="label" first={placeOf(defect)} second={caseNameOf(defect)} />,
   },
   {
     head: "Defect",
-    flex: 28,
+    size: { flex: 30 },
     cell: (defect) => (
       <Row gap="md">
         <Photo photo={defect.photos[0]} size={TOUCH} style={styles.photo} />
@@ -50,12 +50,12 @@ const COLUMNS = [
   },
   {
     head: "Status",
-    flex: 19,
+    size: { flex: 18 },
     cell: (defect) => <CaseChips defect={defect} />,
   },
   {
     head: "Contractor",
-    flex: 16,
+    size: { flex: 16 },
     cell: (defect) => (
       <Lines
         first={defect.contractorName}
@@ -65,14 +65,14 @@ const COLUMNS = [
   },
   {
     head: "Next move",
-    flex: 9,
+    size: { width: 80 },
     cell: (defect, today) => (
       <Lines first={ROLE_LABELS[defect.waitingOn]} second={waitedOf(defect, today)} />
     ),
   },
   {
     head: "Target",
-    flex: 15,
+    size: { width: 152 },
     cell: (defect) =>
       !defect.unsent && (
         <>
@@ -87,8 +87,8 @@ const COLUMNS = [
 export function CaseTableHead() {
   return (
     <Row aria-hidden gap="md" style={styles.head}>
-      {COLUMNS.map(({ head, flex }) => (
-        <Text key={head} variant="caption" tone="neutral" style={{ flex }}>
+      {COLUMNS.map(({ head, size }) => (
+        <Text key={head} variant="caption" tone="neutral" style={size}>
           {head}
         </Text>
       ))}
@@ -105,8 +105,8 @@ function CaseTableRow({ defect, selected, onToggle, onOpen }) {
         onPress={() => onOpen(defect.id)}
         style={[styles.cells, selected && styles.selected]}
       >
-        {COLUMNS.map(({ head, flex, cell }) => (
-          <View key={head} style={{ flex }}>
+        {COLUMNS.map(({ head, size, cell }) => (
+          <View key={head} style={size}>
             {cell(defect, today)}
           </View>
         ))}

@@ -14,7 +14,10 @@ export default function QueueSearch({ value = "", onChange }) {
     if (value !== settled) setText(value);
   }
 
-  const report = useEffectEvent((search) => search !== value && onChange(search || undefined));
+  // The effect also runs when the screen comes back into view, when `settled` may be behind.
+  const report = useEffectEvent((search) => {
+    if (search === text.trim() && search !== value) onChange(search || undefined);
+  });
   useEffect(() => {
     report(settled);
   }, [settled]);

@@ -50,7 +50,7 @@ function Doors({ filters, compact, onLeave }) {
 function SpaciousToolbar({ search, applied, pills, queue, onClear }) {
   return (
     <>
-      <Row wrap>
+      <Row wrap gap="xs">
         {search}
         <Doors compact filters={queue.filters} />
       </Row>
@@ -156,7 +156,7 @@ export default function QueueToolbar({ spacious, chosen, queue, onChange, onClea
 
 const styles = StyleSheet.create({
   search: { flex: 1 },
-  roomySearch: { minWidth: 240 },
+  roomySearch: { minWidth: 160 },
   bleed: { flexGrow: 0, marginHorizontal: -spacing.lg },
   shortcuts: { paddingHorizontal: spacing.lg },
 });

@@ -14,7 +14,7 @@ export default function SelectionBar({ spacious, size, defects, onAction, onClea
         <Button compact variant="text" title="Deselect" onPress={onClear} />
       </Row>
       <ActionButtons
-        icons={spacious}
+        icons={false}
         actions={actionsFor(defects)}
         leading={likeliestAction(defects)}
         onPress={onAction}
