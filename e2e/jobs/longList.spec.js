@@ -1,4 +1,4 @@
-const { test, expect, button, shown, signIn } = require("../support/fixtures");
+const { test, expect, button, openTab, shown, signIn } = require("../support/fixtures");
 
 const JOBS = 1000;
 
@@ -34,6 +34,12 @@ test("a long list draws only what shows, also under an open job, and keeps its p
   await button(page, "Back").click();
   await expect(card).toBeInViewport();
   await expect(card).toContainText("In progress");
+
+  await openTab(page, "Account");
+  await expect(card).toBeHidden();
+  await openTab(page, "Jobs");
+  await expect(card).toBeInViewport();
+  expect(await drawn.count()).toBeLessThan(40);
   await card.hover();
   await page.mouse.wheel(0, 6000);
   await expect(shown(page, /Case [56]\d$/).first()).toBeVisible();

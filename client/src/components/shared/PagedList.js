@@ -9,7 +9,7 @@ import ErrorNotice from "./ErrorNotice";
 import Loading from "./Loading";
 import QueryState from "./QueryState";
 import { columnStyle } from "./Screen";
-import WhileShown from "./WhileShown";
+import ListFrame from "./ListFrame";
 
 const idOf = (item) => item.id;
 
@@ -34,7 +34,7 @@ export default function PagedList({
   }
 
   return (
-    <WhileShown>
+    <ListFrame>
       <FlashList
         data={items}
         keyExtractor={idOf}
@@ -62,7 +62,7 @@ export default function PagedList({
         {...pull}
         {...props}
       />
-    </WhileShown>
+    </ListFrame>
   );
 }
 
