@@ -136,3 +136,29 @@ test("a new job arrives with its message", async () => {
   await assigned("By the window");
   expect(await screen.findByText("By the window", {}, { timeout: 3 * POLL_MS })).toBeOnTheScreen();
 });
+
+test("a contractor on two sites filters by site, and then by that site's blocks", async () => {
+  await assigned("By the door");
+  const second = await world.newSite({ name: "Angsana Park" });
+  const { id: contractorId } = await second.addPerson("contractor", {
+    email: site.contractor.email,
+  });
+  for (const [unit, locationNote] of [
+    [second.unit, "By the window"],
+    [second.otherUnit, "By the hob"],
+  ]) {
+    const defect = await second.lodge({ by: second.staff, unitId: unit.id, locationNote });
+    await second.move(second.staff, defect, "assign", { contractorId });
+  }
+  await world.openApp(site.contractor);
+  await screen.findByRole("radio", { name: "3 To do" });
+
+  await press(/^Site/);
+  await userEvent.press(await screen.findByText("Angsana Park"));
+  await screen.findByRole("radio", { name: "2 To do" });
+  await press(/^Block/);
+  await userEvent.press(await screen.findByText("Blk 14"));
+
+  await screen.findByRole("radio", { name: "1 To do" });
+  expect(screen.getByText("By the hob")).toBeOnTheScreen();
+});
