@@ -1,5 +1,8 @@
 // Screens are tested as on iOS. The tests in __tests__/device run as on both kinds of phone.
 
+// Far from Singapore, so that a date worked out in the phone's own timezone fails a test.
+process.env.TZ = "America/Los_Angeles";
+
 function project(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const { watchPlugins, ...config } = preset;

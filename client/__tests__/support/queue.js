@@ -1,12 +1,9 @@
 // What tests do on the staff's screens.
 
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
-import { addDays, SINGAPORE, todayIn } from "handover-rules/dates";
+import { screen, waitFor } from "@testing-library/react-native";
+import { press, reread } from "./steps";
 
-export const inDays = (days) => addDays(todayIn(SINGAPORE), days);
-
-export const press = async (name, role = "button") =>
-  userEvent.press(await screen.findByRole(role, { name }));
+export { inDays, press, reread } from "./steps";
 
 /** Opens a Select and takes one of its choices. */
 export async function choose(label, option) {
@@ -27,8 +24,6 @@ export function expectListed(defects, { anyOrder } = {}) {
     expect(ordered(boxes.map(({ props }) => props.accessibilityLabel))).toEqual(expected);
   });
 }
-
-export const reread = async (site, { id }) => (await site.staff.get(`/defects/${id}`)).defect;
 
 export const entriesOf = async (site, defect, action) =>
   (await reread(site, defect)).timeline.filter((entry) => entry.action === action);

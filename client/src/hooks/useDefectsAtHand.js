@@ -18,7 +18,8 @@ const REPAIRS_IN_FULL = 50;
 async function detailOf(queryClient, row) {
   const queryKey = queryKeys.defect(row.id);
   const cached = queryClient.getQueryData(queryKey);
-  if (isSameStage(cached, row)) return cached;
+  // A copy restored from disk has no links to fetch its photos by.
+  if (isSameStage(cached, row) && cached.photos[0]?.url) return cached;
   const queryFn = ({ signal }) => fetchDefect(row.id, signal);
   return queryClient.fetchQuery({ queryKey, queryFn, staleTime: 0 });
 }
