@@ -1,6 +1,7 @@
 // Runs the real app against a real server on an in-memory database.
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
 import { act, configure, render, screen } from "@testing-library/react-native";
 import { AxiosError, getAdapter } from "axios";
 import { Blob } from "node:buffer";
@@ -18,6 +19,17 @@ import { downloads, phoneFormData, wipeFileSystem } from "./fakeFileSystem";
 configure({ asyncUtilTimeout: 20_000 });
 
 global.FormData = phoneFormData(global.NodeFormData, Blob);
+
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
+
+// react-query sets timers of minutes, or of years once a test has moved the clock. None may keep
+// Jest waiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, Math.min(delay, LONGEST_TIMER_MS)).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 const send = getAdapter("http");
 
@@ -48,6 +60,8 @@ export function withServer() {
   });
 
   beforeEach(async () => {
+    // Real replies arrive when they will, which no act() can enclose: tests wait with findBy.
+    global.IS_REACT_ACT_ENVIRONMENT = false;
     network.intercept = null;
     setOnline(true);
     wipeFileSystem();
