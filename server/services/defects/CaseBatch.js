@@ -22,7 +22,8 @@ function settle(before, changed, now) {
   const handedOn = after.round !== before.round || after.contractorId !== before.contractorId;
   if (handedOn) Object.assign(after, FRESH_ROUND);
   if (!UNDER_REPAIR.includes(after.status)) after.blockedReason = null;
-  if (after.status === "closed") after.closedAt ??= now;
+  if (after.status === "closed")
+    Object.assign(after, { closedAt: before.closedAt ?? now, visitAt: null });
   else Object.assign(after, { closedAt: null, closedHow: null });
   if (handedOn || waitingOn(after) !== waitingOn(before)) after.waitingSince = now;
   return after;

@@ -34,8 +34,12 @@ const findWhere = async (where) =>
   (await db.row(`SELECT * FROM contractor_jobs j WHERE ${where}`, where.bind)) ?? null;
 
 class JobService {
-  /** One page of the contractor's jobs: open ones first, by visit and then target. */
+  /**
+   * One page of the contractor's jobs: open ones first, by visit and then target. Closed ones, asked
+   * for alone, come latest target first.
+   */
   static async page(caller, { status, developmentId, block, q, limit, cursor }) {
+    const [beyond, direction] = status === "closed" ? ["<", "DESC"] : [">", "ASC"];
     const where = heldBy(caller);
     if (status) where.equals(IS_CLOSED, status === "closed");
     if (developmentId) where.equals("j.development_id", developmentId);
@@ -45,10 +49,11 @@ class JobService {
       // The index can only seek if a part of the order that the filter fixes is left out.
       const from = status ? 1 : 0;
       const key = readCursor(cursor, SORT_KEY).slice(from);
-      where.add(`(${ORDER.slice(from)}) > (${key.map((part) => where.value(part))})`);
+      where.add(`(${ORDER.slice(from)}) ${beyond} (${key.map((part) => where.value(part))})`);
     }
+    const order = ORDER.map((part) => `${part} ${direction}`);
     const fetched = await db.rows(
-      `SELECT * FROM contractor_jobs j WHERE ${where} ORDER BY ${ORDER} LIMIT ${limit + 1}`,
+      `SELECT * FROM contractor_jobs j WHERE ${where} ORDER BY ${order} LIMIT ${limit + 1}`,
       where.bind,
     );
     return pageOf(fetched, limit, sortKeyOf);

@@ -161,4 +161,7 @@ test("jobs page by visit and then target, and the export has one row a unit and 
     '"Lift lobby, B1",2031-03-02,',
     "Blk 12 #05-34,2031-03-05,00:30",
   ]);
+
+  for (const id of [early, first]) await move(staff, { id }, "close", { note: "Seen" }).expect(200);
+  expect(await search({ status: "closed" })).toEqual([first, early, closed]);
 });
