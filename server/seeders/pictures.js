@@ -123,6 +123,24 @@ const SCENES = {
       crack(chance, 440, 212, 110) +
       tape(700, 470),
   ],
+  tap: (chance) => [
+    tiling(chance, 190) +
+      box(-200, 500, 1400, 420, "#55595c") +
+      oval(480, 640, 340, 120, "#fbfbf8", 'stroke="#bdb9b0" stroke-width="8"') +
+      oval(480, 660, 34, 14, "#7f858b") +
+      stroke("M620 520V270q0 -90 -75 -90t-75 90v30", "#7f858b", 42) +
+      stroke("M620 520V270q0 -90 -75 -90t-75 90v30", "#d3d6d9", 32) +
+      box(630, 400, 110, 22, "#d3d6d9", 'rx="11" stroke="#7f858b" stroke-width="4"'),
+    times(4, (index) => oval(470, 345 + index * 72, 9, 17, "#6fb1d8")) + tape(220, 300),
+  ],
+  aircon: (chance) => [
+    backdrop(chance.pick(PAINTS)) +
+      box(130, 140, 700, 250, "#fbfbf8", 'rx="36" stroke="#bdb9b0" stroke-width="4"') +
+      box(170, 320, 620, 36, "#4a4e52", 'rx="10"') +
+      stroke("M170 338H790", "#e4e4df", 10) +
+      oval(760, 280, 7, 7, "#4caf7d"),
+    blot(640, 530, 60, 130, "#8f7a52") + tape(250, 460),
+  ],
   ponding: (chance) => [
     tiling(chance, 190) +
       box(660, 470, 150, 150, "#c3c7cb", 'stroke="#7f858b" stroke-width="5"') +
@@ -143,6 +161,8 @@ const SCENES = {
 
 // The first pattern that a defect's wording matches chooses its scene.
 const SCENE_WORDS = [
+  [/aircon|condenser|insulation|exhaust/i, "aircon"],
+  [/\btap\b|water flow|hot water|basin|sink|toilet|shower/i, "tap"],
   [/pond|drain|trap|choke/i, "ponding"],
   [/seep|leak|stain|damp|ceiling|mould/i, "stain"],
   [/window|glass|glazing/i, "window"],

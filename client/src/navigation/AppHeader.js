@@ -5,16 +5,18 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ConnectionStrip from "../components/outbox/ConnectionStrip";
 import { IconButton, Text } from "../components/shared";
 import { useUser } from "../context/SessionContext";
-import { colors, spacing } from "../services/styles/tokens";
+import { useFontScale } from "../services/styles/textSize";
+import { colors, LARGE_TEXT, spacing } from "../services/styles/tokens";
 import MembershipSwitcher from "./MembershipSwitcher";
 
 export default function AppHeader({ navigation, options, back, tab, switcher }) {
   const { top, left, right } = useSafeAreaInsets();
   const isStaff = useUser()?.role === "staff";
+  const largeText = useFontScale() > LARGE_TEXT;
   return (
     <View>
       <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-        <View style={styles.bar}>
+        <View style={[styles.bar, largeText && !back && styles.wrapped]}>
           {back && (
             <IconButton onDark icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
           )}
@@ -22,7 +24,7 @@ export default function AppHeader({ navigation, options, back, tab, switcher }) 
             variant="heading"
             tone="inverse"
             aria-level={1}
-            style={[styles.title, !back && styles.firstTitle]}
+            style={[styles.title, !back && styles.firstTitle, largeText && styles.whole]}
           >
             {options.title}
           </Text>
@@ -52,6 +54,8 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingHorizontal: spacing.sm,
   },
+  wrapped: { flexWrap: "wrap", paddingBottom: spacing.xs },
+  whole: { maxWidth: "100%" },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   firstTitle: {
     flexShrink: 0,

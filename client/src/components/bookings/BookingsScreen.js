@@ -3,14 +3,27 @@
 import { formatDay } from "handover-rules/dates";
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
-import { useDayBookings, useFlaggedBookings } from "../../hooks/bookingQueries";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useBookingCounts, useDayBookings, useFlaggedBookings } from "../../hooks/bookingQueries";
 import useRefreshBookings from "../../hooks/useRefreshBookings";
 import useToday from "../../hooks/useToday";
+import useWide from "../../hooks/useWide";
+import { spacing, widths } from "../../services/styles/tokens";
 import inDevelopment from "../setup/inDevelopment";
-import { Button, EmptyState, ExportButton, Notice, PagedList, Row, Screen, Text } from "../shared";
+import {
+  Button,
+  EmptyState,
+  ExportButton,
+  FilterPills,
+  Notice,
+  PagedList,
+  Row,
+  Screen,
+  Text,
+} from "../shared";
 import BookingModal from "./BookingModal";
 import BookingRow from "./BookingRow";
-import DaySwitcher from "./DaySwitcher";
+import DaySwitcher, { MonthCard } from "./DaySwitcher";
 import IncompleteYearNotice from "./IncompleteYearNotice";
 import UnitFinder from "./UnitFinder";
 
@@ -29,6 +42,14 @@ function FlaggedNotice({ flagged, onShow }) {
   );
 }
 
+const DAYS_OFFERED = 14;
+
+const dayOption = ({ date, count }) => ({
+  value: date,
+  label: formatDay(date, "ddd D MMM"),
+  count,
+});
+
 function BookingsScreen({ site, route, navigation }) {
   const { developmentId, timezone } = site;
   const today = useToday(timezone);
@@ -39,6 +60,11 @@ function BookingsScreen({ site, route, navigation }) {
   const refresh = useRefreshBookings();
   const [opened, setOpened] = useState(null);
   const query = showFlagged ? flagged : ofDay;
+  const wide = useWide();
+  const { data: counts = [] } = useBookingCounts(developmentId);
+  const coming = counts.filter((day) => day.date >= today).slice(0, DAYS_OFFERED);
+  const next = counts.find((day) => day.date > date);
+  const showDay = (day) => navigation.setParams({ date: day, flagged: undefined });
 
   const header = showFlagged ? (
     <Row between wrap>
@@ -70,12 +96,15 @@ function BookingsScreen({ site, route, navigation }) {
         flagged={flagged.data ?? []}
         onShow={() => navigation.setParams({ flagged: "true" })}
       />
-      <DaySwitcher
-        site={site}
-        date={date}
-        count={ofDay.data?.length}
-        onChange={(day) => navigation.setParams({ date: day })}
-      />
+      <DaySwitcher site={site} date={date} count={ofDay.data?.length} onChange={showDay} />
+      {!wide && coming.length > 0 && (
+        <FilterPills
+          label="Coming days with bookings"
+          options={coming.map(dayOption)}
+          value={date}
+          onChange={showDay}
+        />
+      )}
     </>
   );
 
@@ -85,30 +114,63 @@ function BookingsScreen({ site, route, navigation }) {
     <EmptyState
       icon="calendar"
       title={`No bookings on ${formatDay(date, "D MMMM")}`}
-      hint="Owners book from the weekly slots that you open."
-      action={{ title: "Weekly slots", onPress: () => navigation.navigate("SlotTemplates") }}
+      {...(next
+        ? {
+            hint: `The next day with bookings has ${next.count}.`,
+            action: {
+              title: `Go to ${formatDay(next.date, "ddd D MMM")}`,
+              onPress: () => showDay(next.date),
+            },
+          }
+        : {
+            hint: "Owners book from the weekly slots that you open.",
+            action: { title: "Weekly slots", onPress: () => navigation.navigate("SlotTemplates") },
+          })}
     />
   );
 
   return (
     <Screen scroll={false}>
-      <PagedList
-        query={{ ...query, refetch: refresh }}
-        items={query.data ?? []}
-        header={header}
-        empty={empty}
-        renderItem={({ item }) => (
-          <BookingRow
-            booking={item}
-            timezone={timezone}
-            withDate={showFlagged}
-            onPress={() => setOpened(item)}
-          />
+      <View style={styles.columns}>
+        {wide && (
+          <ScrollView style={styles.month} contentContainerStyle={styles.monthContent}>
+            <MonthCard site={site} date={date} onChange={showDay} />
+          </ScrollView>
         )}
-      />
+        <View style={styles.list}>
+          <PagedList
+            wide
+            query={{ ...query, refetch: refresh }}
+            items={query.data ?? []}
+            header={header}
+            empty={empty}
+            renderItem={({ item }) => (
+              <BookingRow
+                booking={item}
+                timezone={timezone}
+                withDate={showFlagged}
+                onPress={() => setOpened(item)}
+              />
+            )}
+          />
+        </View>
+      </View>
       {opened && <BookingModal booking={opened} site={site} onDismiss={() => setOpened(null)} />}
     </Screen>
   );
 }
 
 export default inDevelopment(BookingsScreen);
+
+const styles = StyleSheet.create({
+  columns: {
+    flex: 1,
+    flexDirection: "row",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: widths.wide,
+  },
+  month: { flex: 1, maxWidth: widths.form },
+  monthContent: { paddingVertical: spacing.lg, paddingLeft: spacing.lg },
+  list: { flex: 1 },
+});

@@ -29,6 +29,15 @@ function LoadCalendar({ site: { developmentId, timezone }, date, onChange }) {
   );
 }
 
+/** The month stays open beside the list, at desk width. */
+export function MonthCard(props) {
+  return (
+    <Card>
+      <LoadCalendar key={props.date.slice(0, 7)} {...props} />
+    </Card>
+  );
+}
+
 export default function DaySwitcher({ site, date, count, onChange }) {
   const [choosing, setChoosing] = useState(false);
   const today = useToday(site.timezone);

@@ -1,13 +1,12 @@
 // A table of counts, each of which opens its cases. On a phone a row's name sits over its figures,
 // and with large text each figure takes a line of its own.
 
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import useOpenTab from "../../hooks/useOpenTab";
 import useWide from "../../hooks/useWide";
-import { colors, radius, spacing, TOUCH } from "../../services/styles/tokens";
+import { useFontScale } from "../../services/styles/textSize";
+import { colors, LARGE_TEXT, radius, spacing, TOUCH } from "../../services/styles/tokens";
 import { Text, Touchable } from "../shared";
-
-const LARGE_TEXT = 1.2;
 
 function Figure({ row, column, ownLine }) {
   const openTab = useOpenTab();
@@ -37,7 +36,7 @@ function Figure({ row, column, ownLine }) {
  */
 export default function FigureTable({ columns, rows }) {
   const wide = useWide();
-  const stacked = useWindowDimensions().fontScale > LARGE_TEXT && !wide;
+  const stacked = useFontScale() > LARGE_TEXT && !wide;
   return (
     <View>
       {!stacked && (

@@ -4,8 +4,9 @@ import { formatInstant } from "handover-rules/dates";
 import { LIMITS } from "handover-rules/limits";
 import { levelLabel } from "handover-rules/unitRefs";
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { useMarkLevel } from "../../hooks/useDashboard";
+import { useFontScale } from "../../services/styles/textSize";
 import { colors, radius, spacing, tones } from "../../services/styles/tokens";
 import { Button, Card, Icon, Row, Text, Touchable, useConfirm, useToast } from "../shared";
 
@@ -13,7 +14,7 @@ const CELL_WIDTH = 93;
 
 function LevelCell({ site, level, inspectedAt, confirm }) {
   const toast = useToast();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { mutate, isPending } = useMarkLevel(site.developmentId, level);
   const name = levelLabel(level);
   const inspectedOn = inspectedAt && formatInstant(inspectedAt, site.timezone, "D MMM YYYY");

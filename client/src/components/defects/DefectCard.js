@@ -1,51 +1,52 @@
-// One defect in an owner's or a staff list.
+// One defect in the owner's list, under its room's heading. A closed one takes less room.
 
+import { formatInstant } from "handover-rules/dates";
 import { CLOSED_HOW_LABELS } from "handover-rules/defectTerms";
-import { placeOf } from "handover-rules/unitRefs";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../services/styles/tokens";
-import { areaOf, isNamedByNote, titleOf } from "../jobs/jobWords";
+import { categoryOf, isNamedByNote, titleLinesOf, titleOf } from "../jobs/jobWords";
 import Photo from "../photos/Photo";
 import { Card, Row, Stack, Text } from "../shared";
 import { caseNameOf } from "./caseWords";
 import DefectChips from "./DefectChips";
 import TargetLine from "./TargetLine";
 
-/**
- * @param {boolean} [props.showPlace] for a list that spans units
- * @param {string} [props.detail] one more line, such as who the case waits on
- */
-function DefectCard({ defect, onOpen, showPlace, detail, style }) {
-  const about = [caseNameOf(defect), showPlace && placeOf(defect), defect.room && areaOf(defect)];
+function DefectCard({ defect, onOpen }) {
+  const closed = defect.status === "closed";
+  const about = [
+    caseNameOf(defect),
+    closed ? CLOSED_HOW_LABELS[defect.closedHow] : categoryOf(defect),
+  ];
 
   return (
-    <Card onPress={() => onOpen(defect.id)} style={[styles.card, style]}>
+    <Card onPress={() => onOpen(defect.id)} style={styles.card}>
       <Row top gap="md">
         <View aria-hidden>
-          <Photo photo={defect.photos[0]} size={72} />
+          <Photo photo={defect.photos[0]} size={closed ? 48 : 72} />
         </View>
         <Stack gap="xs" style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant={closed ? "label" : "strong"} preview={titleLinesOf(defect)}>
             {titleOf(defect)}
           </Text>
           <Text variant="caption" tone="muted">
             {about.filter(Boolean).join(" · ")}
           </Text>
-          {defect.locationNote && !isNamedByNote(defect) ? (
-            <Text variant="small" tone="muted" numberOfLines={1}>
+          {!closed && defect.locationNote && !isNamedByNote(defect) ? (
+            <Text variant="small" tone="muted" preview={1}>
               {defect.locationNote}
             </Text>
           ) : null}
-          <DefectChips defect={defect} />
+          <DefectChips defect={defect}>
+            {closed && defect.closedAt ? (
+              <Text variant="caption" tone="muted">
+                {formatInstant(defect.closedAt, defect.timezone, "D MMM YYYY")}
+              </Text>
+            ) : null}
+          </DefectChips>
         </Stack>
       </Row>
-      <TargetLine defect={defect} closedHow={CLOSED_HOW_LABELS[defect.closedHow]} />
-      {detail ? (
-        <Text variant="small" tone="muted">
-          {detail}
-        </Text>
-      ) : null}
+      {!closed && <TargetLine defect={defect} />}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import useRepairPhotos from "../../hooks/useRepairPhotos";
 import { spacing, tones, TOUCH } from "../../services/styles/tokens";
 import { isToConfirm } from "../../utils/defectViews";
-import { areaOf, isNamedByNote, titleOf } from "../jobs/jobWords";
+import { areaOf, isNamedByNote, titleLinesOf, titleOf } from "../jobs/jobWords";
 import PendingBadge from "../outbox/PendingBadge";
 import RefusalNotice from "../outbox/RefusalNotice";
 import BeforeAfter from "../photos/BeforeAfter";
@@ -41,14 +41,14 @@ function RepairCard({ defect, selected, onSelect, onOpen, onReject, onConfirm })
     <Card>
       <Row top>
         <Touchable onPress={() => onOpen(defect.id)} style={styles.words}>
-          <Text variant="strong" numberOfLines={3}>
+          <Text variant="strong" preview={titleLinesOf(defect)}>
             {titleOf(defect)}
           </Text>
           <Text variant="caption" tone="muted">
             {about.filter(Boolean).join(" · ")}
           </Text>
           {defect.locationNote && !isNamedByNote(defect) ? (
-            <Text variant="small" tone="muted" numberOfLines={2}>
+            <Text variant="small" tone="muted" preview={2}>
               {defect.locationNote}
             </Text>
           ) : null}

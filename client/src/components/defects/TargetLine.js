@@ -3,8 +3,7 @@
 import { formatDay } from "handover-rules/dates";
 import { DueLabel, Row, Text } from "../shared";
 
-/** `closedHow` takes the place of the target date on a closed case. */
-export default function TargetLine({ defect, closedHow }) {
+export default function TargetLine({ defect }) {
   if (defect.unsent) {
     return (
       <Text variant="small" tone="muted">
@@ -12,15 +11,14 @@ export default function TargetLine({ defect, closedHow }) {
       </Text>
     );
   }
-  const aside = defect.status === "closed" ? closedHow : `Target ${formatDay(defect.targetDate)}`;
   return (
     <Row wrap between>
       <DueLabel defect={defect} />
-      {aside ? (
+      {defect.status !== "closed" && (
         <Text variant="small" tone="muted">
-          {aside}
+          {`Target ${formatDay(defect.targetDate)}`}
         </Text>
-      ) : null}
+      )}
     </Row>
   );
 }

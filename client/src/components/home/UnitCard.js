@@ -12,6 +12,7 @@ export default function UnitCard({ membership: { unitId, unitRef }, counts }) {
       <Text variant="title">{unitRef}</Text>
       {counts.all > 0 && (
         <Stack gap="sm">
+          <Text variant="strong">{countOf(counts.open, "open defect")}</Text>
           <ProgressBar tone="success" value={counts.closed / counts.all} label={progress} />
           <Text variant="small" tone="muted">
             {progress}

@@ -10,7 +10,7 @@ import PendingBadge from "../outbox/PendingBadge";
 import Photo from "../photos/Photo";
 import { Card, DueLabel, Row, Stack, StatusChip, Text } from "../shared";
 import JobChips, { marksOf } from "./JobChips";
-import { areaOf, isNamedByNote, titleOf } from "./jobWords";
+import { areaOf, isNamedByNote, titleLinesOf, titleOf } from "./jobWords";
 
 const NO_NOTES = [];
 
@@ -25,12 +25,12 @@ function JobCard({ job, notes = NO_NOTES, onOpen }) {
           <Photo photo={defectPhotosOf(job)[0]} size={80} />
         </View>
         <Stack style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" preview={titleLinesOf(job)}>
             {titleOf(job)}
           </Text>
           {areaOf(job) ? <Text variant="small">{areaOf(job)}</Text> : null}
           {job.locationNote && !isNamedByNote(job) ? (
-            <Text variant="small" tone="muted" numberOfLines={1}>
+            <Text variant="small" tone="muted" preview={1}>
               {job.locationNote}
             </Text>
           ) : null}

@@ -8,9 +8,13 @@ export const isNamedByNote = (job) => !job.unitRef || job.item === SOMETHING_ELS
 
 export const titleOf = (job) => (isNamedByNote(job) && job.locationNote) || job.item;
 
+/** A note that stands as a title may be long, so lists show only its first lines. */
+export const titleLinesOf = (job) => (isNamedByNote(job) ? 2 : undefined);
+
+export const categoryOf = ({ category }) => category !== SOMETHING_ELSE && category;
+
 /** "Kitchen · Floor". */
-export const areaOf = ({ room, category }) =>
-  [room, category !== SOMETHING_ELSE && category].filter(Boolean).join(" · ");
+export const areaOf = (job) => [job.room, categoryOf(job)].filter(Boolean).join(" · ");
 
 export const visitOf = ({ visitAt, timezone }) =>
   `Visit ${formatInstant(visitAt, timezone, "ddd D MMM, h:mm a")}`;

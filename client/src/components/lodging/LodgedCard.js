@@ -20,7 +20,7 @@ export default function LodgedCard({ id }) {
       <Row top gap="md">
         <Photo photo={defect.photos[0]} size={72} label="First photo" />
         <Stack gap="xs" style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" preview={defect.catalogueItemId ? undefined : 2}>
             {defect.catalogueItemId ? defect.item : defect.locationNote}
           </Text>
           <Text variant="small" tone="muted">

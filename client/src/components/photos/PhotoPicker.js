@@ -3,9 +3,10 @@
 
 import { LIMITS } from "handover-rules/limits";
 import { useState } from "react";
-import { Linking, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Linking, StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import usePhotoPicking from "../../hooks/usePhotoPicking";
+import { useFontScale } from "../../services/styles/textSize";
 import { colors, radius, spacing, TOUCH } from "../../services/styles/tokens";
 import { photoId } from "../../utils/photoId";
 import { Field, Icon, Notice, Row, Text, Touchable } from "../shared";
@@ -15,7 +16,7 @@ import PhotoButton from "./PhotoButton";
 const TILE = 92;
 
 function AddTile({ icon, title, onPress }) {
-  const width = TILE * Math.max(useWindowDimensions().fontScale, 1);
+  const width = TILE * Math.max(useFontScale(), 1);
   return (
     <Touchable aria-label={title} onPress={onPress} style={[styles.tile, styles.add, { width }]}>
       <Icon name={icon} size={24} color={colors.primary[700]} />

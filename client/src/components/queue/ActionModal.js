@@ -4,7 +4,7 @@ import { placeOf } from "handover-rules/unitRefs";
 import { countOf } from "handover-rules/wording";
 import useActionForm from "../../hooks/useActionForm";
 import { appliesTo, STAFF_ACTIONS } from "../../utils/staffActions";
-import { titleOf } from "../jobs/jobWords";
+import { titleLinesOf, titleOf } from "../jobs/jobWords";
 import { Button, Dialog, ErrorNotice, Loading, Notice, Text } from "../shared";
 import ActionFields from "./ActionFields";
 
@@ -37,7 +37,7 @@ export default function ActionModal({ action, cases, site, send, onSent, onDismi
       }
     >
       {defect && (
-        <Text variant="small" tone="muted" numberOfLines={2}>
+        <Text variant="small" tone="muted" preview={titleLinesOf(defect)}>
           {`${placeOf(defect)} · ${titleOf(defect)}`}
         </Text>
       )}

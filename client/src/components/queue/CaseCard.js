@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import useToday from "../../hooks/useToday";
 import { colors, radius, shadows, spacing } from "../../services/styles/tokens";
 import { caseNameOf } from "../defects/caseWords";
-import { titleOf } from "../jobs/jobWords";
+import { titleLinesOf, titleOf } from "../jobs/jobWords";
 import Photo from "../photos/Photo";
 import { DueLabel, Row, Text, Touchable } from "../shared";
 import CaseCheckbox from "./CaseCheckbox";
@@ -25,10 +25,10 @@ function CaseCard({ defect, selected, onToggle, onOpen }) {
               {placeOf(defect)}
               <Text variant="small" tone="muted">{` · ${caseNameOf(defect)}`}</Text>
             </Text>
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" preview={titleLinesOf(defect)}>
               {titleOf(defect)}
             </Text>
-            <Text variant="small" tone="muted" numberOfLines={1}>
+            <Text variant="small" tone="muted" preview={1}>
               {aboutOf(defect)}
             </Text>
           </View>

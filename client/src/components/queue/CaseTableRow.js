@@ -15,16 +15,16 @@ import CaseCheckbox from "./CaseCheckbox";
 import CaseChips from "./CaseChips";
 import { aboutOf, comingVisitOf } from "./queueWords";
 
-function Lines({ first, second, variant = "small" }) {
+function Lines({ first, second, variant = "small", notes }) {
   return (
     <View style={styles.lines}>
       {first ? (
-        <Text variant={variant} numberOfLines={2}>
+        <Text variant={variant} preview={notes && 2}>
           {first}
         </Text>
       ) : null}
       {second ? (
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text variant="caption" tone="muted" preview={notes && 1}>
           {second}
         </Text>
       ) : null}
@@ -44,7 +44,7 @@ const COLUMNS = [
     cell: (defect) => (
       <Row gap="md">
         <Photo photo={defect.photos[0]} size={TOUCH} style={styles.photo} />
-        <Lines variant="label" first={titleOf(defect)} second={aboutOf(defect)} />
+        <Lines notes variant="label" first={titleOf(defect)} second={aboutOf(defect)} />
       </Row>
     ),
   },

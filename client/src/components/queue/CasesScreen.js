@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useMembership } from "../../context/SessionContext";
 import useCaseSelection from "../../hooks/useCaseSelection";
 import useQueue from "../../hooks/useQueue";
+import { useFontScale } from "../../services/styles/textSize";
 import { spacing, widths } from "../../services/styles/tokens";
 import { chosenIn, kindsMatching, LOCAL_FILTERS } from "../../utils/queueFilters";
 import inDevelopment from "../setup/inDevelopment";
@@ -37,7 +38,7 @@ function NoCases({ filtered, onClear }) {
 }
 
 function Queue({ site, route, navigation }) {
-  const asTable = useWindowDimensions().width >= widths.table;
+  const asTable = useWindowDimensions().width >= widths.table * useFontScale();
   const chosen = chosenIn(route.params);
   const queue = useQueue(site.developmentId, chosen);
   const selection = useCaseSelection(queue);

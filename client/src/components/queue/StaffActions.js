@@ -14,6 +14,7 @@ export default function StaffActions({ defect }) {
       <ActionButtons
         actions={actionsFor([defect]).filter((action) => action !== "correct")}
         leading={likeliestAction([defect])}
+        quiet={["done", "closed"].includes(defect.status) ? undefined : "reopen"}
         onPress={(action) => begin(action, { defect })}
       />
       {dialogs}

@@ -38,7 +38,7 @@ export default function CalendarDay({ day, caption, today, onPress, ...state }) 
           <Text
             variant="caption"
             center
-            numberOfLines={2}
+            preview={state.holiday ? 2 : undefined}
             maxFontSizeMultiplier={1.2}
             style={[styles.caption, { color }]}
           >

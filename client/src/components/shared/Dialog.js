@@ -1,12 +1,35 @@
 // A dialog over the screen. A tap outside it does nothing unless `dismissOutside` is set,
 // so that typed text is not lost by accident.
 
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { createContext, use, useEffect, useState } from "react";
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, shadows, spacing, widths } from "../../services/styles/tokens";
 import IconButton from "./IconButton";
 import Row from "./Row";
 import Text from "./Text";
+
+// A browser draws a dialog beside the one that opened it, which screen readers must then skip.
+const CoverLower = createContext(null);
+
+function useCovered(visible) {
+  const [covered, setCovered] = useState(false);
+  const coverLower = use(CoverLower);
+  useEffect(() => {
+    if (!visible || !coverLower || Platform.OS !== "web") return;
+    coverLower(true);
+    return () => coverLower(false);
+  }, [visible, coverLower]);
+  return [covered, setCovered];
+}
 
 export default function Dialog({
   visible,
@@ -18,7 +41,10 @@ export default function Dialog({
   children,
 }) {
   const { top, bottom } = useSafeAreaInsets();
+  const [covered, setCovered] = useCovered(visible);
   if (!visible) return null;
+
+  const body = <CoverLower value={setCovered}>{children}</CoverLower>;
 
   return (
     <Modal
@@ -26,6 +52,7 @@ export default function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={covered}
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -39,10 +66,10 @@ export default function Dialog({
             </Row>
             {scroll ? (
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
+                {body}
               </ScrollView>
             ) : (
-              <View style={[styles.body, styles.fixedBody]}>{children}</View>
+              <View style={[styles.body, styles.fixedBody]}>{body}</View>
             )}
             {actions ? (
               <Row wrap style={styles.actions}>

@@ -2,6 +2,7 @@
 
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
+import { scalable } from "../../services/styles/textSize";
 import { colors, spacing, typeScale } from "../../services/styles/tokens";
 import { boxStyle } from "./Field";
 
@@ -46,7 +47,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
     fontFamily: typeScale.body.fontFamily,
-    fontSize: typeScale.body.fontSize,
+    ...scalable({ fontSize: typeScale.body.fontSize }),
     color: colors.text,
     // The box shows the focus, so the browser's own ring is not drawn inside it.
     outlineStyle: "solid",

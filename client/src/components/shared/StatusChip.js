@@ -1,6 +1,8 @@
 // A defect's status.
 
 import { STATUS_LABELS } from "handover-rules/defectTerms";
+import { StyleSheet } from "react-native";
+import { colors } from "../../services/styles/tokens";
 import Chip from "./Chip";
 
 export const STATUS_TONES = {
@@ -13,5 +15,16 @@ export const STATUS_TONES = {
 };
 
 export default function StatusChip({ status }) {
-  return <Chip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+  // Emerald is close to Assigned's teal, so Closed differs in shape too.
+  const closed = status === "closed" && { icon: "check", style: styles.outlined };
+  return <Chip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} {...closed} />;
 }
+
+const styles = StyleSheet.create({
+  outlined: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.success[600],
+    paddingVertical: 3,
+  },
+});

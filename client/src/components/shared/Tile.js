@@ -1,12 +1,13 @@
 // A large figure over a small label, under a coloured edge. Tiles share a wrapping Row.
 
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useFontScale } from "../../services/styles/textSize";
 import { spacing, tones } from "../../services/styles/tokens";
 import Card from "./Card";
 import Text from "./Text";
 
 export default function Tile({ label, value, detail, tone = "primary", onPress, style }) {
-  const flexBasis = 140 * useWindowDimensions().fontScale;
+  const flexBasis = 140 * useFontScale();
   const figure = typeof value === "number" ? value.toLocaleString("en-SG") : value;
   return (
     <Card

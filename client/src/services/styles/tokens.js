@@ -52,4 +52,7 @@ export const shadows = {
 /** The least width and height of anything that can be tapped. */
 export const TOUCH = 44;
 
+/** Past this font scale, what stood side by side on a phone is stacked. */
+export const LARGE_TEXT = 1.2;
+
 export const widths = { form: 460, readable: 720, desk: 900, table: 1100, wide: 1280 };
