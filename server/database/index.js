@@ -5,6 +5,7 @@ const { Sequelize } = require("sequelize");
 const { settings } = require("../config/settings");
 const defineModels = require("../models");
 const { migrate } = require("./migrate");
+const plannerSettings = require("./plannerSettings");
 const transactionScope = require("./transactionScope");
 
 Sequelize.useCLS(transactionScope);
@@ -12,7 +13,11 @@ Sequelize.useCLS(transactionScope);
 const SHARED_OPTIONS = { logging: false, define: { underscored: true, timestamps: false } };
 const POSTGRES_OPTIONS = {
   pool: { max: 10, acquire: 15_000 },
-  dialectOptions: { connectionTimeoutMillis: 5000, keepAlive: true, options: "-c jit=off" },
+  dialectOptions: {
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    options: plannerSettings.join(" "),
+  },
 };
 
 function withCamelCaseKeys(rows) {

@@ -165,10 +165,9 @@ exports.up = (run) =>
       d.masked_common_area AS common_area, d.level, d.masked_room AS room,
       d.masked_note AS location_note, d.masked_category AS category, d.masked_item AS item,
       d.status, d.round, d.target_date, d.visit_at,
-      (SELECT coalesce(json_agg(
-          json_build_object('storageKey', p.storage_key, 'phase', p.phase, 'round', p.round)
-          ORDER BY p.round, p.phase DESC, p.position), '[]')
-        FROM photos p
-        WHERE p.defect_id = d.id AND NOT p.withheld AND p.removed_at IS NULL) AS photos
+      (SELECT coalesce(json_agg(photo), '[]') FROM (
+        SELECT storage_key AS "storageKey", phase, round FROM photos
+        WHERE defect_id = d.id AND NOT withheld AND removed_at IS NULL
+        ORDER BY round, phase DESC, position) photo) AS photos
     FROM defects d JOIN developments site ON site.id = d.development_id;
   `);

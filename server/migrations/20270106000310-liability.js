@@ -14,7 +14,7 @@ exports.up = (run) =>
 
     CREATE FUNCTION flag_new_defect() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN
-      NEW.after_liability := NEW.after_liability OR is_after_liability(NEW);
+      NEW.after_liability := is_after_liability(NEW);
       RETURN NEW;
     END $$;
     CREATE TRIGGER liability BEFORE INSERT ON defects

@@ -2,12 +2,19 @@
 
 const db = require("../../database");
 
+// Counts read the indexes alone, which is quick only while few rows await a vacuum.
+const CHANGED_TABLES = `
+  SELECT s.relname FROM pg_stat_user_tables s JOIN pg_class c ON c.oid = s.relid
+  WHERE c.reltuples < 0 OR s.n_dead_tup + s.n_ins_since_vacuum > 50 + c.reltuples / 100`;
+
 async function run() {
   if (!db.embedded) return;
+  await db.rows("SELECT pg_stat_force_next_flush()");
   // A table at a time, so that requests get their turns in between.
-  const tables = await db.rows("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
-  for (const { tablename } of tables) await db.rows(`VACUUM ANALYZE "${tablename}"`);
+  for (const { relname } of await db.rows(CHANGED_TABLES)) {
+    await db.rows(`VACUUM ANALYZE "${relname}"`);
+  }
   await db.rows("CHECKPOINT");
 }
 
-module.exports = { name: "embeddedUpkeep", schedule: "17 * * * *", run };
+module.exports = { name: "embeddedUpkeep", schedule: "*/5 * * * *", run };

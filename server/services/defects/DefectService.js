@@ -27,19 +27,16 @@ const FIELDS = `${KEY}, d.is_common, d.unit_id, d.unit_ref, d.common_area, d.lev
   (SELECT coalesce(company_name, display_name) FROM users WHERE id = d.contractor_id)
     AS contractor_name`;
 
-const PHOTOS = `(
-  SELECT json_agg(json_build_object(
-      'storageKey', storage_key, 'phase', phase, 'round', round, 'withheld', withheld)
-    ORDER BY round, phase DESC, position)
-  FROM photos WHERE defect_id = d.id AND removed_at IS NULL) AS photos`;
+const PHOTOS = `(SELECT json_agg(photo) FROM (
+  SELECT storage_key AS "storageKey", phase, round, withheld FROM photos
+  WHERE defect_id = d.id AND removed_at IS NULL
+  ORDER BY round, phase DESC, position) photo) AS photos`;
 
-const TIMELINE = `(
-  SELECT json_agg(json_build_object(
-      'id', a.id, 'action', a.action, 'fromStatus', a.from_status, 'toStatus', a.to_status,
-      'round', a.round, 'note', a.note, 'detail', a.detail, 'at', a.at, 'actorRole', a.actor_role,
-      'actorId', a.actor_id, 'actorName', (SELECT display_name FROM users WHERE id = a.actor_id))
-    ORDER BY a.seq)
-  FROM audit_entries a WHERE a.defect_id = d.id) AS timeline`;
+const TIMELINE = `(SELECT json_agg(entry) FROM (
+  SELECT id, action, from_status AS "fromStatus", to_status AS "toStatus", round, note, detail, at,
+    actor_role AS "actorRole", actor_id AS "actorId",
+    (SELECT display_name FROM users WHERE id = actor_id) AS "actorName"
+  FROM audit_entries WHERE defect_id = d.id ORDER BY seq) entry) AS timeline`;
 
 async function readPage(fields, caller, { limit, cursor, ...filters }) {
   const where = matching(caller, filters);

@@ -44,7 +44,7 @@ class UnitService {
       refuseBadLines(problems);
       return insert(developmentId, records);
     });
-    // The embedded database would otherwise plan for an empty table until its hourly upkeep.
+    // The embedded database would otherwise plan for an empty table until its next upkeep.
     await db.rows("ANALYZE units");
     return units;
   }
