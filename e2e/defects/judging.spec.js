@@ -102,7 +102,7 @@ test("a double tap on Confirm fixed leaves the next repair alone", async ({ page
 
   await button(page, "Confirm fixed: Case 1").dblclick({ delay: 80 });
   await reaches(site, first, { status: "closed" });
-  await expect(shown(page, "1 repair to check")).toBeVisible();
+  await expect(shown(page, "1 repair to confirm")).toBeVisible();
   await expect.poll(() => next.boundingBox()).toEqual(place);
   expect((await reread(site, second)).status).toBe("done");
 });

@@ -79,7 +79,7 @@ test("axe finds nothing serious on the owner's screens, or on a case for staff",
   for (const [reader, path, text] of [
     [page, "/home", "1 repair to confirm"],
     [page, "/defects", "2 days left"],
-    [page, "/to-confirm", "1 repair to check"],
+    [page, "/to-confirm", "1 repair to confirm"],
     [page, `/cases/${id}`, "Work marked done"],
     [page, `/cases/${id}/contractor-view`, "Under the sink"],
     [desk, `/cases/${id}`, "Work marked done"],

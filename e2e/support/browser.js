@@ -34,14 +34,25 @@ async function pickPhotos(page, photos, trigger = button(page, "Choose photos"))
   );
 }
 
-/** Fails if axe finds anything serious or critical on the screen. */
-async function expectAccessible(page) {
-  await page.evaluate(axe.source);
+/** What axe finds serious or critical on the screen. */
+async function seriousFaults(page) {
+  if (!(await page.evaluate(() => Boolean(window.axe)))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ["violations"] }));
-  const serious = violations
+  return violations
     .filter(({ impact }) => ["serious", "critical"].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
-  expect(serious).toEqual([]);
 }
 
-module.exports = { PHONE, DESK, signIn, button, openTab, shown, pickPhotos, expectAccessible };
+const expectAccessible = async (page) => expect(await seriousFaults(page)).toEqual([]);
+
+module.exports = {
+  PHONE,
+  DESK,
+  signIn,
+  button,
+  openTab,
+  shown,
+  pickPhotos,
+  seriousFaults,
+  expectAccessible,
+};

@@ -28,8 +28,11 @@ function outputWhenReady(child) {
   });
 }
 
-/** Starts a server on a free port with an empty data folder. `settings` are its environment. */
-async function startServer(settings = {}) {
+/**
+ * Starts a server on a free port with an empty data folder. `settings` are its environment, and
+ * `command` is what `handover` is run with.
+ */
+async function startServer(settings = {}, command = ["start"]) {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), "handover-"));
   const env = {
     ...process.env,
@@ -46,7 +49,7 @@ async function startServer(settings = {}) {
 
     /** After `halt`, comes back on the same port and data. */
     async resume() {
-      child = spawn(process.execPath, [HANDOVER, "start"], { env });
+      child = spawn(process.execPath, [HANDOVER, ...command], { env });
       child.stderr.pipe(process.stderr);
       const output = await outputWhenReady(child);
       server.url = output.match(READY)[1];

@@ -135,13 +135,13 @@ test("several repairs are confirmed at once, offline, and the rest are left", as
   const defects = [];
   for (let count = 0; count < 3; count += 1) defects.push(await site.lodge({ status: "done" }));
   await world.openApp(site.owner, "/to-confirm");
-  await screen.findByText("3 repairs to check");
+  await screen.findByText("3 repairs to confirm");
   await goOffline();
   await press("Select all", "checkbox");
   await press("Select Case 2", "checkbox");
   await press("Confirm 2 selected");
   await press("Yes, confirm");
-  await screen.findByText("1 repair to check");
+  await screen.findByText("1 repair to confirm");
 
   await goOnline();
   await reaches(site, defects[0], { status: "closed" });

@@ -47,12 +47,19 @@ const RANKS = [({ unsent }) => unsent, isToConfirm, isOpen, () => true];
 const rankOf = (defect) => RANKS.findIndex((holds) => holds(defect));
 const dueOf = ({ targetDate }) => Date.parse(targetDate) || 0;
 
-/** A heading `{ id, area, defects }` for each room, and then its defects, most pressing first. */
+const isFinished = (room) => room.defects.every(({ status }) => status === "closed");
+
+/**
+ * A heading `{ id, area, defects }` for each room, and then its defects, most pressing first.
+ * Rooms with nothing open come last.
+ */
 export const rowsByRoom = (defects) =>
-  groupByArea(defects).flatMap((room) => [
-    { id: `room:${room.area}`, ...room },
-    ...room.defects.sort((a, b) => rankOf(a) - rankOf(b) || dueOf(a) - dueOf(b)),
-  ]);
+  groupByArea(defects)
+    .sort((a, b) => isFinished(a) - isFinished(b))
+    .flatMap((room) => [
+      { id: `room:${room.area}`, ...room },
+      ...room.defects.sort((a, b) => rankOf(a) - rankOf(b) || dueOf(a) - dueOf(b)),
+    ]);
 
 /** The defects of the soonest contractor's visit, today's included. */
 export function nextVisitOf(defects, today) {

@@ -59,7 +59,7 @@ function ToConfirmScreen({ membership, navigation }) {
   const header = repairs.length > 0 && (
     <Row wrap between>
       <Text variant="strong" aria-live="polite">
-        {countOf(waiting.length, "repair")} to check
+        {countOf(waiting.length, "repair")} to confirm
       </Text>
       <Checkbox
         label="Select all"

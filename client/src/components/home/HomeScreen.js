@@ -35,9 +35,9 @@ function HomeScreen({ membership }) {
     <Screen onRefresh={refresh}>
       <UnitCard membership={membership} counts={counts} />
       <NeedsYouCard counts={counts} />
+      <NextAppointmentCard membership={membership} />
       <NextVisitCard defects={defects} today={today} />
       <QueryState query={query}>{() => <DefectTiles counts={counts} />}</QueryState>
-      <NextAppointmentCard membership={membership} />
       <LiabilityNotice endsOn={membership.liabilityEndsOn} today={today} />
       <HandoverChecklistCard membership={membership} />
       <OtherUnitsCard />

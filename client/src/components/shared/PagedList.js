@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import usePullToRefresh from "../../hooks/usePullToRefresh";
 import { spacing } from "../../services/styles/tokens";
 import ErrorNotice from "./ErrorNotice";
+import ListCell from "./ListCell";
 import Loading from "./Loading";
 import QueryState from "./QueryState";
 import { columnStyle } from "./Screen";
@@ -15,6 +16,11 @@ const idOf = (item) => item.id;
 
 // Lists here are sorted by urgency, so a row that arrives at the top should be seen.
 const STAY_AT_TOP = { disabled: true };
+
+// Each batch of first rows costs a layout, and the default is two rows.
+const FIRST_ROWS = { initialDrawBatchSize: 5 };
+// The phones' default. A browser's is twice that, which doubles the work of a change of filter.
+const DRAW_DISTANCE = 250;
 
 export default function PagedList({
   query,
@@ -37,6 +43,7 @@ export default function PagedList({
     <ListFrame>
       <FlashList
         data={items}
+        CellRendererComponent={ListCell}
         keyExtractor={idOf}
         renderItem={(info) => (
           <View style={[column, { paddingBottom: gap }]}>{renderItem(info)}</View>
@@ -59,6 +66,8 @@ export default function PagedList({
         onEndReachedThreshold={1.5}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_AT_TOP}
+        overrideProps={FIRST_ROWS}
+        drawDistance={DRAW_DISTANCE}
         {...pull}
         {...props}
       />
