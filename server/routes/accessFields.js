@@ -21,14 +21,17 @@ const newPassword = z.string().check(obeying(passwordProblem));
 
 const encoded = z.string().max(20_000);
 
-/** What an authenticator answers, on making a passkey or on signing in with one. */
+/**
+ * What an authenticator answers, on making a passkey or on signing in with one. The phone apps give
+ * null for a part that a browser leaves out.
+ */
 const passkey = z.object({
   id: encoded,
   rawId: encoded,
   type: z.literal("public-key"),
   response: z.object({
     clientDataJSON: encoded,
-    attestationObject: encoded.optional(),
+    attestationObject: encoded.nullish(),
     authenticatorData: encoded.nullish(),
     signature: encoded.optional(),
   }),

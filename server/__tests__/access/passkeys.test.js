@@ -104,3 +104,19 @@ test("the phone apps are vouched for, and the Android app may sign in", async ()
   const origin = `android:apk-key-hash:${Buffer.alloc(32, 0xab).toString("base64url")}`;
   await signInWith(await signed(device, origin)).expect(200);
 });
+
+test("a phone's answers are taken, with null for each part that it has not", async () => {
+  const fromPhone = (passkey, absent) => ({
+    ...passkey,
+    authenticatorAttachment: null,
+    clientExtensionResults: null,
+    response: { ...absent, ...passkey.response },
+  });
+  const phone = authenticator();
+  const made = phone.create(await optionsFrom(owner.post("/me/passkey-options")));
+  const passkey = fromPhone(made, { authenticatorData: null, transports: null, publicKey: null });
+  await owner.post("/me/passkeys", { passkey }).expect(201);
+
+  const answer = fromPhone(await signed(phone), { attestationObject: null, userHandle: null });
+  expect((await signInWith(answer).expect(200)).body.user.id).toBe(user.id);
+});
