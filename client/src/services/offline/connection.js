@@ -6,11 +6,18 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { absoluteUrl } from "../api/http";
 
+// Android calls a network without internet unreachable whatever NetInfo's settings, and
+// NetInfo keeps quiet about a probe that ends as the one before it did.
+async function serverIsUp({ status }) {
+  if (status === 200) noteServerAnswered();
+  return status === 200;
+}
+
 export function watchConnection() {
   // Left alone, NetInfo would ask Google, and a site office may have our server but no internet.
   NetInfo.configure({
     reachabilityUrl: absoluteUrl("/api/v1/health"),
-    reachabilityTest: async (response) => response.status === 200,
+    reachabilityTest: serverIsUp,
     useNativeReachability: false,
     shouldFetchWiFiSSID: false,
   });
