@@ -6,8 +6,10 @@ import {
 } from "../../src/services/device/camera";
 import { openFolder } from "../../src/services/device/files";
 import { withLock } from "../../src/services/device/tabs";
+import { keepOnlyPhotos, trimPhotoCache } from "../../src/services/offline/photoCache";
 import { camera, imagePicker, picture } from "../support/fakeCamera";
 import {
+  Directory,
   downloads,
   emptySystemCache,
   File,
@@ -93,6 +95,33 @@ describe("a folder", () => {
     await folder.download("a.jpg", "a-url");
     expect(await folder.readText("a.jpg")).toBe("whole");
     expect(files.size).toBe(1);
+  });
+});
+
+describe("the photo cache", () => {
+  const folder = openFolder("cached-photos");
+
+  async function cache(keys, megabytes) {
+    for (const [savedAt, key] of keys.entries()) {
+      await folder.writeText(`full-${key}.jpg`, "");
+      const bytes = { length: megabytes * 1024 * 1024 };
+      files.set(await folder.uriOf(`full-${key}.jpg`), { bytes, savedAt });
+    }
+  }
+
+  test("is tidied without looking at each file while it is within its limit", async () => {
+    const list = jest.spyOn(Directory.prototype, "list");
+    await cache(["a", "b", "c"], 160);
+    await trimPhotoCache();
+    await keepOnlyPhotos(["a", "c"]);
+    expect(await folder.names()).toEqual(["full-a.jpg", "full-c.jpg"]);
+    expect(list).not.toHaveBeenCalled();
+  });
+
+  test("drops its oldest photos once past its limit, and leaves room", async () => {
+    await cache(["a", "b", "c", "d"], 160);
+    await trimPhotoCache();
+    expect(await folder.names()).toEqual(["full-c.jpg", "full-d.jpg"]);
   });
 });
 

@@ -111,7 +111,15 @@ export class Directory {
     folders.add(this.uri);
   }
 
-  list = () => namesIn(this.uri).map((name) => new File(this, name));
+  get size() {
+    return namesIn(this.uri).reduce((total, name) => total + new File(this, name).size, 0);
+  }
+
+  info = () => ({ files: namesIn(this.uri) });
+
+  list() {
+    return namesIn(this.uri).map((name) => new File(this, name));
+  }
 
   delete() {
     must(folders.delete(this.uri), `No such folder: ${this.uri}`);

@@ -41,11 +41,11 @@ export function openFolder(folderName) {
 
     remove: async (name) => existing(name)?.delete(),
 
-    names: async () =>
-      directory()
-        .list()
-        .map((file) => file.name),
+    names: async () => directory().info().files,
 
+    bytes: async () => directory().size,
+
+    /** Slow for thousands of files: the library parses each one's address, with the screen held. */
     list: async () =>
       directory()
         .list()

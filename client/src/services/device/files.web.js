@@ -1,6 +1,6 @@
 // Lasting folders of files in a browser: one IndexedDB database a folder.
 
-import { clear, createStore, del, entries, get, keys, set } from "idb-keyval";
+import { clear, createStore, del, entries, get, keys, set, values } from "idb-keyval";
 
 export function openFolder(folderName) {
   const store = createStore(folderName, "files");
@@ -44,6 +44,8 @@ export function openFolder(folderName) {
     },
 
     names: () => keys(store),
+
+    bytes: async () => (await values(store)).reduce((total, { blob }) => total + blob.size, 0),
 
     list: async () =>
       (await entries(store)).map(([name, { blob, savedAt }]) => ({

@@ -8,6 +8,7 @@ import { openFolder } from "../device/files";
 import { unsentPhotos } from "./storedPhotos";
 
 const MAX_BYTES = 500 * 1024 * 1024;
+const BYTES_AFTER_TRIM = 0.8 * MAX_BYTES;
 const PREFETCHES_AT_ONCE = 3;
 const THUMBNAILS_AT_ONCE = 4;
 const LINKS = { thumbnail: "thumbnailUrl", full: "url" };
@@ -117,11 +118,12 @@ export async function keepOnlyPhotos(storageKeys) {
   await dropFiles(known.filter((name) => !kept.has(name)));
 }
 
-/** Drops the oldest photos beyond the size limit. */
+/** Once past the size limit, drops enough of the oldest photos that it is seldom needed. */
 export async function trimPhotoCache() {
+  if ((await folder.bytes()) <= MAX_BYTES) return;
   const newestFirst = (await folder.list()).sort((a, b) => b.savedAt - a.savedAt);
   let total = 0;
-  const beyond = newestFirst.filter(({ bytes }) => (total += bytes) > MAX_BYTES);
+  const beyond = newestFirst.filter(({ bytes }) => (total += bytes) > BYTES_AFTER_TRIM);
   await dropFiles(beyond.map(({ name }) => name));
 }
 
