@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { printPdf } from "../../src/services/device/print";
@@ -6,11 +6,10 @@ import { printPdf } from "../../src/services/device/print";
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
-printToFileAsync.mockImplementation(async ({ html }) => {
-  const file = new File(Paths.cache, "1f0c.pdf");
-  file.write(`PDF of ${html}`);
-  return { uri: file.uri };
-});
+printToFileAsync.mockImplementation(async ({ html, base64 }) => ({
+  uri: "file:///outside-the-app/1f0c.pdf",
+  base64: base64 ? btoa(`PDF of ${html}`) : null,
+}));
 
 test("a page is printed on A4 and shared as a named PDF, also the second time", async () => {
   await printPdf({ html: "last week's", filename: "sign-off.pdf" });

@@ -1,4 +1,4 @@
-// Reads a file that the document picker has copied to the phone's cache.
+// Reads a file that was chosen in the document picker.
 
 import { File } from "expo-file-system";
 

@@ -15,9 +15,9 @@ const PAPER = {
 };
 
 export async function printPdf({ html, filename }) {
-  const { uri } = await printToFileAsync({ html, ...PAPER });
-  // The printer gives its file a random name, which is what the recipient would see.
+  // The printer's own file has a random name, and in Expo Go on Android the app may not open it.
+  const { base64 } = await printToFileAsync({ html, ...PAPER, base64: true });
   const named = new File(Paths.cache, filename);
-  await new File(uri).move(named, { overwrite: true });
+  named.write(base64, { encoding: "base64" });
   await shareFile(named.uri, "application/pdf");
 }
