@@ -33,8 +33,13 @@ export default function AppNavigator() {
             {() => <RoleTabs tabs={tabs} />}
           </Stack.Screen>
         )}
-        {stack.map(({ name, component, title }) => (
-          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        {stack.map(({ name, component, title, gestureEnabled }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title, gestureEnabled }}
+          />
         ))}
         {access.map(({ name, component, title }) => (
           <Stack.Screen

@@ -20,9 +20,13 @@ export const BOOKING_SCREENS = {
   BookSlot: both(BookSlotScreen, "Book", "book"),
   Bookings: staff(BookingsScreen, "Bookings", "bookings"),
   UnitHandover: staff(UnitHandoverScreen, "Unit handover", "units/:unitId"),
-  SlotTemplates: staff(SlotTemplatesScreen, "Slot templates", "setup/slots"),
+  SlotTemplates: staff(SlotTemplatesScreen, "Weekly slots", "setup/slots"),
   Holidays: staff(HolidaysScreen, "Holidays", "setup/holidays"),
-  InspectionRun: staff(InspectionRunScreen, "Joint inspection", "units/:unitId/inspection"),
+  InspectionRun: {
+    ...staff(InspectionRunScreen, "Joint inspection", "units/:unitId/inspection"),
+    // From iOS 26 a swipe to the right goes back from anywhere, the signature pad included.
+    gestureEnabled: false,
+  },
   SignOff: both(SignOffScreen, "Sign-off record", "sign-offs/:id"),
   Report: both(ReportScreen, "Sign-off report", "report"),
 };

@@ -2,6 +2,7 @@
 
 import { getStateFromPath } from "@react-navigation/native";
 import { createURL } from "expo-linking";
+import { Linking } from "react-native";
 import { SERVER_URL } from "../services/api/serverUrl";
 import { getSession } from "../services/session/sessionStore";
 
@@ -22,7 +23,13 @@ export function linksFor(paths) {
   }
 
   return {
-    linking: { prefixes: [createURL("/"), SERVER_URL], config: paths, getStateFromPath: follow },
+    linking: {
+      prefixes: [createURL("/"), SERVER_URL],
+      config: paths,
+      getStateFromPath: follow,
+      // The navigator's own gives up after 150 ms, and a cold start can take longer.
+      getInitialURL: () => Linking.getInitialURL(),
+    },
     // The link that launched the app is followed once, not again at each sign-in or sign-out.
     initialState: atLaunch ? undefined : wanted || { routes: [{ name: paths.initialRouteName }] },
   };
