@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../../services/styles/tokens";
 import { photoId } from "../../utils/photoId";
 import { IconButton, Row, Text } from "../shared";
+import { ORIENTATIONS } from "../shared/Dialog";
 import Photo from "./Photo";
 
 const PHASES = { before: "Before", after: "After" };
@@ -23,6 +24,11 @@ function Viewer({ photos, firstIndex, onClose }) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const index = Math.min(chosen, photos.length - 1);
+  const clearOfEdges = {
+    paddingTop: insets.top + spacing.sm,
+    paddingLeft: insets.left + spacing.sm,
+    paddingRight: insets.right + spacing.sm,
+  };
 
   function step(by) {
     gallery.current.setIndex(index + by);
@@ -55,7 +61,7 @@ function Viewer({ photos, firstIndex, onClose }) {
           />
         )}
       />
-      <Row style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
+      <Row style={[styles.bar, clearOfEdges]}>
         <Text variant="strong" tone="inverse" aria-live="polite" style={styles.caption}>
           {captionOf(photos[index], index, photos.length)}
         </Text>
@@ -88,6 +94,7 @@ export default function GalleryModal({ photos, index, onClose }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       aria-label="Photos"
       onRequestClose={onClose}
     >

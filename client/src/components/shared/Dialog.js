@@ -17,6 +17,9 @@ import IconButton from "./IconButton";
 import Row from "./Row";
 import Text from "./Text";
 
+/** Without these, a modal turns an iPhone that is on its side upright. */
+export const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"];
+
 // A browser draws a dialog beside the one that opened it, which screen readers must then skip.
 const CoverLower = createContext(null);
 
@@ -51,6 +54,7 @@ export default function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       aria-label={title}
       aria-hidden={covered}
       onRequestClose={onDismiss}

@@ -17,6 +17,8 @@ export default function InputBox({
   ...props
 }) {
   const [focused, setFocused] = useState(false);
+  // iOS brings a field above the keyboard only if the field does not scroll, so a note grows.
+  const scrolls = !props.multiline || Boolean(props.numberOfLines);
   return (
     <View style={[boxStyle({ error, focused }), after && styles.withButton, style]}>
       {before}
@@ -31,7 +33,13 @@ export default function InputBox({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline, inputStyle]}
+        scrollEnabled={scrolls}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          scrolls && styles.bounded,
+          inputStyle,
+        ]}
         {...props}
       />
       {after}
@@ -53,5 +61,6 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, maxHeight: 280, textAlignVertical: "top" },
+  multiline: { minHeight: 96, textAlignVertical: "top" },
+  bounded: { maxHeight: 280 },
 });

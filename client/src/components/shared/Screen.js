@@ -20,7 +20,10 @@ export default function Screen({
 }) {
   const pull = usePullToRefresh(onRefresh);
   const insets = useSafeAreaInsets();
-  const aboveTabBar = use(BottomTabBarHeightContext) > 0;
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const aboveTabBar = tabBarHeight > 0;
+  const besideRail = tabBarHeight === 0;
+  const sides = { paddingLeft: besideRail ? 0 : insets.left, paddingRight: insets.right };
 
   // KeyboardAvoidingView measures from its parent, so it must be told how tall the header is.
   const frame = useRef(null);
@@ -37,7 +40,11 @@ export default function Screen({
         { paddingBottom: aboveTabBar ? 0 : insets.bottom },
       ]}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.page}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={top}
+        style={[styles.page, sides]}
+      >
         {scroll ? (
           <ScrollView
             ref={scrollRef}
