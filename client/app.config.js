@@ -44,6 +44,10 @@ module.exports = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // The share sheet's "Save Image" needs this.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: "Handover can save an unsent photo to your library.",
+    },
     ...(associated && {
       associatedDomains: [`applinks:${server.hostname}`, `webcredentials:${server.hostname}`],
     }),

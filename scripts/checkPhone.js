@@ -72,7 +72,12 @@ function prebuild(name, extraFiles = {}) {
 function checkPlainProjects() {
   const project = prebuild("plain");
   project.expect("ios/Handover/Info.plist", {
-    has: ["photograph defects", "choose photos of defects", "<string>handover</string>"],
+    has: [
+      "photograph defects",
+      "choose photos of defects",
+      "save an unsent photo",
+      "<string>handover</string>",
+    ],
     lacks: ["NSMicrophoneUsageDescription", "NSFaceIDUsageDescription"],
   });
   project.expect("ios/Handover/Handover.entitlements", {
