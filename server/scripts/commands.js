@@ -8,6 +8,7 @@ const db = require("../database");
 const serve = require("../serve");
 const OperatorInviteService = require("../services/access/OperatorInviteService");
 const { listenForCommands, askServer } = require("./controlSocket");
+const fillApart = require("./fillApart");
 const tasks = require("./tasks");
 
 const BUSY_WAIT_MS = 30_000;
@@ -45,19 +46,32 @@ async function perform(name, input) {
   }
 }
 
+async function start() {
+  await db.open();
+  await serveUntilStopped();
+}
+
+async function demo({ fillOnly, ...size }) {
+  if (fillOnly || settings.inMemory) {
+    console.log(await perform("demo", { ...size, password: settings.demoPassword }));
+    if (!fillOnly) await serveUntilStopped();
+  } else if (await fillApart(size)) {
+    await start().catch((error) => {
+      if (error.code !== "DATA_DIR_IN_USE") throw error;
+      console.log("The server that is already running serves it.");
+    });
+  } else {
+    process.exitCode = 1;
+  }
+}
+
 module.exports = async function runCommand({ name, input }) {
   logger.level = loadSettings().logLevel;
-  const serves = name === "start" || name === "demo";
-  if (settings.inMemory && !serves) {
-    throw new Error("An in-memory database is only for the start and demo commands.");
-  }
   try {
-    if (name === "start") await db.open();
-    else if (name === "demo")
-      console.log(await perform(name, { ...input, password: settings.demoPassword }));
+    if (name === "start") await start();
+    else if (name === "demo") await demo(input);
+    else if (settings.inMemory) throw new Error("A database in memory has nothing to work on.");
     else console.log(await perform(name, input));
-    // A demo that a running server filled has nothing left to serve.
-    if (serves && db.sequelize) await serveUntilStopped();
   } finally {
     await db.close();
   }

@@ -3,7 +3,6 @@
 const path = require("node:path");
 const { parseArgs } = require("node:util");
 const { emailProblem } = require("../../rules/inputs");
-const { LIMITS } = require("../../rules/limits");
 
 const USAGE = `Usage: handover COMMAND
 
@@ -12,6 +11,7 @@ const USAGE = `Usage: handover COMMAND
     [--development NAME]            and lets it into that development
   reset-password EMAIL              Print a one-time link that sets a new password
   demo [--units N] [--defects N]    Fill an empty database with sample data, then serve
+    [--fill-only]                   or stop once it is filled
   backup FILE                       Write the database and the photos to FILE
   restore FILE                      Fill an empty database from FILE
   help                              Print this
@@ -19,6 +19,7 @@ const USAGE = `Usage: handover COMMAND
 Settings come from the environment, or from .env in the current folder:
 PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL, SMTP_URL, TRUST_PROXY, LOG_LEVEL, DEMO_PASSWORD.`;
 
+const MOST_DEMO_UNITS = 100_000;
 const MOST_DEMO_DEFECTS = 5_000_000;
 
 function positionals(args, ...names) {
@@ -41,9 +42,12 @@ function staffInvite(args) {
 
 const file = (args) => ({ file: path.resolve(positionals(args, "FILE")[0]) });
 
-function demoSize(args) {
+function demoOptions(args) {
   const count = { type: "string" };
-  const { values } = parseArgs({ args, options: { units: count, defects: count } });
+  const { values } = parseArgs({
+    args,
+    options: { units: count, defects: count, "fill-only": { type: "boolean" } },
+  });
   const within = (name, least, most) => {
     const text = values[name];
     if (text === undefined) return undefined;
@@ -51,8 +55,9 @@ function demoSize(args) {
     throw new Error(`--${name} must be a number from ${least} to ${most}.`);
   };
   return {
-    units: within("units", 1, LIMITS.unitsPerImport),
+    units: within("units", 1, MOST_DEMO_UNITS),
     defects: within("defects", 0, MOST_DEMO_DEFECTS),
+    fillOnly: values["fill-only"],
   };
 }
 
@@ -60,7 +65,7 @@ const INPUT_OF = new Map([
   ["start", (args) => void positionals(args)],
   ["invite-staff", staffInvite],
   ["reset-password", email],
-  ["demo", demoSize],
+  ["demo", demoOptions],
   ["backup", file],
   ["restore", file],
 ]);

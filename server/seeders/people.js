@@ -48,7 +48,7 @@ const CONTRACTORS = [
 
 /** The owner of the unit at `index`. The first is the one who can sign in. */
 function ownerAt(index, chance) {
-  const phone = `+65 8000 ${String(index).padStart(4, "0")}`;
+  const phone = `+65 8000 ${String(index % 10_000).padStart(4, "0")}`;
   if (index === 0) return person("owner", DEMO_EMAILS.owner, "Tan Wei Ming", { phone });
   const parts = NAME_PARTS[chance.weighted({ chinese: 7, malay: 2, indian: 1 })];
   const name = parts.map((names) => chance.pick(names.split(","))).join(" ");

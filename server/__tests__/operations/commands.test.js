@@ -29,7 +29,7 @@ test.each([
   [["launch"], {}, 1, 'There is no command "launch"'],
   [["backup"], {}, 1, "This command takes FILE"],
   [["invite-staff", "nobody"], {}, 1, "Enter an email address"],
-  [["demo", "--units", "0"], {}, 1, "--units must be a number from 1 to 10000"],
+  [["demo", "--units", "0"], {}, 1, "--units must be a number from 1 to 100000"],
   [["start"], { PORT: "eighty" }, 1, "PORT: must be a number"],
 ])("handover %j with %j exits %i", async (args, settings, exitCode, words) => {
   expect(await runHandover(args, { ...env, ...settings })).toEqual({
@@ -120,13 +120,22 @@ test("commands work with the server stopped, and sessions survive its restart", 
   expect((await site.staff.get("/developments").expect(200)).body.developments).toHaveLength(2);
 });
 
-test("demo fills, prints its sign-ins and serves", async () => {
+test.each([
+  ["in a folder", {}],
+  ["in memory", { DATABASE_URL: "memory://" }],
+])("demo %s fills, prints its sign-ins and serves", async (_, settings) => {
   const args = ["demo", "--units", "1", "--defects", "3"];
-  const demo = await startHandover(
-    { DATABASE_URL: "memory://", DATA_DIR: scratchFolder() },
-    { args },
-  );
+  const demo = await startHandover({ DATA_DIR: scratchFolder(), ...settings }, { args });
   const [, password] = /Password: (.+)/.exec(demo.output);
   const owner = await signIn(demo.origin, /owner@\S+/.exec(demo.output)[0], password);
   expect((await owner.get("/defects")).body.defects).toHaveLength(3);
+  expect(await demo.stop()).toBe(0);
+});
+
+test("demo fills an empty server that is already running", async () => {
+  const empty = { DATA_DIR: scratchFolder(), DEMO_PASSWORD: "a chosen password" };
+  const { origin } = await startHandover(empty);
+  expect((await runHandover(["demo", "--units", "2", "--defects", "0"], empty)).exitCode).toBe(0);
+  const staff = await signIn(origin, "staff@demo.example", empty.DEMO_PASSWORD);
+  expect((await staff.get("/developments")).body.developments).toHaveLength(1);
 });

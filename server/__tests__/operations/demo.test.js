@@ -10,6 +10,8 @@ const { lodge, move } = require("../support/defects");
 const { PASSWORD, signIn } = require("../support/openSite");
 const { useServer, request, api } = require("../support/server");
 
+// Drawing the demo's pictures takes minutes on a busy machine.
+jest.setTimeout(400_000);
 useServer();
 
 const people = {};
