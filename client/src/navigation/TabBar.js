@@ -2,7 +2,8 @@
 
 import { StyleSheet, View } from "react-native";
 import { AppMark, Icon, Row, Text, Touchable } from "../components/shared";
-import { colors, radius, spacing, TOUCH } from "../services/styles/tokens";
+import { useFontScale } from "../services/styles/textSize";
+import { colors, LARGE_TEXT, radius, spacing, TOUCH } from "../services/styles/tokens";
 
 /** Past this, a phone's text size would leave the bar more room than the screen. */
 const LARGEST_LABEL = 1.6;
@@ -49,6 +50,7 @@ function TabItem({ tab, selected, rail, onPress }) {
 }
 
 export default function TabBar({ tabs, rail, state, navigation, insets }) {
+  const largeText = useFontScale() > LARGE_TEXT;
   const items = tabs.map((tab, index) => (
     <TabItem
       key={tab.name}
@@ -61,7 +63,10 @@ export default function TabBar({ tabs, rail, state, navigation, insets }) {
 
   if (!rail) {
     return (
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View
+        role="tablist"
+        style={[styles.bar, largeText && styles.spaced, { paddingBottom: insets.bottom }]}
+      >
         {items}
       </View>
     );
@@ -89,6 +94,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  spaced: { columnGap: spacing.sm },
   barItem: { flexGrow: 1, alignItems: "center", gap: 2, paddingHorizontal: 2, paddingVertical: 6 },
   barIcon: { paddingHorizontal: 14, paddingVertical: spacing.xs, borderRadius: radius.pill },
   barIconSelected: { backgroundColor: colors.primary[100] },

@@ -39,7 +39,10 @@ function PeopleScreen({ site }) {
             <SearchField label="Search people" value={search} onChangeText={setSearch} />
             <FilterPills
               label="Role"
-              options={FILTERS.map((each) => ({ ...each, count: inFilter(each.value).length }))}
+              options={FILTERS.map((each) => ({
+                ...each,
+                count: query.data && inFilter(each.value).length,
+              }))}
               value={filter}
               onChange={setFilter}
             />
