@@ -1,7 +1,7 @@
 // Steps that the booking, inspection and report tests share.
 
 const { formatDay } = require("../../rules/dates");
-const { button, expect, shown } = require("../support/fixtures");
+const { button, shown } = require("../support/browser");
 
 const NINE_TO_TEN = /^9:00 am to 10:00 am/;
 
@@ -43,8 +43,8 @@ async function signAs(page, name) {
   await drawSignature(page);
 }
 
-/** Presses the report's button, and gives the HTML that the browser was then asked to print. */
-async function printedHtml(page, { timeout } = {}) {
+/** Presses the report's button, and waits until the browser is asked to print. */
+async function printReport(page, { timeout } = {}) {
   await page.evaluate(() => {
     function catchPrint({ target }) {
       if (!target.contentWindow) return;
@@ -53,13 +53,13 @@ async function printedHtml(page, { timeout } = {}) {
     document.addEventListener("load", catchPrint, true);
   });
   await button(page, "Print or save as PDF").click();
-  await expect.poll(() => page.evaluate(() => "printed" in window), { timeout }).toBe(true);
-  return page.evaluate(() => window.printed);
+  await page.waitForFunction(() => window.printed !== undefined, null, { timeout });
 }
 
 /** The printed report, open in a page of its own. */
 async function openReport(page, options) {
-  const html = await printedHtml(page, options);
+  await printReport(page, options);
+  const html = await page.evaluate(() => window.printed);
   const report = await page.context().newPage();
   await report.setContent(html);
   return report;
@@ -73,5 +73,6 @@ module.exports = {
   signaturePad,
   drawSignature,
   signAs,
+  printReport,
   openReport,
 };

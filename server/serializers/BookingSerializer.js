@@ -2,28 +2,30 @@
 
 const { BOOKING_STATUS_LABELS, KIND_LABELS } = require("../../rules/bookings");
 const { timeOf } = require("../../rules/dates");
+const pick = require("./pick");
+
+const FIELDS = [
+  "id",
+  "developmentId",
+  "slotId",
+  "unitId",
+  "unitRef",
+  "kind",
+  "status",
+  "date",
+  "startsAt",
+  "endsAt",
+  "holidayName",
+  "bookedBy",
+  "bookedByRole",
+  "createdAt",
+];
 
 class BookingSerializer {
   static CSV_COLUMNS = ["unit", "date", "time", "ends", "kind", "status", "booked by", "holiday"];
 
   static booking(booking, caller) {
-    return {
-      id: booking.id,
-      developmentId: booking.developmentId,
-      slotId: booking.slotId,
-      unitId: booking.unitId,
-      unitRef: booking.unitRef,
-      kind: booking.kind,
-      status: booking.status,
-      date: booking.date,
-      startsAt: booking.startsAt,
-      endsAt: booking.endsAt,
-      holidayName: booking.holidayName,
-      bookedBy: booking.bookedBy,
-      bookedByRole: booking.bookedByRole,
-      createdAt: booking.createdAt,
-      ...(caller.role === "staff" && { bookedByName: booking.bookedByName }),
-    };
+    return pick(booking, caller.role === "staff" ? [...FIELDS, "bookedByName"] : FIELDS);
   }
 
   static list(bookings, caller) {

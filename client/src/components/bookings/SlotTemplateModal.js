@@ -3,6 +3,7 @@
 import { KIND_LABELS } from "handover-rules/bookings";
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useBookingChange } from "../../hooks/bookingQueries";
 import useDraft from "../../hooks/useDraft";
 import { addTemplates, editTemplate, removeTemplate } from "../../services/api/slots";
@@ -56,6 +57,9 @@ export default function SlotTemplateModal({ site, kind, template, onDismiss }) {
 
   const actions = (
     <>
+      <View style={styles.refusal}>
+        <ErrorNotice error={save.error ?? remove.error} />
+      </View>
       {template ? (
         <Button variant="text" title="Remove" loading={remove.isPending} onPress={askToRemove} />
       ) : (
@@ -67,7 +71,6 @@ export default function SlotTemplateModal({ site, kind, template, onDismiss }) {
 
   return (
     <Dialog visible title={`${KIND_LABELS[kind]} slots`} onDismiss={onDismiss} actions={actions}>
-      <ErrorNotice error={save.error ?? remove.error} />
       {template ? (
         <Text variant="small" tone="muted">
           {BOOKINGS_STAND}
@@ -84,3 +87,5 @@ export default function SlotTemplateModal({ site, kind, template, onDismiss }) {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ refusal: { width: "100%" } });

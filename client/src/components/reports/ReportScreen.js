@@ -39,7 +39,13 @@ function ReportCard({ site, unitId, subject }) {
         </Notice>
       )}
       <ErrorNotice error={error} />
-      <Button icon="file-text" title={PRINT_LABEL} loading={isPending} onPress={mutate} />
+      <Button
+        icon="file-text"
+        title={PRINT_LABEL}
+        disabled={isPending}
+        loading={isPending && !progress}
+        onPress={mutate}
+      />
     </Card>
   );
 }

@@ -7,7 +7,8 @@ export async function printPdf({ html }) {
   const frame = Object.assign(document.createElement("iframe"), { srcdoc: html, tabIndex: -1 });
   frame.setAttribute("sandbox", "allow-same-origin allow-modals");
   frame.setAttribute("aria-hidden", "true");
-  frame.style.cssText = "position: fixed; width: 0; height: 0; border: 0";
+  // As wide as the paper: with no width, every letter would first be laid out on a line of its own.
+  frame.style.cssText = "position: fixed; right: 100%; width: 210mm; height: 0; border: 0";
   await new Promise((resolve) => {
     frame.addEventListener("load", resolve);
     document.body.append(frame);

@@ -34,11 +34,16 @@ const photoCell = (caption, picture) =>
 function row(defect, timezone) {
   const closed = defect.status === "closed";
   const title = defect.isCommon ? levelLabel(defect.level) : defect.item;
+  // The area is repeated, since its heading may be pages back.
+  const detail = [
+    defect.room ?? defect.commonArea,
+    defect.category !== defect.item && defect.category,
+  ];
   return markup`<div class="row whole">
     <div>
       <small>Case ${defect.caseNumber} · ${STATUS_LABELS[defect.status]}</small>
       <p><b>${title}</b></p>
-      ${!defect.isCommon && defect.category !== defect.item && markup`<p>${defect.category}</p>`}
+      <p>${detail.filter(Boolean).join(" · ")}</p>
       <p>${defect.locationNote}</p>
     </div>
     ${photoCell("Before", defect.before)}${photoCell("After", defect.after)}
