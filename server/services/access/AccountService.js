@@ -25,12 +25,12 @@ class AccountService {
     return { ...user, memberships };
   }
 
-  /** Changes the name or phone. An owner's new name is hidden from contractors from now on. */
+  /** Changes the name or phone. An owner's new one is hidden from contractors from now on. */
   static update(caller, changes) {
     return db.transaction(async () => {
       await db.models.User.update(changes, { where: { id: caller.id } });
-      if (changes.displayName && caller.unitIds.length > 0) {
-        await OwnerNameService.remember(caller.unitIds, changes.displayName);
+      if (caller.unitIds.length > 0) {
+        await OwnerNameService.remember(caller.unitIds, changes.displayName, changes.phone);
       }
     });
   }

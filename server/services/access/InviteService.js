@@ -38,7 +38,11 @@ async function standingOf(people, { developmentId, role }) {
 }
 
 const rememberOwners = (people) =>
-  OwnerNameService.rememberAll(people.filter(({ unitId, name }) => unitId && name));
+  OwnerNameService.rememberAll(
+    people
+      .filter(({ unitId }) => unitId)
+      .map(({ unitId, name, email }) => ({ unitId, known: [name, email] })),
+  );
 
 const open = (caller, people, { developmentId, role }) =>
   openInvites(people, { developmentId, role, mail: MailService.enabled, shownTo: caller.id });

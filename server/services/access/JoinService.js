@@ -68,7 +68,7 @@ async function addMembership(user, { developmentId, unitId }) {
      VALUES ($userId, $developmentId, $unitId) ON CONFLICT DO NOTHING`,
     { userId: user.id, developmentId, unitId },
   );
-  if (unitId) await OwnerNameService.remember([unitId], user.displayName);
+  if (unitId) await OwnerNameService.remember([unitId], user.displayName, user.email, user.phone);
 }
 
 /** Uses up the invite, and admits the user that `userOf` gives, all in one transaction. */

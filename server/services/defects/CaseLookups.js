@@ -49,11 +49,9 @@ class CaseLookups {
     return this.#once(`item ${developmentId}`, () => describeDefect(developmentId, request));
   }
 
-  async masker({ unitId }) {
-    const maskerOf = await this.#once("maskers", () =>
-      OwnerNameService.maskers(this.#defects.map((defect) => defect.unitId)),
-    );
-    return maskerOf(unitId);
+  async masker(defect) {
+    const maskerOf = await this.#once("maskers", () => OwnerNameService.maskers(this.#defects));
+    return maskerOf(defect);
   }
 
   /** What earlier holders of a job were told in its current round. */

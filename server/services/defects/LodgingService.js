@@ -39,7 +39,7 @@ async function lodge(caller, request) {
     : await inUnit(caller, request);
   const wording = { ...subject, locationNote: request.locationNote };
   requireDescription(wording);
-  const maskerOf = await OwnerNameService.maskers([subject.unitId]);
+  const maskerOf = await OwnerNameService.maskers([subject]);
 
   const { caseNumber, timezone, defaultRepairDays } = await db.row(
     `UPDATE developments SET last_case_number = last_case_number + 1 WHERE id = $id
@@ -51,7 +51,7 @@ async function lodge(caller, request) {
     id: request.id,
     caseNumber,
     ...wording,
-    ...maskedCopy(wording, maskerOf(subject.unitId)),
+    ...maskedCopy(wording, maskerOf(subject)),
     status: "lodged",
     round: 1,
     targetDate: targetDateFor(now, repairDays ?? defaultRepairDays, timezone),

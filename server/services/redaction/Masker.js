@@ -4,6 +4,7 @@ const findAddresses = require("./findAddresses");
 const findPhones = require("./findPhones");
 const { findTitledNames } = require("./findTitledNames");
 const foldText = require("./foldText");
+const { OwnerContacts, isContact } = require("./OwnerContacts");
 const SpacedName = require("./SpacedName");
 const { splitWords } = require("./splitWords");
 const UnspacedName = require("./UnspacedName");
@@ -23,14 +24,20 @@ function hide(text, spans) {
 }
 
 class Masker {
-  #names;
+  #people;
 
-  /** @param {string[]} names The unit's owners, past and present. None for common property. */
-  constructor(names = []) {
-    this.#names = names
-      .filter(Boolean)
-      .map(foldText)
-      .flatMap((name) => [new SpacedName(name), new UnspacedName(name)]);
+  /**
+   * @param {string[]} known The names, emails and phone numbers of the unit's owners, past and
+   *   present. None for common property.
+   * @param {import("./Neighbours")} [neighbours] The owners of the whole development.
+   */
+  constructor(known = [], neighbours) {
+    const names = known.filter((entry) => entry && !isContact(entry)).map(foldText);
+    this.#people = [
+      ...names.flatMap((name) => [new SpacedName(name), new UnspacedName(name)]),
+      new OwnerContacts(known.filter(isContact)),
+      ...(neighbours ? [neighbours] : []),
+    ];
   }
 
   /**
@@ -47,7 +54,7 @@ class Masker {
       ...findAddresses(folded),
       ...findPhones(folded),
       ...findTitledNames(folded, words),
-      ...this.#names.flatMap((name) => name.findIn(folded, words)),
+      ...this.#people.flatMap((finder) => finder.findIn(folded, words)),
     ];
     return hide(text, spans.map(folded.sourceOf));
   }

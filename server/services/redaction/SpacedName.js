@@ -41,10 +41,10 @@ class SpacedName {
     for (let i = 0; i < letters.length; i += 1) {
       for (const length of [1, 2, 3]) this.#initials.add(letters.slice(i, i + length));
     }
-    // Tamil joins its endings to a name, in place of the name's closing mark.
+    // Tamil joins its endings to a name, in place of its closing mark or its closing "m".
     this.#stems = [...this.#parts]
       .filter((part) => INFLECTED_SCRIPT.test(part))
-      .map((part) => part.replace(/\u0bcd$/, ""));
+      .map((part) => part.replace(/(?<=.{5})\u0bae\u0bcd$|\u0bcd$/, ""));
   }
 
   /** Whether `text` is parts of the name run together, in any order: "weiming", "tanwm". */

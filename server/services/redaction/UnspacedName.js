@@ -21,6 +21,7 @@ function chineseForms(name) {
   const withCue = (part) => [
     `${part} ?${TITLE}`,
     `${CUE}${part}[生太姐哥总]`,
+    `(?<!\\p{sc=Han})${part}[太姐哥](?![多少大小高低深浅严明])`,
     `[老小阿]${part}(?![色度点线斑块])`,
     `${CUE}${part}`,
     alone(part),

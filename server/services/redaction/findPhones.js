@@ -21,7 +21,8 @@ const CALL_CUE = cue(
   "电话|手机|打|联系|联络|微信|致电",
 );
 const PRODUCT_CUE = cue(
-  "model|serial|s/n|sn|p/n|part|batch|lot|sku|article|art|barcode|product|code|invoice|item|order|ral",
+  "model|serial|s/n|sn|p/n|part|batch|lot|sku|article|art|barcode|product|code|invoice|item|order|ral|" +
+    "po|wo|quotation|receipt",
   "型号|序列号",
 );
 const SIZE_CUE = cue(

@@ -36,6 +36,17 @@ test("common property has no owner, and still loses its numbers", () => {
   expect(new Masker([]).mask("Lift 2, call 91234567")).toBe("Lift 2, call [hidden]");
 });
 
+test.each([
+  ["Hidayah", "father Hj Abdul will open", "father [hidden] will open"],
+  ["黄秀玲", "有污渍，黄太下午在家", "有污渍，[hidden]下午在家"],
+  ["黄秀玲", "墙壁发黄太难看", "墙壁发黄太难看"],
+  ["சுப்பிரமணியம்", "சுப்பிரமணியத்திடம் கேளுங்கள்", "[hidden] கேளுங்கள்"],
+  ["Tan", "Parts on PO 4500123456", "Parts on PO 4500123456"],
+  ["Lim Ah Kow @ John", "John is in", "[hidden] is in"],
+])("for %s, %s", (owner, note, masked) => {
+  expect(new Masker([owner]).mask(note)).toBe(masked);
+});
+
 test("no text gives no text", () => {
   expect(new Masker(["Tan"]).mask(null)).toBeNull();
   expect(new Masker(["Tan"]).mask("")).toBe("");

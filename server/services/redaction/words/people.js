@@ -6,6 +6,7 @@ const wordSet = require("./wordSet");
 /** Almost always followed by a name. */
 const TITLES = wordSet(`
   mr mrs mdm madam madame mister prof professor encik cik puan tuan datuk dato datin haji hajjah
+  hj hjh
   thiru thirumathi tmt selvi shri smt திரு திருமதி செல்வி செல்வன்
 `);
 
@@ -22,6 +23,11 @@ const COMPANY_WORDS = wordSet(`
   investments property properties capital group trust trading enterprise enterprises estate realty
   ventures international singapore asia
 `);
+
+/** Before an "@" these name an office, not a person. */
+const ROLE_MAILBOXES = wordSet(
+  "info admin sales hello mail email enquiry enquiries accounts support",
+);
 
 const COMMON_NAMES = wordSet(`
   ah ai ang aw bee beng boon chai chan chang chee chen cheng cheong chew chia chin chiu cho chong
@@ -40,4 +46,11 @@ const COMMON_NAMES = wordSet(`
   cruz david john jones lopez maria mary nguyen peter santos sarah smith
 `);
 
-module.exports = { TITLES, DOUBTFUL_TITLES, PARTICLES, COMPANY_WORDS, COMMON_NAMES };
+module.exports = {
+  TITLES,
+  DOUBTFUL_TITLES,
+  PARTICLES,
+  COMPANY_WORDS,
+  ROLE_MAILBOXES,
+  COMMON_NAMES,
+};
