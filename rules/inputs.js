@@ -5,7 +5,7 @@ const { countOf } = require("./wording");
 
 function noteProblem(note, { required = false } = {}) {
   if (required && !note?.trim()) return "Write a few words here first.";
-  if (note?.length > LIMITS.noteLength) {
+  if ([...(note ?? "")].length > LIMITS.noteLength) {
     return `Keep it to ${countOf(LIMITS.noteLength, "character")} or fewer.`;
   }
   return null;

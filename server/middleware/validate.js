@@ -20,7 +20,9 @@ function wordIssue(issue) {
     case "invalid_value":
       return `must be one of: ${issue.values.join(", ")}`;
     default:
-      return issue.options ? `must be one of: ${issue.options.join(", ")}` : "is not valid";
+      return issue.options
+        ? `must be one of: ${issue.options.filter((option) => option !== undefined).join(", ")}`
+        : "is not valid";
   }
 }
 
@@ -41,9 +43,23 @@ const withListsCut = (input) =>
     ? mapFields(input, (value) => (isTooLong(value) ? value.slice(0, LONGEST_LIST + 1) : value))
     : input;
 
+/** Removes the field at `path` if it is null, and says whether it did. */
+function dropNull(input, path) {
+  const holder = path.slice(0, -1).reduce((value, step) => value?.[step], input);
+  const field = path.at(-1);
+  return typeof field === "string" && holder?.[field] === null && delete holder[field];
+}
+
+/** Many clients send null for a field that they leave out. Where null has no meaning, it is that. */
+function parse(schema, input) {
+  const result = schema.safeParse(input, { error: wordIssue });
+  const dropped = result.error?.issues.filter(({ path }) => dropNull(input, path));
+  return dropped?.length ? parse(schema, input) : result;
+}
+
 /** A message that is already a sentence stands alone; a fragment follows the field's name. */
 module.exports = function validate(schema, input) {
-  const { data, error } = schema.safeParse(withListsCut(input), { error: wordIssue });
+  const { data, error } = parse(schema, withListsCut(input));
   if (error) {
     const [{ path, message }] = error.issues;
     const field = path.filter((step) => typeof step === "string").join(".");

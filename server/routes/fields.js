@@ -15,8 +15,12 @@ const OUT_OF_RANGE = "must be between the years 2000 and 2099";
 
 const id = z.guid().toLowerCase();
 const day = z.iso.date("must be a date such as 2027-01-31").refine(inRange, OUT_OF_RANGE);
-const instant = z.iso
-  .datetime({ offset: true, error: "must be a time such as 2027-01-31T09:00:00+08:00" })
+const withSeconds = (text) => text.replace(/(?<=T\d\d:\d\d)(?=[Z+-])/, ":00");
+const NOT_AN_INSTANT = "must be a time such as 2027-01-31T09:00:00+08:00";
+const instant = z
+  .string(NOT_AN_INSTANT)
+  .overwrite(withSeconds)
+  .check(z.iso.datetime({ offset: true, error: NOT_AN_INSTANT }))
   .regex(/(Z|[+-](0\d|1[0-4]):\d\d)$/, "must be within 14 hours of UTC")
   .refine(inRange, OUT_OF_RANGE);
 

@@ -15,6 +15,7 @@ class SiteSerializer {
   static unit(unit) {
     return pick(unit, [
       "id",
+      "developmentId",
       "ref",
       "block",
       "level",
