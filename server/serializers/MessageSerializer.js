@@ -58,6 +58,10 @@ const WORDING = {
     one: (m) => `${m.subject} was closed by staff.`,
     many: (m) => `${countOf(m.count, "case")} at ${m.scope} were closed by staff.`,
   },
+  accepted: {
+    one: (m) => `${m.subject} was accepted at the joint inspection.`,
+    many: (m) => `${countOf(m.count, "case")} at ${m.scope} were accepted at joint inspection.`,
+  },
   reopened: {
     one: (m) => `${m.subject} was reopened by staff.`,
     many: (m) => `${countOf(m.count, "case")} at ${m.scope} were reopened by staff.`,

@@ -38,6 +38,8 @@ class MembershipService {
     const { developmentId, user } = membership;
 
     await takeTurn(`people:${developmentId}`, async () => {
+      // Defects first and the membership second, which is the order in which a move locks them.
+      if (user.role === "contractor") await CaseService.lockJobs(developmentId, user.id);
       const [ended] = await db.models.Membership.update(
         { endedAt: new Date() },
         { where: { id, endedAt: null } },

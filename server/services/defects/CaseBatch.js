@@ -15,11 +15,14 @@ const FRESH_ROUND = { visitAt: null, doneOn: null, remindedAt: null, blockedReas
 const defined = (patch = {}) =>
   Object.fromEntries(Object.entries(patch).filter(([, value]) => value !== undefined));
 
+const isHandedOn = (before, after) =>
+  after.round !== before.round || after.contractorId !== before.contractorId;
+
 /** Brings the fields that follow from status, round and contractor into line. */
 function settle(before, changed, now) {
   const after = { ...changed };
   if (after.status === "lodged") after.contractorId = null;
-  const handedOn = after.round !== before.round || after.contractorId !== before.contractorId;
+  const handedOn = isHandedOn(before, after);
   if (handedOn) Object.assign(after, FRESH_ROUND);
   if (!UNDER_REPAIR.includes(after.status)) after.blockedReason = null;
   if (after.status === "closed")
@@ -102,6 +105,10 @@ class CaseBatch {
     }
     for (const notice of tell) {
       this.#notices.push({ defect, noteId: notice.to === "contractor" ? noteId : null, ...notice });
+    }
+    // The owner may be planning to stay home for it.
+    if (isHandedOn(before, defect) && before.visitAt && new Date(before.visitAt) > this.#now) {
+      this.#notices.push({ defect, to: "owner", kind: "visit", detail: { visitAt: null } });
     }
     if (defect.status === "lodged" && before.status !== "lodged") {
       this.#notices.push({ defect, to: "staff", kind: "unassigned" });

@@ -22,6 +22,11 @@ function wrongStatus(caller, { status }, action) {
   return conflict("wrongStatus", `This ${nounFor(caller)} is ${state}. ${advice}`);
 }
 
+/** Starting a started job, or clearing a visit that was never set, succeeds and does nothing. */
+const isSoAlready = (defect, { action, visitAt }) =>
+  (action === "start" && defect.status === "inProgress") ||
+  (action === "setVisit" && !visitAt && !defect.visitAt);
+
 /** Plans a request that a user made, if the rules allow it. */
 async function planAllowed(batch, caller, defect, request) {
   const { action, round = defect.round } = request;
@@ -33,7 +38,7 @@ async function planAllowed(batch, caller, defect, request) {
       `This ${nounFor(caller)} has since moved to round ${defect.round}. Look at it again first.`,
     );
   }
-  if (action === "start" && defect.status === "inProgress") return;
+  if (isSoAlready(defect, request)) return;
   if (refusal) throw wrongStatus(caller, defect, action);
   await batch.plan(defect, request);
 }
@@ -107,15 +112,20 @@ class CaseService {
     await batch.save();
   }
 
-  /** Puts a departing contractor's unfinished jobs back in the queue, inside that transaction. */
-  static async releaseJobs(caller, developmentId, contractorId) {
-    const jobs = await db.rows(
+  /** Locks a contractor's unfinished jobs. Call inside a transaction. */
+  static lockJobs(developmentId, contractorId) {
+    return db.rows(
       `SELECT * FROM defects
        WHERE development_id = $developmentId AND contractor_id = $contractorId
          AND status = ANY($statuses)
        ORDER BY id FOR NO KEY UPDATE`,
       { developmentId, contractorId, statuses: UNDER_REPAIR },
     );
+  }
+
+  /** Puts a departing contractor's unfinished jobs back in the queue, inside that transaction. */
+  static async releaseJobs(caller, developmentId, contractorId) {
+    const jobs = await CaseService.lockJobs(developmentId, contractorId);
     const batch = new CaseBatch(caller, jobs);
     for (const job of jobs) await batch.plan(job, { action: "release" });
     await batch.save();

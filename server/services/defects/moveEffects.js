@@ -67,8 +67,10 @@ module.exports = {
 
   withdraw: () => closing("withdrawn"),
 
-  close: (defect, { reason = "staff" }) =>
-    closing(reason, [notice("owner", "closed"), notice("contractor", "closed")]),
+  close(defect, { reason = "staff" }) {
+    const kind = reason === "inspection" ? "accepted" : "closed";
+    return closing(reason, [notice("owner", kind), notice("contractor", kind)]);
+  },
 
   reject: ({ id, round }, { note, photoKeys = [] }, { caller }) => ({
     jobNote: note,

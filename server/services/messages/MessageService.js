@@ -39,7 +39,12 @@ class MessageService {
   static async markRead(caller, ids) {
     const where = new Conditions().equals("user_id", caller.id).add("read_at IS NULL");
     if (ids) where.oneOf("id", ids);
-    await db.rows(`UPDATE messages SET read_at = now() WHERE ${where}`, where.bind);
+    // A locked message is gaining news that the caller has not seen, so it stays unread.
+    await db.rows(
+      `UPDATE messages SET read_at = now()
+       WHERE id IN (SELECT id FROM messages WHERE ${where} FOR NO KEY UPDATE SKIP LOCKED)`,
+      where.bind,
+    );
   }
 }
 

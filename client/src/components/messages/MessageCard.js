@@ -12,6 +12,7 @@ const LOOKS = {
   target: ["flag", "primary"],
   done: ["check-circle", "accent"],
   closed: ["check", "success"],
+  accepted: ["check", "success"],
   chase: ["bell", "warning"],
   reminder: ["bell", "warning"],
   digest: ["clock", "warning"],
