@@ -3,6 +3,7 @@
 
 import { SOMETHING_ELSE } from "handover-rules/defectTerms";
 import { noteProblem } from "handover-rules/inputs";
+import { matching } from "./matching";
 
 const distinct = (values) => [...new Set(values)];
 
@@ -30,13 +31,8 @@ export const choicesIn = (catalogue, room) =>
 export const categoriesOf = (choices) => distinct(choices.map((choice) => choice.category));
 
 /** Every word typed must be somewhere in the room, the category or the item. */
-export function searchChoices(choices, search) {
-  const words = search.toLowerCase().split(/\s+/);
-  return choices.filter(({ room, category, item }) => {
-    const text = `${room} ${category} ${item}`.toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
-}
+export const searchChoices = (choices, search) =>
+  matching(choices, search, ({ room, category, item }) => `${room} ${category} ${item}`);
 
 /** How the server is told of a choice. */
 export const choiceFields = ({ catalogueItemId, room }) =>

@@ -4,6 +4,7 @@ import { dayOf } from "handover-rules/dates";
 import { isRework, mayAct, UNDER_REPAIR } from "handover-rules/statusFlow";
 import { isOverdue } from "handover-rules/targets";
 import { groupByArea } from "./groupByArea";
+import { matching } from "./matching";
 
 const isOpen = ({ status }) => status !== "closed";
 
@@ -36,11 +37,9 @@ export function searchDefects(defects, search) {
   const number = typed.match(/^(?:case|#)\s*(\d+)$/)?.[1];
   if (number) return defects.filter(({ caseNumber }) => caseNumber === Number(number));
 
-  const words = typed.split(/\s+/);
-  return defects.filter(({ caseNumber, room, category, item, locationNote }) => {
-    const text = ["case", caseNumber, room, category, item, locationNote].join(" ").toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
+  return matching(defects, typed, ({ caseNumber, room, category, item, locationNote }) =>
+    ["case", caseNumber, room, category, item, locationNote].join(" "),
+  );
 }
 
 const RANKS = [({ unsent }) => unsent, isToConfirm, isOpen, () => true];

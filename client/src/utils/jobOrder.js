@@ -3,6 +3,7 @@
 import { isRework, UNDER_REPAIR } from "handover-rules/statusFlow";
 import { isOverdue } from "handover-rules/targets";
 import { blockOfRef, placeOf } from "handover-rules/unitRefs";
+import { matching } from "./matching";
 
 export const isToDo = (job) => UNDER_REPAIR.includes(job.status);
 
@@ -33,20 +34,18 @@ function searchTextOf(job) {
   if (!searchTexts.has(job)) {
     const { caseNumber, room, category, item, locationNote } = job;
     const parts = [`case ${caseNumber}`, placeOf(job), room, category, item, locationNote];
-    searchTexts.set(job, parts.filter(Boolean).join(" ").toLowerCase());
+    searchTexts.set(job, parts.filter(Boolean).join(" "));
   }
   return searchTexts.get(job);
 }
 
 /** @param {Record<string, string>} [today] The date in each timezone, to tell what is overdue. */
 export function filterJobs(jobs, { site, block, overdue, search = "" }, today) {
-  const words = search.toLowerCase().split(/\s+/).filter(Boolean);
-  return jobs.filter(
+  return matching(jobs, search, searchTextOf).filter(
     (job) =>
       (!site || job.developmentName === site) &&
       (!block || blockOf(job) === block) &&
-      (!overdue || isOverdue(job, today[job.timezone])) &&
-      words.every((word) => searchTextOf(job).includes(word)),
+      (!overdue || isOverdue(job, today[job.timezone])),
   );
 }
 

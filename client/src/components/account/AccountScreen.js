@@ -4,13 +4,12 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useUser } from "../../context/SessionContext";
 import { colors, radius, spacing } from "../../services/styles/tokens";
+import { joinDetails, ROLE_LABELS } from "../../utils/words";
 import { Card, Divider, Icon, ListRow, Row, Screen, Text } from "../shared";
 import DetailsModal from "./DetailsModal";
 import PasskeysCard from "./PasskeysCard";
 import PasswordModal from "./PasswordModal";
 import SignOutButton from "./SignOutButton";
-
-const ROLE_LABELS = { owner: "Owner", staff: "Staff", contractor: "Contractor" };
 
 export default function AccountScreen() {
   const user = useUser();
@@ -29,7 +28,7 @@ export default function AccountScreen() {
               {user.email}
             </Text>
             <Text variant="small" tone="muted">
-              {[ROLE_LABELS[user.role], user.companyName].filter(Boolean).join(" · ")}
+              {joinDetails(ROLE_LABELS[user.role], user.companyName)}
             </Text>
           </View>
         </Row>

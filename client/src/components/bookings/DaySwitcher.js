@@ -8,6 +8,7 @@ import { useBookingCounts } from "../../hooks/bookingQueries";
 import useHolidays from "../../hooks/useHolidays";
 import useToday from "../../hooks/useToday";
 import { spacing } from "../../services/styles/tokens";
+import { joinDetails } from "../../utils/words";
 import { Button, Card, DayCalendar, Dialog, IconButton, Row, Text } from "../shared";
 
 function LoadCalendar({ site: { developmentId, timezone }, date, onChange }) {
@@ -77,7 +78,7 @@ export default function DaySwitcher({ site, date, count, onChange }) {
         />
       </Row>
       <Text variant="small" tone="muted" center aria-live="polite">
-        {facts.filter(Boolean).join(" · ") || " "}
+        {joinDetails(...facts) || " "}
       </Text>
       <Dialog
         visible={choosing}

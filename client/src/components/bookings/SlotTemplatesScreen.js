@@ -7,11 +7,12 @@ import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import { useTemplates } from "../../hooks/bookingQueries";
 import { timeRange } from "../../utils/appointments";
+import { optionsOf } from "../../utils/options";
 import inDevelopment from "../setup/inDevelopment";
 import { Button, Card, EmptyState, FilterPills, ListRow, PagedList, Screen, Text } from "../shared";
 import SlotTemplateModal from "./SlotTemplateModal";
 
-const KINDS = Object.entries(KIND_LABELS).map(([value, label]) => ({ value, label }));
+const KINDS = optionsOf(KIND_LABELS);
 
 const timesOf = ({ start, end }) =>
   timeRange({ startsAt: `2000-01-01T${start}Z`, endsAt: `2000-01-01T${end}Z` }, "UTC");

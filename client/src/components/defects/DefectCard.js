@@ -5,6 +5,7 @@ import { CLOSED_HOW_LABELS } from "handover-rules/defectTerms";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../services/styles/tokens";
+import { joinDetails } from "../../utils/words";
 import { categoryOf, isNamedByNote, titleLinesOf, titleOf } from "../jobs/jobWords";
 import Photo from "../photos/Photo";
 import { Card, Row, Stack, Text } from "../shared";
@@ -30,7 +31,7 @@ function DefectCard({ defect, onOpen }) {
             {titleOf(defect)}
           </Text>
           <Text variant="caption" tone="muted">
-            {about.filter(Boolean).join(" · ")}
+            {joinDetails(...about)}
           </Text>
           {!closed && defect.locationNote && !isNamedByNote(defect) ? (
             <Text variant="small" tone="muted" preview={1}>

@@ -3,16 +3,15 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import useOutbox from "../../hooks/useOutbox";
+import { PHASE_LABELS } from "../../utils/words";
 import PendingBadge from "../outbox/PendingBadge";
 import PhotoStrip from "../photos/PhotoStrip";
 import { Button, Card, Divider, Fact, Row, Text, useToast } from "../shared";
 import RewordModal from "./RewordModal";
 
-const PHASES = { before: "Before", after: "After" };
-
 function nameOf(photo, { photos, round }) {
   const alike = photos.filter((each) => each.phase === photo.phase && each.round === photo.round);
-  const name = `${PHASES[photo.phase]} photo ${alike.indexOf(photo) + 1}`;
+  const name = `${PHASE_LABELS[photo.phase]} photo ${alike.indexOf(photo) + 1}`;
   return round > 1 ? `${name}, round ${photo.round}` : name;
 }
 

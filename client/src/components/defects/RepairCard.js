@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import useRepairPhotos from "../../hooks/useRepairPhotos";
 import { spacing, tones, TOUCH } from "../../services/styles/tokens";
 import { isToConfirm } from "../../utils/defectViews";
+import { joinDetails } from "../../utils/words";
 import { areaOf, isNamedByNote, titleLinesOf, titleOf } from "../jobs/jobWords";
 import PendingBadge from "../outbox/PendingBadge";
 import RefusalNotice from "../outbox/RefusalNotice";
@@ -45,7 +46,7 @@ function RepairCard({ defect, selected, onSelect, onOpen, onReject, onConfirm })
             {titleOf(defect)}
           </Text>
           <Text variant="caption" tone="muted">
-            {about.filter(Boolean).join(" · ")}
+            {joinDetails(...about)}
           </Text>
           {defect.locationNote && !isNamedByNote(defect) ? (
             <Text variant="small" tone="muted" preview={2}>

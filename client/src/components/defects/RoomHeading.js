@@ -4,6 +4,7 @@ import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../services/styles/tokens";
 import { countsOf } from "../../utils/defectViews";
+import { joinDetails } from "../../utils/words";
 import { Row, Text } from "../shared";
 
 export default function RoomHeading({ area, defects, today }) {
@@ -19,7 +20,7 @@ export default function RoomHeading({ area, defects, today }) {
         {area}
       </Text>
       <Text variant="small" tone="muted" style={styles.shrink}>
-        {counts.filter(Boolean).join(" · ")}
+        {joinDetails(...counts)}
       </Text>
     </Row>
   );

@@ -2,8 +2,7 @@
 
 import { formatDay, formatInstant } from "handover-rules/dates";
 import { CANT_DO_LABELS, CLOSED_HOW_LABELS } from "handover-rules/defectTerms";
-
-const ROLES = { owner: "Owner", staff: "Staff", contractor: "Contractor" };
+import { ROLE_LABELS } from "../../utils/words";
 
 const CORRECTED_FIELDS = {
   room: "room",
@@ -79,6 +78,6 @@ export const lookOf = (entry, timezone) =>
 
 /** Only staff are sent names. */
 export function bylineOf({ actorRole, actorName, at }, timezone) {
-  const who = actorName ? `${actorName} (${actorRole})` : ROLES[actorRole];
+  const who = actorName ? `${actorName} (${actorRole})` : ROLE_LABELS[actorRole];
   return `${who} · ${formatInstant(at, timezone, "D MMM YYYY, h:mm a")}`;
 }

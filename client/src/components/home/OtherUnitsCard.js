@@ -2,18 +2,17 @@
 
 import { useMembership } from "../../context/SessionContext";
 import useUnitOverview from "../../hooks/useUnitOverview";
+import { joinDetails } from "../../utils/words";
 import { Card, ListRow } from "../shared";
 
 function UnitRow({ membership, onPress }) {
   const { query, counts } = useUnitOverview(membership);
-  const detail = [
+  const detail = joinDetails(
     membership.developmentName,
     query.data && `${counts.open} open`,
     counts.toConfirm > 0 && `${counts.toConfirm} to confirm`,
     counts.overdue > 0 && `${counts.overdue} overdue`,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
   return <ListRow icon="home" title={membership.unitRef} detail={detail} onPress={onPress} />;
 }
 

@@ -2,11 +2,12 @@
 
 import { markLabel } from "handover-rules/inspections";
 import { LIMITS } from "handover-rules/limits";
+import { PHASE_LABELS } from "../../utils/words";
 import PhotoStrip from "../photos/PhotoStrip";
 import { Card, Fact, FilterPills, Notice, Row, StatusChip, TextField } from "../shared";
 import DefectSummary from "./DefectSummary";
 
-const PHASES = Object.entries({ before: "Before", after: "After" });
+const PHASES = Object.entries(PHASE_LABELS);
 const CHOICES = [true, false].map((accepted) => ({
   value: accepted,
   label: markLabel({ accepted }),

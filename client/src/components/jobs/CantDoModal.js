@@ -6,9 +6,10 @@ import { noteProblem } from "handover-rules/inputs";
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import useOutbox from "../../hooks/useOutbox";
+import { optionsOf } from "../../utils/options";
 import { Button, Checkbox, Dialog, Field, FilterPills, Notice, Text, TextField } from "../shared";
 
-const REASONS = Object.entries(CANT_DO_LABELS).map(([value, label]) => ({ value, label }));
+const REASONS = optionsOf(CANT_DO_LABELS);
 const BLANK = { reason: null, note: "", wholeStop: true, tried: false, failure: null };
 
 export default function CantDoModal({ visible, job, others, onDismiss, onReported }) {

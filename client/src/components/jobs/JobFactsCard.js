@@ -2,6 +2,7 @@
 
 import { formatDay } from "handover-rules/dates";
 import { placeOf } from "handover-rules/unitRefs";
+import { joinDetails } from "../../utils/words";
 import PendingBadge from "../outbox/PendingBadge";
 import { Card, Chip, DueLabel, Row, Stack, StatusChip, Text } from "../shared";
 import JobChips from "./JobChips";
@@ -20,7 +21,7 @@ export default function JobFactsCard({ job, notes, showPlace }) {
         <Text variant={isNamedByNote(job) ? "strong" : "heading"}>{titleOf(job)}</Text>
         {job.locationNote && !isNamedByNote(job) ? <Text>{job.locationNote}</Text> : null}
         <Text variant="small" tone="muted">
-          {about.filter(Boolean).join(" · ")}
+          {joinDetails(...about)}
         </Text>
       </Stack>
       <Row wrap between>

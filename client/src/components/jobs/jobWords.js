@@ -2,6 +2,7 @@
 
 import { formatInstant } from "handover-rules/dates";
 import { SOMETHING_ELSE } from "handover-rules/defectTerms";
+import { joinDetails } from "../../utils/words";
 
 /** Common property and "Something else" have no catalogue item, so their note names them. */
 export const isNamedByNote = (job) => !job.unitRef || job.item === SOMETHING_ELSE;
@@ -14,7 +15,7 @@ export const titleLinesOf = (job) => (isNamedByNote(job) ? 2 : undefined);
 export const categoryOf = ({ category }) => category !== SOMETHING_ELSE && category;
 
 /** "Kitchen · Floor". */
-export const areaOf = (job) => [job.room, categoryOf(job)].filter(Boolean).join(" · ");
+export const areaOf = (job) => joinDetails(job.room, categoryOf(job));
 
 export const visitOf = ({ visitAt, timezone }) =>
   `Visit ${formatInstant(visitAt, timezone, "ddd D MMM, h:mm a")}`;

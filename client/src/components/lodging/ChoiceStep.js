@@ -13,6 +13,7 @@ import {
   searchChoices,
   somethingElseIn,
 } from "../../utils/catalogueChoices";
+import { joinDetails } from "../../utils/words";
 import { Card, Chip, ListRow, SearchField, Text } from "../shared";
 
 const MOST_MATCHES = 25;
@@ -25,7 +26,7 @@ function rowsFor({ step, room, category }, catalogue, search, defects) {
   const choices = choicesIn(catalogue, scope);
   const itemRow = (choice) => ({
     title: choice.item,
-    detail: search && [!scope && choice.room, choice.category].filter(Boolean).join(" · "),
+    detail: search && joinDetails(!scope && choice.room, choice.category),
     alreadyOpen: openDefectsLike(defects, choice).length,
     changes: { ...choice, step: "note" },
   });

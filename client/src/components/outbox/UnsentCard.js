@@ -5,6 +5,7 @@ import { countOf } from "handover-rules/wording";
 import { memo } from "react";
 import useOutbox from "../../hooks/useOutbox";
 import { saveStoredPhoto } from "../../services/offline/storedPhotos";
+import { joinDetails } from "../../utils/words";
 import PhotoStrip from "../photos/PhotoStrip";
 import { Button, Card, Notice, Row, Stack, Text, useConfirm, useToast } from "../shared";
 import PendingBadge from "./PendingBadge";
@@ -89,7 +90,7 @@ function UnsentCard({ entry }) {
       <Stack gap="xs">
         {about.item ? <Text>{about.item}</Text> : null}
         <Text variant="small" tone="muted">
-          {where.filter(Boolean).join(" · ")}
+          {joinDetails(...where)}
         </Text>
         {words ? (
           <Text selectable variant="small">

@@ -7,15 +7,14 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../../services/styles/tokens";
 import { photoId } from "../../utils/photoId";
+import { joinDetails, PHASE_LABELS } from "../../utils/words";
 import { IconButton, Row, Text } from "../shared";
 import { ORIENTATIONS } from "../shared/Dialog";
 import Photo from "./Photo";
 
-const PHASES = { before: "Before", after: "After" };
-
 function captionOf({ phase, round }, index, count) {
-  const parts = [PHASES[phase], round > 1 && `round ${round}`].filter(Boolean).join(", ");
-  return [parts, `${index + 1} of ${count}`].filter(Boolean).join(" · ");
+  const parts = [PHASE_LABELS[phase], round > 1 && `round ${round}`].filter(Boolean).join(", ");
+  return joinDetails(parts, `${index + 1} of ${count}`);
 }
 
 function Viewer({ photos, firstIndex, onClose }) {

@@ -1,10 +1,10 @@
 // Catalogue items that owners no longer see, each of which can be restored.
 
 import { useArchivedItems, useSaveCatalogueItem } from "../../hooks/useSetup";
+import { joinDetails } from "../../utils/words";
 import { Button, EmptyState, ErrorNotice, PagedList, Screen, useToast } from "../shared";
 import inDevelopment from "./inDevelopment";
 import RowCard from "./RowCard";
-import { joinDetails } from "./setupWords";
 
 function ArchivedItemsScreen({ site }) {
   const toast = useToast();

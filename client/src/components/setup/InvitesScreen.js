@@ -3,6 +3,8 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useInvites } from "../../hooks/useSetup";
+import { matching } from "../../utils/matching";
+import { joinDetails } from "../../utils/words";
 import {
   Button,
   Chip,
@@ -20,7 +22,7 @@ import InviteModal from "./InviteModal";
 import { INVITE_STATES, wasNotDelivered } from "./inviteWords";
 import NoMatches from "./NoMatches";
 import RowCard from "./RowCard";
-import { joinDetails, matching, placeOfPerson } from "./setupWords";
+import { placeOfPerson } from "./setupWords";
 
 const FILTERS = [
   { value: "all", label: "All", test: () => true },

@@ -6,11 +6,12 @@ import { useCallback } from "react";
 import useDraft from "../../hooks/useDraft";
 import { useImportInvites } from "../../hooks/useSetup";
 import useUnits from "../../hooks/useUnits";
+import { joinDetails } from "../../utils/words";
 import { EmptyState, FilterPills, Loading, QueryState, Screen, Text, useToast } from "../shared";
 import inDevelopment from "./inDevelopment";
 import OneInviteForm from "./OneInviteForm";
 import PastedListForm from "./PastedListForm";
-import { joinDetails, ROLE_OPTIONS } from "./setupWords";
+import { ROLE_OPTIONS } from "./setupWords";
 
 const WAYS = [
   { value: "one", label: "One person" },

@@ -2,12 +2,14 @@
 
 import { useState } from "react";
 import { useMembers } from "../../hooks/useSetup";
+import { matching } from "../../utils/matching";
+import { joinDetails } from "../../utils/words";
 import { FilterPills, PagedList, Screen, SearchField } from "../shared";
 import inDevelopment from "./inDevelopment";
 import NoMatches from "./NoMatches";
 import PersonModal from "./PersonModal";
 import RowCard from "./RowCard";
-import { joinDetails, matching, placeOfPerson, ROLE_OPTIONS } from "./setupWords";
+import { placeOfPerson, ROLE_OPTIONS } from "./setupWords";
 
 const FILTERS = [{ value: "all", label: "All" }, ...ROLE_OPTIONS];
 

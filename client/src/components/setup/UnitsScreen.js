@@ -5,11 +5,12 @@ import { formatDay } from "handover-rules/dates";
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import useUnits from "../../hooks/useUnits";
+import { matching } from "../../utils/matching";
+import { joinDetails } from "../../utils/words";
 import { Button, EmptyState, PagedList, Pill, Row, Screen, SearchField, Text } from "../shared";
 import inDevelopment from "./inDevelopment";
 import NoMatches from "./NoMatches";
 import RowCard from "./RowCard";
-import { joinDetails, matching } from "./setupWords";
 import UnitModal from "./UnitModal";
 
 const detailOf = ({ handoverStatus, liabilityEndsOn }) =>

@@ -3,6 +3,7 @@
 import { useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { colors, spacing } from "../../services/styles/tokens";
+import { matching } from "../../utils/matching";
 import Dialog from "./Dialog";
 import EmptyState from "./EmptyState";
 import Icon from "./Icon";
@@ -11,13 +12,7 @@ import SearchField from "./SearchField";
 
 const SEARCH_FROM = 9;
 
-function matching(options, search) {
-  const words = search.toLowerCase().split(/\s+/);
-  return options.filter(({ label, detail }) => {
-    const text = `${label} ${detail ?? ""}`.toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
-}
+const textOf = ({ label, detail }) => `${label} ${detail ?? ""}`;
 
 function Choices({ options, value, onChoose }) {
   const [search, setSearch] = useState("");
@@ -28,7 +23,7 @@ function Choices({ options, value, onChoose }) {
       )}
       <FlatList
         role="radiogroup"
-        data={matching(options, search)}
+        data={matching(options, search, textOf)}
         keyExtractor={(option) => String(option.value)}
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"

@@ -6,6 +6,7 @@ import { OUTCOME_LABELS } from "handover-rules/inspections";
 import { levelLabel } from "handover-rules/unitRefs";
 import { countOf } from "handover-rules/wording";
 import { groupByArea } from "../../utils/groupByArea";
+import { joinDetails } from "../../utils/words";
 import { markup } from "./markup";
 
 // Rows are blocks that carry their own column captions, since not every print engine keeps a
@@ -43,7 +44,7 @@ function row(defect, timezone) {
     <div>
       <small>Case ${defect.caseNumber} · ${STATUS_LABELS[defect.status]}</small>
       <p><b>${title}</b></p>
-      <p>${detail.filter(Boolean).join(" · ")}</p>
+      <p>${joinDetails(...detail)}</p>
       <p>${defect.locationNote}</p>
     </div>
     ${photoCell("Before", defect.before)}${photoCell("After", defect.after)}

@@ -1,0 +1,8 @@
+// Words that screens of every role share.
+
+export const ROLE_LABELS = { owner: "Owner", contractor: "Contractor", staff: "Staff" };
+
+export const PHASE_LABELS = { before: "Before", after: "After" };
+
+/** "Kitchen · Floor", leaving out the details that are absent. */
+export const joinDetails = (...details) => details.filter(Boolean).join(" · ");
