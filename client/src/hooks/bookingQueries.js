@@ -1,6 +1,6 @@
-// Reads of slots, bookings and inspections, and the one way that screens change them.
+// Reads of slots, bookings and inspections.
 
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import {
   countBookings,
   fetchUnitBookings,
@@ -32,13 +32,3 @@ export const useTemplates = queryOf("templates", listTemplates);
 export const useIncompleteYear = queryOf("incompleteYear", fetchIncompleteYear);
 export const useInspections = queryOf("inspections", listInspections);
 export const useInspection = queryOf("inspection", fetchInspection);
-
-/** A refusal usually means that the screen was out of date, so it refreshes either way. */
-export function useBookingChange(mutationFn, onSuccess) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess,
-    onSettled: () => void queryClient.invalidateQueries(),
-  });
-}

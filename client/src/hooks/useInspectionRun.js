@@ -6,7 +6,8 @@ import { signInspection } from "../services/api/inspections";
 import { uploadPhoto } from "../services/api/media";
 import { compressPicture } from "../services/device/camera";
 import { storePhoto, unsentPhotos } from "../services/offline/storedPhotos";
-import { useBookingChange, useInspections } from "./bookingQueries";
+import { useBookingChange } from "./bookingChanges";
+import { useInspections } from "./bookingQueries";
 import useDraft from "./useDraft";
 
 // `marks` is keyed by defect. `settled` is the list as it stood on reaching the signature step.

@@ -3,10 +3,10 @@
 import { KIND_LABELS, stageProblem } from "handover-rules/bookings";
 import { useEffect, useRef } from "react";
 import { useMembership, useUser } from "../../context/SessionContext";
-import { useBookingChange, useSlots, useUnitBookings } from "../../hooks/bookingQueries";
+import { useTakeSlot } from "../../hooks/bookingChanges";
+import { useSlots, useUnitBookings } from "../../hooks/bookingQueries";
 import useDraft from "../../hooks/useDraft";
 import useIsOnline from "../../hooks/useIsOnline";
-import { bookSlot, changeBooking } from "../../services/api/bookings";
 import { spacing } from "../../services/styles/tokens";
 import { appointmentTime, nextKind } from "../../utils/appointments";
 import {
@@ -37,14 +37,11 @@ function BookSlot({ unit, kind, booking, navigation }) {
   const { draft: choice, setDraft, clearDraft } = useDraft(`booking:${unit.id}:${kind}`, NO_CHOICE);
   const slot = query.data?.find(({ id, placesLeft }) => id === choice.slotId && placesLeft > 0);
 
-  const save = useBookingChange(
-    ({ id }) => (booking ? changeBooking(booking.id, { slotId: id }) : bookSlot(unit.id, id)),
-    () => {
-      toast("Booking confirmed");
-      if (navigation.isFocused()) navigation.goBack();
-      clearDraft();
-    },
-  );
+  const save = useTakeSlot(unit, booking, () => {
+    toast("Booking confirmed");
+    if (navigation.isFocused()) navigation.goBack();
+    clearDraft();
+  });
 
   function choose(next) {
     save.reset();

@@ -11,8 +11,7 @@ import {
 import { formatInstant } from "handover-rules/dates";
 import { StyleSheet } from "react-native";
 import { useUser } from "../../context/SessionContext";
-import { useBookingChange } from "../../hooks/bookingQueries";
-import { changeBooking } from "../../services/api/bookings";
+import { useSetBookingStatus } from "../../hooks/bookingChanges";
 import { appointmentTime, isLive } from "../../utils/appointments";
 import { Button, ErrorNotice, Notice, Row, Text, useConfirm, useToast } from "../shared";
 
@@ -52,13 +51,10 @@ export default function BookingActions({ booking, unit, onDone }) {
   const isStaff = useUser().role === "staff";
   const toast = useToast();
   const [confirm, confirmDialog] = useConfirm();
-  const change = useBookingChange(
-    (status) => changeBooking(booking.id, { status }),
-    (reply, status) => {
-      toast(`Booking marked ${BOOKING_STATUS_LABELS[status].toLowerCase()}`);
-      onDone?.();
-    },
-  );
+  const change = useSetBookingStatus(booking.id, (reply, status) => {
+    toast(`Booking marked ${BOOKING_STATUS_LABELS[status].toLowerCase()}`);
+    onDone?.();
+  });
   const problem = isStaff ? null : cutoffProblem(booking.startsAt, unit.rescheduleCutoffHours);
   const shared = { compact: true, variant: "grey", style: styles.action };
   const disabled = Boolean(problem) || change.isPending;

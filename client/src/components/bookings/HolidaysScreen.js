@@ -3,11 +3,10 @@
 import { formatDay } from "handover-rules/dates";
 import { LIMITS } from "handover-rules/limits";
 import { useState } from "react";
-import { useBookingChange } from "../../hooks/bookingQueries";
+import { useAddHoliday, useRemoveHoliday } from "../../hooks/bookingChanges";
 import useDraft from "../../hooks/useDraft";
 import useHolidays from "../../hooks/useHolidays";
 import useToday from "../../hooks/useToday";
-import { addHoliday, removeHoliday } from "../../services/api/holidays";
 import inDevelopment from "../setup/inDevelopment";
 import {
   Button,
@@ -32,7 +31,7 @@ function AddHolidayCard({ developmentId, timezone, today }) {
   const toast = useToast();
   const { draft, setDraft, clearDraft } = useDraft(`holiday:${developmentId}`, BLANK);
   const [tried, setTried] = useState(false);
-  const add = useBookingChange(addHoliday, () => {
+  const add = useAddHoliday(() => {
     toast("Holiday added");
     setTried(false);
     clearDraft();
@@ -73,7 +72,7 @@ function AddHolidayCard({ developmentId, timezone, today }) {
 function HolidayList({ holidays }) {
   const toast = useToast();
   const [confirm, confirmDialog] = useConfirm();
-  const remove = useBookingChange(removeHoliday, () => toast("Holiday removed"));
+  const remove = useRemoveHoliday(() => toast("Holiday removed"));
 
   async function ask({ id, name, date }) {
     const message = `Slots on ${formatDay(date)} will open again.`;

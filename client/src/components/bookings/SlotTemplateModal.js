@@ -4,9 +4,8 @@ import { KIND_LABELS } from "handover-rules/bookings";
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useBookingChange } from "../../hooks/bookingQueries";
+import { useRemoveTemplate, useSaveTemplates } from "../../hooks/bookingChanges";
 import useDraft from "../../hooks/useDraft";
-import { addTemplates, editTemplate, removeTemplate } from "../../services/api/slots";
 import { Button, Dialog, ErrorNotice, Text, useConfirm, useToast } from "../shared";
 import SlotTemplateFields from "./SlotTemplateFields";
 import { BLANK_FORM, formOf, isValid, problemsOf, templatesOf } from "./templateForm";
@@ -35,18 +34,16 @@ export default function SlotTemplateModal({ site, kind, template, onDismiss }) {
     toast(message);
     close();
   };
-  const save = useBookingChange(
-    () =>
-      template
-        ? editTemplate(template.id, templates[0])
-        : addTemplates(site.developmentId, templates),
+  const save = useSaveTemplates(
+    site.developmentId,
+    template,
     finish(`${countOf(templates.length, "weekly slot")} saved`),
   );
-  const remove = useBookingChange(removeTemplate, finish("Weekly slot removed"));
+  const remove = useRemoveTemplate(finish("Weekly slot removed"));
 
   function submit() {
     setTried(true);
-    if (isValid(form)) save.mutate();
+    if (isValid(form)) save.mutate(templates);
   }
 
   async function askToRemove() {

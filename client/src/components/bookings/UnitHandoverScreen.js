@@ -1,9 +1,9 @@
 // One unit's handover, for staff: its appointments, walk-in, inspection and history.
 
 import { HANDOVER_LABELS } from "handover-rules/bookings";
-import { useBookingChange, useUnitBookings } from "../../hooks/bookingQueries";
+import { useRecordWalkIn } from "../../hooks/bookingChanges";
+import { useUnitBookings } from "../../hooks/bookingQueries";
 import useRefreshBookings from "../../hooks/useRefreshBookings";
-import { recordWalkIn } from "../../services/api/bookings";
 import { isLive } from "../../utils/appointments";
 import SignOffsCard from "../inspections/SignOffsCard";
 import {
@@ -25,7 +25,7 @@ const STATUS_TONES = { pending: "warning", signedOff: "success" };
 function WalkInButton({ unit, bookings }) {
   const toast = useToast();
   const [confirm, confirmDialog] = useConfirm();
-  const walkIn = useBookingChange(recordWalkIn, () => toast("Keys recorded as collected"));
+  const walkIn = useRecordWalkIn(() => toast("Keys recorded as collected"));
 
   async function ask() {
     const freed = bookings.some(isLive) ? " Its booking will be cancelled." : "";
