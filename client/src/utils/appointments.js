@@ -2,7 +2,7 @@
 
 import { formatDay, formatInstant } from "handover-rules/dates";
 
-export const clockTime = (instant, timezone) => formatInstant(instant, timezone, "h:mm a");
+const clockTime = (instant, timezone) => formatInstant(instant, timezone, "h:mm a");
 
 /** "9:00 am to 10:00 am". */
 export const timeRange = ({ startsAt, endsAt }, timezone) =>

@@ -1,11 +1,9 @@
 // The steps from booking the keys to signing off, with those already done ticked.
 
-import { StyleSheet } from "react-native";
 import { useUnitBookings } from "../../hooks/bookingQueries";
 import useUnitDefects from "../../hooks/useUnitDefects";
-import { colors } from "../../services/styles/tokens";
 import { isLive } from "../../utils/appointments";
-import { Card, Icon, Row, Text } from "../shared";
+import { Card, ChecklistRow } from "../shared";
 
 function stepsOf({ handoverStatus }, bookings, defects) {
   const hasKeys = handoverStatus !== "pending";
@@ -27,24 +25,8 @@ export default function HandoverChecklistCard({ membership }) {
   return (
     <Card title="Handover checklist">
       {stepsOf(unit, bookings, defects).map(([step, done]) => (
-        <Row
-          key={step}
-          gap="md"
-          accessible
-          role="group"
-          aria-label={`${step}: ${done ? "done" : "to do"}`}
-        >
-          <Icon
-            name={done ? "check-circle" : "circle"}
-            color={done ? colors.success[700] : colors.slate[500]}
-          />
-          <Text tone={done ? "muted" : undefined} style={styles.step}>
-            {step}
-          </Text>
-        </Row>
+        <ChecklistRow key={step} role="group" title={step} done={done} />
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ step: { flex: 1 } });

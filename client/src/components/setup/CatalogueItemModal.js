@@ -5,6 +5,7 @@ import { countOf } from "handover-rules/wording";
 import useCatalogue from "../../hooks/useCatalogue";
 import { useSaveCatalogueItem } from "../../hooks/useSetup";
 import useSetupForm from "../../hooks/useSetupForm";
+import { categoriesOf } from "../../utils/catalogueChoices";
 import { Button, ErrorNotice, FilterPills, Stack, TextField, useToast } from "../shared";
 import FormModal from "./FormModal";
 import { missing, NAME_FIELD, NUMBER_FIELD } from "./setupWords";
@@ -22,7 +23,7 @@ export default function CatalogueItemModal({ site, item = {}, onDismiss }) {
   const toast = useToast();
   const catalogue = useCatalogue(developmentId).data ?? [];
   const others = catalogue.filter(({ id }) => id !== item.id);
-  const categories = [...new Set(catalogue.map(({ category }) => category))];
+  const categories = categoriesOf(catalogue);
   const archiving = useSaveCatalogueItem();
 
   const isListed = (values) =>

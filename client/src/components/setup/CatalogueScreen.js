@@ -3,6 +3,7 @@
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import useCatalogue from "../../hooks/useCatalogue";
+import { roomsOf } from "../../utils/catalogueChoices";
 import { Button, EmptyState, PagedList, Screen, Text } from "../shared";
 import CatalogueItemModal from "./CatalogueItemModal";
 import inDevelopment from "./inDevelopment";
@@ -12,7 +13,7 @@ function CatalogueScreen({ site, navigation }) {
   const query = useCatalogue(site.developmentId);
   const [adding, setAdding] = useState(false);
   const catalogue = query.data ?? [];
-  const rooms = [...new Set(catalogue.map(({ room }) => room))];
+  const rooms = roomsOf(catalogue);
   const sizeOf = (name) => catalogue.filter(({ room }) => room === name).length;
 
   return (

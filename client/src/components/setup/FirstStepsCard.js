@@ -2,25 +2,9 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
-import { StyleSheet } from "react-native";
 import { useInvites, useMembers } from "../../hooks/useSetup";
 import useUnits from "../../hooks/useUnits";
-import { colors } from "../../services/styles/tokens";
-import { Button, Card, Icon, Row, Stack, Text } from "../shared";
-
-function Step({ done, children }) {
-  return (
-    <Row gap="md" accessible aria-label={`${children}: ${done ? "done" : "to do"}`} role="listitem">
-      <Icon
-        name={done ? "check-circle" : "circle"}
-        color={done ? colors.success[700] : colors.slate[500]}
-      />
-      <Text tone={done ? "muted" : undefined} style={styles.words}>
-        {children}
-      </Text>
-    </Row>
-  );
-}
+import { Button, Card, ChecklistRow, Stack } from "../shared";
 
 export default function FirstStepsCard({ developmentId }) {
   const navigation = useNavigation();
@@ -51,14 +35,10 @@ export default function FirstStepsCard({ developmentId }) {
     <Card title="Getting started">
       <Stack role="list">
         {steps.map(({ title, done }) => (
-          <Step key={title} done={done}>
-            {title}
-          </Step>
+          <ChecklistRow key={title} role="listitem" title={title} done={done} />
         ))}
       </Stack>
       <Button title={next.title} onPress={next.onPress} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ words: { flex: 1 } });

@@ -10,8 +10,7 @@ import Icon from "./Icon";
 import Row from "./Row";
 import Text from "./Text";
 
-/** The label's words and look, for those who also need them in a spoken name. */
-export function describeDue({ status, targetDate, closedAt, timezone }, today) {
+function describeDue({ status, targetDate, closedAt, timezone }, today) {
   if (status === "closed") {
     const text = closedAt ? `Closed ${formatInstant(closedAt, timezone, "D MMM YYYY")}` : "Closed";
     return { text, tone: "neutral", icon: "check" };

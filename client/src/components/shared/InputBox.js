@@ -6,16 +6,7 @@ import { scalable } from "../../services/styles/textSize";
 import { colors, spacing, typeScale } from "../../services/styles/tokens";
 import { boxStyle } from "./Field";
 
-export default function InputBox({
-  before,
-  after,
-  error,
-  style,
-  inputStyle,
-  onFocus,
-  onBlur,
-  ...props
-}) {
+export default function InputBox({ before, after, error, style, ...props }) {
   const [focused, setFocused] = useState(false);
   // iOS brings a field above the keyboard only if the field does not scroll, so a note grows.
   const scrolls = !props.multiline || Boolean(props.numberOfLines);
@@ -25,21 +16,10 @@ export default function InputBox({
       <TextInput
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.slate[500]}
-        onFocus={(event) => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         scrollEnabled={scrolls}
-        style={[
-          styles.input,
-          props.multiline && styles.multiline,
-          scrolls && styles.bounded,
-          inputStyle,
-        ]}
+        style={[styles.input, props.multiline && styles.multiline, scrolls && styles.bounded]}
         {...props}
       />
       {after}

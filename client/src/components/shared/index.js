@@ -5,6 +5,7 @@ export { default as AppMark } from "./AppMark";
 export { default as Button } from "./Button";
 export { default as Card } from "./Card";
 export { default as Checkbox } from "./Checkbox";
+export { default as ChecklistRow } from "./ChecklistRow";
 export { default as Chip } from "./Chip";
 export { default as ChoiceDialog } from "./ChoiceDialog";
 export { default as DateField } from "./DateField";

@@ -1,6 +1,5 @@
 // Hands files and links to other apps through the phone's share sheet.
 
-import { setStringAsync } from "expo-clipboard";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
@@ -24,5 +23,3 @@ export async function shareLink(url) {
   await Share.share({ message: url });
   return "shared";
 }
-
-export const copyText = setStringAsync;

@@ -18,5 +18,3 @@ export async function shareLink(url) {
   await setStringAsync(url);
   return "copied";
 }
-
-export const copyText = setStringAsync;
