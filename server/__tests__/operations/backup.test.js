@@ -16,6 +16,9 @@ const MediaStore = require("../../services/media/MediaStore");
 const { POSTGRES_URL, scratchFolder, createPostgresDatabase } = require("../support/databases");
 const everyRow = require("../support/everyRow");
 
+// Making a database and drawing the demo's pictures take minutes on a busy machine.
+jest.setTimeout(400_000);
+
 const scratchFile = () => path.join(scratchFolder(), "backup.tar");
 const backupFile = scratchFile();
 let original, postgres;

@@ -8,34 +8,45 @@ const { FORMAT, writeArchive } = require("./archive");
 const { withSnapshot } = require("./snapshot");
 
 const gzip = promisify(zlib.gzip);
+const PHOTOS_AT_ONCE = 100;
 const MOST_SHARED_FILES = 20_000;
 
-/** Adds media files, and stores once a file that has several names (as the demo's do). */
-function mediaAdder(add) {
-  const firstNames = new Map();
-  return async function addFile(key, size) {
-    const [file, name] = [MediaStore.pathOf(key, size), `media/${MediaStore.nameOf(key, size)}`];
-    const { ino, nlink } = await fs.stat(file, { bigint: true });
-    if (firstNames.has(ino)) return add({ name, linkname: firstNames.get(ino) });
-    await add({ name, bytes: await fs.readFile(file) });
-    if (nlink > 1 && firstNames.size < MOST_SHARED_FILES) firstNames.set(ino, name);
-  };
+const unlessMissing = (error) => (error.code === "ENOENT" ? null : Promise.reject(error));
+
+/** The files of some rows of the media table, looked up all at once. */
+function filesOf(lines) {
+  const files = lines.flatMap((line) => {
+    const { storage_key: key, attached } = JSON.parse(line);
+    return MediaStore.SIZES.map(async (size) => {
+      const file = MediaStore.pathOf(key, size);
+      const stats = await fs.stat(file, { bigint: true }).catch(unlessMissing);
+      return { name: `media/${MediaStore.nameOf(key, size)}`, file, stats, attached };
+    });
+  });
+  return Promise.all(files);
 }
 
+/** A file that has several names, as the demo's do, is stored once. */
 async function addPhotos(snapshot, add) {
-  const addFile = mediaAdder(add);
+  const firstNames = new Map();
   const counts = { photos: 0, lostFiles: 0 };
-  for await (const { lines } of snapshot.read("media")) {
-    for (const line of lines.split("\n")) {
-      const { storage_key: key, attached } = JSON.parse(line);
-      counts.photos++;
-      for (const size of MediaStore.SIZES) {
-        await addFile(key, size).catch((error) => {
-          if (error.code !== "ENOENT") throw error;
-          // An upload that nothing uses may have been swept since the snapshot.
-          if (attached) counts.lostFiles++;
-        });
-      }
+
+  async function addFile({ name, file, stats, attached }) {
+    if (firstNames.has(stats?.ino)) return add({ name, linkname: firstNames.get(stats.ino) });
+    const bytes = stats && (await fs.readFile(file).catch(unlessMissing));
+    if (bytes) {
+      if (stats.nlink > 1 && firstNames.size < MOST_SHARED_FILES) firstNames.set(stats.ino, name);
+      return add({ name, bytes });
+    }
+    // An upload that nothing uses may have been swept since the snapshot.
+    if (attached) counts.lostFiles++;
+  }
+
+  for await (const piece of snapshot.read("media")) {
+    const lines = piece.lines.split("\n");
+    counts.photos += piece.count;
+    while (lines.length > 0) {
+      for (const file of await filesOf(lines.splice(0, PHOTOS_AT_ONCE))) await addFile(file);
     }
   }
   return counts;

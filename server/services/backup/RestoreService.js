@@ -14,6 +14,7 @@ const embeddedUpkeep = require("../cron/embeddedUpkeep");
 const { FORMAT, readArchive } = require("./archive");
 
 const gunzip = promisify(zlib.gunzip);
+const FILES_AT_ONCE = 32;
 const ROWS_ENTRY = /^rows\/(\w+)\/\d+\.jsonl\.gz$/;
 const MEDIA_ENTRY = /^media\/\w+\/[\w-]+(\.\w+)+$/;
 
@@ -35,24 +36,35 @@ async function checkedManifest(file) {
 
 const mediaFileOf = (name) => path.join(settings.mediaDir, ...name.split("/").slice(1));
 
-/** Each file takes its name only when whole, since the folder may hold the same photo already. */
+/** A file takes its name only when whole, since the folder may hold the same photo already. */
+async function restoreFile(target, { linkname, bytes }) {
+  if (linkname) {
+    return fs.link(mediaFileOf(linkname), target).catch((error) => {
+      if (error.code !== "EEXIST") throw error;
+    });
+  }
+  await fs.writeFile(`${target}.partial`, bytes, { flush: true });
+  await fs.rename(`${target}.partial`, target);
+}
+
 async function restorePhotos(file) {
   const folders = new Set();
-  for await (const { name, linkname, bytes } of readArchive(file)) {
-    if (!MEDIA_ENTRY.test(name)) continue;
-    const target = mediaFileOf(name);
-    const folder = path.dirname(target);
-    if (!folders.has(folder)) await fs.mkdir(folder, { recursive: true, mode: 0o700 });
-    folders.add(folder);
-    if (linkname) {
-      await fs.link(mediaFileOf(linkname), target).catch((error) => {
-        if (error.code !== "EEXIST") throw error;
-      });
-    } else {
-      await fs.writeFile(`${target}.partial`, bytes, { flush: true });
-      await fs.rename(`${target}.partial`, target);
-    }
+  const waiting = new Map();
+  async function writeWaiting() {
+    await Promise.all([...waiting.values()].map(([target, entry]) => restoreFile(target, entry)));
+    waiting.clear();
   }
+
+  for await (const entry of readArchive(file)) {
+    if (!MEDIA_ENTRY.test(entry.name)) continue;
+    const target = mediaFileOf(entry.name);
+    const folder = path.dirname(target);
+    if (!folders.has(folder)) await fs.mkdir(folder, { recursive: true });
+    folders.add(folder);
+    if (waiting.size === FILES_AT_ONCE || waiting.has(entry.linkname)) await writeWaiting();
+    waiting.set(entry.name, [target, entry]);
+  }
+  await writeWaiting();
   for (const folder of folders) await syncToDisk(folder);
   if (folders.size > 0) await syncToDisk(settings.mediaDir);
 }

@@ -8,13 +8,13 @@
 const { createHash } = require("node:crypto");
 const fs = require("node:fs");
 const path = require("node:path");
-const { buffer } = require("node:stream/consumers");
 const { pipeline } = require("node:stream/promises");
 const tar = require("tar-stream");
 const syncToDisk = require("../../database/syncToDisk");
 
 const FORMAT = 1;
 const CHECKSUM = "sha256";
+const BUFFER_BYTES = 1024 * 1024;
 const LARGEST_ENTRY = 256 * 1024 * 1024;
 
 const addTo = (hash, { name, linkname, bytes }) =>
@@ -46,7 +46,7 @@ async function writeArchive(file, fill) {
   }
 
   const [written, filled] = await Promise.allSettled([
-    pipeline(pack, handle.createWriteStream({ flush: true, highWaterMark: 1024 * 1024 })),
+    pipeline(pack, handle.createWriteStream({ flush: true, highWaterMark: BUFFER_BYTES })),
     fillAndSeal().catch((error) => void pack.destroy(error)),
   ]);
   if (written.status === "rejected") {
@@ -60,7 +60,7 @@ async function writeArchive(file, fill) {
 
 /** Yields the entries that `add` was given, and throws at the end unless the checksum agrees. */
 async function* readArchive(file) {
-  const source = (await fs.promises.open(file)).createReadStream();
+  const source = (await fs.promises.open(file)).createReadStream({ highWaterMark: BUFFER_BYTES });
   const extract = tar.extract();
   source.on("error", (error) => extract.destroy(error)).pipe(extract);
   const hash = createHash("sha256");
@@ -70,7 +70,9 @@ async function* readArchive(file) {
     for await (const stream of extract) {
       const { name, linkname, size } = stream.header;
       if (size > LARGEST_ENTRY) break;
-      const bytes = await buffer(stream);
+      const chunks = [];
+      for await (const chunk of stream) chunks.push(chunk);
+      const bytes = Buffer.concat(chunks);
       if (name === CHECKSUM) {
         if (bytes.toString() === hash.digest("hex")) return;
         break;
