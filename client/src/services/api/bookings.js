@@ -1,8 +1,6 @@
 // Appointments, and the handover steps that they record.
 
-import http from "./http";
-
-const read = async (path, params) => (await http.get(path, { params })).data;
+import http, { read } from "./http";
 
 /** `{ unit, bookings }`: where the unit stands now, and every booking that it has had. */
 export const fetchUnitBookings = (unitId) => read("/bookings", { unitId });

@@ -1,12 +1,12 @@
 // A development's defect catalogue.
 
-import http from "./http";
+import http, { read } from "./http";
 
 export const fetchCatalogue = async (developmentId) =>
-  (await http.get("/catalogue", { params: { developmentId } })).data.catalogueItems;
+  (await read("/catalogue", { developmentId })).catalogueItems;
 
 export const fetchArchivedItems = async (developmentId) =>
-  (await http.get("/catalogue", { params: { developmentId, archived: true } })).data.catalogueItems;
+  (await read("/catalogue", { developmentId, archived: true })).catalogueItems;
 
 export const addCatalogueItem = (fields) => http.post("/catalogue", fields, { repeatable: true });
 

@@ -1,13 +1,13 @@
 // Public holidays, and the dates that staff add to them.
 
-import http from "./http";
+import http, { read } from "./http";
 
 export const listHolidays = async (developmentId) =>
-  (await http.get("/holidays", { params: { developmentId } })).data.holidays;
+  (await read("/holidays", { developmentId })).holidays;
 
 /** The year that slots reach into whose holidays are not all announced yet, or null. */
 export const fetchIncompleteYear = async (developmentId) =>
-  (await http.get("/holidays", { params: { developmentId } })).data.incompleteYear;
+  (await read("/holidays", { developmentId })).incompleteYear;
 
 export const addHoliday = (holiday) => http.post("/holidays", holiday);
 

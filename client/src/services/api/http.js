@@ -69,6 +69,9 @@ function recover(error) {
 http.interceptors.request.use(sign);
 http.interceptors.response.use(undefined, recover);
 
+/** The body of the reply to a GET. */
+export const read = async (path, params) => (await http.get(path, { params })).data;
+
 /** Photo URLs come relative to the server. */
 export const absoluteUrl = (url) => (url.startsWith("/") ? `${SERVER_URL}${url}` : url);
 

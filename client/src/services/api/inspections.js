@@ -1,11 +1,11 @@
 // Signed joint inspections.
 
-import http from "./http";
+import http, { read } from "./http";
 
 export const listInspections = async (unitId) =>
-  (await http.get("/inspections", { params: { unitId } })).data.inspections;
+  (await read("/inspections", { unitId })).inspections;
 
-export const fetchInspection = async (id) => (await http.get(`/inspections/${id}`)).data.inspection;
+export const fetchInspection = async (id) => (await read(`/inspections/${id}`)).inspection;
 
 /** The inspection's id is made on the device, so a repeat signs nothing twice. */
 export const signInspection = (inspection) =>

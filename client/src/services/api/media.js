@@ -1,6 +1,6 @@
 // Uploading a photo, and renewing its short-lived URLs.
 
-import http from "./http";
+import http, { read } from "./http";
 import { checkedReply } from "./replies";
 
 const UPLOAD_MS = 120_000;
@@ -13,4 +13,4 @@ export async function uploadPhoto(part) {
   return checkedReply(response, "storageKey").storageKey;
 }
 
-export const fetchPhotoLinks = async (storageKey) => (await http.get(`/media/${storageKey}`)).data;
+export const fetchPhotoLinks = (storageKey) => read(`/media/${storageKey}`);

@@ -1,8 +1,8 @@
 // Messages to the signed-in user.
 
-import http from "./http";
+import http, { read } from "./http";
 
 /** `{ messages, unread }`, newest first. */
-export const fetchInbox = async () => (await http.get("/messages")).data;
+export const fetchInbox = () => read("/messages");
 
 export const markRead = (ids) => http.post("/messages/read", { ids }, { repeatable: true });

@@ -1,11 +1,10 @@
 // A development's invites and members, as staff manage them.
 
-import http from "./http";
+import http, { read } from "./http";
 import sendList from "./sendList";
 
 /** Gives `{ invites, mailEnabled }`. */
-export const fetchInvites = async (developmentId) =>
-  (await http.get("/invites", { params: { developmentId } })).data;
+export const fetchInvites = (developmentId) => read("/invites", { developmentId });
 
 export const createInvite = async (fields) =>
   (await http.post("/invites", fields, { repeatable: true })).data.invite;
@@ -19,6 +18,6 @@ export const changeInvite = async (id, action) =>
   (await http.post(`/invites/${id}/${action}`, {}, { repeatable: true })).data.invite;
 
 export const fetchMembers = async (developmentId) =>
-  (await http.get("/memberships", { params: { developmentId } })).data.memberships;
+  (await read("/memberships", { developmentId })).memberships;
 
 export const endMembership = (id) => http.delete(`/memberships/${id}`, { repeatable: true });

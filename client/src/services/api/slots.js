@@ -1,11 +1,11 @@
 // Slots, and the weekly templates that make them.
 
-import http from "./http";
+import http, { read } from "./http";
 
-export const listSlots = async (params) => (await http.get("/slots", { params })).data.slots;
+export const listSlots = async (params) => (await read("/slots", params)).slots;
 
 export const listTemplates = async (developmentId) =>
-  (await http.get("/slot-templates", { params: { developmentId } })).data.slotTemplates;
+  (await read("/slot-templates", { developmentId })).slotTemplates;
 
 export const addTemplates = (developmentId, templates) =>
   http.post("/slot-templates/bulk", { developmentId, templates });

@@ -1,10 +1,9 @@
 // A development's units.
 
-import http from "./http";
+import http, { read } from "./http";
 import sendList from "./sendList";
 
-export const fetchUnits = async (developmentId) =>
-  (await http.get("/units", { params: { developmentId } })).data.units;
+export const fetchUnits = async (developmentId) => (await read("/units", { developmentId })).units;
 
 export const importUnits = (developmentId, text) =>
   sendList("/units/import", { developmentId }, text);
