@@ -32,6 +32,29 @@ test("a message raises a badge with no notification permission, refreshes the li
   await expect(page.getByRole("tab", { name: "Messages", exact: true })).toBeVisible();
 });
 
+test("a message that was unread at launch does not fetch the list again", async ({
+  page,
+  site,
+}) => {
+  await site.lodge({ status: "assigned" });
+  await page.clock.install();
+  await signIn(page, site.contractor);
+  await expect(page.getByRole("tab", { name: "Messages, 1 new" })).toBeVisible();
+  await expect(button(page, /Rocking tile/)).toBeVisible();
+
+  const listReads = [];
+  page.on("request", (request) => request.url().includes("/jobs?") && listReads.push(request));
+  // The second poll leaves time for whatever the first would have set off.
+  for (let poll = 0; poll < 2; poll += 1) {
+    const answered = page.waitForEvent("requestfinished", (each) =>
+      each.url().endsWith("/messages"),
+    );
+    await page.clock.fastForward("00:20");
+    await answered;
+  }
+  expect(listReads).toEqual([]);
+});
+
 test("a message about several cases opens their list, and all can be marked read", async ({
   page,
   site,

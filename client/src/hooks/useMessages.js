@@ -7,7 +7,9 @@ import pushChannel from "../services/push/pushChannel";
 
 const INBOX = ["messages"];
 
-export const useInbox = () => useQuery({ queryKey: INBOX, queryFn: fetchInbox });
+const inboxQuery = { queryKey: INBOX, queryFn: fetchInbox };
+
+export const useInbox = () => useQuery(inboxQuery);
 
 export const useUnreadCount = () => useInbox().data?.unread ?? 0;
 
@@ -30,7 +32,7 @@ export function useReceiveMessages() {
         { cancelRefetch: false },
       ),
     );
-    const unregister = pushChannel.register();
+    const unregister = pushChannel.register(queryClient.fetchQuery(inboxQuery));
     return () => {
       stopListening();
       unregister();

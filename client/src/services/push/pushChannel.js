@@ -11,10 +11,19 @@ const listeners = new Set();
 // The server adds to a message that is still unread, so one id can arrive more than once.
 const versionOf = ({ id, at }) => `${id} ${at}`;
 
-/** Starts receiving for the signed-in user. Returns a function that stops. */
-function register() {
+const versionsIn = (inbox) => new Set(inbox.messages.map(versionOf));
+
+/**
+ * Starts receiving for the signed-in user. Returns a function that stops.
+ * @param {Promise<object>} [firstInbox] the inbox as the app opened, none of which is news
+ */
+function register(firstInbox) {
   let seen = new Set();
   let registered = true;
+  firstInbox?.then(
+    (inbox) => (seen = versionsIn(inbox)),
+    () => {},
+  );
 
   async function poll() {
     if (AppState.currentState === "background") return;
@@ -22,7 +31,7 @@ function register() {
     const inbox = await fetchInbox().catch(() => null);
     if (!inbox || !registered) return;
     const arrived = inbox.messages.filter((each) => !each.readAt && !seen.has(versionOf(each)));
-    seen = new Set(inbox.messages.map(versionOf));
+    seen = versionsIn(inbox);
     if (arrived.length > 0) listeners.forEach((listener) => listener(arrived));
   }
 
