@@ -1,13 +1,16 @@
 // A small coloured pill that states a fact.
 
 import { StyleSheet, View } from "react-native";
+import { sheetOf } from "../../services/styles/sheetOf";
 import { radius, spacing, tones } from "../../services/styles/tokens";
 import Icon from "./Icon";
 import Text from "./Text";
 
+const GROUNDS = sheetOf(tones, ({ soft }) => ({ backgroundColor: soft }));
+
 export default function Chip({ label, tone = "neutral", icon, style }) {
   return (
-    <View style={[styles.chip, { backgroundColor: tones[tone].soft }, style]}>
+    <View style={[styles.chip, GROUNDS[tone], style]}>
       {icon ? <Icon name={icon} size={12} color={tones[tone].text} /> : null}
       <Text variant="caption" tone={tone} style={styles.label}>
         {label}

@@ -1,14 +1,14 @@
 // Children side by side, evenly spaced.
 
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../services/styles/tokens";
+import { GAPS } from "./Stack";
 
 export default function Row({ gap = "sm", wrap, between, top, style, ...props }) {
   return (
     <View
       style={[
         styles.row,
-        { gap: spacing[gap] },
+        GAPS[gap],
         wrap && styles.wrap,
         between && styles.between,
         top && styles.top,

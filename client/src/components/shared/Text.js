@@ -1,10 +1,17 @@
 // Text in one of the type scale's styles.
 
 import { Text as NativeText } from "react-native";
+import { sheetOf } from "../../services/styles/sheetOf";
 import { scalable } from "../../services/styles/textSize";
 import { colors, tones, typeScale } from "../../services/styles/tokens";
 
-const PLAIN_TONES = { plain: colors.text, muted: colors.muted, inverse: colors.white };
+const TYPES = sheetOf(typeScale, scalable);
+const INKS = {
+  ...sheetOf({ plain: colors.text, muted: colors.muted, inverse: colors.white }, (color) => ({
+    color,
+  })),
+  ...sheetOf(tones, ({ text }) => ({ color: text })),
+};
 const HEADING = { role: "heading", "aria-level": 2 };
 
 /** `preview` shortens it to that many lines. It is for words that can be read in full nearby. */
@@ -16,13 +23,13 @@ export default function Text({
   style,
   ...props
 }) {
-  const color = PLAIN_TONES[tone] ?? tones[tone].text;
-  const type = scalable(typeScale[variant], props.maxFontSizeMultiplier);
+  const largest = props.maxFontSizeMultiplier;
+  const type = largest ? scalable(typeScale[variant], largest) : TYPES[variant];
   return (
     <NativeText
       {...(["title", "heading"].includes(variant) && HEADING)}
       {...(preview && { numberOfLines: preview, testID: "preview" })}
-      style={[type, { color }, center && { textAlign: "center" }, style]}
+      style={[type, INKS[tone], center && { textAlign: "center" }, style]}
       {...props}
     />
   );
