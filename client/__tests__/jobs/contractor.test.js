@@ -47,6 +47,28 @@ test("every page of open jobs is kept, to filter and search after a restart with
   expect(screen.queryByText("By the door")).toBeNull();
 });
 
+test("a long list shows its first page at once, and no count until it is all in", async () => {
+  await assigned("By the door", { targetDate: addDays(todayIn(SINGAPORE), -2) });
+  await assigned("By the window");
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+  network.intercept = async (config, send) => {
+    if (config.url !== "/jobs") return send(config);
+    if (config.params.cursor) await held;
+    return send({ ...config, params: { ...config.params, limit: 1 } });
+  };
+  await world.openApp(site.contractor);
+  expect(await screen.findByText("By the door")).toBeOnTheScreen();
+  expect(screen.getByText(/The rest are loading/)).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: "To do" })).toBeOnTheScreen();
+  expect(screen.queryByText("1 job")).not.toBeOnTheScreen();
+
+  letThrough();
+  expect(await screen.findByText("2 jobs")).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: "2 To do" })).toBeOnTheScreen();
+  expect(screen.queryByText(/The rest are loading/)).not.toBeOnTheScreen();
+});
+
 test("a returned job shows why, the owner's new photos and the earlier attempt", async () => {
   const job = await site.lodge({ status: "done" });
   const photoKeys = await site.uploadPhotos(site.owner, 2);

@@ -28,7 +28,7 @@ function useClosedStops(wanted, { site, block, search }) {
 export default function useJobList(view, filters) {
   const { memberships } = useUser();
   const today = useTodays(memberships.map((each) => each.timezone));
-  const open = useOpenJobs();
+  const open = useOpenJobs({ firstPage: true });
   const closed = useClosedStops(view === "closed", filters);
 
   const { site, block, overdue, search } = filters;
@@ -46,7 +46,7 @@ export default function useJobList(view, filters) {
   );
 
   return {
-    ...(view === "closed" ? closed : { query: open.query, stops }),
+    ...(view === "closed" ? closed : { query: open.query, stops, partial: open.partial }),
     notes: open.notes,
     blocks,
     sites: [...new Set(memberships.map((each) => each.developmentName))],

@@ -5,7 +5,7 @@ import useJobList from "../../hooks/useJobList";
 import useJobsAtHand from "../../hooks/useJobsAtHand";
 import useWide from "../../hooks/useWide";
 import { VIEWS } from "../../utils/jobOrder";
-import { EmptyState, ExportButton, PagedList, Screen } from "../shared";
+import { EmptyState, ExportButton, Notice, PagedList, Screen } from "../shared";
 import JobCard from "./JobCard";
 import JobFilters, { NO_FILTERS } from "./JobFilters";
 import JobViewBar from "./JobViewBar";
@@ -46,7 +46,7 @@ const exportControl = () => (
 export default function JobsScreen({ navigation }) {
   const [view, setView] = useState("toDo");
   const [filters, setFilters] = useState(NO_FILTERS);
-  const { query, stops, notes, sites, blocks, countOf } = useJobList(view, filters);
+  const { query, stops, partial, notes, sites, blocks, countOf } = useJobList(view, filters);
   useJobsAtHand();
   useLayoutEffect(() => navigation.setOptions({ headerRight: exportControl }), [navigation]);
 
@@ -75,7 +75,7 @@ export default function JobsScreen({ navigation }) {
         getItemType={kindOf}
         renderItem={({ item }) =>
           item.jobs ? (
-            <StopHeading jobs={item.jobs} showSite={sites.length > 1} />
+            <StopHeading jobs={item.jobs} showSite={sites.length > 1} showCount={!partial} />
           ) : (
             <JobCard job={item} notes={notes.get(item.id)} onOpen={open} />
           )
@@ -84,6 +84,9 @@ export default function JobsScreen({ navigation }) {
           <>
             {wide && views}
             <JobFilters {...{ filters, sites, blocks, offerOverdue }} onChange={setFilters} />
+            {partial && (
+              <Notice icon="download">These are your first jobs. The rest are loading.</Notice>
+            )}
           </>
         }
         empty={

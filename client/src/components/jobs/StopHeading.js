@@ -8,9 +8,9 @@ import { isToDo } from "../../utils/jobOrder";
 import { Chip, Row, Stack, Text } from "../shared";
 import { visitOf } from "./jobWords";
 
-export default function StopHeading({ jobs, showSite }) {
+export default function StopHeading({ jobs, showSite, showCount }) {
   const [first] = jobs;
-  const about = [showSite && first.developmentName, countOf(jobs.length, "job")];
+  const about = [showSite && first.developmentName, showCount && countOf(jobs.length, "job")];
   return (
     <Stack gap="xs" style={styles.heading}>
       <Row wrap between>

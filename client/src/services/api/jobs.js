@@ -11,6 +11,7 @@ export async function fetchJobs(params, signal) {
   return (await http.get("/jobs", { params, signal })).data;
 }
 
-export function fetchOpenJobs(signal) {
-  return allPages((page) => fetchJobs({ status: "open", ...page }, signal), ["jobs", "notes"]);
+export function fetchOpenJobs(signal, onFirstOfMany) {
+  const fetchPage = (page) => fetchJobs({ status: "open", ...page }, signal);
+  return allPages(fetchPage, ["jobs", "notes"], onFirstOfMany);
 }
