@@ -2,6 +2,7 @@ import { QueryObserver } from "@tanstack/react-query";
 import { waitFor } from "@testing-library/react-native";
 import { unitDefectsQuery } from "../../src/hooks/useUnitDefects";
 import { queryKeys } from "../../src/services/api/queryKeys";
+import { keepDefect } from "../../src/services/offline/cachedReplies";
 import { overlayAll } from "../../src/services/offline/overlay";
 import { dropPhotos, photoUri, prefetchPhotos } from "../../src/services/offline/photoCache";
 import { network, withServer } from "../support/app";
@@ -28,8 +29,9 @@ beforeEach(async () => {
 
 afterEach(closePhone);
 
-const savedReads = () => new File(Paths.document, "cached-reads", "reads.json");
-const untilSaved = (text) => waitFor(async () => expect(await savedReads().text()).toContain(text));
+const savedReads = (name = "reads.json") => new File(Paths.document, "cached-reads", name);
+const untilSaved = (text, name) =>
+  waitFor(async () => expect(await savedReads(name).text()).toContain(text));
 
 describe("reads", () => {
   /** The unit's list as a screen holds it, and each state that it has been through. */
@@ -68,6 +70,34 @@ describe("reads", () => {
     expect(new Set(statuses)).toEqual(new Set(["closed"]));
     expect(history.at(-1).filter((row) => row.pending || !row.caseNumber)).toEqual([]);
     expect(reads).toHaveLength(1);
+  });
+
+  test("a case's own read changes its list only when it brings news", async () => {
+    const { id } = await site.lodge();
+    const { queryClient } = phone;
+    const query = unitDefectsQuery(site.unit.id);
+    const list = await queryClient.fetchQuery(query);
+    const { defect } = await site.owner.get(`/defects/${id}`);
+    const photos = defect.photos.map((photo) => ({ ...photo, url: "/signed-anew" }));
+
+    keepDefect(queryClient, { ...defect, photos });
+    expect(queryClient.getQueryData(query.queryKey)).toBe(list);
+    keepDefect(queryClient, { ...defect, status: "assigned" });
+    expect(queryClient.getQueryData(query.queryKey).defects[0].status).toBe("assigned");
+  });
+
+  test("moves queued together reach the screens as one change, and are all sent", async () => {
+    const repairs = [await site.lodge({ status: "done" }), await site.lodge({ status: "done" })];
+    setOnline(false);
+    const sizes = [];
+    const stop = phone.outbox.subscribe(() => sizes.push(phone.outbox.getSnapshot().queues.size));
+    await phone.outbox.moveAll(repairs, "confirm");
+    stop();
+    expect(sizes).toEqual([2]);
+
+    setOnline(true);
+    await sendAll(phone);
+    expect(await site.staff.get("/defects/count", { status: "closed" })).toEqual({ count: 2 });
   });
 
   test("a slow read from before a move cannot put the old status back", async () => {
@@ -111,7 +141,7 @@ describe("reads", () => {
     expect(filesIn("cached-reads")).toEqual([]);
   });
 
-  test("the saved file is bounded, and leaves out what asks not to be saved", async () => {
+  test("the saved files are bounded, and leave out what asks not to be saved", async () => {
     const { queryClient } = phone;
     await queryClient.fetchQuery({
       queryKey: ["codes"],
@@ -119,13 +149,19 @@ describe("reads", () => {
       meta: { persist: false },
     });
     queryClient.setQueryData(["paged"], { pages: [1, 2, 3, 4, 5], pageParams: [1, 2, 3, 4, 5] });
-    for (let id = 0; id < 12; id += 1)
+    for (let id = 0; id < 12; id += 1) {
+      queryClient.setQueryData(["long", id], { note: "x".repeat(1e6) });
       queryClient.setQueryData(queryKeys.defect(id), { note: "x".repeat(1e6) });
+    }
+    queryClient.setQueryData(queryKeys.defect("marker"), { note: "the last case" });
     queryClient.setQueryData(["marker"], "the last one");
     await untilSaved("the last one");
     expect(savedReads().size).toBeLessThan(8_100_000);
+    await untilSaved("the last case", "cases.json");
+    expect(savedReads("cases.json").size).toBeLessThan(4_100_000);
 
     phone = await openPhone(site.owner);
+    expect(phone.queryClient.getQueryData(queryKeys.defect("marker"))).toBeDefined();
     expect(phone.queryClient.getQueryData(["codes"])).toBeUndefined();
     expect(phone.queryClient.getQueryData(["paged"]).pages).toEqual([1, 2, 3]);
   });

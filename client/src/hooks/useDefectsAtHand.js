@@ -2,7 +2,6 @@
 // and in full the repairs that wait to be judged.
 
 import { useQueries, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent } from "react";
 import { useMembership } from "../context/SessionContext";
 import { fetchDefect } from "../services/api/defects";
 import { queryKeys } from "../services/api/queryKeys";
@@ -10,6 +9,7 @@ import { prefetchPhotos } from "../services/offline/photoCache";
 import { isToConfirm } from "../utils/defectViews";
 import { defectPhotosOf, photosOf } from "../utils/jobHistory";
 import { isSameStage } from "./useDefect";
+import useSoonAfter from "./useSoonAfter";
 import { unitDefectsQuery } from "./useUnitDefects";
 
 /** Full photos are large. Later repairs get theirs as earlier ones are judged. */
@@ -43,12 +43,11 @@ export default function useDefectsAtHand() {
     combine: (lists) => lists.map((list) => list.dataUpdatedAt).join(),
   });
 
-  const keepUp = useEffectEvent(() => {
+  useSoonAfter(readAt, () => {
     const rows = units.flatMap(
       ({ unitId }) => queryClient.getQueryData(queryKeys.unitDefects(unitId))?.defects ?? [],
     );
     // The screens work without this, and the next read tries again.
     if (rows.length > 0) Promise.allSettled([fetchAhead(queryClient, rows)]);
   });
-  useEffect(() => keepUp(), [readAt]);
 }

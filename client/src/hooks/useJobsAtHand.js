@@ -2,13 +2,13 @@
 // and whatever belongs to a job that has gone is dropped.
 
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent } from "react";
 import { queryKeys } from "../services/api/queryKeys";
 import { keepOnlyPhotos, prefetchPhotos } from "../services/offline/photoCache";
 import { defectPhotosOf } from "../utils/jobHistory";
 import { isToDo, stopsInWorkOrder } from "../utils/jobOrder";
 import useClosedJobs from "./useClosedJobs";
 import useOpenJobs from "./useOpenJobs";
+import useSoonAfter from "./useSoonAfter";
 
 // How many of the jobs next in line have their photos fetched ahead.
 const JOBS_WITH_THUMBNAILS = 3000;
@@ -44,7 +44,7 @@ export default function useJobsAtHand() {
   const open = useOpenJobs().query;
   const closed = useClosedJobs();
 
-  const keepUp = useEffectEvent(() => {
+  useSoonAfter(`${open.dataUpdatedAt} ${closed.query.dataUpdatedAt}`, () => {
     if (!open.data) return;
     // The screens work without either, and the next list tries again.
     Promise.allSettled([
@@ -52,5 +52,4 @@ export default function useJobsAtHand() {
       fetchPhotosAhead(open.data.jobs),
     ]);
   });
-  useEffect(() => keepUp(), [open.dataUpdatedAt, closed.query.dataUpdatedAt]);
 }

@@ -9,12 +9,12 @@ import useOutbox from "./useOutbox";
 
 export default function useJudging() {
   const navigation = useNavigation();
-  const { move } = useOutbox();
+  const { moveAll } = useOutbox();
   const toast = useToast();
 
   const { mutate: confirmAll, isPending: confirming } = useMutation({
     async mutationFn(defects) {
-      for (const defect of defects) await move(defect, "confirm");
+      await moveAll(defects, "confirm");
       toast(`${countOf(defects.length, "repair")} confirmed`);
     },
     onError: (error) => toast(error.message, { tone: "danger" }),

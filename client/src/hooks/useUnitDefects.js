@@ -10,9 +10,12 @@ export const unitDefectsQuery = (unitId) => ({
   queryKey: queryKeys.unitDefects(unitId),
   queryFn: async ({ signal }) => ({ defects: await listAllDefects({ unitId }, signal) }),
   enabled: Boolean(unitId),
+  // Every read signs the photo links anew, so comparing it with the last would find no row alike.
+  structuralSharing: false,
 });
 
+/** The many screens that follow it are drawn again when a read ends, and not when one starts. */
 export default function useUnitDefects(unitId) {
-  const query = useQuery(unitDefectsQuery(unitId));
+  const query = useQuery({ ...unitDefectsQuery(unitId), notifyOnChangeProps: ["data", "error"] });
   return { ...query, defects: useWithOutbox(query.data?.defects, { unitId }) };
 }

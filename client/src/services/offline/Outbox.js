@@ -27,6 +27,8 @@ export default class Outbox {
   listeners = new Set();
   snapshot = { queues: new Map(), progress: null, failure: null };
   tabs = null;
+  /** How many calls of `moveAll` are under way. */
+  batches = 0;
 
   constructor({ id, role }, queryClient) {
     this.role = role;
@@ -91,6 +93,18 @@ export default class Outbox {
     return wait && entry ? this.answerTo(entry) : false;
   };
 
+  /** Queues one move on each of several. Screens and the sender learn of them once, at the end. */
+  moveAll = async (subjects, action) => {
+    this.batches += 1;
+    try {
+      for (const subject of subjects) await this.move(subject, action);
+    } finally {
+      this.batches -= 1;
+      this.publish();
+      this.sender.wake();
+    }
+  };
+
   /** Gives up a refused entry, and deletes its photos. */
   dismiss = ({ id, defectId }) => this.edit(defectId, (queue) => withoutEntry(queue, id));
 
@@ -111,7 +125,7 @@ export default class Outbox {
     }).catch((cause) => {
       throw new Error(NOT_SAVED, { cause });
     });
-    this.sender.wake();
+    if (this.batches === 0) this.sender.wake();
     return after.findLast(({ action }) => action === entry.action);
   }
 
@@ -186,6 +200,7 @@ export default class Outbox {
   }
 
   publish() {
+    if (this.batches > 0) return;
     const { progress, failure } = this.sender;
     this.snapshot = { queues: this.store.queues, progress, failure };
     this.listeners.forEach((listener) => listener());

@@ -2,17 +2,13 @@
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryCache, QueryClient } from "@tanstack/react-query";
-import {
-  persistQueryClientRestore,
-  persistQueryClientSubscribe,
-} from "@tanstack/react-query-persist-client";
 import { keepAppFiles } from "../device/appFiles";
 import { withLock } from "../device/tabs";
 import { clearBulkPlans } from "./bulkPlans";
 import { noteFailure, noteServerAnswered } from "./connection";
 import Outbox from "./Outbox";
 import { clearPhotoCache, trimPhotoCache } from "./photoCache";
-import { clearSavedReads, savedReadsOptions } from "./savedReads";
+import { clearSavedReads, savedReadsOf } from "./savedReads";
 import { sweepStoredPhotos } from "./storedPhotos";
 
 const CACHE_OWNER = "cache-owner";
@@ -58,10 +54,10 @@ export default function accountDataFor(user) {
     await Promise.allSettled([withLock(CACHE_OWNER, () => claimCaches(user?.id ?? "nobody"))]);
     if (!user) return;
 
-    const saving = { queryClient, ...savedReadsOptions(user.id, isCurrent) };
-    await Promise.allSettled([persistQueryClientRestore(saving), outbox.load()]);
+    const savedReads = savedReadsOf(queryClient, user.id, isCurrent);
+    await Promise.allSettled([savedReads.restore(), outbox.load()]);
     if (!isCurrent()) return;
-    mine.push(persistQueryClientSubscribe(saving), outbox.start());
+    mine.push(savedReads.follow(), outbox.start());
     Promise.allSettled([sweepStoredPhotos(), trimPhotoCache(), keepAppFiles()]);
   }
 

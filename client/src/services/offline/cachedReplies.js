@@ -1,7 +1,7 @@
 // Writes the server's replies to the outbox into the cached reads, so that no list is refetched
 // for each entry and no row flickers back to its old state.
 
-import { notifyManager } from "@tanstack/react-query";
+import { notifyManager, replaceEqualDeep } from "@tanstack/react-query";
 import { keyPhotos } from "handover-rules/photos";
 import { queryKeys } from "../api/queryKeys";
 import { dropPhotos } from "./photoCache";
@@ -16,7 +16,9 @@ const listsUnder = (queryClient, queryKey) =>
 /** Changes each page of a list, paged or not, and leaves the list as old as it was. */
 function changePages(queryClient, list, change) {
   const { data, dataUpdatedAt, isInvalidated } = list.state;
-  const changed = data.pages ? { ...data, pages: data.pages.map(change) } : change(data);
+  const pages = pagesOf(data).map(change);
+  if (pages.every((page, index) => page === pagesOf(data)[index])) return;
+  const changed = data.pages ? { ...data, pages } : pages[0];
   queryClient.setQueryData(list.queryKey, changed, { updatedAt: dataUpdatedAt });
   if (isInvalidated) list.invalidate();
 }
@@ -33,15 +35,24 @@ function changeHolders(queryClient, queryKey, field, id, change) {
 const replaced = (rows, row) => rows.map((each) => (each.id === row.id ? row : each));
 const notesBesides = (page, id) => page.notes.filter((note) => note.defectId !== id);
 
+const isEqual = (a, b) => replaceEqualDeep(a, b) === a;
+const withoutLinks = (row) => ({
+  ...row,
+  photos: row.photos.map(({ url, thumbnailUrl, ...photo }) => photo),
+});
+
+/** Opening a case seldom brings news, and a patched list is sorted, drawn and saved again. */
+const holdsAsItIs = (rows, row) =>
+  rows.some((each) => each.id === row.id && isEqual(withoutLinks(each), withoutLinks(row)));
+
 const asListRow = ({ timeline, photos, ...defect }) => ({ ...defect, photos: keyPhotos(photos) });
 
 export function keepDefect(queryClient, defect) {
   const row = asListRow(defect);
   queryClient.setQueryData(queryKeys.defect(defect.id), defect);
-  changeHolders(queryClient, queryKeys.defectLists, "defects", defect.id, (page) => ({
-    ...page,
-    defects: replaced(page.defects, row),
-  }));
+  changeHolders(queryClient, queryKeys.defectLists, "defects", defect.id, (page) =>
+    holdsAsItIs(page.defects, row) ? page : { ...page, defects: replaced(page.defects, row) },
+  );
   for (const list of listsUnder(queryClient, queryKeys.unitDefects(defect.unitId))) {
     if (!holds(list.state.data.defects, defect.id)) {
       changePages(queryClient, list, (page) => ({ ...page, defects: [row, ...page.defects] }));
@@ -51,11 +62,15 @@ export function keepDefect(queryClient, defect) {
 
 export function keepJob(queryClient, job, notes) {
   queryClient.setQueryData(queryKeys.job(job.id), { job, notes });
-  changeHolders(queryClient, queryKeys.jobLists, "jobs", job.id, (page) => ({
-    ...page,
-    jobs: replaced(page.jobs, job),
-    notes: [...notesBesides(page, job.id), ...notes],
-  }));
+  changeHolders(queryClient, queryKeys.jobLists, "jobs", job.id, (page) => {
+    const ownNotes = page.notes.filter((note) => note.defectId === job.id);
+    if (holdsAsItIs(page.jobs, job) && isEqual(ownNotes, notes)) return page;
+    return {
+      ...page,
+      jobs: replaced(page.jobs, job),
+      notes: [...notesBesides(page, job.id), ...notes],
+    };
+  });
 }
 
 /** Removes every cached trace of a job that is no longer this contractor's. */
