@@ -51,6 +51,12 @@ class Caller {
     if (this.role === "contractor" && contractorId !== this.id) return false;
     return this.developmentIds.includes(developmentId);
   }
+
+  /** The row, if it was found and is in scope. Otherwise a 404 that names `thing`. */
+  inScope(row, thing) {
+    if (!row || !this.reaches(row)) throw notFound(thing);
+    return row;
+  }
 }
 
 module.exports = Caller;

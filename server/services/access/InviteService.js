@@ -60,7 +60,7 @@ async function inviteOne(caller, details) {
 /** Runs `work` on one of the caller's invites, while nobody can accept it. */
 async function withUnusedInvite(caller, id, work) {
   const [seen] = await findInvites("i.id = $id", { id });
-  if (!seen || !caller.reaches(seen)) throw notFound("invite");
+  caller.inScope(seen, "invite");
   return changeInvites(seen.developmentId, async () => {
     const [invite] = await findInvites("i.id = $id", { id });
     if (!invite) throw notFound("invite");

@@ -2,7 +2,7 @@
 
 const db = require("../../database");
 const takeTurn = require("../../database/takeTurn");
-const { conflict, notFound } = require("../../errors");
+const { conflict } = require("../../errors");
 const CaseService = require("../defects/CaseService");
 
 const currentMembers = (developmentId, role = null) =>
@@ -34,7 +34,7 @@ class MembershipService {
   /** Ends a membership at once and keeps its row. A contractor's open jobs go back to staff. */
   static async end(caller, id) {
     const membership = await db.models.Membership.findByPk(id, { include: "user" });
-    if (!membership || !caller.reaches(membership)) throw notFound("person");
+    caller.inScope(membership, "person");
     const { developmentId, user } = membership;
 
     await takeTurn(`people:${developmentId}`, async () => {

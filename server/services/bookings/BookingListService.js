@@ -3,7 +3,6 @@
 const { HOLDS_A_PLACE } = require("../../../rules/bookings");
 const { todayIn } = require("../../../rules/dates");
 const db = require("../../database");
-const { notFound } = require("../../errors");
 const HolidayService = require("./HolidayService");
 
 const HOLIDAY_NAME = HolidayService.nameSql("s.development_id", "s.date");
@@ -24,8 +23,7 @@ class BookingListService {
   /** One booking in the caller's scope. */
   static async find(caller, id) {
     const [booking] = await select("b.id = $id", { id });
-    if (!booking || !caller.reaches(booking)) throw notFound("booking");
-    return booking;
+    return caller.inScope(booking, "booking");
   }
 
   /** A unit's live booking of one kind, if it has one. */

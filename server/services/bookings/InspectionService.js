@@ -3,7 +3,7 @@
 const { stageProblem } = require("../../../rules/bookings");
 const { defectsToAsk, outcomeOfMarks } = require("../../../rules/inspections");
 const db = require("../../database");
-const { conflict, invalid, notFound } = require("../../errors");
+const { conflict, invalid } = require("../../errors");
 const CaseService = require("../defects/CaseService");
 const MediaService = require("../media/MediaService");
 const BookingService = require("./BookingService");
@@ -85,8 +85,7 @@ class InspectionService {
   /** One record, for the site's staff and the unit's owners. */
   static async find(caller, id) {
     const [inspection] = await select("i.id = $id", { id });
-    if (!inspection || !caller.reaches(inspection)) throw notFound("inspection");
-    return inspection;
+    return caller.inScope(inspection, "inspection");
   }
 
   /** A unit's records, newest first. */

@@ -5,7 +5,7 @@ const { COMMON_PROPERTY } = require("../../../rules/defectTerms");
 const { targetDateFor } = require("../../../rules/targets");
 const db = require("../../database");
 const { insertRecords } = require("../../database/records");
-const { conflict, forbidden, notFound } = require("../../errors");
+const { conflict, forbidden } = require("../../errors");
 const announce = require("../messages/announce");
 const auditEntry = require("./auditEntry");
 const DefectPhotos = require("./DefectPhotos");
@@ -21,7 +21,7 @@ async function inUnit(caller, request) {
      FROM units WHERE id = $unitId FOR SHARE`,
     { unitId: request.unitId },
   );
-  if (!unit || !caller.reaches(unit)) throw notFound("unit");
+  caller.inScope(unit, "unit");
   const description = await describeDefect(unit.developmentId, request);
   return { ...unit, ...description, isCommon: false, severity: request.severity };
 }

@@ -49,8 +49,7 @@ class CatalogueService {
 
   /** Edits, archives or restores an item. Lodged defects keep their wording and targets. */
   static async update(caller, id, { archived, ...changes }) {
-    const item = await db.models.CatalogueItem.findByPk(id);
-    if (!item || !caller.reaches(item)) throw notFound("catalogue item");
+    const item = caller.inScope(await db.models.CatalogueItem.findByPk(id), "catalogue item");
     if (archived !== undefined) changes.archivedAt = archived ? new Date() : null;
     return item.update(changes);
   }

@@ -4,24 +4,19 @@ const { ForeignKeyConstraintError } = require("sequelize");
 const { parseUnitList } = require("../../../rules/unitList");
 const { normaliseUnit, unitProblem } = require("../../../rules/unitRefs");
 const db = require("../../database");
+const { insertRecords } = require("../../database/records");
 const takeTurn = require("../../database/takeTurn");
-const { conflict, invalid, notFound } = require("../../errors");
+const { conflict, invalid } = require("../../errors");
 const refuseBadLines = require("./refuseBadLines");
 
 const insert = (developmentId, units) =>
-  db.rows(
-    `INSERT INTO units (block, level, unit_no, ref, development_id)
-     SELECT *, $developmentId::uuid
-     FROM json_to_recordset($units) AS (block text, level int, "unitNo" text, ref text)
-     ON CONFLICT DO NOTHING RETURNING *`,
-    { developmentId, units: JSON.stringify(units) },
+  insertRecords(
+    "units",
+    units.map(({ block, level, unitNo, ref }) => ({ developmentId, block, level, unitNo, ref })),
+    "ON CONFLICT DO NOTHING RETURNING *",
   );
 
-async function findUnit(caller, id) {
-  const unit = await db.models.Unit.findByPk(id);
-  if (!unit || !caller.reaches(unit)) throw notFound("unit");
-  return unit;
-}
+const findUnit = async (caller, id) => caller.inScope(await db.models.Unit.findByPk(id), "unit");
 
 class UnitService {
   /** Staff get every unit and an owner their own, with block 2 before block 10. */
