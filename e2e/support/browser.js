@@ -43,7 +43,9 @@ async function seriousFaults(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
-const expectAccessible = async (page) => expect(await seriousFaults(page)).toEqual([]);
+/** Looks again on a fault, since a toast that is still fading has no contrast yet. */
+const expectAccessible = (page) =>
+  expect.poll(() => seriousFaults(page), { timeout: 30_000 }).toEqual([]);
 
 module.exports = {
   PHONE,
