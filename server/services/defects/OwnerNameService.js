@@ -56,7 +56,14 @@ class OwnerNameService {
          ON CONFLICT DO NOTHING RETURNING unit_id`,
         bind,
       );
-      if (added.length > 0) await remask(added.map(({ unitId }) => unitId));
+      if (added.length === 0) return;
+      const unitIds = added.map(({ unitId }) => unitId);
+      await db.rows(
+        `UPDATE developments SET owner_names_version = gen_random_uuid()
+         WHERE id IN (SELECT development_id FROM units WHERE id = ANY($unitIds::uuid[]))`,
+        { unitIds },
+      );
+      await remask(unitIds);
     });
   }
 

@@ -1,5 +1,5 @@
 // The owners of a whole development, as masking needs them. Reading thousands of names for each
-// note would be slow, so a process keeps them and reads again only when the table has changed.
+// note would be slow, so a process keeps them and reads again only when they have changed.
 
 const db = require("../../database");
 const Neighbours = require("../redaction/Neighbours");
@@ -10,7 +10,8 @@ const kept = new Map();
 
 module.exports = async function neighboursOf(developmentId) {
   const { version } = await db.row(
-    "SELECT count(*) || ' ' || sum(hashtext(name)) AS version FROM owner_names",
+    "SELECT owner_names_version AS version FROM developments WHERE id = $developmentId",
+    { developmentId },
   );
   const { version: keptVersion, neighbours = new Neighbours() } = kept.get(developmentId) ?? {};
   if (version === keptVersion) return neighbours;
