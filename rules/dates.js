@@ -33,7 +33,7 @@ const formatInstant = (instant, timezone, pattern = "ddd D MMM YYYY, h:mm a") =>
   moment.tz(instant, timezone).format(pattern);
 
 /** "5 minutes ago". */
-const formatAge = (instant, now = new Date()) => moment(instant).from(now);
+const formatAge = (instant) => moment(instant).fromNow();
 
 module.exports = {
   SINGAPORE,

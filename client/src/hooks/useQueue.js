@@ -2,6 +2,7 @@
 
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { rowsOf } from "../services/api/allPages";
 import { fetchDefects } from "../services/api/defects";
 import { queryKeys } from "../services/api/queryKeys";
 import { serverFilters } from "../utils/queueFilters";
@@ -10,11 +11,6 @@ import useWhileInView from "./useWhileInView";
 import useWithOutbox from "./useWithOutbox";
 
 const PAGE_ROWS = 50;
-
-// A case whose target moves between two requests can come in both pages.
-const rowsOf = (pages) => [
-  ...new Map(pages.flatMap((page) => page.defects).map((row) => [row.id, row])).values(),
-];
 
 export default function useQueue(developmentId, chosen) {
   const filters = serverFilters(developmentId, chosen);
@@ -33,7 +29,7 @@ export default function useQueue(developmentId, chosen) {
   });
   const counted = useCaseCount(filters, options);
 
-  const fetched = useMemo(() => query.data && rowsOf(query.data.pages), [query.data]);
+  const fetched = useMemo(() => query.data && rowsOf(query.data.pages, "defects"), [query.data]);
   const unfiltered = Object.keys(chosen).length === 0;
   const rows = useWithOutbox(fetched, unfiltered ? { developmentId } : {});
 

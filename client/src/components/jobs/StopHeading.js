@@ -5,6 +5,7 @@ import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../services/styles/tokens";
 import { isToDo } from "../../utils/jobOrder";
+import { joinDetails } from "../../utils/words";
 import { Chip, Row, Stack, Text } from "../shared";
 import { visitOf } from "./jobWords";
 
@@ -18,7 +19,7 @@ export default function StopHeading({ jobs, showSite, showCount }) {
           {placeOf(first)}
         </Text>
         <Text variant="small" tone="muted" style={styles.shrink}>
-          {about.filter(Boolean).join(" · ")}
+          {joinDetails(...about)}
         </Text>
       </Row>
       {first.visitAt && isToDo(first) ? (

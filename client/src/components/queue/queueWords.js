@@ -1,13 +1,12 @@
 // What a row of the queue says about a case.
 
+import { joinDetails } from "../../utils/words";
 import { waitedOf, waitingForOf } from "../defects/caseWords";
 import { areaOf, isNamedByNote, visitOf } from "../jobs/jobWords";
 
-const joined = (parts, separator) => parts.filter(Boolean).join(separator);
-
 /** "Kitchen · Floor · Under the sink". */
 export const aboutOf = (defect) =>
-  joined([areaOf(defect), !isNamedByNote(defect) && defect.locationNote], " · ");
+  joinDetails(areaOf(defect), !isNamedByNote(defect) && defect.locationNote);
 
 /** A visit matters only until the work is done. */
 export const comingVisitOf = (defect) =>
@@ -18,5 +17,6 @@ export function nextMoveOf(defect, today) {
   const { waitingOn, contractorName } = defect;
   const named = waitingOn === "contractor" && contractorName;
   const party = named ? `Waiting for ${contractorName}` : waitingForOf(defect, "staff");
-  return joined([joined([party, waitedOf(defect, today)], " "), comingVisitOf(defect)], " · ");
+  const waiting = [party, waitedOf(defect, today)].filter(Boolean).join(" ");
+  return joinDetails(waiting, comingVisitOf(defect));
 }

@@ -21,12 +21,12 @@ function describeDue({ status, targetDate, closedAt, timezone }, today) {
   return { text, tone: days <= DUE_SOON_DAYS ? "warning" : "neutral", icon: "clock" };
 }
 
-export default function DueLabel({ defect, variant = "label" }) {
+export default function DueLabel({ defect }) {
   const { text, tone, icon } = describeDue(defect, useToday(defect.timezone));
   return (
     <Row gap="xs" style={styles.shrink}>
       <Icon name={icon} size={14} color={tones[tone].text} />
-      <Text variant={variant} tone={tone} style={styles.shrink}>
+      <Text variant="label" tone={tone} style={styles.shrink}>
         {text}
       </Text>
     </Row>

@@ -2,8 +2,12 @@
 
 import { LIMITS } from "handover-rules/limits";
 
+/** A row whose place in the order changes between pages may come twice: its last copy is kept. */
+export const rowsOf = (pages, field) => [
+  ...new Map(pages.flatMap((page) => page[field]).map((row) => [row.id, row])).values(),
+];
+
 /**
- * A row whose place in the order changes meanwhile may come twice, so its last copy is kept.
  * @param {(page: {limit: number, cursor?: string}) => Promise<object>} fetchPage
  * @param {string[]} fields the arrays to gather from each page
  * @param {(page: object) => void} [onFirstOfMany] is given the first page, if more follow it
@@ -15,8 +19,5 @@ export default async function allPages(fetchPage, fields, onFirstOfMany) {
     if (pages.length === 1 && pages[0].nextCursor) onFirstOfMany?.(pages[0]);
   } while (pages.at(-1).nextCursor);
 
-  const gathered = (field) => [
-    ...new Map(pages.flatMap((page) => page[field]).map((row) => [row.id, row])).values(),
-  ];
-  return Object.fromEntries(fields.map((field) => [field, gathered(field)]));
+  return Object.fromEntries(fields.map((field) => [field, rowsOf(pages, field)]));
 }
