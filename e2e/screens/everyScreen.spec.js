@@ -28,6 +28,8 @@ const test = base.extend({
   ],
 });
 
+const FAILED = /^(Something went wrong|This did not load|Not found)/;
+
 test.describe.configure({ timeout: 600_000 });
 
 /** Waits until nothing loads and the page has stood still for a few frames. */
@@ -76,7 +78,7 @@ for (const role of [undefined, "owner", "contractor", "staff"]) {
       await page.goto(address);
       faults.push(...(await faultsOn(page, devtools)).map((fault) => `${name}, ${fault}`));
       expect(new URL(page.url()).pathname, name).toBe(address.split("?")[0]);
-      await expect(page.getByText("Something went wrong"), name).toHaveCount(0);
+      await expect(page.getByRole("heading", { name: FAILED }), name).toHaveCount(0);
     }
     await expect(page.getByRole("heading").first()).toHaveCSS("font-size", /^(36|48)px$/);
     expect(faults).toEqual([]);
