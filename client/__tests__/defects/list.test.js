@@ -11,7 +11,7 @@ beforeEach(async () => {
 });
 
 const listedCases = () =>
-  screen.queryAllByText(/^Case \d+ ·/).map(({ props }) => Number(props.children.match(/\d+/)));
+  screen.queryAllByText(/^Case \d+( ·|$)/).map(({ props }) => Number(props.children.match(/\d+/)));
 
 const expectListed = (numbers) => waitFor(() => expect(listedCases().sort()).toEqual(numbers));
 
