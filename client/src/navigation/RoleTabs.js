@@ -1,17 +1,28 @@
 // A role's tabs: along the bottom, or as a side rail at desk width.
 
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
 import { useMembership } from "../context/SessionContext";
 import useDefectsAtHand from "../hooks/useDefectsAtHand";
 import useReadyToLodge from "../hooks/useReadyToLodge";
 import useReturnToPicker from "../hooks/useReturnToPicker";
 import { ErrorBoundary } from "../components/shared";
 import { useReceiveMessages } from "../hooks/useMessages";
+import useSoonAfter from "../hooks/useSoonAfter";
 import useWide from "../hooks/useWide";
 import AppHeader from "./AppHeader";
 import TabBar from "./TabBar";
 
 const Tab = createBottomTabNavigator();
+
+/** Whether the first tab has had its turn on screen. */
+function useHasOpened() {
+  const inView = useIsFocused();
+  const [hasOpened, setHasOpened] = useState(false);
+  useSoonAfter(inView, () => inView && setHasOpened(true));
+  return hasOpened;
+}
 
 export default function RoleTabs({ tabs: allTabs }) {
   // Staff with no development have nothing to see until they create one in Setup.
@@ -19,6 +30,7 @@ export default function RoleTabs({ tabs: allTabs }) {
   const setup = allTabs.find(({ name }) => name === "Setup");
   const tabs = setup && !membership ? [setup] : allTabs;
   const rail = useWide();
+  const hasOpened = useHasOpened();
   useReceiveMessages();
   useReadyToLodge();
   useDefectsAtHand();
@@ -30,12 +42,16 @@ export default function RoleTabs({ tabs: allTabs }) {
       tabBar={(props) => <TabBar {...props} tabs={tabs} rail={rail} />}
       screenOptions={{ tabBarPosition: rail ? "left" : "bottom" }}
     >
-      {tabs.map(({ name, component, title, switcher }) => (
+      {tabs.map(({ name, component, title, switcher, drawnAhead }) => (
         <Tab.Screen
           key={name}
           name={name}
           component={component}
-          options={{ title, header: (props) => <AppHeader {...props} tab switcher={switcher} /> }}
+          options={{
+            title,
+            lazy: !(drawnAhead && hasOpened),
+            header: (props) => <AppHeader {...props} tab switcher={switcher} />,
+          }}
         />
       ))}
     </Tab.Navigator>
