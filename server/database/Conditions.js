@@ -1,5 +1,8 @@
 // Builds a WHERE clause in which every value is bound, never pasted.
 
+// LIKE would send any other word through the whole trigram index, which is far slower than a scan.
+const HAS_TRIGRAM = /[\p{L}\p{N}]{3}|[^\p{L}\p{N}][\p{L}\p{N}]/u;
+
 class Conditions {
   bind = {};
   #clauses = [];
@@ -29,10 +32,11 @@ class Conditions {
   /** SQL that is true when the lower-case `text` holds every word of `search`. */
   holdsWords(text, search) {
     const literal = (word) => word.replace(/[\\%_]/g, "\\$&");
-    return search
-      .split(/\s+/)
-      .map((word) => `${text} LIKE lower(${this.value(`%${literal(word)}%`)})`)
-      .join(" AND ");
+    const holds = (word) =>
+      HAS_TRIGRAM.test(word)
+        ? `${text} LIKE lower(${this.value(`%${literal(word)}%`)})`
+        : `strpos(${text}, lower(${this.value(word)})) > 0`;
+    return search.split(/\s+/).map(holds).join(" AND ");
   }
 
   toString() {

@@ -21,9 +21,11 @@ exports.up = (run) =>
     CREATE INDEX defects_search ON defects USING gin (search_text gin_trgm_ops)
       WITH (gin_pending_list_limit = 256);
 
-    -- These two must match JobService's order and searched text.
+    -- These must match JobService's order, block and searched text.
     CREATE INDEX jobs_in_order ON defects
       (contractor_id, (status = 'closed'), coalesce(visit_at, 'infinity'), target_date, id);
+    CREATE INDEX jobs_by_block ON defects (contractor_id, split_part(unit_ref, ' ', 2),
+      (status = 'closed'), coalesce(visit_at, 'infinity'), target_date, id);
     CREATE INDEX jobs_search ON defects USING gin (lower('case ' || case_number::text || ' '
       || coalesce(unit_ref, masked_common_area) || ' ' || coalesce(masked_room, '') || ' '
       || masked_category || ' ' || masked_item || ' ' || masked_note) gin_trgm_ops)

@@ -6,7 +6,8 @@ const db = require("../../database");
 const Conditions = require("../../database/Conditions");
 const { readCursor, pageOf } = require("../../database/cursors");
 
-// The indexes jobs_in_order and jobs_search hold these same expressions.
+// The jobs_… indexes hold these same expressions.
+const BLOCK = "split_part(j.unit_ref, ' ', 2)";
 const IS_CLOSED = "(j.status = 'closed')";
 const ORDER = [IS_CLOSED, "coalesce(j.visit_at, 'infinity')", "j.target_date", "j.id"];
 const SORT_KEY = z.tuple([
@@ -43,7 +44,7 @@ class JobService {
     const where = heldBy(caller);
     if (status) where.equals(IS_CLOSED, status === "closed");
     if (developmentId) where.equals("j.development_id", developmentId);
-    if (block) where.add(`starts_with(j.unit_ref, ${where.value(`Blk ${block} `)})`);
+    if (block) where.equals(BLOCK, block);
     if (q) where.add(where.holdsWords(SEARCHED, q));
     if (cursor) {
       // The index can only seek if a part of the order that the filter fixes is left out.
