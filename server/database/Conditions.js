@@ -4,6 +4,9 @@
 const HAS_TRIGRAM = /[\p{L}\p{N}]{3}|[^\p{L}\p{N}][\p{L}\p{N}]/u;
 
 class Conditions {
+  /** Opens every clause made here, for KeptStatements to know it by. */
+  static MARK = "/* filtered */";
+
   bind = {};
   #clauses = [];
 
@@ -40,7 +43,7 @@ class Conditions {
   }
 
   toString() {
-    return this.#clauses.join(" AND ");
+    return `${Conditions.MARK} ${this.#clauses.join(" AND ")}`;
   }
 }
 

@@ -8,6 +8,7 @@ const { tryLock } = require("fs-native-extensions");
 const pg = require("pg");
 const { ConnectionError } = require("sequelize");
 const Engine = require("./Engine");
+const KeptStatements = require("./KeptStatements");
 const syncToDisk = require("./syncToDisk");
 
 /** While the disk stays full, requests share one failed start for this long. */
@@ -64,8 +65,18 @@ async function openEmbedded({ dataDir, inMemory, snapshot }) {
   }
 
   class Client extends pg.Client {
+    #kept = new KeptStatements();
+
     constructor(config) {
       super({ ...config, connection: createPgConfig(engine.session()).connection });
+    }
+
+    query(text, values, callback) {
+      return super.query(
+        Array.isArray(values) ? this.#kept.queryFor(text) : text,
+        values,
+        callback,
+      );
     }
   }
 

@@ -56,6 +56,17 @@ test("other work gets a turn between queries", async () => {
   });
 });
 
+test("a recurring statement is planned once, and still runs after it has failed", async () => {
+  const insert = (id) => db.rows("INSERT INTO tally VALUES ($id, 0)", { id });
+  await expect(insert(0)).rejects.toThrow();
+  await insert(-2);
+  await insert(-3);
+  const kept = await db.rows(
+    "SELECT FROM pg_prepared_statements WHERE statement LIKE 'INSERT INTO tally%'",
+  );
+  expect(kept).toHaveLength(1);
+});
+
 test("upkeep gives back the space of dead rows", async () => {
   const size = async () => (await db.row("SELECT pg_relation_size('tally')::int AS size")).size;
   await db.rows("INSERT INTO tally SELECT n, 0, repeat('x', 200) FROM generate_series(1, 5000) n");
