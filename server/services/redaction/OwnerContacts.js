@@ -26,12 +26,13 @@ const findMailboxes = ({ lower }, mailboxes) =>
     .filter(([handle]) => mailboxes.has(handle) || mailboxes.has(handle.replace(ENDING, "")))
     .map(({ 0: handle, index }) => [index, index + handle.length]);
 
-function numberPattern(phone) {
-  const number = parsePhoneNumberFromString(phone, "SG")?.nationalNumber ?? phone;
-  const digits = number.match(/\d/g) ?? [];
-  if (digits.length < 7) return [];
-  return new RegExp(`(?<!\\d)0?${digits.join(BETWEEN_DIGITS)}(?!\\d)`, "g");
-}
+const digitsIn = (text) => text.replace(/\D/g, "");
+
+const nationalNumber = (phone) =>
+  parsePhoneNumberFromString(phone, "SG")?.nationalNumber ?? digitsIn(phone);
+
+const patternOf = (number) =>
+  new RegExp(`(?<!\\d)0?${[...number].join(BETWEEN_DIGITS)}(?!\\d)`, "g");
 
 class OwnerContacts {
   #mailboxes;
@@ -40,12 +41,19 @@ class OwnerContacts {
   /** @param {string[]} contacts Emails and phone numbers. */
   constructor(contacts) {
     this.#mailboxes = new Set(contacts.map(mailboxOf));
-    this.#numbers = contacts.filter((entry) => PHONE.test(entry)).flatMap(numberPattern);
+    this.#numbers = contacts
+      .filter((entry) => PHONE.test(entry))
+      .map(nationalNumber)
+      .filter((number) => number.length >= 7);
   }
 
   /** @returns {number[][]} `[start, end]` of each mention in the folded text. */
   findIn(text) {
-    const numbers = this.#numbers.flatMap((pattern) => [...text.lower.matchAll(pattern)]);
+    // Compiling a pattern costs more than all the rest of masking, so it is done only for a likely match.
+    const digits = digitsIn(text.lower);
+    const numbers = this.#numbers
+      .filter((number) => digits.includes(number))
+      .flatMap((number) => [...text.lower.matchAll(patternOf(number))]);
     return [
       ...findMailboxes(text, this.#mailboxes),
       ...numbers.map(({ 0: found, index }) => [index, index + found.length]),
