@@ -92,6 +92,8 @@ async function launch(path) {
 
 /** Closes the app and opens it again, on what the device has stored. */
 export async function restartApp(path) {
+  // Reads are saved at most once a second.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 1500)));
   screen.unmount();
   await launch(path);
 }
