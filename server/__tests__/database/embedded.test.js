@@ -59,8 +59,8 @@ test("other work gets a turn between queries", async () => {
 test("a recurring statement is planned once, and still runs after it has failed", async () => {
   const insert = (id) => db.rows("INSERT INTO tally VALUES ($id, 0)", { id });
   await expect(insert(0)).rejects.toThrow();
-  await insert(-2);
-  await insert(-3);
+  await insert(-20);
+  await insert(-21);
   const kept = await db.rows(
     "SELECT FROM pg_prepared_statements WHERE statement LIKE 'INSERT INTO tally%'",
   );

@@ -2,10 +2,11 @@
 
 const db = require("../../database");
 
-// Counts read the indexes alone, which is quick only while few rows await a vacuum.
+// Counts read the indexes alone, which is quick only while few rows await a vacuum. A tiny
+// table is left alone: kept statements would be planned to scan it, and it may be about to grow.
 const CHANGED_TABLES = `
   SELECT s.relname FROM pg_stat_user_tables s JOIN pg_class c ON c.oid = s.relid
-  WHERE c.reltuples < 0 OR s.n_dead_tup + s.n_ins_since_vacuum > 50 + c.reltuples / 100`;
+  WHERE s.n_dead_tup + s.n_ins_since_vacuum > 500 + c.reltuples / 100`;
 
 async function run() {
   if (!db.embedded) return;
