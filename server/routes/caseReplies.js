@@ -3,7 +3,7 @@
 const { notFound } = require("../errors");
 const DefectSerializer = require("../serializers/DefectSerializer");
 const JobSerializer = require("../serializers/JobSerializer");
-const DefectService = require("../services/defects/DefectService");
+const DefectReadService = require("../services/defects/DefectReadService");
 const JobService = require("../services/defects/JobService");
 
 const notesOf = async (jobs) => (await JobService.notesOf(jobs)).map(JobSerializer.note);
@@ -15,7 +15,7 @@ async function jobReply(job, caller) {
 
 async function caseReply(caller, id) {
   if (caller.role === "contractor") return jobReply(await JobService.find(caller, id), caller);
-  const defect = await DefectService.find(caller, id);
+  const defect = await DefectReadService.find(caller, id);
   return { defect: defect && DefectSerializer.detail(defect, caller) };
 }
 

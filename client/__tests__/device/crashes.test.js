@@ -3,7 +3,7 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { isRunningInExpoGo } from "expo";
 import Constants from "expo-constants";
 import { Text } from "react-native";
-import ErrorBoundary from "../../src/components/shared/ErrorBoundary";
+import ErrorBoundary from "../../src/components/shared/feedback/ErrorBoundary";
 import { reportCrash, startCrashReports } from "../../src/services/device/crashes";
 
 jest.mock("@react-native-firebase/crashlytics", () => ({

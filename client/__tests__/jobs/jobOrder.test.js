@@ -1,5 +1,5 @@
-import { standingRemarkOf } from "../../src/utils/jobHistory";
-import { filterJobs, othersAtStop, stopsInWorkOrder } from "../../src/utils/jobOrder";
+import { standingRemarkOf } from "../../src/components/caseParts/jobHistory";
+import { filterJobs, othersAtStop, stopsInWorkOrder } from "../../src/components/jobs/jobOrder";
 
 const timezone = "Asia/Singapore";
 

@@ -1,11 +1,11 @@
 // The owner's home, and the screens that follow a defect.
 
 import CaseScreen from "../components/defects/CaseScreen";
-import ContractorViewScreen from "../components/defects/ContractorViewScreen";
+import ContractorViewScreen from "../components/privacy/ContractorViewScreen";
 import DefectsScreen from "../components/defects/DefectsScreen";
 import ToConfirmScreen from "../components/defects/ToConfirmScreen";
 import HomeScreen from "../components/home/HomeScreen";
-import useToConfirmCount from "../hooks/useToConfirmCount";
+import useToConfirmCount from "../components/defects/useToConfirmCount";
 
 export const DEFECT_SCREENS = {
   Home: { component: HomeScreen, title: "Home", path: "home", roles: ["owner"] },

@@ -9,7 +9,7 @@ import CorrectScreen from "../components/lodging/CorrectScreen";
 import LodgeScreen from "../components/lodging/LodgeScreen";
 import UnsentScreen from "../components/outbox/UnsentScreen";
 import MessagesScreen from "../components/messages/MessagesScreen";
-import { useUnreadCount } from "../hooks/useMessages";
+import { useUnreadCount } from "../components/messages/useMessages";
 import { BOOKING_SCREENS } from "./bookingScreens";
 import { DEFECT_SCREENS } from "./defectScreens";
 import { SETUP_SCREENS } from "./setupScreens";

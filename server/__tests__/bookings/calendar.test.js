@@ -1,7 +1,7 @@
 const { MS_PER_DAY, SINGAPORE, weekdayOf } = require("../../../rules/dates");
 const { SINGAPORE_HOLIDAYS } = require("../../config/singaporeHolidays");
 const slotUpkeep = require("../../services/cron/slotUpkeep");
-const HolidayService = require("../../services/bookings/HolidayService");
+const HolidayService = require("../../services/holidays/HolidayService");
 const SlotService = require("../../services/bookings/SlotService");
 const { book, dayAhead, listSlots, openSlot } = require("../support/bookings");
 const { useServer } = require("../support/server");

@@ -4,7 +4,7 @@
 const { randomUUID } = require("node:crypto");
 const { mayAct } = require("../../../rules/statusFlow");
 const db = require("../../database");
-const { execute, tableNames } = require("../../database/bulk");
+const { execute, tableNames } = require("../../database/wholeTables");
 const routes = require("../../routes/api/v1");
 const { BAD_VALUES, sampleOf, fieldsOf, shapesOf, withValue } = require("../support/badValues");
 const { defectIn, upload } = require("../support/defects");

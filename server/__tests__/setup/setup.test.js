@@ -1,6 +1,6 @@
 const { randomUUID } = require("node:crypto");
 const { cases } = require("../../../rules/__tests__/fixtures/unit-lists.json");
-const { STARTER_CATALOGUE } = require("../../seeders/starterCatalogue");
+const { STARTER_CATALOGUE } = require("../../config/starterCatalogue");
 const { invite, paste, statusesOf } = require("../support/access");
 const { useServer } = require("../support/server");
 const { makeSite } = require("../support/site");

@@ -1,7 +1,7 @@
 // All that the open database holds, for comparing before with after.
 
 const db = require("../../database");
-const { quoted, tableNames } = require("../../database/bulk");
+const { quoted, tableNames } = require("../../database/wholeTables");
 
 /** `{ table: [row as JSON text, …] }`, sorted. */
 module.exports = async function everyRow() {

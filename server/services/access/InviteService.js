@@ -2,7 +2,7 @@
 
 const { parseInviteList } = require("../../../rules/inviteList");
 const db = require("../../database");
-const takeTurn = require("../../database/takeTurn");
+const withNamedLock = require("../../database/withNamedLock");
 const { conflict, invalid, notFound } = require("../../errors");
 const OwnerNameService = require("../defects/OwnerNameService");
 const refuseBadLines = require("../setup/refuseBadLines");
@@ -15,7 +15,7 @@ const placeOf = ({ email, unitId }) => `${email} ${unitId ?? ""}`;
 
 /** Changes one development's invites at a time, then starts on any mail that this queued. */
 async function changeInvites(developmentId, work) {
-  const result = await takeTurn(`people:${developmentId}`, work);
+  const result = await withNamedLock(`people:${developmentId}`, work);
   InviteMailService.start();
   return result;
 }

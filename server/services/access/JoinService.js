@@ -3,7 +3,7 @@
 const { UniqueConstraintError } = require("sequelize");
 const { passwordProblem } = require("../../../rules/inputs");
 const db = require("../../database");
-const takeTurn = require("../../database/takeTurn");
+const withNamedLock = require("../../database/withNamedLock");
 const { conflict, gone, invalid, unauthorised } = require("../../errors");
 const OwnerNameService = require("../defects/OwnerNameService");
 const { hashOf } = require("./codes");
@@ -73,7 +73,7 @@ async function addMembership(user, { developmentId, unitId }) {
 
 /** Uses up the invite, and admits the user that `userOf` gives, all in one transaction. */
 function join(code, { id, developmentId }, userOf) {
-  return takeTurn(`people:${developmentId}`, async () => {
+  return withNamedLock(`people:${developmentId}`, async () => {
     const invite = await liveInvite(code);
     await db.rows("UPDATE invites SET used_at = now() WHERE id = $id", { id });
     const user = await userOf();

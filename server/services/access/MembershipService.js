@@ -1,9 +1,9 @@
 // Who has access to a development, and taking it away.
 
 const db = require("../../database");
-const takeTurn = require("../../database/takeTurn");
+const withNamedLock = require("../../database/withNamedLock");
 const { conflict } = require("../../errors");
-const CaseService = require("../defects/CaseService");
+const DefectChangeService = require("../defects/DefectChangeService");
 
 const currentMembers = (developmentId, role = null) =>
   db.rows(
@@ -37,15 +37,16 @@ class MembershipService {
     caller.inScope(membership, "person");
     const { developmentId, user } = membership;
 
-    await takeTurn(`people:${developmentId}`, async () => {
+    await withNamedLock(`people:${developmentId}`, async () => {
       // Defects first and the membership second, which is the order in which a move locks them.
-      if (user.role === "contractor") await CaseService.lockJobs(developmentId, user.id);
+      if (user.role === "contractor") await DefectChangeService.lockJobs(developmentId, user.id);
       const [ended] = await db.models.Membership.update(
         { endedAt: new Date() },
         { where: { id, endedAt: null } },
       );
       if (!ended) return;
-      if (user.role === "contractor") await CaseService.releaseJobs(caller, developmentId, user.id);
+      if (user.role === "contractor")
+        await DefectChangeService.releaseJobs(caller, developmentId, user.id);
       if (user.role !== "staff") return;
       if ((await currentMembers(developmentId, "staff")).length === 0) {
         throw conflict("lastStaff", "A development needs one staff member. Invite another first.");

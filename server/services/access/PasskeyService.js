@@ -5,7 +5,7 @@ const webauthn = require("@simplewebauthn/server");
 const { decodeAttestationObject, isoBase64URL } = require("@simplewebauthn/server/helpers");
 const { publicOrigin, settings } = require("../../config/settings");
 const db = require("../../database");
-const takeTurn = require("../../database/takeTurn");
+const withNamedLock = require("../../database/withNamedLock");
 const { conflict, invalid, notFound, unauthorised } = require("../../errors");
 
 const SIGN_IN = "signIn";
@@ -158,7 +158,7 @@ class PasskeyService {
 
   /** Removes one of the caller's passkeys, unless it is their only way in. */
   static remove(caller, id) {
-    return takeTurn(`passkeys:${caller.id}`, async () => {
+    return withNamedLock(`passkeys:${caller.id}`, async () => {
       const { Passkey, User } = db.models;
       const userId = caller.id;
       if ((await Passkey.destroy({ where: { id, userId } })) === 0) throw notFound("passkey");

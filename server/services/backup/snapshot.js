@@ -2,7 +2,7 @@
 
 const { randomUUID } = require("node:crypto");
 const db = require("../../database");
-const { quoted, execute, tableNames } = require("../../database/bulk");
+const { quoted, execute, tableNames } = require("../../database/wholeTables");
 
 /** About half a megabyte of rows. */
 const PAGES_AT_ONCE = 64;

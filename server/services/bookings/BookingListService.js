@@ -3,7 +3,7 @@
 const { HOLDS_A_PLACE } = require("../../../rules/bookings");
 const { todayIn } = require("../../../rules/dates");
 const db = require("../../database");
-const HolidayService = require("./HolidayService");
+const HolidayService = require("../holidays/HolidayService");
 
 const HOLIDAY_NAME = HolidayService.nameSql("s.development_id", "s.date");
 const OF_SITE = "s.development_id = $developmentId";

@@ -9,7 +9,7 @@ const {
 } = require("../../../rules/slots");
 const db = require("../../database");
 const { conflict, invalid, notFound } = require("../../errors");
-const HolidayService = require("./HolidayService");
+const HolidayService = require("../holidays/HolidayService");
 const SlotService = require("./SlotService");
 
 async function findInScope(caller, model, id, thing) {

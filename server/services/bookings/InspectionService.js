@@ -4,7 +4,7 @@ const { stageProblem } = require("../../../rules/bookings");
 const { defectsToAsk, outcomeOfMarks } = require("../../../rules/inspections");
 const db = require("../../database");
 const { conflict, invalid } = require("../../errors");
-const CaseService = require("../defects/CaseService");
+const DefectChangeService = require("../defects/DefectChangeService");
 const MediaService = require("../media/MediaService");
 const BookingService = require("./BookingService");
 const HandoverService = require("./HandoverService");
@@ -61,7 +61,7 @@ class InspectionService {
       const items = await lockItems(unitId, marks);
       const outcome = outcomeOfMarks(items);
       await MediaService.attach(caller, [signatureKey]);
-      await CaseService.applyInspection(caller, items);
+      await DefectChangeService.applyInspection(caller, items);
       await db.models.Inspection.create({
         id,
         unitId,

@@ -3,7 +3,7 @@
 const { expandTemplates } = require("../../../rules/slots");
 const db = require("../../database");
 const { conflict, notFound } = require("../../errors");
-const HolidayService = require("./HolidayService");
+const HolidayService = require("../holidays/HolidayService");
 
 const HOLIDAY_NAME = HolidayService.nameSql("s.development_id", "s.date");
 

@@ -1,6 +1,6 @@
 // Brings in this release's public holidays, and keeps 60 days of slots ahead.
 
-const HolidayService = require("../bookings/HolidayService");
+const HolidayService = require("../holidays/HolidayService");
 const SlotService = require("../bookings/SlotService");
 
 async function run() {

@@ -2,7 +2,7 @@
 
 const { AGE_BANDS } = require("../../../rules/defectTerms");
 const db = require("../../database");
-const DefectService = require("../defects/DefectService");
+const DefectReadService = require("../defects/DefectReadService");
 
 const GROUPS = { total: undefined, outstanding: "open", pendingRectification: "underRepair" };
 const CELLS = Object.entries(GROUPS).flatMap(([group, status]) =>
@@ -27,7 +27,11 @@ async function levelsOf(developmentId) {
 
 class CommonPropertyService {
   static async overview(caller, developmentId) {
-    const counts = await DefectService.countEach(caller, { developmentId, isCommon: true }, CELLS);
+    const counts = await DefectReadService.countEach(
+      caller,
+      { developmentId, isCommon: true },
+      CELLS,
+    );
     const groups = {};
     CELLS.forEach(({ group, age = "all" }, index) => {
       groups[group] = { ...groups[group], [age]: counts[index] };

@@ -2,7 +2,7 @@
 
 const db = require("../../database");
 const BookingService = require("../bookings/BookingService");
-const DefectService = require("../defects/DefectService");
+const DefectReadService = require("../defects/DefectReadService");
 
 const BOOKING_DAYS = 14;
 
@@ -22,7 +22,7 @@ class DashboardService {
        FROM units WHERE development_id = $developmentId`,
       { developmentId },
     );
-    const [openDefects, overdue] = await DefectService.countEach(
+    const [openDefects, overdue] = await DefectReadService.countEach(
       caller,
       { developmentId, status: "open" },
       [{}, { overdue: true }],
@@ -37,7 +37,7 @@ class DashboardService {
     for (const [name, filters] of Object.entries(CONTRACTOR_FIGURES)) {
       figures.push([
         name,
-        await DefectService.countByContractor(caller, { developmentId, ...filters }),
+        await DefectReadService.countByContractor(caller, { developmentId, ...filters }),
       ]);
     }
     const contractors = await db.rows(

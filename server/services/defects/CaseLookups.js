@@ -1,7 +1,7 @@
 // What planning a batch of changes needs to read. Each thing is read once for the whole batch.
 
 const db = require("../../database");
-const HolidayService = require("../bookings/HolidayService");
+const HolidayService = require("../holidays/HolidayService");
 const { describeDefect } = require("./describeDefect");
 const OwnerNameService = require("./OwnerNameService");
 

@@ -1,33 +1,12 @@
-// Uploading images, attaching them, and deciding who may see one.
+// Uploading images and attaching them.
 
 const { randomUUID } = require("node:crypto");
 const { LIMITS } = require("../../../rules/limits");
 const { countOf } = require("../../../rules/wording");
 const db = require("../../database");
-const { invalid, notFound } = require("../../errors");
-const JobService = require("../defects/JobService");
+const { invalid } = require("../../errors");
 const MediaStore = require("./MediaStore");
 const reencode = require("./reencode");
-
-async function maySee(caller, key) {
-  const media = await db.row(
-    `SELECT m.attached, m.uploaded_by, p.defect_id,
-       coalesce(d.development_id, u.development_id) AS development_id,
-       coalesce(d.unit_id, u.id) AS unit_id
-     FROM media m
-     LEFT JOIN photos p USING (storage_key)
-     LEFT JOIN defects d ON d.id = p.defect_id
-     LEFT JOIN units u ON p.id IS NULL
-       AND u.id = (SELECT unit_id FROM inspections WHERE signature_key = m.storage_key)
-     WHERE m.storage_key = $key`,
-    { key },
-  );
-  if (!media) return false;
-  if (!media.attached) return media.uploadedBy === caller.id;
-  if (caller.role !== "contractor") return caller.reaches(media);
-  const job = await JobService.find(caller, media.defectId);
-  return Boolean(job?.photos.some(({ storageKey }) => storageKey === key));
-}
 
 class MediaService {
   /** Stores an image under a random key. The files are on disk before the row names them. */
@@ -67,11 +46,6 @@ class MediaService {
         photoKeys,
       });
     }
-  }
-
-  /** Throws a 404 unless the caller may see the image now. */
-  static async requireAccess(caller, key) {
-    if (!caller || !(await maySee(caller, key))) throw notFound("photo");
   }
 
   /** Deletes uploads that nothing came to use. */

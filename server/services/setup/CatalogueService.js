@@ -2,7 +2,7 @@
 // offline still lodges.
 
 const db = require("../../database");
-const takeTurn = require("../../database/takeTurn");
+const withNamedLock = require("../../database/withNamedLock");
 const { conflict, notFound } = require("../../errors");
 
 const inRoom = (developmentId, room) => ({ where: { developmentId, room, archivedAt: null } });
@@ -19,7 +19,7 @@ async function requireFreeName(developmentId, name) {
 
 function changeCatalogue(caller, developmentId, work) {
   caller.siteOf(developmentId);
-  return takeTurn(`catalogue:${developmentId}`, work);
+  return withNamedLock(`catalogue:${developmentId}`, work);
 }
 
 class CatalogueService {

@@ -2,9 +2,9 @@
 
 const { randomUUID } = require("node:crypto");
 const db = require("../../database");
-const takeTurn = require("../../database/takeTurn");
+const withNamedLock = require("../../database/withNamedLock");
 const { conflict } = require("../../errors");
-const { STARTER_CATALOGUE } = require("../../seeders/starterCatalogue");
+const { STARTER_CATALOGUE } = require("../../config/starterCatalogue");
 
 class DevelopmentService {
   /** The developments that the caller is a member of. */
@@ -16,7 +16,7 @@ class DevelopmentService {
   static create(caller, { id = randomUUID(), ...fields }) {
     const { CatalogueItem, Development, Membership } = db.models;
     const membership = { userId: caller.id, developmentId: id };
-    return takeTurn(`development:${id}`, async () => {
+    return withNamedLock(`development:${id}`, async () => {
       const made = await Development.findByPk(id);
       if (made) {
         if (await Membership.count({ where: { ...membership, endedAt: null } })) return made;

@@ -5,7 +5,7 @@ const { parseUnitList } = require("../../../rules/unitList");
 const { normaliseUnit, unitProblem } = require("../../../rules/unitRefs");
 const db = require("../../database");
 const { insertRecords } = require("../../database/records");
-const takeTurn = require("../../database/takeTurn");
+const withNamedLock = require("../../database/withNamedLock");
 const { conflict, invalid } = require("../../errors");
 const refuseBadLines = require("./refuseBadLines");
 
@@ -31,7 +31,7 @@ class UnitService {
 
   /** Adds every unit on a pasted list, or none. */
   static async importList(caller, developmentId, text) {
-    const units = await takeTurn(`units:${developmentId}`, async () => {
+    const units = await withNamedLock(`units:${developmentId}`, async () => {
       const { records, problems } = parseUnitList(
         text,
         await UnitService.list(caller, developmentId),
@@ -49,7 +49,9 @@ class UnitService {
     const problem = unitProblem(parts);
     if (problem) throw invalid(problem);
     const wanted = normaliseUnit(parts);
-    const [unit] = await takeTurn(`units:${developmentId}`, () => insert(developmentId, [wanted]));
+    const [unit] = await withNamedLock(`units:${developmentId}`, () =>
+      insert(developmentId, [wanted]),
+    );
     if (!unit) throw conflict("unitExists", `${wanted.ref} is already in this development.`);
     return unit;
   }
@@ -61,7 +63,7 @@ class UnitService {
   /** Removes a unit that was added by mistake, with any invites to it that were revoked. */
   static async remove(caller, id) {
     const unit = await findUnit(caller, id);
-    await takeTurn(`people:${unit.developmentId}`, async () => {
+    await withNamedLock(`people:${unit.developmentId}`, async () => {
       await db.rows("DELETE FROM invites WHERE unit_id = $id AND revoked_at IS NOT NULL", { id });
       await db.rows("DELETE FROM owner_names WHERE unit_id = $id", { id });
       await unit.destroy().catch((error) => {

@@ -1,6 +1,6 @@
 // Asks for a reset link. The answer is the same whether or not the email has an account.
 
-import { useAskForReset } from "../../hooks/useAccess";
+import { useAskForReset } from "./useAccess";
 import useForm from "../../hooks/useForm";
 import { Button, ErrorNotice, Notice, Text, TextField } from "../shared";
 import AccessFrame from "./AccessFrame";

@@ -1,6 +1,6 @@
 // Where an invite link leads. Opening it uses nothing up; accepting does.
 
-import { useInvite, useJoin } from "../../hooks/useAccess";
+import { useInvite, useJoin } from "./useAccess";
 import { Button, Notice, QueryState } from "../shared";
 import AccessFrame from "./AccessFrame";
 import InviteCodeForm from "./InviteCodeForm";

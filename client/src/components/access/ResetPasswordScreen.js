@@ -1,6 +1,6 @@
 // Where a reset link leads: a new password, and then straight in.
 
-import { useResetPassword } from "../../hooks/useAccess";
+import { useResetPassword } from "./useAccess";
 import useForm from "../../hooks/useForm";
 import { Button, ErrorNotice, Text, TextField } from "../shared";
 import AccessFrame from "./AccessFrame";

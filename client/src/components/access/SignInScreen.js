@@ -2,7 +2,7 @@
 
 import { useRef } from "react";
 import { useSession } from "../../context/SessionContext";
-import { useSignIn } from "../../hooks/useAccess";
+import { useSignIn } from "./useAccess";
 import useForm from "../../hooks/useForm";
 import { passkeysAvailable } from "../../services/device/passkeys";
 import { Button, ErrorNotice, Notice, Stack, Text, TextField } from "../shared";

@@ -9,7 +9,7 @@ import { Card, Divider, Icon, ListRow, Row, Screen, Text } from "../shared";
 import DetailsModal from "./DetailsModal";
 import PasskeysCard from "./PasskeysCard";
 import PasswordModal from "./PasswordModal";
-import SignOutButton from "./SignOutButton";
+import EndSessionButton from "./EndSessionButton";
 
 export default function AccountScreen() {
   const user = useUser();
@@ -48,7 +48,7 @@ export default function AccountScreen() {
         />
       </Card>
       <PasskeysCard />
-      <SignOutButton />
+      <EndSessionButton />
       {editing === "details" && <DetailsModal user={user} onClose={close} />}
       {editing === "password" && <PasswordModal user={user} onClose={close} />}
     </Screen>

@@ -1,6 +1,6 @@
 // Edits the user's name and phone number.
 
-import { useSaveDetails } from "../../hooks/useAccount";
+import { useSaveDetails } from "./useAccount";
 import useForm from "../../hooks/useForm";
 import { CHECKS, NAME, PHONE } from "../access/fields";
 import { Button, Dialog, ErrorNotice, TextField, useToast } from "../shared";

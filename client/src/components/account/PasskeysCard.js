@@ -2,7 +2,7 @@
 
 import { formatAge, formatInstant, SINGAPORE } from "handover-rules/dates";
 import { StyleSheet } from "react-native";
-import { usePasskeys } from "../../hooks/useAccount";
+import { usePasskeys } from "./useAccount";
 import { passkeysAvailable } from "../../services/device/passkeys";
 import {
   Button,

@@ -1,6 +1,6 @@
 // Changes the password, or sets a first one on an account that has only passkeys.
 
-import { useChangePassword } from "../../hooks/useAccount";
+import { useChangePassword } from "./useAccount";
 import useForm from "../../hooks/useForm";
 import { CHECKS, KNOWN_PASSWORD, NEW_PASSWORD } from "../access/fields";
 import { Button, Dialog, ErrorNotice, TextField, useToast } from "../shared";

@@ -2,7 +2,7 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { KIND_LABELS, stageProblem } from "handover-rules/bookings";
-import { isLive } from "../../utils/appointments";
+import { isLive } from "./appointments";
 import { Button, Card, Chip, Text } from "../shared";
 import BookingActions from "./BookingActions";
 import BookingTime from "./BookingTime";

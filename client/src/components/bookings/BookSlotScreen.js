@@ -8,7 +8,7 @@ import { useSlots, useUnitBookings } from "../../hooks/bookingQueries";
 import useDraft from "../../hooks/useDraft";
 import useIsOnline from "../../hooks/useIsOnline";
 import { spacing } from "../../services/styles/tokens";
-import { appointmentTime, nextKind } from "../../utils/appointments";
+import { appointmentTime, nextKind } from "./appointments";
 import {
   Button,
   EmptyState,

@@ -12,7 +12,7 @@ import { formatInstant } from "handover-rules/dates";
 import { StyleSheet } from "react-native";
 import { useUser } from "../../context/SessionContext";
 import { useSetBookingStatus } from "../../hooks/bookingChanges";
-import { appointmentTime, isLive } from "../../utils/appointments";
+import { appointmentTime, isLive } from "./appointments";
 import { Button, ErrorNotice, Notice, Row, Text, useConfirm, useToast } from "../shared";
 
 function questionFor(status, { kind, unitRef }, when) {

@@ -1,7 +1,7 @@
 // One booking in staff's list.
 
 import { KIND_LABELS } from "handover-rules/bookings";
-import { appointmentTime, timeRange } from "../../utils/appointments";
+import { appointmentTime, timeRange } from "./appointments";
 import { Card, Row, Stack, Text } from "../shared";
 import BookingStatusChip from "./BookingStatusChip";
 

@@ -2,7 +2,7 @@
 
 import { formatDay } from "handover-rules/dates";
 import { useUser } from "../../context/SessionContext";
-import { timeRange } from "../../utils/appointments";
+import { timeRange } from "./appointments";
 import { Notice, Stack, Text } from "../shared";
 
 const HOLIDAY_ADVICE = {

@@ -5,7 +5,7 @@ import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useBookingCounts, useDayBookings, useFlaggedBookings } from "../../hooks/bookingQueries";
-import useRefreshBookings from "../../hooks/useRefreshBookings";
+import useRefreshBookings from "./useRefreshBookings";
 import useToday from "../../hooks/useToday";
 import useWide from "../../hooks/useWide";
 import { spacing, widths } from "../../services/styles/tokens";

@@ -9,7 +9,8 @@ import useHolidays from "../../hooks/useHolidays";
 import useToday from "../../hooks/useToday";
 import { spacing } from "../../services/styles/tokens";
 import { joinDetails } from "../../utils/words";
-import { Button, Card, DayCalendar, Dialog, IconButton, Row, Text } from "../shared";
+import DayCalendar from "../calendar/DayCalendar";
+import { Button, Card, Dialog, IconButton, Row, Text } from "../shared";
 
 function LoadCalendar({ site: { developmentId, timezone }, date, onChange }) {
   const { data: counts = [] } = useBookingCounts(developmentId);

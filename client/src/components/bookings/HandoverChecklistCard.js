@@ -2,7 +2,7 @@
 
 import { useUnitBookings } from "../../hooks/bookingQueries";
 import useUnitDefects from "../../hooks/useUnitDefects";
-import { isLive } from "../../utils/appointments";
+import { isLive } from "./appointments";
 import { Card, ChecklistRow } from "../shared";
 
 function stepsOf({ handoverStatus }, bookings, defects) {

@@ -8,10 +8,10 @@ import useDraft from "../../hooks/useDraft";
 import useHolidays from "../../hooks/useHolidays";
 import useToday from "../../hooks/useToday";
 import inDevelopment from "../setup/inDevelopment";
+import DateField from "../calendar/DateField";
 import {
   Button,
   Card,
-  DateField,
   EmptyState,
   ErrorNotice,
   IconButton,

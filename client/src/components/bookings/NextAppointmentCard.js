@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { KIND_LABELS } from "handover-rules/bookings";
 import { useUnitBookings } from "../../hooks/bookingQueries";
 import useOpenTab from "../../hooks/useOpenTab";
-import { isLive, nextKind } from "../../utils/appointments";
+import { isLive, nextKind } from "./appointments";
 import { Button, Card, QueryState, Text } from "../shared";
 import BookingTime from "./BookingTime";
 

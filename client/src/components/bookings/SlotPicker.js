@@ -5,8 +5,9 @@ import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
 import useToday from "../../hooks/useToday";
 import { colors, radius } from "../../services/styles/tokens";
-import { timeRange } from "../../utils/appointments";
-import { Card, DayCalendar, Icon, ListRow, Stack, Text } from "../shared";
+import { timeRange } from "./appointments";
+import DayCalendar from "../calendar/DayCalendar";
+import { Card, Icon, ListRow, Stack, Text } from "../shared";
 
 function SlotRow({ slot, timezone, chosen, current, onPress }) {
   const free = slot.placesLeft > 0 && !current;

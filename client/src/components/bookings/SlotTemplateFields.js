@@ -2,8 +2,9 @@
 
 import { WEEKDAYS } from "handover-rules/slots";
 import { StyleSheet } from "react-native";
-import { Button, DateField, IconButton, Pill, Row, TextField, TimeField } from "../shared";
-import Field from "../shared/Field";
+import DateField from "../calendar/DateField";
+import { Button, IconButton, Pill, Row, TextField, TimeField } from "../shared";
+import Field from "../shared/form/Field";
 import { timeAfter } from "./templateForm";
 
 function Weekdays({ value, single, error, onChange }) {

@@ -6,7 +6,7 @@ import { DAYS_AHEAD, WEEKDAYS } from "handover-rules/slots";
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import { useTemplates } from "../../hooks/bookingQueries";
-import { timeRange } from "../../utils/appointments";
+import { timeRange } from "./appointments";
 import { optionsOf } from "../../utils/options";
 import inDevelopment from "../setup/inDevelopment";
 import { Button, Card, EmptyState, FilterPills, ListRow, PagedList, Screen, Text } from "../shared";

@@ -3,8 +3,8 @@
 import { HANDOVER_LABELS } from "handover-rules/bookings";
 import { useRecordWalkIn } from "../../hooks/bookingChanges";
 import { useUnitBookings } from "../../hooks/bookingQueries";
-import useRefreshBookings from "../../hooks/useRefreshBookings";
-import { isLive } from "../../utils/appointments";
+import useRefreshBookings from "./useRefreshBookings";
+import { isLive } from "./appointments";
 import SignOffsCard from "../inspections/SignOffsCard";
 import {
   Button,

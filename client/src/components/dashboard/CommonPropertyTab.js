@@ -1,9 +1,9 @@
 // Common property items by age, and which levels have been inspected.
 
 import { useNavigation } from "@react-navigation/native";
-import { useCommonProperty } from "../../hooks/useDashboard";
+import { useCommonProperty } from "./useDashboard";
 import useOpenTab from "../../hooks/useOpenTab";
-import { AGE_LABELS, ANY_STATUS } from "../../utils/queueFilters";
+import { AGE_LABELS, ANY_STATUS } from "../queue/queueFilters";
 import { Button, Card, QueryState, Row, Tile } from "../shared";
 import FigureTable from "./FigureTable";
 import LevelGridCard from "./LevelGridCard";

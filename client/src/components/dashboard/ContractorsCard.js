@@ -1,7 +1,7 @@
 // Each contractor's load and record.
 
-import { useContractorFigures } from "../../hooks/useDashboard";
-import { ANY_STATUS, CONTRACTOR_FLAGS } from "../../utils/queueFilters";
+import { useContractorFigures } from "./useDashboard";
+import { ANY_STATUS, CONTRACTOR_FLAGS } from "../queue/queueFilters";
 import { Card, QueryState, Text } from "../shared";
 import FigureTable from "./FigureTable";
 

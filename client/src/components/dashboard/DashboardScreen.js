@@ -1,6 +1,6 @@
 // A development at a glance. Every figure opens the list that it counts.
 
-import { useRefreshDashboard } from "../../hooks/useDashboard";
+import { useRefreshDashboard } from "./useDashboard";
 import { optionsOf } from "../../utils/options";
 import inDevelopment from "../setup/inDevelopment";
 import { FilterPills, Screen } from "../shared";

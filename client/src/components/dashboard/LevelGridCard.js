@@ -5,7 +5,7 @@ import { LIMITS } from "handover-rules/limits";
 import { levelLabel } from "handover-rules/unitRefs";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useMarkLevel } from "../../hooks/useDashboard";
+import { useMarkLevel } from "./useDashboard";
 import { useFontScale } from "../../services/styles/textSize";
 import { colors, radius, spacing, tones } from "../../services/styles/tokens";
 import { Button, Card, Icon, Row, Text, Touchable, useConfirm, useToast } from "../shared";

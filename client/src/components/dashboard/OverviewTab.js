@@ -3,7 +3,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
-import { useOverview } from "../../hooks/useDashboard";
+import { useOverview } from "./useDashboard";
 import useOpenTab from "../../hooks/useOpenTab";
 import { Notice, QueryState, Row, Tile } from "../shared";
 import BookingLoadCard from "./BookingLoadCard";

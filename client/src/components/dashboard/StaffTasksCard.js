@@ -1,7 +1,7 @@
 // The cases that cannot move until staff act, by what each needs.
 
 import { Fragment } from "react";
-import { STAFF_TASKS } from "../../hooks/useDashboard";
+import { STAFF_TASKS } from "./useDashboard";
 import useOpenTab from "../../hooks/useOpenTab";
 import { Card, Divider, ListRow, Text } from "../shared";
 

@@ -2,9 +2,9 @@
 
 import { SEVERITY_LABELS } from "handover-rules/defectTerms";
 import { placeOf } from "handover-rules/unitRefs";
-import { areaOf, isNamedByNote, titleOf } from "../jobs/jobWords";
+import { areaOf, isNamedByNote, titleOf } from "../caseParts/jobWords";
 import { Card, Chip, Divider, Stack, Text } from "../shared";
-import DefectChips from "./DefectChips";
+import DefectChips from "../caseParts/DefectChips";
 import TargetLine from "./TargetLine";
 
 export default function CaseSummaryCard({ defect }) {

@@ -6,11 +6,11 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../services/styles/tokens";
 import { joinDetails } from "../../utils/words";
-import { categoryOf, isNamedByNote, titleLinesOf, titleOf } from "../jobs/jobWords";
+import { categoryOf, isNamedByNote, titleLinesOf, titleOf } from "../caseParts/jobWords";
 import Photo from "../photos/Photo";
 import { Card, Row, Stack, Text } from "../shared";
-import { caseNameOf } from "./caseWords";
-import DefectChips from "./DefectChips";
+import { caseNameOf } from "../caseParts/caseWords";
+import DefectChips from "../caseParts/DefectChips";
 import TargetLine from "./TargetLine";
 
 function DefectCard({ defect, onOpen }) {

@@ -3,7 +3,7 @@
 import { countOf } from "handover-rules/wording";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { VIEWS } from "../../utils/defectViews";
+import { VIEWS } from "./defectViews";
 import { groupByArea } from "../../utils/groupByArea";
 import { FilterPills, Row, SearchField, Select } from "../shared";
 

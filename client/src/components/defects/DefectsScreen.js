@@ -2,8 +2,8 @@
 
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import useUnitOverview from "../../hooks/useUnitOverview";
-import { countsOf, inView, rowsByRoom, searchDefects, VIEWS } from "../../utils/defectViews";
+import useUnitOverview from "./useUnitOverview";
+import { countsOf, inView, rowsByRoom, searchDefects, VIEWS } from "./defectViews";
 import { Button, EmptyState, PagedList, Row, Screen } from "../shared";
 import DefectCard from "./DefectCard";
 import DefectFilters, { NO_FILTERS } from "./DefectFilters";

@@ -7,8 +7,8 @@ import { StyleSheet, View } from "react-native";
 import useToday from "../../hooks/useToday";
 import { colors, radius, tones } from "../../services/styles/tokens";
 import { Card, Fact, Row, Stack, Text } from "../shared";
-import { STATUS_TONES } from "../shared/StatusChip";
-import { waitedOf, waitingForOf } from "./caseWords";
+import { STATUS_TONES } from "../caseParts/StatusChip";
+import { waitedOf, waitingForOf } from "../caseParts/caseWords";
 
 const STAGES = [...OPEN, "closed"];
 

@@ -1,6 +1,6 @@
 // The dialog of a move that comes with a note. `form` is that move's `useNoteForm`.
 
-import usePreparingPhotos from "../../hooks/usePreparingPhotos";
+import usePreparingPhotos from "../photos/usePreparingPhotos";
 import { Button, Dialog, ErrorNotice, Text, TextField } from "../shared";
 
 export default function NoteModal({ form, title, intro, field, submit, onDismiss, children }) {

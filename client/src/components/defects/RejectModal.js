@@ -1,7 +1,7 @@
 // Sends a repair back, with a reason and any photos of what is still wrong.
 
-import useNoteForm from "../../hooks/useNoteForm";
-import { titleOf } from "../jobs/jobWords";
+import useNoteForm from "./useNoteForm";
+import { titleOf } from "../caseParts/jobWords";
 import PhotoPicker from "../photos/PhotoPicker";
 import { useToast } from "../shared";
 import NoteModal from "./NoteModal";

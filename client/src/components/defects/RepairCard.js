@@ -3,16 +3,16 @@
 import { CLOSED_HOW_LABELS } from "handover-rules/defectTerms";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import useRepairPhotos from "../../hooks/useRepairPhotos";
+import useRepairPhotos from "./useRepairPhotos";
 import { spacing, tones, TOUCH } from "../../services/styles/tokens";
-import { isToConfirm } from "../../utils/defectViews";
+import { isToConfirm } from "./defectViews";
 import { joinDetails } from "../../utils/words";
-import { areaOf, isNamedByNote, titleLinesOf, titleOf } from "../jobs/jobWords";
+import { areaOf, isNamedByNote, titleLinesOf, titleOf } from "../caseParts/jobWords";
 import PendingBadge from "../outbox/PendingBadge";
 import RefusalNotice from "../outbox/RefusalNotice";
 import BeforeAfter from "../photos/BeforeAfter";
 import { Card, Checkbox, Icon, Row, Text, Touchable } from "../shared";
-import { caseNameOf } from "./caseWords";
+import { caseNameOf } from "../caseParts/caseWords";
 import JudgeButtons from "./JudgeButtons";
 
 const VERDICTS = { ...CLOSED_HOW_LABELS, confirmed: "Confirmed" };

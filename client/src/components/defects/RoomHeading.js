@@ -3,7 +3,7 @@
 import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../services/styles/tokens";
-import { countsOf } from "../../utils/defectViews";
+import { countsOf } from "./defectViews";
 import { joinDetails } from "../../utils/words";
 import { Row, Text } from "../shared";
 

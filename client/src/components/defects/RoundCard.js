@@ -1,7 +1,7 @@
 // One round of a case: its photos, before beside after, and why the round was needed.
 
-import { defectPhotosOf, photosOf } from "../../utils/jobHistory";
-import DefectPhotos from "../jobs/DefectPhotos";
+import { defectPhotosOf, photosOf } from "../caseParts/jobHistory";
+import DefectPhotos from "../caseParts/DefectPhotos";
 import BeforeAfter from "../photos/BeforeAfter";
 import { Card, Fact, Stack, Text } from "../shared";
 

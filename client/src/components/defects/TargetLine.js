@@ -1,7 +1,8 @@
 // The days that remain beside the target date, or the day on which the case closed.
 
 import { formatDay } from "handover-rules/dates";
-import { DueLabel, Row, Text } from "../shared";
+import DueLabel from "../caseParts/DueLabel";
+import { Row, Text } from "../shared";
 
 export default function TargetLine({ defect }) {
   if (defect.unsent) {

@@ -2,10 +2,10 @@
 
 import { countOf } from "handover-rules/wording";
 import { useCallback, useMemo, useState } from "react";
-import useJudging from "../../hooks/useJudging";
+import useJudging from "./useJudging";
 import useUnitDefects from "../../hooks/useUnitDefects";
 import { spacing } from "../../services/styles/tokens";
-import { isToConfirm } from "../../utils/defectViews";
+import { isToConfirm } from "./defectViews";
 import { groupByArea } from "../../utils/groupByArea";
 import { Button, Checkbox, EmptyState, PagedList, Row, Screen, Text, useConfirm } from "../shared";
 import RejectModal from "./RejectModal";

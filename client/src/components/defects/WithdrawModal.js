@@ -1,6 +1,6 @@
 // Takes back a defect that nobody has been given yet.
 
-import useNoteForm from "../../hooks/useNoteForm";
+import useNoteForm from "./useNoteForm";
 import { useToast } from "../shared";
 import NoteModal from "./NoteModal";
 

@@ -3,7 +3,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useSession } from "../../context/SessionContext";
 import useOpenTab from "../../hooks/useOpenTab";
-import useUnitOverview from "../../hooks/useUnitOverview";
+import useUnitOverview from "../defects/useUnitOverview";
 import HandoverChecklistCard from "../bookings/HandoverChecklistCard";
 import NextAppointmentCard from "../bookings/NextAppointmentCard";
 import withOwnUnit from "../defects/withOwnUnit";

@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import { StyleSheet, View } from "react-native";
 import useOpenTab from "../../hooks/useOpenTab";
-import useUnsent from "../../hooks/useUnsent";
+import useUnsent from "../outbox/useUnsent";
 import { radius, tones } from "../../services/styles/tokens";
 import { Card, Icon, ListRow } from "../shared";
 

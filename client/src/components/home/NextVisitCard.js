@@ -5,8 +5,8 @@ import { dayOf, formatInstant } from "handover-rules/dates";
 import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../services/styles/tokens";
-import { nextVisitOf } from "../../utils/defectViews";
-import { titleOf } from "../jobs/jobWords";
+import { nextVisitOf } from "../defects/defectViews";
+import { titleOf } from "../caseParts/jobWords";
 import Photo from "../photos/Photo";
 import { Card, Chip, ListRow, Stack, Text } from "../shared";
 

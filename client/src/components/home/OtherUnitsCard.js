@@ -1,7 +1,7 @@
 // The owner's other units, each with what it needs. A tap switches to it.
 
 import { useMembership } from "../../context/SessionContext";
-import useUnitOverview from "../../hooks/useUnitOverview";
+import useUnitOverview from "../defects/useUnitOverview";
 import { joinDetails } from "../../utils/words";
 import { Card, ListRow } from "../shared";
 

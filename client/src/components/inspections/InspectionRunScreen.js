@@ -3,10 +3,10 @@
 import { stageProblem } from "handover-rules/bookings";
 import { useEffect } from "react";
 import { useUnitBookings } from "../../hooks/bookingQueries";
-import useInspectionRun from "../../hooks/useInspectionRun";
+import useInspectionRun from "./useInspectionRun";
 import useUnitDefects from "../../hooks/useUnitDefects";
 import { EmptyState, Loading, QueryState, Screen } from "../shared";
-import { hasShowableData } from "../shared/QueryState";
+import { hasShowableData } from "../shared/feedback/QueryState";
 import MarkStep from "./MarkStep";
 import SignStep from "./SignStep";
 

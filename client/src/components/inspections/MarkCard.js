@@ -4,7 +4,8 @@ import { markLabel } from "handover-rules/inspections";
 import { LIMITS } from "handover-rules/limits";
 import { PHASE_LABELS } from "../../utils/words";
 import PhotoStrip from "../photos/PhotoStrip";
-import { Card, Fact, FilterPills, Notice, Row, StatusChip, TextField } from "../shared";
+import StatusChip from "../caseParts/StatusChip";
+import { Card, Fact, FilterPills, Notice, Row, TextField } from "../shared";
 import DefectSummary from "./DefectSummary";
 
 const PHASES = Object.entries(PHASE_LABELS);

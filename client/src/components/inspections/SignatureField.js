@@ -5,7 +5,7 @@ import { useState } from "react";
 import { Dimensions, StyleSheet, View } from "react-native";
 import { colors, radius, spacing } from "../../services/styles/tokens";
 import { Button } from "../shared";
-import Field from "../shared/Field";
+import Field from "../shared/form/Field";
 import SignaturePad from "./SignaturePad";
 
 const MAX_WIDTH = 520;

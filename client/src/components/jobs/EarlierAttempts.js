@@ -1,6 +1,6 @@
 // The rounds before this one: what was shown, what was done, and why it was not accepted.
 
-import { earlierAttemptsOf } from "../../utils/jobHistory";
+import { earlierAttemptsOf } from "../caseParts/jobHistory";
 import BeforeAfter from "../photos/BeforeAfter";
 import { Card, Fact } from "../shared";
 import { returnTitleOf } from "./JobNotices";

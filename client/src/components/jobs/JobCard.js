@@ -5,12 +5,14 @@ import { placeOf } from "handover-rules/unitRefs";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../services/styles/tokens";
-import { defectPhotosOf } from "../../utils/jobHistory";
+import { defectPhotosOf } from "../caseParts/jobHistory";
 import PendingBadge from "../outbox/PendingBadge";
 import Photo from "../photos/Photo";
-import { Card, DueLabel, Row, Stack, StatusChip, Text } from "../shared";
+import DueLabel from "../caseParts/DueLabel";
+import StatusChip from "../caseParts/StatusChip";
+import { Card, Row, Stack, Text } from "../shared";
 import JobChips, { marksOf } from "./JobChips";
-import { areaOf, isNamedByNote, titleLinesOf, titleOf } from "./jobWords";
+import { areaOf, isNamedByNote, titleLinesOf, titleOf } from "../caseParts/jobWords";
 
 const NO_NOTES = [];
 

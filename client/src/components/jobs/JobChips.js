@@ -1,8 +1,8 @@
 // What stands out about a job that is still to do: it came back, was chased or is held up.
 
 import { isRework } from "handover-rules/statusFlow";
-import { standingRemarkOf } from "../../utils/jobHistory";
-import { isToDo } from "../../utils/jobOrder";
+import { standingRemarkOf } from "../caseParts/jobHistory";
+import { isToDo } from "./jobOrder";
 import { Chip } from "../shared";
 
 const REMARKS = {

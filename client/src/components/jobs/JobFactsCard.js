@@ -4,9 +4,11 @@ import { formatDay } from "handover-rules/dates";
 import { placeOf } from "handover-rules/unitRefs";
 import { joinDetails } from "../../utils/words";
 import PendingBadge from "../outbox/PendingBadge";
-import { Card, Chip, DueLabel, Row, Stack, StatusChip, Text } from "../shared";
+import DueLabel from "../caseParts/DueLabel";
+import StatusChip from "../caseParts/StatusChip";
+import { Card, Chip, Row, Stack, Text } from "../shared";
 import JobChips from "./JobChips";
-import { areaOf, isNamedByNote, titleOf, visitOf } from "./jobWords";
+import { areaOf, isNamedByNote, titleOf, visitOf } from "../caseParts/jobWords";
 
 export default function JobFactsCard({ job, notes, showPlace }) {
   const about = [showPlace && placeOf(job), job.developmentName, `Case ${job.caseNumber}`];

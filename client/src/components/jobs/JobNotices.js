@@ -1,10 +1,10 @@
 // Why a job came back, and what has been said about it since.
 
 import { CANT_DO_LABELS } from "handover-rules/defectTerms";
-import { remarksOf, returnNoteOf } from "../../utils/jobHistory";
-import { isToDo } from "../../utils/jobOrder";
+import { remarksOf, returnNoteOf } from "../caseParts/jobHistory";
+import { isToDo } from "./jobOrder";
 import { Notice } from "../shared";
-import { judgeOf, whenOf } from "./jobWords";
+import { judgeOf, whenOf } from "../caseParts/jobWords";
 
 const REMARKS = {
   chase: { tone: "warning", icon: "bell", title: "Chased by staff" },

@@ -2,15 +2,15 @@
 
 import { placeOf } from "handover-rules/unitRefs";
 import { useLayoutEffect } from "react";
-import useJob from "../../hooks/useJob";
-import { useProofDraft } from "../../hooks/useRepairProof";
-import { isToDo } from "../../utils/jobOrder";
+import useJob from "./useJob";
+import { useProofDraft } from "./useRepairProof";
+import { isToDo } from "./jobOrder";
 import RefusalNotice from "../outbox/RefusalNotice";
 import PhotoStrip from "../photos/PhotoStrip";
 import { Button, Card, EmptyState, Loading, Notice, QueryState, Screen } from "../shared";
 import JobAtWork from "./JobAtWork";
 import JobSummary from "./JobSummary";
-import { judgeOf } from "./jobWords";
+import { judgeOf } from "../caseParts/jobWords";
 
 /** Photos taken for a job that was closed or reassigned before it was marked done. */
 function UnusedPhotosCard({ saved: { draft, clearDraft } }) {

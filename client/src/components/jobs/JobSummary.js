@@ -1,9 +1,9 @@
 // A job exactly as its contractor reads it. Owners and staff are shown the same, as a preview.
 
-import { defectPhotosOf, photosOf } from "../../utils/jobHistory";
+import { defectPhotosOf, photosOf } from "../caseParts/jobHistory";
 import BeforeAfter from "../photos/BeforeAfter";
 import { Card, Stack, Text } from "../shared";
-import DefectPhotos from "./DefectPhotos";
+import DefectPhotos from "../caseParts/DefectPhotos";
 import EarlierAttempts from "./EarlierAttempts";
 import JobFactsCard from "./JobFactsCard";
 import { RemarkNotices, ReturnNotice } from "./JobNotices";

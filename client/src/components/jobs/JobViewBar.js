@@ -2,7 +2,7 @@
 
 import { StyleSheet } from "react-native";
 import { colors, radius, spacing } from "../../services/styles/tokens";
-import { VIEWS } from "../../utils/jobOrder";
+import { VIEWS } from "./jobOrder";
 import { Icon, Row, Text, Touchable } from "../shared";
 
 export default function JobViewBar({ view, onChange, countOf }) {

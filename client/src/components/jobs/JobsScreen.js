@@ -1,10 +1,10 @@
 // The contractor's home: their jobs unit by unit, in the order to visit them.
 
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
-import useJobList from "../../hooks/useJobList";
-import useJobsAtHand from "../../hooks/useJobsAtHand";
+import useJobList from "./useJobList";
+import useJobsAtHand from "./useJobsAtHand";
 import useWide from "../../hooks/useWide";
-import { VIEWS } from "../../utils/jobOrder";
+import { VIEWS } from "./jobOrder";
 import { EmptyState, ExportButton, Notice, PagedList, Screen } from "../shared";
 import JobCard from "./JobCard";
 import JobFilters, { NO_FILTERS } from "./JobFilters";

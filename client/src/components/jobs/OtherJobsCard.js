@@ -2,10 +2,10 @@
 
 import { countOf } from "handover-rules/wording";
 import { View } from "react-native";
-import { defectPhotosOf } from "../../utils/jobHistory";
+import { defectPhotosOf } from "../caseParts/jobHistory";
 import Photo from "../photos/Photo";
 import { Card, ListRow } from "../shared";
-import { areaOf, titleOf } from "./jobWords";
+import { areaOf, titleOf } from "../caseParts/jobWords";
 
 const MOST_SHOWN = 5;
 

@@ -4,10 +4,10 @@ import { placeOf } from "handover-rules/unitRefs";
 import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../services/styles/tokens";
-import { isToDo } from "../../utils/jobOrder";
+import { isToDo } from "./jobOrder";
 import { joinDetails } from "../../utils/words";
 import { Chip, Row, Stack, Text } from "../shared";
-import { visitOf } from "./jobWords";
+import { visitOf } from "../caseParts/jobWords";
 
 export default function StopHeading({ jobs, showSite, showCount }) {
   const [first] = jobs;

@@ -7,7 +7,7 @@ import { useState } from "react";
 import { useMembership } from "../../context/SessionContext";
 import useDraft from "../../hooks/useDraft";
 import useOutbox from "../../hooks/useOutbox";
-import { placeFields } from "../../utils/commonPlace";
+import { placeFields } from "./commonPlace";
 import { Button, EmptyState, Loading, Screen, Stack } from "../shared";
 import DefectForm from "./DefectForm";
 import LodgedCard from "./LodgedCard";

@@ -8,7 +8,7 @@ import { useUser } from "../../context/SessionContext";
 import useDefect from "../../hooks/useDefect";
 import useDraft from "../../hooks/useDraft";
 import useOutbox from "../../hooks/useOutbox";
-import { correctionOf, formOf } from "../../utils/corrections";
+import { correctionOf, formOf } from "./corrections";
 import { EmptyState, Loading, Notice, QueryState, Row, Button, Text, useToast } from "../shared";
 import DefectForm from "./DefectForm";
 

@@ -2,9 +2,9 @@
 
 import { photosProblem } from "handover-rules/inputs";
 import { useState } from "react";
-import usePreparingPhotos from "../../hooks/usePreparingPhotos";
+import usePreparingPhotos from "../photos/usePreparingPhotos";
 import { locationNoteProblem } from "../../utils/catalogueChoices";
-import { placeProblems } from "../../utils/commonPlace";
+import { placeProblems } from "./commonPlace";
 import PhotoPicker from "../photos/PhotoPicker";
 import { Button, Card, ErrorNotice, Notice, Screen, Text } from "../shared";
 import CommonFields from "./CommonFields";

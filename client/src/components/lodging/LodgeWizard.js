@@ -2,7 +2,7 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import useLodgeWizard from "../../hooks/useLodgeWizard";
+import useLodgeWizard from "./useLodgeWizard";
 import useUnitDefects from "../../hooks/useUnitDefects";
 import { Button, Loading, Screen, Stack } from "../shared";
 import LodgedCard from "./LodgedCard";

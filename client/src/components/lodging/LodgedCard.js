@@ -7,7 +7,8 @@ import useDefect from "../../hooks/useDefect";
 import PendingBadge from "../outbox/PendingBadge";
 import RefusalNotice from "../outbox/RefusalNotice";
 import Photo from "../photos/Photo";
-import { Card, DueLabel, Row, Stack, Text } from "../shared";
+import DueLabel from "../caseParts/DueLabel";
+import { Card, Row, Stack, Text } from "../shared";
 
 export default function LodgedCard({ id }) {
   const { defect } = useDefect(id);

@@ -1,7 +1,7 @@
 // The user's messages, newest first. Each opens the case, job or list that it is about.
 
 import { useMembership, useUser } from "../../context/SessionContext";
-import { useInbox, useMarkRead } from "../../hooks/useMessages";
+import { useInbox, useMarkRead } from "./useMessages";
 import useOpenTab from "../../hooks/useOpenTab";
 import { Button, EmptyState, ErrorNotice, PagedList, Row, Screen, Text } from "../shared";
 import MessageCard from "./MessageCard";

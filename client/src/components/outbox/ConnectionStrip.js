@@ -6,9 +6,9 @@ import { countOf } from "handover-rules/wording";
 import { StyleSheet, View } from "react-native";
 import useDebounced from "../../hooks/useDebounced";
 import useIsOnline from "../../hooks/useIsOnline";
-import useLastUpdated from "../../hooks/useLastUpdated";
+import useLastUpdated from "./useLastUpdated";
 import useOutbox from "../../hooks/useOutbox";
-import useUnsent from "../../hooks/useUnsent";
+import useUnsent from "./useUnsent";
 import { spacing, tones, TOUCH } from "../../services/styles/tokens";
 import { Button, Icon, ProgressBar, Row, Text, Touchable } from "../shared";
 

@@ -3,7 +3,7 @@
 import { countOf } from "handover-rules/wording";
 import useIsOnline from "../../hooks/useIsOnline";
 import useOutbox from "../../hooks/useOutbox";
-import useUnsent from "../../hooks/useUnsent";
+import useUnsent from "./useUnsent";
 import { Button, EmptyState, Notice, PagedList, Screen } from "../shared";
 import UnsentCard from "./UnsentCard";
 

@@ -3,7 +3,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { TOUCH } from "../../services/styles/tokens";
-import { photoId } from "../../utils/photoId";
+import { photoId } from "./photoId";
 import { Row, Stack, Text } from "../shared";
 import GalleryModal from "./GalleryModal";
 import Photo from "./Photo";

@@ -6,10 +6,10 @@ import Gallery from "react-native-awesome-gallery";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../../services/styles/tokens";
-import { photoId } from "../../utils/photoId";
+import { photoId } from "./photoId";
 import { joinDetails, PHASE_LABELS } from "../../utils/words";
 import { IconButton, Row, Text } from "../shared";
-import { ORIENTATIONS } from "../shared/Dialog";
+import { ORIENTATIONS } from "../shared/feedback/Dialog";
 import Photo from "./Photo";
 
 function captionOf({ phase, round }, index, count) {

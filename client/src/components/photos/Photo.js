@@ -2,7 +2,7 @@
 
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
-import usePhotoUri from "../../hooks/usePhotoUri";
+import usePhotoUri from "./usePhotoUri";
 import { colors, radius } from "../../services/styles/tokens";
 import { Icon } from "../shared";
 

@@ -1,7 +1,7 @@
 // Thumbnails that wrap. A tap opens the gallery.
 
 import { useState } from "react";
-import { photoId } from "../../utils/photoId";
+import { photoId } from "./photoId";
 import { Row } from "../shared";
 import GalleryModal from "./GalleryModal";
 import PhotoButton from "./PhotoButton";

@@ -1,7 +1,7 @@
 // A button for each staff action that applies. The likeliest next step stands out, and an
 // unlikely one is `quiet`.
 
-import { STAFF_ACTIONS } from "../../utils/staffActions";
+import { STAFF_ACTIONS } from "./staffActions";
 import { Button, Row } from "../shared";
 
 export default function ActionButtons({ actions, leading, quiet, icons = true, onPress }) {

@@ -7,18 +7,9 @@ import { countOf } from "handover-rules/wording";
 import useCatalogue from "../../hooks/useCatalogue";
 import useToday from "../../hooks/useToday";
 import { optionsOf } from "../../utils/options";
-import { NO_SEVERITY, readersOfNote } from "../../utils/staffActions";
-import {
-  Checkbox,
-  DateField,
-  Field,
-  FilterPills,
-  Select,
-  Stack,
-  Text,
-  TextField,
-  TimeField,
-} from "../shared";
+import { NO_SEVERITY, readersOfNote } from "./staffActions";
+import DateField from "../calendar/DateField";
+import { Checkbox, Field, FilterPills, Select, Stack, Text, TextField, TimeField } from "../shared";
 import ContractorField from "./ContractorField";
 
 const QUICK_TARGET_DAYS = [7, 14, 30];

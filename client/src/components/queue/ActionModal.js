@@ -2,9 +2,9 @@
 
 import { placeOf } from "handover-rules/unitRefs";
 import { countOf } from "handover-rules/wording";
-import useActionForm from "../../hooks/useActionForm";
-import { appliesTo, STAFF_ACTIONS } from "../../utils/staffActions";
-import { titleLinesOf, titleOf } from "../jobs/jobWords";
+import useActionForm from "./useActionForm";
+import { appliesTo, STAFF_ACTIONS } from "./staffActions";
+import { titleLinesOf, titleOf } from "../caseParts/jobWords";
 import { Button, Dialog, ErrorNotice, Loading, Notice, Text } from "../shared";
 import ActionFields from "./ActionFields";
 

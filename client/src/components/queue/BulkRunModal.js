@@ -3,7 +3,7 @@
 import { countOf } from "handover-rules/wording";
 import { SectionList, StyleSheet } from "react-native";
 import { colors, spacing } from "../../services/styles/tokens";
-import { STAFF_ACTIONS } from "../../utils/staffActions";
+import { STAFF_ACTIONS } from "./staffActions";
 import {
   Button,
   Dialog,

@@ -2,7 +2,7 @@
 
 import { useRef } from "react";
 import { View } from "react-native";
-import { caseNameOf } from "../defects/caseWords";
+import { caseNameOf } from "../caseParts/caseWords";
 import { Checkbox } from "../shared";
 
 export default function CaseCheckbox({ defect, selected, onToggle }) {

@@ -1,6 +1,6 @@
 // A case's status and marks, with the one that only staff act on.
 
-import DefectChips from "../defects/DefectChips";
+import DefectChips from "../caseParts/DefectChips";
 import { Chip } from "../shared";
 
 export default function CaseChips({ defect, children }) {

@@ -3,14 +3,14 @@
 import { useCallback, useEffect, useRef } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useMembership } from "../../context/SessionContext";
-import useCaseSelection from "../../hooks/useCaseSelection";
-import useQueue from "../../hooks/useQueue";
+import useCaseSelection from "./useCaseSelection";
+import useQueue from "./useQueue";
 import { useFontScale } from "../../services/styles/textSize";
 import { spacing, widths } from "../../services/styles/tokens";
-import { chosenIn, kindsMatching, LOCAL_FILTERS } from "../../utils/queueFilters";
+import { chosenIn, kindsMatching, LOCAL_FILTERS } from "./queueFilters";
 import inDevelopment from "../setup/inDevelopment";
 import { EmptyState, PagedList, Screen } from "../shared";
-import { columnStyle } from "../shared/Screen";
+import { columnStyle } from "../shared/layout/Screen";
 import CaseCard from "./CaseCard";
 import CaseTableRow, { CaseTableHead } from "./CaseTableRow";
 import MatchCount from "./MatchCount";

@@ -1,7 +1,7 @@
 // Chooses who gets one case or many. Many can each go to their category's usual contractor.
 
-import { useContractorOptions, useUsualContractors } from "../../hooks/useContractors";
-import { USUAL } from "../../utils/staffActions";
+import { useContractorOptions, useUsualContractors } from "./useContractors";
+import { USUAL } from "./staffActions";
 import { ErrorNotice, Notice, Select } from "../shared";
 
 const EACH_USUAL = { value: USUAL, label: "Each category's usual contractor" };

@@ -1,7 +1,7 @@
 // The queue's filters as pills. Each part takes the `chosen` filters, the `choices` of those that
 // have a list, and `onChange`, which is given the filters to set or (as undefined) to remove.
 
-import { labelOfFilter, statusOf, SWITCHES } from "../../utils/queueFilters";
+import { labelOfFilter, statusOf, SWITCHES } from "./queueFilters";
 import { Pill, Select } from "../shared";
 
 const LISTS = {

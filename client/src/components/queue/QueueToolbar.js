@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import useQueueChoices from "../../hooks/useQueueChoices";
+import useQueueChoices from "./useQueueChoices";
 import { spacing } from "../../services/styles/tokens";
 import { Button, Dialog, ExportButton, Field, IconButton, Pill, Row } from "../shared";
 import { hasNoControl, ListPills, RemovablePills, SwitchPills } from "./FilterControls";

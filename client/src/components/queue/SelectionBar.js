@@ -1,7 +1,7 @@
 // What can be done with the selected cases.
 
 import { countOf } from "handover-rules/wording";
-import { actionsFor, likeliestAction } from "../../utils/staffActions";
+import { actionsFor, likeliestAction } from "./staffActions";
 import { Button, Row, Stack, Text } from "../shared";
 import ActionButtons from "./ActionButtons";
 

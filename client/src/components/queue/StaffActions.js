@@ -1,7 +1,7 @@
 // What staff can do to one case. Each action goes through the outbox, so it works offline.
 // Correcting is left to the Case screen, which offers it to owners too.
 
-import { actionsFor, likeliestAction } from "../../utils/staffActions";
+import { actionsFor, likeliestAction } from "./staffActions";
 import ActionButtons from "./ActionButtons";
 import useCaseActions from "./useCaseActions";
 

@@ -2,13 +2,13 @@
 
 import { COMMON_PROPERTY, SOMETHING_ELSE } from "handover-rules/defectTerms";
 import { countOf } from "handover-rules/wording";
-import useCaseCount from "../../hooks/useCaseCount";
+import useCaseCount from "./useCaseCount";
 import useCatalogue from "../../hooks/useCatalogue";
 import {
   useChooseUsualContractor,
   useContractorOptions,
   useUsualContractors,
-} from "../../hooks/useContractors";
+} from "./useContractors";
 import useOpenTab from "../../hooks/useOpenTab";
 import { categoriesOf } from "../../utils/catalogueChoices";
 import inDevelopment from "../setup/inDevelopment";

@@ -1,8 +1,8 @@
 // What a row of the queue says about a case.
 
 import { joinDetails } from "../../utils/words";
-import { waitedOf, waitingForOf } from "../defects/caseWords";
-import { areaOf, isNamedByNote, visitOf } from "../jobs/jobWords";
+import { waitedOf, waitingForOf } from "../caseParts/caseWords";
+import { areaOf, isNamedByNote, visitOf } from "../caseParts/jobWords";
 
 /** "Kitchen · Floor · Under the sink". */
 export const aboutOf = (defect) =>

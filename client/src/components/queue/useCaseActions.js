@@ -4,12 +4,12 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
-import useBulkRun from "../../hooks/useBulkRun";
-import { useContractorOptions, useUsualContractors } from "../../hooks/useContractors";
+import useBulkRun from "./useBulkRun";
+import { useContractorOptions, useUsualContractors } from "./useContractors";
 import useDebounced from "../../hooks/useDebounced";
 import useHolidays from "../../hooks/useHolidays";
 import useOutbox from "../../hooks/useOutbox";
-import { STAFF_ACTIONS } from "../../utils/staffActions";
+import { STAFF_ACTIONS } from "./staffActions";
 import { Notice, useToast } from "../shared";
 import ActionModal from "./ActionModal";
 import BulkRunModal from "./BulkRunModal";

@@ -2,7 +2,7 @@
 
 import { useMembership, useUser } from "../../context/SessionContext";
 import { useUnitBookings } from "../../hooks/bookingQueries";
-import useReport from "../../hooks/useReport";
+import useReport from "./useReport";
 import useUnits from "../../hooks/useUnits";
 import { PRINT_LABEL } from "../../services/device/print";
 import inDevelopment from "../setup/inDevelopment";

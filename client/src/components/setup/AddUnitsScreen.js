@@ -3,7 +3,7 @@
 import { parseUnitList } from "handover-rules/unitList";
 import { countOf } from "handover-rules/wording";
 import { useCallback } from "react";
-import { useImportUnits } from "../../hooks/useSetup";
+import { useImportUnits } from "./useSetup";
 import useUnits from "../../hooks/useUnits";
 import { FilterPills, Text, useToast } from "../shared";
 import inDevelopment from "./inDevelopment";

@@ -1,6 +1,6 @@
 // Catalogue items that owners no longer see, each of which can be restored.
 
-import { useArchivedItems, useSaveCatalogueItem } from "../../hooks/useSetup";
+import { useArchivedItems, useSaveCatalogueItem } from "./useSetup";
 import { joinDetails } from "../../utils/words";
 import { Button, EmptyState, ErrorNotice, PagedList, Screen, useToast } from "../shared";
 import inDevelopment from "./inDevelopment";

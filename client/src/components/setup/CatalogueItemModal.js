@@ -3,8 +3,8 @@
 import { repairDaysProblem } from "handover-rules/setupInputs";
 import { countOf } from "handover-rules/wording";
 import useCatalogue from "../../hooks/useCatalogue";
-import { useSaveCatalogueItem } from "../../hooks/useSetup";
-import useSetupForm from "../../hooks/useSetupForm";
+import { useSaveCatalogueItem } from "./useSetup";
+import useSetupForm from "./useSetupForm";
 import { categoriesOf } from "../../utils/catalogueChoices";
 import { Button, ErrorNotice, FilterPills, Stack, TextField, useToast } from "../shared";
 import FormModal from "./FormModal";

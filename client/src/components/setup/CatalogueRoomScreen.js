@@ -3,7 +3,7 @@
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import useCatalogue from "../../hooks/useCatalogue";
-import { useChangeRoom } from "../../hooks/useSetup";
+import { useChangeRoom } from "./useSetup";
 import {
   Button,
   EmptyState,

@@ -1,8 +1,8 @@
 // A development's name and rules.
 
 import { cutoffHoursProblem, repairDaysProblem } from "handover-rules/setupInputs";
-import { useChangeDevelopment } from "../../hooks/useSetup";
-import useSetupForm from "../../hooks/useSetupForm";
+import { useChangeDevelopment } from "./useSetup";
+import useSetupForm from "./useSetupForm";
 import { TextField, useToast } from "../shared";
 import FormScreen from "./FormScreen";
 import inDevelopment from "./inDevelopment";

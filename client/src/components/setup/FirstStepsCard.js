@@ -2,7 +2,7 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
-import { useInvites, useMembers } from "../../hooks/useSetup";
+import { useInvites, useMembers } from "./useSetup";
 import useUnits from "../../hooks/useUnits";
 import { Button, Card, ChecklistRow, Stack } from "../shared";
 

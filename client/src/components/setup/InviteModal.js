@@ -2,7 +2,7 @@
 
 import { useState } from "react";
 import { Platform } from "react-native";
-import { useChangeInvite } from "../../hooks/useSetup";
+import { useChangeInvite } from "./useSetup";
 import { shareLink } from "../../services/device/share";
 import { Button, Dialog, ErrorNotice, Stack, Text, TextField, useConfirm } from "../shared";
 import { describeInvite } from "./inviteWords";

@@ -2,7 +2,7 @@
 
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useInvites } from "../../hooks/useSetup";
+import { useInvites } from "./useSetup";
 import { matching } from "../../utils/matching";
 import { joinDetails } from "../../utils/words";
 import {

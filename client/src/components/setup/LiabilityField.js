@@ -1,6 +1,6 @@
 // The day on which a defects liability period ends. It may be a holiday, and may be left unset.
 
-import { DateField } from "../shared";
+import DateField from "../calendar/DateField";
 
 export default function LiabilityField({ site, ...field }) {
   return (

@@ -3,8 +3,8 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useMembership } from "../../context/SessionContext";
-import { useCreateDevelopment } from "../../hooks/useSetup";
-import useSetupForm from "../../hooks/useSetupForm";
+import { useCreateDevelopment } from "./useSetup";
+import useSetupForm from "./useSetupForm";
 import { getSession } from "../../services/session/sessionStore";
 import { TextField } from "../shared";
 import FormScreen from "./FormScreen";

@@ -4,7 +4,7 @@ import { parseInviteList } from "handover-rules/inviteList";
 import { countOf } from "handover-rules/wording";
 import { useCallback } from "react";
 import useDraft from "../../hooks/useDraft";
-import { useImportInvites } from "../../hooks/useSetup";
+import { useImportInvites } from "./useSetup";
 import useUnits from "../../hooks/useUnits";
 import { joinDetails } from "../../utils/words";
 import { EmptyState, FilterPills, Loading, QueryState, Screen, Text, useToast } from "../shared";

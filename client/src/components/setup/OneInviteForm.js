@@ -2,8 +2,8 @@
 
 import { emailProblem } from "handover-rules/inputs";
 import { useState } from "react";
-import { useCreateInvite } from "../../hooks/useSetup";
-import useSetupForm from "../../hooks/useSetupForm";
+import { useCreateInvite } from "./useSetup";
+import useSetupForm from "./useSetupForm";
 import { Select, TextField } from "../shared";
 import FormScreen from "./FormScreen";
 import InviteModal from "./InviteModal";

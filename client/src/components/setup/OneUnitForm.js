@@ -2,8 +2,8 @@
 
 import { unitPartProblems } from "handover-rules/unitRefs";
 import { useState } from "react";
-import { useAddUnit } from "../../hooks/useSetup";
-import useSetupForm from "../../hooks/useSetupForm";
+import { useAddUnit } from "./useSetup";
+import useSetupForm from "./useSetupForm";
 import { TextField, useToast } from "../shared";
 import FormScreen from "./FormScreen";
 import { NUMBER_FIELD } from "./setupWords";

@@ -3,8 +3,8 @@
 import { countOf } from "handover-rules/wording";
 import { useDeferredValue, useMemo } from "react";
 import { StyleSheet } from "react-native";
-import useListFile from "../../hooks/useListFile";
-import useSetupForm from "../../hooks/useSetupForm";
+import useListFile from "./useListFile";
+import useSetupForm from "./useSetupForm";
 import {
   Button,
   Card,

@@ -1,7 +1,7 @@
 // Everyone who has access to a development.
 
 import { useState } from "react";
-import { useMembers } from "../../hooks/useSetup";
+import { useMembers } from "./useSetup";
 import { matching } from "../../utils/matching";
 import { joinDetails } from "../../utils/words";
 import { FilterPills, PagedList, Screen, SearchField } from "../shared";

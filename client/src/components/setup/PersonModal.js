@@ -1,6 +1,6 @@
 // One member's contact details, and ending their access.
 
-import { useEndMembership } from "../../hooks/useSetup";
+import { useEndMembership } from "./useSetup";
 import { Button, Dialog, ErrorNotice, Fact, Text, useConfirm, useToast } from "../shared";
 import { placeOfPerson } from "./setupWords";
 

@@ -1,7 +1,7 @@
 // Asks for a room's new name, or for the name of its copy.
 
-import { useChangeRoom } from "../../hooks/useSetup";
-import useSetupForm from "../../hooks/useSetupForm";
+import { useChangeRoom } from "./useSetup";
+import useSetupForm from "./useSetupForm";
 import { TextField } from "../shared";
 import FormModal from "./FormModal";
 import { missing, NAME_FIELD } from "./setupWords";

@@ -2,8 +2,8 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { formatDay } from "handover-rules/dates";
-import { useChangeUnit, useRemoveUnit } from "../../hooks/useSetup";
-import useSetupForm from "../../hooks/useSetupForm";
+import { useChangeUnit, useRemoveUnit } from "./useSetup";
+import useSetupForm from "./useSetupForm";
 import { Button, ErrorNotice, useConfirm } from "../shared";
 import FormModal from "./FormModal";
 import LiabilityField from "./LiabilityField";

@@ -1,7 +1,7 @@
 // The server's photos, kept on the device by storage key: their URLs expire, their pixels do not.
 // expo-image's own disk cache can neither fetch ahead nor drop by key, and a browser has none.
 
-import takingTurns from "../../utils/takingTurns";
+import limitConcurrency from "./limitConcurrency";
 import { absoluteUrl } from "../api/http";
 import { fetchPhotoLinks } from "../api/media";
 import { openFolder } from "../device/files";
@@ -20,7 +20,7 @@ const downloads = new Map();
 const waiting = new Map();
 let prefetchers = 0;
 // A fast scroll passes hundreds of thumbnails, which must not hold up the rows it stops at.
-const inTurn = takingTurns(THUMBNAILS_AT_ONCE);
+const inTurn = limitConcurrency(THUMBNAILS_AT_ONCE);
 
 const nameOf = (storageKey, size) => `${size}-${storageKey}.jpg`;
 const namesOf = (storageKeys) =>

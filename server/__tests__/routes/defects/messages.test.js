@@ -5,7 +5,7 @@ const { addDays, todayIn } = require("../../../../rules/dates");
 const db = require("../../../database");
 const confirmationReminder = require("../../../services/cron/confirmationReminder");
 const contractorDigest = require("../../../services/cron/contractorDigest");
-const CaseService = require("../../../services/defects/CaseService");
+const DefectChangeService = require("../../../services/defects/DefectChangeService");
 const Caller = require("../../../services/Caller");
 const { common, defectIn, lodge, messagesOf, move, reread } = require("../../support/defects");
 const { useServer } = require("../../support/server");
@@ -106,7 +106,9 @@ test("both sides learn of a visit, in local time", async () => {
 test("a departing contractor's unfinished jobs return to the queue", async () => {
   const [started, done] = [await defectIn(site, "inProgress"), await defectIn(site, "done")];
   const caller = await Caller.ofUser(staff.id);
-  await db.transaction(() => CaseService.releaseJobs(caller, site.developmentId, contractor.id));
+  await db.transaction(() =>
+    DefectChangeService.releaseJobs(caller, site.developmentId, contractor.id),
+  );
   expect(await reread(site, started)).toMatchObject({ status: "lodged", contractorId: null });
   expect(await reread(site, done)).toMatchObject({ status: "done" });
 });

@@ -1,4 +1,4 @@
-const { STARTER_CATALOGUE } = require("../../../seeders/starterCatalogue");
+const { STARTER_CATALOGUE } = require("../../../config/starterCatalogue");
 const Masker = require("../../../services/redaction/Masker");
 const kinds = require("./fixtures/kinds");
 const { cases } = require("./fixtures/redaction.json");

@@ -4,7 +4,7 @@ const { z } = require("zod");
 const DefectCsvSerializer = require("../../../serializers/DefectCsvSerializer");
 const CommonPropertyService = require("../../../services/dashboard/CommonPropertyService");
 const DashboardService = require("../../../services/dashboard/DashboardService");
-const DefectService = require("../../../services/defects/DefectService");
+const DefectReadService = require("../../../services/defects/DefectReadService");
 const { filters, level } = require("../../defectSchemas");
 const { id, inDevelopment } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
@@ -57,7 +57,7 @@ router.get(
   { summary: "Export the defects that match", roles, query: filters.extend({ developmentId: id }) },
   ({ caller, query }, res) => {
     const { timezone } = caller.siteOf(query.developmentId);
-    const defects = DefectService.inBatches(caller, query, EXPORT_BATCH);
+    const defects = DefectReadService.inBatches(caller, query, EXPORT_BATCH);
     const rows = DefectCsvSerializer.batches(defects, timezone);
     return sendCsv(res, "defects.csv", DefectCsvSerializer.COLUMNS, rows);
   },

@@ -2,7 +2,7 @@
 
 const { LIMITS } = require("../../../../rules/limits");
 const DefectSerializer = require("../../../serializers/DefectSerializer");
-const DefectService = require("../../../services/defects/DefectService");
+const DefectReadService = require("../../../services/defects/DefectReadService");
 const JobService = require("../../../services/defects/JobService");
 const LodgingService = require("../../../services/defects/LodgingService");
 const { caseReply, jobReply, requireCase } = require("../../caseReplies");
@@ -26,7 +26,7 @@ router.get(
   "/defects",
   { summary: "List defects, most urgent first", roles, query: filters.extend(paging) },
   async ({ caller, query }) => {
-    const { rows, nextCursor } = await DefectService.page(caller, query);
+    const { rows, nextCursor } = await DefectReadService.page(caller, query);
     return { defects: DefectSerializer.rows(rows, caller), nextCursor };
   },
 );
@@ -34,7 +34,7 @@ router.get(
 router.get(
   "/defects/count",
   { summary: "Count the defects that match", roles, query: filters },
-  async ({ caller, query }) => ({ count: await DefectService.count(caller, query) }),
+  async ({ caller, query }) => ({ count: await DefectReadService.count(caller, query) }),
 );
 
 router.get(
@@ -46,7 +46,7 @@ router.get(
   },
   async ({ caller, query }) => {
     const limit = LIMITS.bulkDefects;
-    const { rows, nextCursor } = await DefectService.pageOfIds(caller, { ...query, limit });
+    const { rows, nextCursor } = await DefectReadService.pageOfIds(caller, { ...query, limit });
     return { ids: rows.map(({ id }) => id), nextCursor };
   },
 );

@@ -5,6 +5,7 @@ const { settings } = require("../../../config/settings");
 const { notFound } = require("../../../errors");
 const readImage = require("../../../middleware/readImage");
 const Caller = require("../../../services/Caller");
+const PhotoAccessService = require("../../../services/defects/PhotoAccessService");
 const { linksFor, isLiveLink } = require("../../../services/media/mediaLinks");
 const MediaService = require("../../../services/media/MediaService");
 const MediaStore = require("../../../services/media/MediaStore");
@@ -33,7 +34,7 @@ router.get(
     params: z.object({ key: id }),
   },
   async ({ caller, params }) => {
-    await MediaService.requireAccess(caller, params.key);
+    await PhotoAccessService.requireAccess(caller, params.key);
     const { url, thumbnailUrl, expires } = linksFor(params.key, caller.id);
     return { url, thumbnailUrl, expiresAt: new Date(expires * 1000) };
   },
@@ -49,7 +50,7 @@ router.get(
   },
   async ({ params: { key, size }, query }, res) => {
     if (!isLiveLink(key, query)) throw notFound("photo");
-    await MediaService.requireAccess(await Caller.ofUser(query.user), key);
+    await PhotoAccessService.requireAccess(await Caller.ofUser(query.user), key);
     const options = { root: settings.mediaDir, cacheControl: false, lastModified: false };
     await new Promise((resolve, reject) => {
       res.sendFile(MediaStore.nameOf(key, size), options, (error) =>

@@ -1,7 +1,7 @@
 // Changing defects: one at a time, or many at once.
 
 const { invalid } = require("../../../errors");
-const CaseService = require("../../../services/defects/CaseService");
+const DefectChangeService = require("../../../services/defects/DefectChangeService");
 const { caseReply } = require("../../caseReplies");
 const { transition, bulk, chase, amendment } = require("../../defectSchemas");
 const { byId } = require("../../fields");
@@ -24,7 +24,7 @@ router.post(
   "/defects/:id/transition",
   { summary: "Take one action on a defect", roles: EVERY_ROLE, params: byId, body: transition },
   async ({ caller, params, body }) => {
-    await CaseService.move(caller, params.id, body);
+    await DefectChangeService.move(caller, params.id, body);
     return caseReply(caller, params.id);
   },
 );
@@ -33,7 +33,7 @@ router.post(
   "/defects/:id/chase",
   { summary: "Chase whoever is late on a defect", roles: ["staff"], params: byId, body: chase },
   async ({ caller, params, body }) => {
-    await CaseService.move(caller, params.id, { ...body, action: "chase" });
+    await DefectChangeService.move(caller, params.id, { ...body, action: "chase" });
     return caseReply(caller, params.id);
   },
 );
@@ -47,7 +47,7 @@ router.patch(
     body: amendment,
   },
   async ({ caller, params, body }) => {
-    await CaseService.moveInTurn(caller, params.id, requestsIn(body));
+    await DefectChangeService.moveInTurn(caller, params.id, requestsIn(body));
     return caseReply(caller, params.id);
   },
 );
@@ -55,7 +55,7 @@ router.patch(
 router.post(
   "/defects/bulk",
   { summary: "Take one action on many defects", roles: ["staff"], body: bulk },
-  ({ caller, body }) => CaseService.moveMany(caller, body),
+  ({ caller, body }) => DefectChangeService.moveMany(caller, body),
 );
 
 module.exports = router;

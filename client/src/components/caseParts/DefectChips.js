@@ -1,0 +1,30 @@
+// A defect's status, and what else stands out about it.
+
+import { CANT_DO_LABELS } from "handover-rules/defectTerms";
+import { isRework } from "handover-rules/statusFlow";
+import PendingBadge from "../outbox/PendingBadge";
+import StatusChip from "./StatusChip";
+import { Chip, Row } from "../shared";
+
+function marksOf(defect) {
+  const { status, blockedReason, severity } = defect;
+  if (status === "closed") return [];
+  return [
+    isRework(defect) && { label: "Rework", tone: "danger", icon: "rotate-ccw" },
+    blockedReason && { label: CANT_DO_LABELS[blockedReason], tone: "warning", icon: "slash" },
+    severity === "high" && { label: "High severity", tone: "danger", icon: "alert-triangle" },
+  ].filter(Boolean);
+}
+
+export default function DefectChips({ defect, children }) {
+  return (
+    <Row wrap gap="xs">
+      {!defect.unsent && <StatusChip status={defect.status} />}
+      {marksOf(defect).map((mark) => (
+        <Chip key={mark.label} {...mark} />
+      ))}
+      <PendingBadge row={defect} />
+      {children}
+    </Row>
+  );
+}

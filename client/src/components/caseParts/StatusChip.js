@@ -1,0 +1,30 @@
+// A defect's status.
+
+import { STATUS_LABELS } from "handover-rules/defectTerms";
+import { StyleSheet } from "react-native";
+import { colors } from "../../services/styles/tokens";
+import { Chip } from "../shared";
+
+export const STATUS_TONES = {
+  lodged: "neutral",
+  assigned: "primary",
+  inProgress: "warning",
+  done: "accent",
+  closed: "success",
+  rejected: "danger",
+};
+
+export default function StatusChip({ status }) {
+  // Emerald is close to Assigned's teal, so Closed differs in shape too.
+  const closed = status === "closed" && { icon: "check", style: styles.outlined };
+  return <Chip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} {...closed} />;
+}
+
+const styles = StyleSheet.create({
+  outlined: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.success[600],
+    paddingVertical: 3,
+  },
+});

@@ -1,0 +1,61 @@
+// The dashboard's figures. They are read again every few seconds while it is in view.
+
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  fetchCommonProperty,
+  fetchContractorFigures,
+  fetchDashboard,
+  markLevel,
+} from "../../services/api/dashboard";
+import { countCases } from "../../services/api/queue";
+import useWhileInView from "../../hooks/useWhileInView";
+
+const REFRESH_MS = 15_000;
+const DASHBOARD = "dashboard";
+
+/** The three kinds of case that wait for staff, as the queue's filters. No case is in two. */
+export const STAFF_TASKS = {
+  toAssign: { status: "lodged" },
+  cantDo: { status: "open", cantDo: "true" },
+  toConfirm: { status: "done", isCommon: "true" },
+};
+
+async function fetchOverview(developmentId) {
+  const [dashboard, ...tasks] = await Promise.all([
+    fetchDashboard(developmentId),
+    ...Object.entries(STAFF_TASKS).map(async ([name, filters]) => [
+      name,
+      await countCases({ developmentId, ...filters }),
+    ]),
+  ]);
+  return { ...dashboard, tasks: Object.fromEntries(tasks) };
+}
+
+function useFigures(name, fetch, developmentId) {
+  return useQuery({
+    queryKey: [DASHBOARD, name, developmentId],
+    queryFn: () => fetch(developmentId),
+    ...useWhileInView({ everyMs: REFRESH_MS }),
+  });
+}
+
+export const useOverview = (developmentId) => useFigures("overview", fetchOverview, developmentId);
+
+export const useContractorFigures = (developmentId) =>
+  useFigures("contractors", fetchContractorFigures, developmentId);
+
+export const useCommonProperty = (developmentId) =>
+  useFigures("commonProperty", fetchCommonProperty, developmentId);
+
+export function useRefreshDashboard() {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: [DASHBOARD] });
+}
+
+/** Its `mutate` takes whether the level is inspected. */
+export function useMarkLevel(developmentId, level) {
+  return useMutation({
+    mutationFn: (inspected) => markLevel({ developmentId, level, inspected }),
+    onSuccess: useRefreshDashboard(),
+  });
+}

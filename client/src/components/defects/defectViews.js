@@ -1,0 +1,71 @@
+// Sorts and sifts a unit's defects on the device. `today` is the day in the unit's timezone.
+
+import { dayOf } from "handover-rules/dates";
+import { isRework, mayAct, UNDER_REPAIR } from "handover-rules/statusFlow";
+import { isOverdue } from "handover-rules/targets";
+import { groupByArea } from "../../utils/groupByArea";
+import { matching } from "../../utils/matching";
+
+const isOpen = ({ status }) => status !== "closed";
+
+export const isToConfirm = (defect) => mayAct("confirm", "owner", defect);
+
+/** A view that is not `always` offered shows only while it holds something. */
+export const VIEWS = {
+  all: { label: "All", always: true, holds: () => true },
+  open: { label: "Open", always: true, holds: isOpen },
+  overdue: {
+    label: "Overdue",
+    holds: (defect, today) => !defect.unsent && isOverdue(defect, today),
+  },
+  toConfirm: { label: "To confirm", holds: isToConfirm },
+  rework: { label: "Rework", holds: (defect) => isOpen(defect) && isRework(defect) },
+  unsent: { label: "Unsent", holds: ({ pending, refused }) => Boolean(pending || refused) },
+  closed: { label: "Closed", always: true, holds: (defect) => !isOpen(defect) },
+};
+
+export const inView = (defects, view, today) =>
+  defects.filter((defect) => VIEWS[view].holds(defect, today));
+
+export const countsOf = (defects, today) =>
+  Object.fromEntries(Object.keys(VIEWS).map((view) => [view, inView(defects, view, today).length]));
+
+/** "Case 12" or "#12" is that case alone. Otherwise every word typed must be found. */
+export function searchDefects(defects, search) {
+  const typed = search.trim().toLowerCase();
+  if (!typed) return defects;
+  const number = typed.match(/^(?:case|#)\s*(\d+)$/)?.[1];
+  if (number) return defects.filter(({ caseNumber }) => caseNumber === Number(number));
+
+  return matching(defects, typed, ({ caseNumber, room, category, item, locationNote }) =>
+    ["case", caseNumber, room, category, item, locationNote].join(" "),
+  );
+}
+
+const RANKS = [({ unsent }) => unsent, isToConfirm, isOpen, () => true];
+const rankOf = (defect) => RANKS.findIndex((holds) => holds(defect));
+const dueOf = ({ targetDate }) => Date.parse(targetDate) || 0;
+
+const isFinished = (room) => room.defects.every(({ status }) => status === "closed");
+
+/**
+ * A heading `{ id, area, defects }` for each room, and then its defects, most pressing first.
+ * Rooms with nothing open come last.
+ */
+export const rowsByRoom = (defects) =>
+  groupByArea(defects)
+    .sort((a, b) => isFinished(a) - isFinished(b))
+    .flatMap((room) => [
+      { id: `room:${room.area}`, ...room },
+      ...room.defects.sort((a, b) => rankOf(a) - rankOf(b) || dueOf(a) - dueOf(b)),
+    ]);
+
+/** The defects of the soonest contractor's visit, today's included. */
+export function nextVisitOf(defects, today) {
+  const coming = defects.filter(
+    ({ status, visitAt, timezone }) =>
+      visitAt && UNDER_REPAIR.includes(status) && dayOf(visitAt, timezone) >= today,
+  );
+  const soonest = Math.min(...coming.map(({ visitAt }) => Date.parse(visitAt)));
+  return coming.filter(({ visitAt }) => Date.parse(visitAt) === soonest);
+}

@@ -1,0 +1,53 @@
+// Fetches ahead what an owner needs with no signal: every unit's defects with their thumbnails,
+// and in full the repairs that wait to be judged.
+
+import { useQueries, useQueryClient } from "@tanstack/react-query";
+import { useMembership } from "../../context/SessionContext";
+import { fetchDefect } from "../../services/api/defects";
+import { queryKeys } from "../../services/api/queryKeys";
+import { prefetchPhotos } from "../../services/offline/photoCache";
+import { isToConfirm } from "./defectViews";
+import { defectPhotosOf, photosOf } from "../caseParts/jobHistory";
+import { isSameStage } from "../../hooks/useDefect";
+import useSoonAfter from "../../hooks/useSoonAfter";
+import { unitDefectsQuery } from "../../hooks/useUnitDefects";
+
+/** Full photos are large. Later repairs get theirs as earlier ones are judged. */
+const REPAIRS_IN_FULL = 50;
+
+async function detailOf(queryClient, row) {
+  const queryKey = queryKeys.defect(row.id);
+  const cached = queryClient.getQueryData(queryKey);
+  // A copy restored from disk has no links to fetch its photos by.
+  if (isSameStage(cached, row) && cached.photos[0]?.url) return cached;
+  const queryFn = ({ signal }) => fetchDefect(row.id, signal);
+  return queryClient.fetchQuery({ queryKey, queryFn, staleTime: 0 });
+}
+
+async function fetchAhead(queryClient, rows) {
+  const toConfirm = rows.filter(isToConfirm);
+  await prefetchPhotos([...toConfirm, ...rows].flatMap((row) => row.photos));
+  const photos = [];
+  for (const row of toConfirm.slice(0, REPAIRS_IN_FULL)) {
+    const defect = await detailOf(queryClient, row);
+    photos.push(...defectPhotosOf(defect), ...photosOf(defect, "after"));
+  }
+  await prefetchPhotos(photos, { full: true });
+}
+
+export default function useDefectsAtHand() {
+  const queryClient = useQueryClient();
+  const units = useMembership().memberships.filter(({ unitId }) => unitId);
+  const readAt = useQueries({
+    queries: units.map(({ unitId }) => unitDefectsQuery(unitId)),
+    combine: (lists) => lists.map((list) => list.dataUpdatedAt).join(),
+  });
+
+  useSoonAfter(readAt, () => {
+    const rows = units.flatMap(
+      ({ unitId }) => queryClient.getQueryData(queryKeys.unitDefects(unitId))?.defects ?? [],
+    );
+    // The screens work without this, and the next read tries again.
+    if (rows.length > 0) Promise.allSettled([fetchAhead(queryClient, rows)]);
+  });
+}

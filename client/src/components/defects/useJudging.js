@@ -1,0 +1,27 @@
+// Confirms repairs, and tracks the one whose rejection is being written.
+
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import { countOf } from "handover-rules/wording";
+import { useCallback } from "react";
+import { useToast } from "../shared";
+import useOutbox from "../../hooks/useOutbox";
+
+export default function useJudging() {
+  const navigation = useNavigation();
+  const { moveAll } = useOutbox();
+  const toast = useToast();
+
+  const { mutate: confirmAll, isPending: confirming } = useMutation({
+    async mutationFn(defects) {
+      await moveAll(defects, "confirm");
+      toast(`${countOf(defects.length, "repair")} confirmed`);
+    },
+    onError: (error) => toast(error.message, { tone: "danger" }),
+  });
+
+  // It is in the route, so the form comes back if Android closes the app behind the camera.
+  const rejectingId = useRoute().params?.rejecting;
+  const setRejecting = useCallback((id) => navigation.setParams({ rejecting: id }), [navigation]);
+  return { confirmAll, confirming, rejectingId, setRejecting };
+}

@@ -1,0 +1,56 @@
+// The contractor's list under a view and filters: its stops, and the counts for the view pills.
+
+import { useMemo } from "react";
+import { useUser } from "../../context/SessionContext";
+import { blocksOf, filterJobs, stopsInWorkOrder, stopsOf, VIEWS } from "./jobOrder";
+import useClosedJobs from "./useClosedJobs";
+import useDebounced from "../../hooks/useDebounced";
+import useOpenJobs from "./useOpenJobs";
+import { useTodays } from "../../hooks/useToday";
+
+/** The server searches all closed jobs. Until it answers, or if it cannot, the saved ones serve. */
+function useClosedStops(wanted, { site, block, search }) {
+  const { memberships } = useUser();
+  const q = useDebounced(search.trim());
+  const developmentId = memberships.find((each) => each.developmentName === site)?.developmentId;
+  const saved = useClosedJobs();
+  const found = useClosedJobs(
+    wanted ? { developmentId, block: block ?? undefined, q: q || undefined } : {},
+  );
+  const answered = Boolean(found.query.data);
+  const stops = useMemo(
+    () => stopsOf(answered ? found.jobs : filterJobs(saved.jobs, { site, block, search })),
+    [answered, found.jobs, saved.jobs, site, block, search],
+  );
+  return { query: found.query, stops, saved: saved.jobs };
+}
+
+export default function useJobList(view, filters) {
+  const { memberships } = useUser();
+  const today = useTodays(memberships.map((each) => each.timezone));
+  const open = useOpenJobs({ firstPage: true });
+  const closed = useClosedStops(view === "closed", filters);
+
+  const { site, block, overdue, search } = filters;
+  const matching = useMemo(
+    () => filterJobs(open.jobs, { site, block, overdue, search }, today),
+    [open.jobs, site, block, overdue, search, today],
+  );
+  const stops = useMemo(
+    () => stopsInWorkOrder(matching.filter(VIEWS[view].holds)),
+    [matching, view],
+  );
+  const blocks = useMemo(
+    () => blocksOf(filterJobs([...open.jobs, ...closed.saved], { site })),
+    [open.jobs, closed.saved, site],
+  );
+
+  return {
+    ...(view === "closed" ? closed : { query: open.query, stops, partial: open.partial }),
+    notes: open.notes,
+    blocks,
+    sites: [...new Set(memberships.map((each) => each.developmentName))],
+    countOf: (name) =>
+      name === "closed" || !open.query.data ? null : matching.filter(VIEWS[name].holds).length,
+  };
+}

@@ -1,0 +1,55 @@
+// Keeps the device in step with the contractor's lists: photos are fetched before they are needed,
+// and whatever belongs to a job that has gone is dropped.
+
+import { useQueryClient } from "@tanstack/react-query";
+import { queryKeys } from "../../services/api/queryKeys";
+import { keepOnlyPhotos, prefetchPhotos } from "../../services/offline/photoCache";
+import { defectPhotosOf } from "../caseParts/jobHistory";
+import { isToDo, stopsInWorkOrder } from "./jobOrder";
+import useClosedJobs from "./useClosedJobs";
+import useOpenJobs from "./useOpenJobs";
+import useSoonAfter from "../../hooks/useSoonAfter";
+
+// How many of the jobs next in line have their photos fetched ahead.
+const JOBS_WITH_THUMBNAILS = 3000;
+const JOBS_WITH_FULL_PHOTOS = 300;
+
+async function dropAllBut(queryClient, jobs) {
+  const held = new Set(jobs.map((job) => job.id));
+  const unlisted = {
+    queryKey: queryKeys.jobDetails,
+    predicate: ({ queryKey }) => !held.has(queryKey.at(-1)),
+  };
+  queryClient.removeQueries({ ...unlisted, type: "inactive" });
+  // One that is on screen may be newer than the lists, so the server is asked.
+  await queryClient.invalidateQueries(unlisted);
+  const shown = queryClient.getQueriesData(unlisted).map(([, data]) => data?.job);
+  const photos = [...jobs, ...shown].flatMap((job) => job?.photos ?? []);
+  await keepOnlyPhotos(photos.map((photo) => photo.storageKey));
+}
+
+async function fetchPhotosAhead(jobs) {
+  const toDo = stopsInWorkOrder(jobs.filter(isToDo)).flatMap((stop) => stop.jobs);
+  const inLine = [...new Set([...toDo, ...jobs])].slice(0, JOBS_WITH_THUMBNAILS);
+  const next = toDo.slice(0, JOBS_WITH_FULL_PHOTOS);
+  await prefetchPhotos(
+    next.flatMap((job) => defectPhotosOf(job)),
+    { full: true },
+  );
+  await prefetchPhotos(inLine.flatMap((job) => job.photos));
+}
+
+export default function useJobsAtHand() {
+  const queryClient = useQueryClient();
+  const open = useOpenJobs().query;
+  const closed = useClosedJobs();
+
+  useSoonAfter(`${open.dataUpdatedAt} ${closed.query.dataUpdatedAt}`, () => {
+    if (!open.data) return;
+    // The screens work without either, and the next list tries again.
+    Promise.allSettled([
+      dropAllBut(queryClient, [...open.data.jobs, ...closed.jobs]),
+      fetchPhotosAhead(open.data.jobs),
+    ]);
+  });
+}

@@ -1,0 +1,49 @@
+// All of a contractor's open jobs in one read, so that the list, its search and each job's screen
+// work with no signal.
+
+import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { fetchOpenJobs } from "../../services/api/jobs";
+import { queryKeys } from "../../services/api/queryKeys";
+import { notesByJob } from "../caseParts/jobHistory";
+import useWithOutbox from "../../hooks/useWithOutbox";
+
+// Thousands of jobs run to megabytes, so a longer list is refetched less often. A message or a
+// pull refreshes it at any time.
+const FRESH_MS_PER_JOB = 200;
+const freshFor = ({ state }) => (state.data?.jobs.length ?? 0) * FRESH_MS_PER_JOB + 15_000;
+
+const OPEN_JOBS = queryKeys.jobList({ status: "open" });
+// It has a key of its own, so that nothing counts it, saves it or takes it for the whole list.
+const FIRST_PAGE = queryKeys.jobList({ status: "open", page: "first" });
+
+async function readOpenJobs(queryClient, signal) {
+  const showFirst = (page) =>
+    queryClient.getQueryData(OPEN_JOBS) || queryClient.setQueryData(FIRST_PAGE, page);
+  try {
+    return await fetchOpenJobs(signal, showFirst);
+  } finally {
+    queryClient.resetQueries({ queryKey: FIRST_PAGE });
+  }
+}
+
+/** With `firstPage`, and no copy on the device, a long list is `partial` until all of it is in. */
+export default function useOpenJobs({ firstPage = false } = {}) {
+  const queryClient = useQueryClient();
+  const query = useQuery({
+    queryKey: OPEN_JOBS,
+    queryFn: ({ signal }) => readOpenJobs(queryClient, signal),
+    staleTime: freshFor,
+    structuralSharing: false,
+    meta: { patchedInFull: true },
+  });
+  const first = useQuery({ queryKey: FIRST_PAGE, queryFn: skipToken, meta: { persist: false } });
+  const partial = firstPage && !query.data && Boolean(first.data);
+  const { jobs, notes } = (partial ? first.data : query.data) ?? {};
+  return {
+    query,
+    partial,
+    jobs: useWithOutbox(jobs),
+    notes: useMemo(() => notesByJob(notes ?? []), [notes]),
+  };
+}

@@ -1,0 +1,98 @@
+// The queue's filters. They live in the route's params, as strings, so that any screen can link
+// to a list and a browser can bookmark one.
+
+import { AGE_BANDS, STATUS_LABELS } from "handover-rules/defectTerms";
+import { OPEN, STATUSES, UNDER_REPAIR } from "handover-rules/statusFlow";
+import { optionsOf } from "../../utils/options";
+
+export const ANY_STATUS = "all";
+
+const STATUS_GROUPS = { open: OPEN, underRepair: UNDER_REPAIR, [ANY_STATUS]: STATUSES };
+
+export const STATUS_OPTIONS = [
+  { value: "open", label: "Open", detail: "Everything that is not closed" },
+  ...[...OPEN, "closed"].map((value) => ({ value, label: STATUS_LABELS[value] })),
+  { value: "underRepair", label: "Pending rectification", detail: "Assigned or in progress" },
+  { value: ANY_STATUS, label: "Open and closed" },
+];
+
+export const WAITING_OPTIONS = optionsOf({
+  staff: "Waiting for staff",
+  contractor: "Waiting for the contractor",
+  owner: "Waiting for the owner",
+});
+
+export const AGE_LABELS = Object.fromEntries(
+  Object.entries(AGE_BANDS).map(([band, [first, last]]) => [
+    band,
+    last ? `${first}–${last} days` : `Over ${first - 1} days`,
+  ]),
+);
+
+/** The filters that the queue offers as switches. */
+export const SWITCHES = {
+  overdue: "Overdue",
+  dueSoon: "Due soon",
+  cantDo: "Can't do",
+  rework: "Rework",
+  afterLiability: "After liability",
+  isCommon: "Common property",
+};
+
+/** Those that only the contractors' table links to. */
+export const CONTRACTOR_FLAGS = {
+  doneByTarget: "Done by target",
+  fixedFirstTime: "Fixed first time",
+};
+
+const FLAGS = { ...SWITCHES, ...CONTRACTOR_FLAGS };
+
+/** The filters whose values mean nothing in another development. */
+export const LOCAL_FILTERS = ["contractorId", "unitId", "block", "room", "category"];
+
+const listed = (options) => (value) => options.some((option) => option.value === value);
+
+const ACCEPTS = {
+  status: listed(STATUS_OPTIONS),
+  waitingOn: listed(WAITING_OPTIONS),
+  ...Object.fromEntries(Object.keys(FLAGS).map((name) => [name, (value) => value === "true"])),
+  ...Object.fromEntries(LOCAL_FILTERS.map((name) => [name, Boolean])),
+  age: listed(optionsOf(AGE_LABELS)),
+  q: Boolean,
+};
+
+/** The filters among a route's params. Whatever else an address holds is ignored. */
+export const chosenIn = (params) =>
+  Object.fromEntries(
+    Object.entries(ACCEPTS)
+      .map(([name]) => [name, String(params?.[name] ?? "").trim()])
+      .filter(([name, value]) => ACCEPTS[name](value)),
+  );
+
+/** Unless a status is chosen the queue holds open cases, but a search finds closed ones too. */
+export const statusOf = ({ status, q }) => status ?? (q ? ANY_STATUS : "open");
+
+/** The chosen filters as the server takes them. */
+export function serverFilters(developmentId, chosen) {
+  const status = statusOf(chosen);
+  return { developmentId, ...chosen, status: status === ANY_STATUS ? undefined : status };
+}
+
+/** One stand-in case for each status that the filters let through. */
+export const kindsMatching = (chosen) =>
+  (STATUS_GROUPS[statusOf(chosen)] ?? [chosen.status]).map((status) => ({
+    status,
+    isCommon: Boolean(chosen.isCommon),
+    overdue: Boolean(chosen.overdue),
+  }));
+
+/**
+ * The words for one chosen filter.
+ * @param {object} choices the options of each filter that has a list of them
+ */
+export function labelOfFilter(name, value, choices) {
+  if (FLAGS[name]) return FLAGS[name];
+  if (name === "age") return `Age: ${AGE_LABELS[value].toLowerCase()}`;
+  const unnamed = { contractorId: "One contractor", unitId: "One unit", block: `Blk ${value}` };
+  return choices[name].find((option) => option.value === value)?.label ?? unnamed[name] ?? value;
+}

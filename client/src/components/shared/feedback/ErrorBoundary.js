@@ -1,0 +1,37 @@
+// Stands in for a screen when drawing it throws, and reports the crash.
+
+import { Component } from "react";
+import { StyleSheet, View } from "react-native";
+import { reportCrash } from "../../../services/device/crashes";
+import { colors } from "../../../services/styles/tokens";
+import EmptyState from "./EmptyState";
+
+export default class ErrorBoundary extends Component {
+  state = { crashed: false };
+
+  static getDerivedStateFromError() {
+    return { crashed: true };
+  }
+
+  componentDidCatch(error) {
+    reportCrash(error);
+  }
+
+  render() {
+    if (!this.state.crashed) return this.props.children;
+    return (
+      <View style={styles.page}>
+        <EmptyState
+          icon="alert-triangle"
+          title="Something went wrong"
+          hint="Your drafts and anything waiting to be sent are still on this device."
+          action={{ title: "Try again", onPress: () => this.setState({ crashed: false }) }}
+        />
+      </View>
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: "center", backgroundColor: colors.page },
+});

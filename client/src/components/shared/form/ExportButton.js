@@ -1,0 +1,20 @@
+// A button that saves or shares one of the server's CSV exports.
+
+import useExport from "./useExport";
+import Button from "./Button";
+import { useToast } from "../feedback/Toast";
+
+export default function ExportButton({ path, params, filename, ...button }) {
+  const toast = useToast();
+  const { mutate, isPending } = useExport({ path, params, filename });
+  const onError = (error) => toast(`Not exported. ${error.message}`, { tone: "danger" });
+  return (
+    <Button
+      variant="grey"
+      icon="download"
+      loading={isPending}
+      onPress={() => mutate(undefined, { onError })}
+      {...button}
+    />
+  );
+}

@@ -1,0 +1,135 @@
+// Every change to a defect after it is lodged.
+
+const { createHash } = require("node:crypto");
+const { STATUS_LABELS } = require("../../../rules/defectTerms");
+const { UNDER_REPAIR, refusalFor } = require("../../../rules/statusFlow");
+const db = require("../../database");
+const { Refusal, conflict, forbidden, notFound } = require("../../errors");
+const CaseBatch = require("./CaseBatch");
+const once = require("./once");
+
+const OUTSTANDING = "Still outstanding at the joint inspection.";
+const ACCEPTED = "Accepted at the joint inspection.";
+
+const nounFor = ({ role }) => (role === "contractor" ? "job" : "case");
+
+function wrongStatus(caller, { status }, action) {
+  const state = STATUS_LABELS[status].toLowerCase();
+  const advice =
+    action === "markDone" && status === "assigned"
+      ? "Start it before marking it done."
+      : "That step does not apply to it now.";
+  return conflict("wrongStatus", `This ${nounFor(caller)} is ${state}. ${advice}`);
+}
+
+/** Starting a started job, or clearing a visit that was never set, succeeds and does nothing. */
+const isSoAlready = (defect, { action, visitAt }) =>
+  (action === "start" && defect.status === "inProgress") ||
+  (action === "setVisit" && !visitAt && !defect.visitAt);
+
+/** Plans a request that a user made, if the rules allow it. */
+async function planAllowed(batch, caller, defect, request) {
+  const { action, round = defect.round } = request;
+  const refusal = refusalFor(action, caller.role, defect);
+  if (refusal === "role") throw forbidden();
+  if (round !== defect.round) {
+    throw conflict(
+      "earlierRound",
+      `This ${nounFor(caller)} has since moved to round ${defect.round}. Look at it again first.`,
+    );
+  }
+  if (isSoAlready(defect, request)) return;
+  if (refusal) throw wrongStatus(caller, defect, action);
+  await batch.plan(defect, request);
+}
+
+async function moveOne(caller, id, request) {
+  const batch = await CaseBatch.lock(caller, [id]);
+  const [defect] = batch.defects;
+  if (!defect) throw notFound(nounFor(caller));
+  await planAllowed(batch, caller, defect, request);
+  await batch.save();
+}
+
+async function moveEach(caller, ids, request) {
+  const batch = await CaseBatch.lock(caller, ids);
+  const defects = new Map(batch.defects.map((defect) => [defect.id, defect]));
+  const refused = [];
+  for (const id of ids) {
+    const defect = defects.get(id);
+    try {
+      if (!defect) throw notFound("case");
+      await planAllowed(batch, caller, defect, request);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const { message, code } = error;
+      refused.push({ id, caseNumber: defect?.caseNumber ?? null, error: message, code });
+    }
+  }
+  await batch.save();
+  return { moved: ids.length - refused.length, refused };
+}
+
+function inspectionRequest({ status }, { accepted, note }) {
+  if (accepted) {
+    return status !== "closed" && { action: "close", reason: "inspection", note: note || ACCEPTED };
+  }
+  const action = { done: "reject", closed: "reopen" }[status];
+  return action && { action, note: note || OUTSTANDING };
+}
+
+class DefectChangeService {
+  /** Applies `{ action, requestId?, round?, … }` to one defect. */
+  static move(caller, id, request) {
+    return once(caller, request.requestId, `${request.action} ${id}`, () =>
+      moveOne(caller, id, request),
+    );
+  }
+
+  /** Applies several requests to one defect, all or none. */
+  static moveInTurn(caller, id, requests) {
+    return db.transaction(async () => {
+      for (const request of requests) await moveOne(caller, id, request);
+    });
+  }
+
+  /** Applies one request to many defects, and says why for each that could not move. */
+  static moveMany(caller, { ids, ...request }) {
+    const digest = createHash("sha256").update(ids.join()).digest("base64url");
+    return once(caller, request.requestId, `${request.action} ${digest}`, () =>
+      moveEach(caller, [...new Set(ids)], request),
+    );
+  }
+
+  /** Carries out a signed inspection's `[{ defectId, accepted, note? }]`, inside its transaction. */
+  static async applyInspection(caller, marks) {
+    const byDefect = new Map(marks.map((mark) => [mark.defectId, mark]));
+    const batch = await CaseBatch.lock(caller, [...byDefect.keys()]);
+    for (const defect of batch.defects) {
+      const request = inspectionRequest(defect, byDefect.get(defect.id));
+      if (request) await batch.plan(defect, request);
+    }
+    await batch.save();
+  }
+
+  /** Locks a contractor's unfinished jobs. Call inside a transaction. */
+  static lockJobs(developmentId, contractorId) {
+    return db.rows(
+      `SELECT * FROM defects
+       WHERE development_id = $developmentId AND contractor_id = $contractorId
+         AND status = ANY($statuses)
+       ORDER BY id FOR NO KEY UPDATE`,
+      { developmentId, contractorId, statuses: UNDER_REPAIR },
+    );
+  }
+
+  /** Puts a departing contractor's unfinished jobs back in the queue, inside that transaction. */
+  static async releaseJobs(caller, developmentId, contractorId) {
+    const jobs = await DefectChangeService.lockJobs(developmentId, contractorId);
+    const batch = new CaseBatch(caller, jobs);
+    for (const job of jobs) await batch.plan(job, { action: "release" });
+    await batch.save();
+  }
+}
+
+module.exports = DefectChangeService;

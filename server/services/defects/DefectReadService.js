@@ -1,0 +1,126 @@
+// Reading defects, for owners and staff.
+
+const { z } = require("zod");
+const db = require("../../database");
+const { readCursor, pageOf } = require("../../database/cursors");
+const { filterClause, matching } = require("./defectFilters");
+
+const ORDER = "d.due_on, d.case_number, d.development_id";
+const SORT_KEY = z.tuple([
+  z.union([z.literal("infinity"), z.iso.date().startsWith("2")]),
+  z.int32(),
+  z.guid(),
+]);
+
+const sortKeyOf = ({ status, targetDate, caseNumber, developmentId }) => [
+  status === "closed" ? "infinity" : targetDate,
+  caseNumber,
+  developmentId,
+];
+
+const KEY = "d.id, d.status, d.target_date, d.case_number, d.development_id";
+
+const FIELDS = `${KEY}, d.is_common, d.unit_id, d.unit_ref, d.common_area, d.level,
+  d.catalogue_item_id, d.room, d.category, d.item, d.location_note, d.severity, d.round,
+  d.contractor_id, d.visit_at, d.blocked_reason, d.lodged_at, d.waiting_since, d.closed_at,
+  d.closed_how, d.contractor_note, d.after_liability,
+  (SELECT coalesce(company_name, display_name) FROM users WHERE id = d.contractor_id)
+    AS contractor_name`;
+
+const PHOTOS = `(SELECT json_agg(photo) FROM (
+  SELECT storage_key AS "storageKey", phase, round, withheld FROM photos
+  WHERE defect_id = d.id AND removed_at IS NULL
+  ORDER BY round, phase DESC, position) photo) AS photos`;
+
+const TIMELINE = `(SELECT json_agg(entry) FROM (
+  SELECT id, action, from_status AS "fromStatus", to_status AS "toStatus", round, note, detail, at,
+    actor_role AS "actorRole", actor_id AS "actorId",
+    (SELECT display_name FROM users WHERE id = actor_id) AS "actorName"
+  FROM audit_entries WHERE defect_id = d.id ORDER BY seq) entry) AS timeline`;
+
+async function readPage(fields, caller, { limit, cursor, ...filters }) {
+  const where = matching(caller, filters);
+  if (cursor) {
+    const key = readCursor(cursor, SORT_KEY);
+    const [dueOn, caseNumber, developmentId] = key.map((part) => where.value(part));
+    // Among closed cases the index can only seek if it is told that due_on no longer varies.
+    where.add(
+      key[0] === "infinity"
+        ? `d.due_on = ${dueOn} AND (d.case_number, d.development_id) > (${caseNumber}, ${developmentId})`
+        : `(${ORDER}) > (${dueOn}, ${caseNumber}, ${developmentId})`,
+    );
+  }
+  const fetched = await db.rows(
+    `SELECT ${fields} FROM defects d WHERE ${where} ORDER BY ${ORDER} LIMIT ${limit + 1}`,
+    where.bind,
+  );
+  return pageOf(fetched, limit, sortKeyOf);
+}
+
+class DefectReadService {
+  /** One page, most urgent first and closed cases last. */
+  static page(caller, query) {
+    return readPage(`${FIELDS}, ${PHOTOS}`, caller, query);
+  }
+
+  /** The same page with ids alone, for acting on all that match. */
+  static pageOfIds(caller, query) {
+    return readPage(KEY, caller, query);
+  }
+
+  /**
+   * Every match, a batch at a time, without photos. The order is by case number, which no move
+   * changes, so a case is neither missed nor repeated while others work.
+   */
+  static async *inBatches(caller, filters, size) {
+    for (let last = 0; ;) {
+      const where = matching(caller, filters);
+      where.add(`d.case_number > ${where.value(last)}`);
+      const rows = await db.rows(
+        `SELECT ${FIELDS} FROM defects d WHERE ${where} ORDER BY d.case_number LIMIT ${size}`,
+        where.bind,
+      );
+      yield rows;
+      if (rows.length < size) return;
+      last = rows.at(-1).caseNumber;
+    }
+  }
+
+  static async count(caller, filters) {
+    const where = matching(caller, filters);
+    const sql = `SELECT count(*)::int FROM defects d WHERE ${where}`;
+    return (await db.row(sql, where.bind)).count;
+  }
+
+  /** How many match for each contractor, as a map from the contractor's id. */
+  static async countByContractor(caller, filters) {
+    const where = matching(caller, filters);
+    const rows = await db.rows(
+      `SELECT d.contractor_id, count(*)::int FROM defects d WHERE ${where} GROUP BY 1`,
+      where.bind,
+    );
+    return new Map(rows.map(({ contractorId, count }) => [contractorId, count]));
+  }
+
+  /** Within one development's `filters`, counts each of a list of further filters in one pass. */
+  static async countEach(caller, filters, further) {
+    const where = matching(caller, filters);
+    const sites = [caller.siteOf(filters.developmentId)];
+    const counts = further.map(
+      (each) => `count(*) FILTER (WHERE ${filterClause(where, sites, each)})`,
+    );
+    const sql = `SELECT json_build_array(${counts}) AS counts FROM defects d WHERE ${where}`;
+    return (await db.row(sql, where.bind)).counts;
+  }
+
+  /** One defect with its photos and timeline, or null if the caller cannot reach it. */
+  static async find(caller, id) {
+    const defect = await db.row(
+      `SELECT ${FIELDS}, ${PHOTOS}, ${TIMELINE} FROM defects d WHERE d.id = $id`,
+      { id },
+    );
+    return defect && caller.reaches(defect) ? defect : null;
+  }
+}
+
+module.exports = DefectReadService;
