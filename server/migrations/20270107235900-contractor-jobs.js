@@ -1,0 +1,17 @@
+// All that a contractor can read of a defect. It joins no table of people.
+
+exports.up = (run) =>
+  run(`
+    DROP VIEW IF EXISTS contractor_jobs;
+    CREATE VIEW contractor_jobs AS
+    SELECT d.id, d.contractor_id, d.development_id, d.case_number,
+      site.name AS development_name, site.timezone, d.unit_ref,
+      d.masked_common_area AS common_area, d.level, d.masked_room AS room,
+      d.masked_note AS location_note, d.masked_category AS category, d.masked_item AS item,
+      d.status, d.round, d.target_date, d.visit_at,
+      (SELECT coalesce(json_agg(photo), '[]') FROM (
+        SELECT storage_key AS "storageKey", phase, round FROM photos
+        WHERE defect_id = d.id AND NOT withheld AND removed_at IS NULL
+        ORDER BY round, phase DESC, position) photo) AS photos
+    FROM defects d JOIN developments site ON site.id = d.development_id;
+  `);
