@@ -6,7 +6,7 @@ const { UNDER_REPAIR, refusalFor } = require("../../../rules/statusFlow");
 const db = require("../../database");
 const { Refusal, conflict, forbidden, notFound } = require("../../errors");
 const CaseBatch = require("./CaseBatch");
-const once = require("./once");
+const once = require("../../database/once");
 
 const OUTSTANDING = "Still outstanding at the joint inspection.";
 const ACCEPTED = "Accepted at the joint inspection.";

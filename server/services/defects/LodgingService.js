@@ -11,7 +11,7 @@ const auditEntry = require("./auditEntry");
 const DefectPhotos = require("./DefectPhotos");
 const { describeDefect, requireDescription } = require("./describeDefect");
 const { maskedCopy } = require("./maskedCopy");
-const once = require("./once");
+const once = require("../../database/once");
 const OwnerNameService = require("./OwnerNameService");
 
 async function inUnit(caller, request) {

@@ -1,7 +1,7 @@
 // Makes a request take effect once, however often a phone with poor signal sends it.
 
-const db = require("../../database");
-const { conflict } = require("../../errors");
+const db = require(".");
+const { conflict } = require("../errors");
 
 /**
  * Runs `work` in a transaction with the request's receipt, unless the receipt is there already.
