@@ -1,19 +1,19 @@
 // The signed-in user's own details and credentials.
 
-import http, { read } from "./http";
+import { api } from "./http";
 
-export const readAccount = async () => (await read("/me")).user;
+export const readAccount = async () => (await api.get("/me")).user;
 
 export const updateAccount = async (fields) =>
-  (await http.patch("/me", fields, { repeatable: true })).data.user;
+  (await api.patch("/me", fields, { repeatable: true })).user;
 
-export const changePassword = async (fields) => (await http.post("/me/password", fields)).data.user;
+export const changePassword = async (fields) => (await api.post("/me/password", fields)).user;
 
-export const listPasskeys = async () => (await read("/me/passkeys")).passkeys;
+export const listPasskeys = async () => (await api.get("/me/passkeys")).passkeys;
 
 export const newPasskeyOptions = async () =>
-  (await http.post("/me/passkey-options", {}, { repeatable: true })).data.options;
+  (await api.post("/me/passkey-options", {}, { repeatable: true })).options;
 
-export const addPasskey = (passkey) => http.post("/me/passkeys", { passkey });
+export const addPasskey = (passkey) => api.post("/me/passkeys", { passkey });
 
-export const removePasskey = (id) => http.delete(`/me/passkeys/${id}`);
+export const removePasskey = (id) => api.delete(`/me/passkeys/${id}`);

@@ -1,10 +1,10 @@
 // Getting in and out: sign-in, invites and password resets.
 
 import { proofOfSession, TOKEN_DELIVERY } from "../device/session";
-import http from "./http";
+import { api } from "./http";
 
-async function post(path, body, { repeatable = true } = {}) {
-  return (await http.post(path, body, { anonymous: true, repeatable })).data;
+function post(path, body, { repeatable = true } = {}) {
+  return api.post(path, body, { anonymous: true, repeatable });
 }
 
 /** A code or a passkey's challenge works once, so a call that spends one is never repeated. */

@@ -1,24 +1,25 @@
 // Appointments, and the handover steps that they record.
 
-import http, { read } from "./http";
+import { api } from "./http";
 
 /** `{ unit, bookings }`: where the unit stands now, and every booking that it has had. */
-export const fetchUnitBookings = (unitId) => read("/bookings", { unitId });
+export const fetchUnitBookings = (unitId) => api.get("/bookings", { params: { unitId } });
 
-export const listDayBookings = async (params) => (await read("/bookings/day", params)).bookings;
+export const listDayBookings = async (params) =>
+  (await api.get("/bookings/day", { params })).bookings;
 
 export const listFlaggedBookings = async (developmentId) =>
-  (await read("/bookings/flagged", { developmentId })).bookings;
+  (await api.get("/bookings/flagged", { params: { developmentId } })).bookings;
 
 export const countBookings = async (developmentId) =>
-  (await read("/bookings/counts", { developmentId })).bookingsPerDay;
+  (await api.get("/bookings/counts", { params: { developmentId } })).bookingsPerDay;
 
 export const listHandoverChanges = async (unitId) =>
-  (await read("/handover-changes", { unitId })).handoverChanges;
+  (await api.get("/handover-changes", { params: { unitId } })).handoverChanges;
 
-export const bookSlot = (unitId, slotId) => http.post("/bookings", { unitId, slotId });
+export const bookSlot = (unitId, slotId) => api.post("/bookings", { unitId, slotId });
 
 /** `change` is `{ slotId }` or `{ status }`. */
-export const changeBooking = (id, change) => http.patch(`/bookings/${id}`, change);
+export const changeBooking = (id, change) => api.patch(`/bookings/${id}`, change);
 
-export const recordWalkIn = (unitId) => http.post("/walk-ins", { unitId });
+export const recordWalkIn = (unitId) => api.post("/walk-ins", { unitId });

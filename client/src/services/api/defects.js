@@ -1,13 +1,10 @@
 // Reading defects, for owners and staff. Changes to one defect go through the outbox.
 
 import allPages from "./allPages";
-import http from "./http";
-import { checkedReply } from "./replies";
+import { api } from "./http";
 
 /** One page, as `{ defects, nextCursor }`. */
-export async function fetchDefects(params, signal) {
-  return checkedReply(await http.get("/defects", { params, signal }), "defects");
-}
+export const fetchDefects = (params, signal) => api.get("/defects", { params, signal });
 
 export async function listAllDefects(filters, signal) {
   const fetchPage = (page) => fetchDefects({ ...filters, ...page }, signal);
@@ -15,10 +12,9 @@ export async function listAllDefects(filters, signal) {
 }
 
 export async function fetchDefect(id, signal) {
-  return checkedReply(await http.get(`/defects/${id}`, { signal }), "defect").defect;
+  return (await api.get(`/defects/${id}`, { signal })).defect;
 }
 
 /** The `{ job, notes }` that this defect's contractor receives. */
-export async function fetchContractorView(id, signal) {
-  return checkedReply(await http.get(`/defects/${id}/contractor-view`, { signal }), "job");
-}
+export const fetchContractorView = (id, signal) =>
+  api.get(`/defects/${id}/contractor-view`, { signal });

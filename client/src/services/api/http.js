@@ -1,5 +1,5 @@
-// The one axios instance. It signs each call, renews the session when its token has run out,
-// and repeats a slow call once where a repeat is harmless.
+// The one way to call the server. It signs each call, renews the session when its token has run
+// out, repeats a slow call once where a repeat is harmless, and believes only our server's replies.
 //
 // Options of our own on a call: `anonymous` sends no token, `repeatable` allows that repeat.
 
@@ -10,6 +10,7 @@ import ApiError, { timedOut } from "./ApiError";
 import { SERVER_URL } from "./serverUrl";
 
 const SLOW_MS = 12_000;
+const NOT_OURS = "Something other than the server answered. This Wi-Fi may need you to sign in.";
 
 const http = create({ baseURL: `${SERVER_URL}/api/v1`, timeout: SLOW_MS });
 
@@ -56,6 +57,16 @@ async function sign(config) {
   return config;
 }
 
+/** A Wi-Fi sign-in page answers every call with a 200. That must never count as a reply. */
+function believe(response) {
+  const { config, headers, data } = response;
+  const isOurs = config.responseType
+    ? !headers["content-type"]?.includes("html")
+    : typeof data === "object" && data !== null;
+  if (isOurs) return response;
+  throw new ApiError(NOT_OURS, { status: 0, code: "offline" });
+}
+
 function recover(error) {
   if (!isAxiosError(error) || isCancel(error)) throw error;
   const { config, response } = error;
@@ -67,10 +78,21 @@ function recover(error) {
 }
 
 http.interceptors.request.use(sign);
-http.interceptors.response.use(undefined, recover);
+http.interceptors.response.use(believe, recover);
 
-/** The body of the reply to a GET. */
-export const read = async (path, params) => (await http.get(path, { params })).data;
+const bodyOf =
+  (method) =>
+  async (...call) =>
+    (await http[method](...call)).data;
+
+/** Each takes what its axios namesake takes, and gives the body of the reply. */
+export const api = {
+  get: bodyOf("get"),
+  post: bodyOf("post"),
+  put: bodyOf("put"),
+  patch: bodyOf("patch"),
+  delete: bodyOf("delete"),
+};
 
 /** Photo URLs come relative to the server. */
 export const absoluteUrl = (url) => (url.startsWith("/") ? `${SERVER_URL}${url}` : url);

@@ -1,12 +1,12 @@
 // Signed joint inspections.
 
-import http, { read } from "./http";
+import { api } from "./http";
 
 export const listInspections = async (unitId) =>
-  (await read("/inspections", { unitId })).inspections;
+  (await api.get("/inspections", { params: { unitId } })).inspections;
 
-export const fetchInspection = async (id) => (await read(`/inspections/${id}`)).inspection;
+export const fetchInspection = async (id) => (await api.get(`/inspections/${id}`)).inspection;
 
 /** The inspection's id is made on the device, so a repeat signs nothing twice. */
 export const signInspection = (inspection) =>
-  http.post("/inspections", inspection, { repeatable: true });
+  api.post("/inspections", inspection, { repeatable: true });

@@ -1,15 +1,11 @@
 // A contractor's jobs, each list with the notes that belong to them.
 
 import allPages from "./allPages";
-import http from "./http";
+import { api } from "./http";
 
-export async function fetchJob(id) {
-  return (await http.get(`/jobs/${id}`)).data;
-}
+export const fetchJob = (id) => api.get(`/jobs/${id}`);
 
-export async function fetchJobs(params, signal) {
-  return (await http.get("/jobs", { params, signal })).data;
-}
+export const fetchJobs = (params, signal) => api.get("/jobs", { params, signal });
 
 export function fetchOpenJobs(signal, onFirstOfMany) {
   const fetchPage = (page) => fetchJobs({ status: "open", ...page }, signal);

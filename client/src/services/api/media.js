@@ -1,7 +1,6 @@
 // Uploading a photo, and renewing its short-lived URLs.
 
-import http, { read } from "./http";
-import { checkedReply } from "./replies";
+import { api } from "./http";
 
 const UPLOAD_MS = 120_000;
 
@@ -9,8 +8,7 @@ const UPLOAD_MS = 120_000;
 export async function uploadPhoto(part) {
   const form = new FormData();
   form.append("file", part);
-  const response = await http.post("/media", form, { timeout: UPLOAD_MS });
-  return checkedReply(response, "storageKey").storageKey;
+  return (await api.post("/media", form, { timeout: UPLOAD_MS })).storageKey;
 }
 
-export const fetchPhotoLinks = (storageKey) => read(`/media/${storageKey}`);
+export const fetchPhotoLinks = (storageKey) => api.get(`/media/${storageKey}`);

@@ -1,8 +1,8 @@
 // Messages to the signed-in user.
 
-import http, { read } from "./http";
+import { api } from "./http";
 
 /** `{ messages, unread }`, newest first. */
-export const fetchInbox = () => read("/messages");
+export const fetchInbox = () => api.get("/messages");
 
-export const markRead = (ids) => http.post("/messages/read", { ids }, { repeatable: true });
+export const markRead = (ids) => api.post("/messages/read", { ids }, { repeatable: true });

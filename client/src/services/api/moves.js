@@ -1,11 +1,8 @@
 // The two calls that the outbox makes. Screens queue through `useOutbox` and never call these.
 
-import http from "./http";
-import { checkedReply } from "./replies";
+import { api } from "./http";
 
-export const postLodge = async (body) =>
-  checkedReply(await http.post("/defects", body, { repeatable: true }), "defect");
+export const postLodge = (body) => api.post("/defects", body, { repeatable: true });
 
 /** Gives `{ defect }`, or `{ job, notes }` to a contractor. */
-export const postMove = async (defectId, body) =>
-  checkedReply(await http.post(`/defects/${defectId}/transition`, body), "defect", "job");
+export const postMove = (defectId, body) => api.post(`/defects/${defectId}/transition`, body);

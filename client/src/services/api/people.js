@@ -1,13 +1,13 @@
 // A development's invites and members, as staff manage them.
 
-import http, { read } from "./http";
+import { api } from "./http";
 import sendList from "./sendList";
 
 /** Gives `{ invites, mailEnabled }`. */
-export const fetchInvites = (developmentId) => read("/invites", { developmentId });
+export const fetchInvites = (developmentId) => api.get("/invites", { params: { developmentId } });
 
 export const createInvite = async (fields) =>
-  (await http.post("/invites", fields, { repeatable: true })).data.invite;
+  (await api.post("/invites", fields, { repeatable: true })).invite;
 
 /** Gives `{ invites, skipped }`. */
 export const importInvites = (developmentId, role, text) =>
@@ -15,9 +15,9 @@ export const importInvites = (developmentId, role, text) =>
 
 /** `action` is "share", "reissue" or "revoke". The first two give the invite a `link`. */
 export const changeInvite = async (id, action) =>
-  (await http.post(`/invites/${id}/${action}`, {}, { repeatable: true })).data.invite;
+  (await api.post(`/invites/${id}/${action}`, {}, { repeatable: true })).invite;
 
 export const fetchMembers = async (developmentId) =>
-  (await read("/memberships", { developmentId })).memberships;
+  (await api.get("/memberships", { params: { developmentId } })).memberships;
 
-export const endMembership = (id) => http.delete(`/memberships/${id}`, { repeatable: true });
+export const endMembership = (id) => api.delete(`/memberships/${id}`, { repeatable: true });

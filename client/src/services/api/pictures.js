@@ -1,6 +1,6 @@
 // A photo's signed URL as a data URL, for a page that must hold its own pictures.
 
-import http from "./http";
+import { api } from "./http";
 import { SERVER_URL } from "./serverUrl";
 
 const readAsDataUrl = (blob) =>
@@ -13,7 +13,7 @@ const readAsDataUrl = (blob) =>
 
 export async function fetchAsDataUrl(url, signal) {
   const options = { baseURL: SERVER_URL, anonymous: true, responseType: "blob", signal };
-  const { data: blob } = await http.get(url, options);
+  const blob = await api.get(url, options);
   // Android's blobs carry no type. The server stores nothing but JPEG.
   return (await readAsDataUrl(blob)).replace(/^data:[^,]*/, "data:image/jpeg;base64");
 }

@@ -1,23 +1,21 @@
 // Counting the cases that match the queue's filters, and acting on many at once.
 
-import http from "./http";
-import { checkedReply } from "./replies";
+import { api } from "./http";
 
 export const countCases = async (filters) =>
-  checkedReply(await http.get("/defects/count", { params: filters }), "count").count;
+  (await api.get("/defects/count", { params: filters })).count;
 
 /** The id of every case that matches. */
 export async function fetchCaseIds(filters) {
   const ids = [];
   let cursor;
   do {
-    const reply = await http.get("/defects/ids", { params: { ...filters, cursor } });
-    ids.push(...checkedReply(reply, "ids").ids);
-    cursor = reply.data.nextCursor;
+    const reply = await api.get("/defects/ids", { params: { ...filters, cursor } });
+    ids.push(...reply.ids);
+    cursor = reply.nextCursor;
   } while (cursor);
   return ids;
 }
 
 /** Sends `{ requestId, ids, action, …fields }` and gives `{ moved, refused }`. */
-export const moveCases = async (request) =>
-  checkedReply(await http.post("/defects/bulk", request), "moved");
+export const moveCases = (request) => api.post("/defects/bulk", request);

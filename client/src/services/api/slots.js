@@ -1,15 +1,15 @@
 // Slots, and the weekly templates that make them.
 
-import http, { read } from "./http";
+import { api } from "./http";
 
-export const listSlots = async (params) => (await read("/slots", params)).slots;
+export const listSlots = async (params) => (await api.get("/slots", { params })).slots;
 
 export const listTemplates = async (developmentId) =>
-  (await read("/slot-templates", { developmentId })).slotTemplates;
+  (await api.get("/slot-templates", { params: { developmentId } })).slotTemplates;
 
 export const addTemplates = (developmentId, templates) =>
-  http.post("/slot-templates/bulk", { developmentId, templates });
+  api.post("/slot-templates/bulk", { developmentId, templates });
 
-export const editTemplate = (id, changes) => http.patch(`/slot-templates/${id}`, changes);
+export const editTemplate = (id, changes) => api.patch(`/slot-templates/${id}`, changes);
 
-export const removeTemplate = (id) => http.delete(`/slot-templates/${id}`);
+export const removeTemplate = (id) => api.delete(`/slot-templates/${id}`);
