@@ -5,6 +5,7 @@ const { createServer } = require("node:http");
 const v8 = require("node:v8");
 const buildApp = require("./app");
 const { settings } = require("./config/settings");
+const ChangeFeed = require("./services/changes/ChangeFeed");
 const scheduledJobs = require("./services/cron");
 const { startScheduledWork } = require("./services/cron/runner");
 
@@ -16,6 +17,7 @@ const KEEP_ALIVE_MS = 125_000;
 async function finishRequests(server) {
   const closed = once(server.close(), "close");
   server.prependListener("request", (req, res) => res.setHeader("Connection", "close"));
+  ChangeFeed.current.stopWaiting();
   const sweep = setInterval(() => server.closeIdleConnections(), 50);
   const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
   await closed;

@@ -30,6 +30,8 @@ function withCamelCaseKeys(rows) {
   });
 }
 
+const closers = [];
+
 const db = {
   sequelize: null,
   models: null,
@@ -67,7 +69,13 @@ const db = {
     db.signingKey = createSecretKey(value, "hex");
   },
 
+  /** `stop` ends work that uses the database on its own, outside any request. */
+  beforeClose(stop) {
+    closers.push(stop);
+  },
+
   async close() {
+    await Promise.all(closers.splice(0).map((stop) => stop()));
     await db.sequelize?.close();
     await db.embedded?.close();
     Object.assign(db, { sequelize: null, models: null, embedded: null, signingKey: null });

@@ -3,6 +3,7 @@
 const fs = require("node:fs");
 const path = require("node:path");
 const { Umzug } = require("umzug");
+const { dropChangeLog, ensureChangeLog } = require("./changeLog/schema");
 
 const FOLDER = path.join(__dirname, "../migrations");
 const MIGRATION_LOCK = 1;
@@ -32,7 +33,7 @@ function migrate(db, { to } = {}) {
     await new Umzug({
       migrations: known.map((name) => ({
         name,
-        up: () => require(path.join(FOLDER, name)).up(run),
+        up: () => dropChangeLog(run).then(() => require(path.join(FOLDER, name)).up(run)),
       })),
       storage: {
         executed,
@@ -42,6 +43,7 @@ function migrate(db, { to } = {}) {
       },
       logger: undefined,
     }).up({ to });
+    if (!to) await ensureChangeLog(db, run);
   });
 }
 

@@ -2,6 +2,7 @@
 // it, so neither keeps a list of tables that could fall behind the migrations.
 
 const db = require(".");
+const { PAUSE_CHANGE_LOG } = require("./changeLog/schema");
 
 const quoted = (name) => `"${name.replaceAll('"', '""')}"`;
 
@@ -52,6 +53,7 @@ function bulkLoad(load) {
            conrelid::regclass, conname, pg_get_constraintdef(oid))
        FROM pg_constraint WHERE connamespace = 'public'::regnamespace AND contype = 'f'`,
     );
+    await execute(PAUSE_CHANGE_LOG);
     for (const { takeOff } of parts) await execute(takeOff);
     const loaded = await load();
     await execute((await tableNames()).map((table) => `ANALYZE ${quoted(table)};`).join(""));

@@ -3,12 +3,15 @@
 const { forbidden } = require("../errors");
 const SessionService = require("../services/SessionService");
 
-/** `roles` is a list of roles, or "public" for a route that needs no session. */
-module.exports = function gate(roles) {
+/**
+ * `roles` is a list of roles, or "public" for a route that needs no session. `callerOf` gives a
+ * session's caller, or refuses one that has ended.
+ */
+module.exports = function gate(roles, callerOf = SessionService.callerOf) {
   return async (req, res, next) => {
     if (roles !== "public") {
       const token = /^Bearer (.+)$/i.exec(req.get("authorization"))?.[1];
-      req.caller = await SessionService.identify(token);
+      req.caller = await callerOf(SessionService.idIn(token));
       if (!roles.includes(req.caller.role)) throw forbidden();
     }
     next();

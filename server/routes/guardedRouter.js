@@ -14,8 +14,9 @@ const readJson = express.json({ limit: LIMITS.bodyBytes });
  * `router.get(path, declaration, handler)`, and likewise post, put, patch and delete.
  *
  * A declaration has `summary` and `roles`, and may have `params`, `query` and `body` (zod
- * schemas), `status`, and `before` (middleware that runs after the gate, such as another body
- * reader). The handler gets `({ caller, params, query, body, req }, res)`. What it returns is sent
+ * schemas), `status`, `callerOf` (see the gate) and `before` (middleware that runs after it, such
+ * as another body reader).
+ * The handler gets `({ caller, params, query, body, req }, res)`. What it returns is sent
  * as JSON; if it returns nothing and sends nothing, the reply is `{}`.
  */
 function guardedRouter() {
@@ -46,8 +47,8 @@ const answer =
 function mountRoutes(routes) {
   const router = express.Router();
   for (const route of routes) {
-    const { method, path, roles, before = [] } = route;
-    router[method](path, gate(roles), before, readJson, answer(route));
+    const { method, path, roles, callerOf, before = [] } = route;
+    router[method](path, gate(roles, callerOf), before, readJson, answer(route));
   }
   return router;
 }

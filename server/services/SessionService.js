@@ -16,14 +16,6 @@ const signedOut = () => unauthorised("signedOut", "Your session has ended. Sign 
 const accessTokenFor = (sessionId) =>
   jwt.sign({ sid: sessionId }, db.signingKey, { expiresIn: ACCESS_LIFETIME, jwtid: newCode() });
 
-function sessionIdIn(accessToken) {
-  try {
-    return jwt.verify(accessToken, db.signingKey, { algorithms: ["HS256"] }).sid;
-  } catch {
-    throw signedOut();
-  }
-}
-
 class SessionService {
   /** Starts a session and returns its tokens. */
   static async open(userId) {
@@ -36,9 +28,17 @@ class SessionService {
     return { accessToken: accessTokenFor(id), refreshToken };
   }
 
-  /** The caller behind an access token, read afresh so that sign-out takes effect at once. */
-  static async identify(accessToken) {
-    const sessionId = sessionIdIn(accessToken);
+  /** The id of the session that an access token was made for. */
+  static idIn(accessToken) {
+    try {
+      return jwt.verify(accessToken, db.signingKey, { algorithms: ["HS256"] }).sid;
+    } catch {
+      throw signedOut();
+    }
+  }
+
+  /** A session's caller, read afresh so that sign-out takes effect at once. */
+  static async callerOf(sessionId) {
     const caller = await Caller.ofSession(sessionId);
     if (!caller) throw signedOut();
     return Object.assign(caller, { sessionId });

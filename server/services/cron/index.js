@@ -9,4 +9,5 @@ module.exports = [
   require("./confirmationReminder"),
   require("./unattachedPhotos"),
   require("./slotUpkeep"),
+  require("./changeLogUpkeep"),
 ];

@@ -16,6 +16,7 @@ module.exports = [
   require("./transitionRouter"),
   require("./jobRouter"),
   require("./messageRouter"),
+  require("./changesRouter"),
   require("./dashboardRouter"),
   require("./usualContractorRouter"),
   require("./calendarRouter"),

@@ -1,0 +1,80 @@
+// For each table, what kind of change a write to it is and who hears of it. Triggers are made from
+// this, so no service has to remember. `r` is each written row, both as it was and as it is.
+
+const to = require("./audiences");
+
+const tell = (kind, ...audiences) => ({ kind, audiences: audiences.join(" || ") });
+
+/** Audiences that are named by rows of another table. */
+const through = (rows, ...audiences) =>
+  `ARRAY(SELECT unnest(${audiences.join(" || ")}) FROM ${rows})`;
+
+const staff = to.staff("r.development_id");
+const allOwners = to.allOwners("r.development_id");
+const unitsPeople = through(
+  "units u WHERE u.id = r.unit_id",
+  to.staff("u.development_id"),
+  to.unitOwners("u.id"),
+);
+
+const ownersAndStaff = (d) => [to.staff(`${d}.development_id`), to.unitOwners(`${d}.unit_id`)];
+const allSides = (d) => [...ownersAndStaff(d), to.jobHolders(d)];
+
+/** For a table with a `defect_id`. */
+const partOfCase = (sides) => ({
+  ...tell("defect", through("defects d WHERE d.id = r.defect_id", ...sides("d"))),
+  id: "r.defect_id",
+});
+
+const WATCHED = {
+  // One table a line, in alphabetical order. An empty list says that no screen shows the table.
+  audit_entries: [partOfCase(ownersAndStaff)],
+  bookings: [tell("booking", unitsPeople)],
+  catalogue_items: [tell("catalogue", staff, allOwners)],
+  defects: [{ ...tell("defect", ...allSides("r")), id: "r.id" }],
+  developments: [
+    tell("development", to.staff("r.id"), to.allOwners("r.id"), to.allContractors("r.id")),
+  ],
+  handover_changes: [tell("booking", unitsPeople)],
+  holidays: [tell("holiday", staff, allOwners)],
+  inspections: [tell("inspection", unitsPeople)],
+  invite_codes: [],
+  invites: [tell("invite", staff)],
+  job_notes: [partOfCase(allSides)],
+  level_inspections: [tell("inspection", staff)],
+  media: [],
+  memberships: [tell("access", to.user("r.user_id")), tell("member", staff)],
+  messages: [tell("message", to.user("r.user_id"))],
+  migrations: [],
+  owner_names: [],
+  passkey_challenges: [],
+  passkeys: [tell("account", to.user("r.user_id"))],
+  password_resets: [],
+  photos: [partOfCase(allSides)],
+  receipts: [],
+  scheduled_work: [],
+  secrets: [],
+  sessions: [{ ...tell("access", to.session("r.id")), only: "DELETE" }],
+  slot_templates: [tell("slot", staff)],
+  slots: [tell("slot", staff, to.slotWatchers("r.development_id"))],
+  try_counts: [],
+  units: [tell("unit", staff, to.unitOwners("r.id"))],
+  users: [
+    tell("account", to.user("r.id")),
+    tell(
+      "member",
+      through(
+        "memberships m WHERE m.user_id = r.id AND m.ended_at IS NULL",
+        to.staff("m.development_id"),
+      ),
+    ),
+  ],
+  usual_contractors: [tell("member", staff)],
+};
+
+/** Columns that no screen shows. An update to these alone is no change. */
+const BOOKKEEPING = {
+  developments: ["last_case_number", "owner_names_version"],
+};
+
+module.exports = { WATCHED, BOOKKEEPING };
