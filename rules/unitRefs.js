@@ -28,8 +28,8 @@ const blockOfRef = (ref) => ref.split(" ")[1];
 /** Basements are negative levels. */
 const levelLabel = (level) => (level < 0 ? `B${-level}` : `Level ${level}`);
 
-/** Where a defect or job is: its unit, or its common area and level. */
-const placeOf = ({ unitRef, commonArea, level }) =>
-  unitRef ?? `${commonArea}, ${levelLabel(level)}`;
+/** Where a defect or job is: its unit, or its block if it has one, common area and level. */
+const placeOf = ({ unitRef, block, commonArea, level }) =>
+  unitRef ?? `${block ? `Blk ${block}, ` : ""}${commonArea}, ${levelLabel(level)}`;
 
 module.exports = { unitPartProblems, unitProblem, normaliseUnit, blockOfRef, levelLabel, placeOf };

@@ -37,7 +37,7 @@ function inUnit(unit, { id, room, category, item, repairDays }, chance, wording)
   };
 }
 
-function onCommonProperty(chance) {
+function onCommonProperty(block, chance) {
   const { trade, level = chance.integer(1, 11), ...wording } = chance.pick(COMMON_FEEDBACK);
   return {
     lodger: chance.pick(STAFF),
@@ -45,6 +45,7 @@ function onCommonProperty(chance) {
     subject: {
       isCommon: true,
       unitId: null,
+      block: level > 1 ? block : null,
       level,
       category: COMMON_PROPERTY,
       item: COMMON_PROPERTY,
@@ -71,7 +72,8 @@ function* planLodgements({ units, catalogue }, count) {
 
     const story = storyFor(daysAgo, chance);
     if (index % commonEvery === commonEvery - 1) {
-      yield { daysAgo, story: story.replace("withdraw", "close"), ...onCommonProperty(chance) };
+      const feedback = onCommonProperty(units[index % units.length].block, chance);
+      yield { daysAgo, story: story.replace("withdraw", "close"), ...feedback };
     } else {
       // Folded back at both ends, so that the first and last units get their share.
       const turn = 1 - Math.abs(1 - Math.abs(progress + chance.between(-SPREAD, SPREAD)));

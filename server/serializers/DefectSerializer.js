@@ -14,6 +14,7 @@ const OWNER_FIELDS = [
   "unitId",
   "unitRef",
   "isCommon",
+  "block",
   "commonArea",
   "level",
   "catalogueItemId",

@@ -11,6 +11,7 @@ const JOB_FIELDS = [
   "developmentName",
   "timezone",
   "unitRef",
+  "block",
   "commonArea",
   "level",
   "room",

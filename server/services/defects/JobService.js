@@ -84,8 +84,8 @@ class JobService {
     const where = heldBy(caller);
     where.add(`NOT ${IS_CLOSED} AND j.status = ANY(${where.value(UNDER_REPAIR)})`);
     return db.rows(
-      `SELECT DISTINCT j.development_id, j.timezone, j.unit_ref, j.common_area, j.level, j.visit_at,
-         CASE WHEN j.visit_at IS NULL THEN j.target_date END AS target_date
+      `SELECT DISTINCT j.development_id, j.timezone, j.unit_ref, j.block, j.common_area, j.level,
+         j.visit_at, CASE WHEN j.visit_at IS NULL THEN j.target_date END AS target_date
        FROM contractor_jobs j WHERE ${where}`,
       where.bind,
     );

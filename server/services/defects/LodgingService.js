@@ -8,6 +8,7 @@ const { insertRecords } = require("../../database/records");
 const { conflict, forbidden } = require("../../errors");
 const announce = require("../messages/announce");
 const auditEntry = require("./auditEntry");
+const { requirePlace } = require("./commonPlaces");
 const DefectPhotos = require("./DefectPhotos");
 const { describeDefect, requireDescription } = require("./describeDefect");
 const { maskedCopy } = require("./maskedCopy");
@@ -26,16 +27,17 @@ async function inUnit(caller, request) {
   return { ...unit, ...description, isCommon: false, severity: request.severity };
 }
 
-function onCommonProperty(caller, { developmentId, commonArea, level }) {
+async function onCommonProperty(caller, { developmentId, block, commonArea, level }) {
   if (caller.role !== "staff") throw forbidden("Only staff can lodge common property feedback.");
   caller.siteOf(developmentId);
+  await requirePlace({ developmentId, block, level });
   const description = { category: COMMON_PROPERTY, item: COMMON_PROPERTY };
-  return { developmentId, commonArea, level, ...description, isCommon: true, unitId: null };
+  return { developmentId, block, commonArea, level, ...description, isCommon: true, unitId: null };
 }
 
 async function lodge(caller, request) {
   const { repairDays, ...subject } = request.isCommon
-    ? onCommonProperty(caller, request)
+    ? await onCommonProperty(caller, request)
     : await inUnit(caller, request);
   const wording = { ...subject, locationNote: request.locationNote };
   requireDescription(wording);

@@ -25,6 +25,7 @@ test("the view and the job hold exactly the agreed fields, and no table of peopl
     "developmentName",
     "timezone",
     "unitRef",
+    "block",
     "commonArea",
     "level",
     "room",

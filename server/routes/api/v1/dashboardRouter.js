@@ -6,7 +6,7 @@ const CommonPropertyService = require("../../../services/dashboard/CommonPropert
 const DashboardService = require("../../../services/dashboard/DashboardService");
 const DefectReadService = require("../../../services/defects/DefectReadService");
 const { filters, level } = require("../../defectSchemas");
-const { id, inDevelopment } = require("../../fields");
+const { id, inDevelopment, label } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
 const sendCsv = require("../../sendCsv");
 
@@ -45,9 +45,13 @@ router.get(
 router.put(
   "/common-property/levels",
   {
-    summary: "Mark a level inspected or not",
+    summary: "Mark a level inspected or not, in one block or outside them",
     roles,
-    body: inDevelopment.extend({ level, inspected: z.boolean() }),
+    body: inDevelopment.extend({
+      block: label.toUpperCase().nullish(),
+      level,
+      inspected: z.boolean(),
+    }),
   },
   ({ caller, body }) => CommonPropertyService.markLevel(caller, body),
 );
