@@ -3,6 +3,7 @@
 const path = require("node:path");
 const { z } = require("zod");
 const { passwordProblem } = require("../../rules/inputs");
+const mediaBucket = require("./mediaBucket");
 
 const IN_MEMORY = "memory://";
 const folder = (fallback) =>
@@ -65,6 +66,7 @@ function loadSettings(env = process.env) {
     publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
     dataDir: data.DATA_DIR,
     mediaDir: path.join(data.DATA_DIR, "media"),
+    mediaBucket: mediaBucket(given),
     webDir: data.WEB_DIR,
     inMemory: data.DATABASE_URL === IN_MEMORY,
     databaseUrl: data.DATABASE_URL === IN_MEMORY ? undefined : data.DATABASE_URL,

@@ -9,7 +9,7 @@ const { Refusal, invalid, tooLarge } = require("../errors");
 const PASSING_FAULT = /^(ENOSPC|EDQUOT|EIO|EMFILE|ECONNRESET|EPIPE|(08|40|53|57|58)\w{3})$/;
 
 function isPassingFault(error) {
-  if (error instanceof ConnectionError) return true;
+  if (error instanceof ConnectionError || error.code === "PHOTO_STORE_FAILED") return true;
   // The driver gives no code to a query whose connection ended under it.
   if (error.parent && !error.parent.code) return true;
   return PASSING_FAULT.test(error.parent?.code ?? error.code);

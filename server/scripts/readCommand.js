@@ -13,11 +13,13 @@ const USAGE = `Usage: handover COMMAND
   demo [--units N] [--defects N]    Fill an empty database with sample data, then serve
     [--fill-only]                   or stop once it is filled
   backup FILE                       Write the database and the photos to FILE
+    [--allow-missing-photos]        even if some photos are lost
   restore FILE                      Fill an empty database from FILE
   help                              Print this
 
 Settings come from the environment, or from .env in the current folder:
-PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL, SMTP_URL, TRUST_PROXY, LOG_LEVEL, DEMO_PASSWORD.`;
+PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL, MEDIA_URL, SMTP_URL, TRUST_PROXY, LOG_LEVEL,
+DEMO_PASSWORD.`;
 
 const MOST_DEMO_UNITS = 100_000;
 const MOST_DEMO_DEFECTS = 5_000_000;
@@ -41,6 +43,12 @@ function staffInvite(args) {
 }
 
 const file = (args) => ({ file: path.resolve(positionals(args, "FILE")[0]) });
+
+function backupOptions(args) {
+  const options = { "allow-missing-photos": { type: "boolean" } };
+  const parsed = parseArgs({ args, options, allowPositionals: true });
+  return { ...file(parsed.positionals), allowMissingPhotos: parsed.values["allow-missing-photos"] };
+}
 
 function demoOptions(args) {
   const count = { type: "string" };
@@ -66,7 +74,7 @@ const INPUT_OF = new Map([
   ["invite-staff", staffInvite],
   ["reset-password", email],
   ["demo", demoOptions],
-  ["backup", file],
+  ["backup", backupOptions],
   ["restore", file],
 ]);
 

@@ -11,6 +11,10 @@ const BackupService = require("../services/backup/BackupService");
 const RestoreService = require("../services/backup/RestoreService");
 
 const contents = ({ rows, photos }) => `${countOf(rows, "row")} and ${countOf(photos, "photo")}`;
+const warning = ({ missingPhotos }) =>
+  missingPhotos > 0
+    ? `\nWarning: the backup lacks files of ${countOf(missingPhotos, "photo")}.`
+    : "";
 
 module.exports = {
   async "invite-staff"({ email, development }) {
@@ -33,16 +37,13 @@ module.exports = {
     ].join("\n");
   },
 
-  async backup({ file }) {
-    const written = await BackupService.write(file);
-    const lines = [`Backed up ${contents(written)} to ${file}`];
-    if (written.lostFiles > 0) {
-      lines.push(`Warning: the media folder lacks ${countOf(written.lostFiles, "photo file")}.`);
-    }
-    return lines.join("\n");
+  async backup({ file, allowMissingPhotos }) {
+    const written = await BackupService.write(file, { allowMissingPhotos });
+    return `Backed up ${contents(written)} to ${file}${warning(written)}`;
   },
 
   async restore({ file }) {
-    return `Restored ${contents(await RestoreService.fillFrom(file))} from ${file}`;
+    const restored = await RestoreService.fillFrom(file);
+    return `Restored ${contents(restored)} from ${file}${warning(restored)}`;
   },
 };

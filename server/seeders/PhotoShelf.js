@@ -1,17 +1,14 @@
-// Gives the demo's photos their files. Each picture is drawn once and hard-linked under many keys.
+// Gives the demo's photos their files. Each picture is drawn once and copied under many keys.
 
-const fs = require("node:fs");
-const path = require("node:path");
 const MediaStore = require("../services/media/MediaStore");
 const reencode = require("../services/media/reencode");
 const { drawPhoto } = require("./pictures");
 
-/** Well under every common file system's limit on the names of one file. */
-const LINKS_PER_FILE = 10_000;
+/** In a folder a copy is a hard link, and file systems limit the names of one file. */
+const COPIES_PER_FILE = 10_000;
 
 class PhotoShelf {
   #pictures = new Map();
-  #folders = new Set();
 
   async put(key, scene, view, phase) {
     const name = `${scene} ${view} ${phase}`;
@@ -20,24 +17,13 @@ class PhotoShelf {
       this.#pictures.set(name, { images, uses: 0 });
     }
     const picture = this.#pictures.get(name);
-    if (picture.uses++ % LINKS_PER_FILE === 0) {
+    if (picture.uses++ % COPIES_PER_FILE === 0) {
       picture.key = key;
-      await MediaStore.save(key, picture.images);
+      await MediaStore.put(key, picture.images);
     } else {
-      for (const size of MediaStore.SIZES) this.#link(picture.key, key, size);
-    }
-  }
-
-  #link(existingKey, key, size) {
-    const file = MediaStore.pathOf(key, size);
-    const folder = path.dirname(file);
-    if (!this.#folders.has(folder)) fs.mkdirSync(folder, { recursive: true });
-    this.#folders.add(folder);
-    try {
-      fs.linkSync(MediaStore.pathOf(existingKey, size), file);
-    } catch (error) {
-      // An interrupted demo leaves its files, and the same keys come round again.
-      if (error.code !== "EEXIST") throw error;
+      for (const size of MediaStore.SIZES) {
+        await MediaStore.copy({ key: picture.key, size }, { key, size });
+      }
     }
   }
 }

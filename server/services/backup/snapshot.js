@@ -7,6 +7,9 @@ const { quoted, execute, tableNames } = require("../../database/wholeTables");
 /** About half a megabyte of rows. */
 const PAGES_AT_ONCE = 64;
 
+/** With the signing key, whoever holds a backup could sign in as anyone. A restore makes a new one. */
+const isBackedUp = (table) => table !== "migrations" && table !== "secrets";
+
 /** Yields a relation's rows as lines of JSON, a run of pages at a time. */
 async function* linesOf(relation) {
   const { pages } = await db.row(
@@ -34,7 +37,7 @@ async function describe(relationOf) {
       `SELECT sequencename AS name, last_value::text FROM pg_sequences
        WHERE schemaname = 'public' AND last_value IS NOT NULL`,
     ),
-    tables: tables.filter((table) => table !== "migrations"),
+    tables: tables.filter(isBackedUp),
     read: (table) => linesOf(relationOf(table)),
   };
 }
@@ -66,4 +69,4 @@ const fromTransaction = (work) =>
 /** Calls `work({ migration, sequences, tables, read(table) })` and returns what it gives. */
 const withSnapshot = (work) => (db.embedded ? fromCopies(work) : fromTransaction(work));
 
-module.exports = { withSnapshot };
+module.exports = { isBackedUp, withSnapshot };

@@ -9,7 +9,7 @@ const MediaStore = require("./MediaStore");
 const reencode = require("./reencode");
 
 class MediaService {
-  /** Stores an image under a random key. The files are on disk before the row names them. */
+  /** Stores an image under a random key. The files are stored before the row names them. */
   static async upload(caller, bytes) {
     const { waiting } = await db.row(
       "SELECT count(*)::int AS waiting FROM media WHERE uploaded_by = $id AND NOT attached",
@@ -22,7 +22,7 @@ class MediaService {
       });
     }
     const key = randomUUID();
-    await MediaStore.save(key, await reencode(bytes));
+    await MediaStore.put(key, await reencode(bytes));
     await db.rows("INSERT INTO media (storage_key, uploaded_by) VALUES ($key, $id)", {
       key,
       id: caller.id,

@@ -1,6 +1,5 @@
 // Images: what is kept of an upload, what is refused, and who can fetch it.
 
-const fs = require("node:fs");
 const sharp = require("sharp");
 const db = require("../../../database");
 const unattachedPhotos = require("../../../services/cron/unattachedPhotos");
@@ -138,8 +137,8 @@ test("uploads that nothing used are swept after 30 days", async () => {
     { old, used },
   );
   await unattachedPhotos.run();
-  const onDisk = (key) => fs.existsSync(MediaStore.pathOf(key, "full"));
-  expect([old, recent, used].map(onDisk)).toEqual([false, true, true]);
+  const isKept = async (key) => (await MediaStore.read(key, "full")) !== null;
+  expect(await Promise.all([old, recent, used].map(isKept))).toEqual([false, true, true]);
   await owner.get(`/media/${old}`).expect(404);
 });
 

@@ -1,7 +1,6 @@
 // Photos and signatures: upload, a signed URL, and the file behind it.
 
 const { z } = require("zod");
-const { settings } = require("../../../config/settings");
 const { notFound } = require("../../../errors");
 const readImage = require("../../../middleware/readImage");
 const Caller = require("../../../services/Caller");
@@ -11,13 +10,14 @@ const MediaService = require("../../../services/media/MediaService");
 const MediaStore = require("../../../services/media/MediaStore");
 const { id } = require("../../fields");
 const { EVERY_ROLE, guardedRouter } = require("../../guardedRouter");
+const sendImage = require("../../sendImage");
 
 const router = guardedRouter();
 
 router.post(
   "/media",
   {
-    summary: "Upload a JPEG, PNG or WebP image as the multipart field `file`",
+    summary: "Upload a JPEG, PNG, WebP or HEIC image as the multipart field `file`",
     roles: EVERY_ROLE,
     consumes: "multipart/form-data",
     before: [readImage],
@@ -51,12 +51,7 @@ router.get(
   async ({ params: { key, size }, query }, res) => {
     if (!isLiveLink(key, query)) throw notFound("photo");
     await PhotoAccessService.requireAccess(await Caller.ofUser(query.user), key);
-    const options = { root: settings.mediaDir, cacheControl: false, lastModified: false };
-    await new Promise((resolve, reject) => {
-      res.sendFile(MediaStore.nameOf(key, size), options, (error) =>
-        error && error.code !== "ECONNABORTED" ? reject(error) : resolve(res.end()),
-      );
-    });
+    await sendImage(res, key, size);
   },
 );
 
