@@ -37,9 +37,11 @@ router.get(
     roles,
     query: inDevelopment,
   },
-  async ({ caller, query }) => ({
-    commonProperty: await CommonPropertyService.overview(caller, query.developmentId),
-  }),
+  async ({ caller, query }) => {
+    const overview = await CommonPropertyService.overview(caller, query.developmentId);
+    const { blocks, ...commonProperty } = overview;
+    return { commonProperty, blocks };
+  },
 );
 
 router.put(
