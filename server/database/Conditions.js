@@ -1,8 +1,5 @@
 // Builds a WHERE clause in which every value is bound, never pasted.
 
-// LIKE would send any other word through the whole trigram index, which is far slower than a scan.
-const HAS_TRIGRAM = /[\p{L}\p{N}]{3}|[^\p{L}\p{N}][\p{L}\p{N}]/u;
-
 class Conditions {
   /** Opens every clause made here, for KeptStatements to know it by. */
   static MARK = "/* filtered */";
@@ -30,16 +27,6 @@ class Conditions {
   oneOf(column, ids) {
     if (ids.length === 1) return this.equals(column, ids[0]);
     return this.add(`${column} = ANY(${this.value(ids)}::uuid[])`);
-  }
-
-  /** SQL that is true when the lower-case `text` holds every word of `search`. */
-  holdsWords(text, search) {
-    const literal = (word) => word.replace(/[\\%_]/g, "\\$&");
-    const holds = (word) =>
-      HAS_TRIGRAM.test(word)
-        ? `${text} LIKE lower(${this.value(`%${literal(word)}%`)})`
-        : `strpos(${text}, lower(${this.value(word)})) > 0`;
-    return search.split(/\s+/).map(holds).join(" AND ");
   }
 
   toString() {

@@ -1,11 +1,6 @@
-// The search that lists run on the device.
+// Searches a list on the device by what its rows say, which may name a unit or a level.
 
-/** The rows whose text has every word that was searched for, in any order or case. */
-export function matching(rows, search, textOf) {
-  const words = search.toLowerCase().split(/\s+/).filter(Boolean);
-  if (words.length === 0) return rows;
-  return rows.filter((row) => {
-    const text = textOf(row).toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
-}
+import { searchRows, searchedText } from "handover-rules/search";
+
+export const matching = (rows, typed, labelOf) =>
+  searchRows(rows, typed, (row) => searchedText({ unitRef: labelOf(row) }, [labelOf(row)]));

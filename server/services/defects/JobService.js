@@ -5,6 +5,7 @@ const { UNDER_REPAIR } = require("../../../rules/statusFlow");
 const db = require("../../database");
 const Conditions = require("../../database/Conditions");
 const { readCursor, pageOf } = require("../../database/cursors");
+const searchClause = require("./searchClause");
 
 // The jobs_… indexes hold these same expressions.
 const BLOCK = "split_part(j.unit_ref, ' ', 2)";
@@ -16,8 +17,11 @@ const SORT_KEY = z.tuple([
   z.iso.date().startsWith("2"),
   z.guid(),
 ]);
-const SEARCHED = `lower('case ' || j.case_number::text || ' ' || coalesce(j.unit_ref, j.common_area)
-  || ' ' || coalesce(j.room, '') || ' ' || j.category || ' ' || j.item || ' ' || j.location_note)`;
+const SEARCHED = {
+  caseNumber: "j.case_number",
+  text: `searched_text(j.unit_ref, j.block, j.level,
+    j.common_area, j.room, j.category, j.item, j.location_note)`,
+};
 
 const sortKeyOf = (job) => [
   job.status === "closed",
@@ -45,7 +49,7 @@ class JobService {
     if (status) where.equals(IS_CLOSED, status === "closed");
     if (developmentId) where.equals("j.development_id", developmentId);
     if (block) where.equals(BLOCK, block);
-    if (q) where.add(where.holdsWords(SEARCHED, q));
+    if (q) where.add(searchClause(where, q, SEARCHED));
     if (cursor) {
       // The index can only seek if a part of the order that the filter fixes is left out.
       const from = status ? 1 : 0;

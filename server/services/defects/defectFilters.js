@@ -5,6 +5,7 @@ const { addDays, todayIn } = require("../../../rules/dates");
 const { AGE_BANDS } = require("../../../rules/defectTerms");
 const { DUE_SOON_DAYS } = require("../../../rules/targets");
 const Conditions = require("../../database/Conditions");
+const searchClause = require("./searchClause");
 
 // Openness is said through due_on, because that is what the indexes are ordered by.
 const IS_OPEN = "d.due_on < 'infinity'";
@@ -42,14 +43,7 @@ const FLAGS = {
   fixedFirstTime: () => `${STATUS_GROUPS.closed} AND d.round = 1 AND d.done_on IS NOT NULL`,
 };
 
-function searchClause(where, search) {
-  const [, prefix, number] = /^(case\s*#?|#)?\s*(\d{1,9})$/i.exec(search) ?? [];
-  if (!number) return where.holdsWords("d.search_text", search);
-  const isCase = `d.case_number = ${where.value(Number(number))}`;
-  // One or two digits are in nearly every unit ref, and would bury the case.
-  if (prefix || number.length < 3) return isCase;
-  return `${isCase} OR ${where.holdsWords("d.search_text", number)}`;
-}
+const SEARCHED = { caseNumber: "d.case_number", text: "d.search_text" };
 
 function dayIn(where, sites) {
   return (offset) => {
@@ -81,7 +75,7 @@ function filterClause(where, sites, filters) {
     clauses.push(`d.lodged_on <= ${day(-youngest)}`);
     if (oldest) clauses.push(`d.lodged_on >= ${day(-oldest)}`);
   }
-  if (q) clauses.push(searchClause(where, q));
+  if (q) clauses.push(searchClause(where, q, SEARCHED));
   return clauses.map((clause) => `(${clause})`).join(" AND ") || "true";
 }
 

@@ -1,9 +1,10 @@
 // The owner's defects, room by room. Its filters and search run on the device.
 
+import { searchRows } from "handover-rules/search";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import useUnitOverview from "./useUnitOverview";
-import { countsOf, inView, rowsByRoom, searchDefects, VIEWS } from "./defectViews";
+import { countsOf, inView, rowsByRoom, VIEWS } from "./defectViews";
 import { Button, EmptyState, PagedList, Row, Screen } from "../shared";
 import DefectCard from "./DefectCard";
 import DefectFilters, { NO_FILTERS } from "./DefectFilters";
@@ -29,7 +30,7 @@ function DefectsScreen({ membership, route, navigation }) {
   const { view, room, search } = filters;
 
   const found = useMemo(
-    () => searchDefects(room ? defects.filter((each) => each.room === room) : defects, search),
+    () => searchRows(room ? defects.filter((each) => each.room === room) : defects, search),
     [defects, room, search],
   );
   const counts = useMemo(() => countsOf(found, today), [found, today]);

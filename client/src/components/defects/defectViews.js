@@ -4,7 +4,6 @@ import { dayOf } from "handover-rules/dates";
 import { isRework, mayAct, UNDER_REPAIR } from "handover-rules/statusFlow";
 import { isOverdue } from "handover-rules/targets";
 import { groupByArea } from "../../utils/groupByArea";
-import { matching } from "../../utils/matching";
 
 const isOpen = ({ status }) => status !== "closed";
 
@@ -29,18 +28,6 @@ export const inView = (defects, view, today) =>
 
 export const countsOf = (defects, today) =>
   Object.fromEntries(Object.keys(VIEWS).map((view) => [view, inView(defects, view, today).length]));
-
-/** "Case 12" or "#12" is that case alone. Otherwise every word typed must be found. */
-export function searchDefects(defects, search) {
-  const typed = search.trim().toLowerCase();
-  if (!typed) return defects;
-  const number = typed.match(/^(?:case|#)\s*(\d+)$/)?.[1];
-  if (number) return defects.filter(({ caseNumber }) => caseNumber === Number(number));
-
-  return matching(defects, typed, ({ caseNumber, room, category, item, locationNote }) =>
-    ["case", caseNumber, room, category, item, locationNote].join(" "),
-  );
-}
 
 const RANKS = [({ unsent }) => unsent, isToConfirm, isOpen, () => true];
 const rankOf = (defect) => RANKS.findIndex((holds) => holds(defect));

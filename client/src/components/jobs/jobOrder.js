@@ -1,9 +1,9 @@
 // Which of a contractor's jobs belong in each view, and the order in which to work through them.
 
+import { searchRows } from "handover-rules/search";
 import { isRework, UNDER_REPAIR } from "handover-rules/statusFlow";
 import { isOverdue } from "handover-rules/targets";
 import { blockOfRef, placeOf } from "handover-rules/unitRefs";
-import { matching } from "../../utils/matching";
 
 export const isToDo = (job) => UNDER_REPAIR.includes(job.status);
 
@@ -29,19 +29,9 @@ const byVisitThenTarget = (a, b) =>
 const inWorkOrder = (a, b) =>
   byVisitThenTarget(a, b) || earlier(a.room ?? "", b.room ?? "") || a.caseNumber - b.caseNumber;
 
-const searchTexts = new WeakMap();
-function searchTextOf(job) {
-  if (!searchTexts.has(job)) {
-    const { caseNumber, room, category, item, locationNote } = job;
-    const parts = [`case ${caseNumber}`, placeOf(job), room, category, item, locationNote];
-    searchTexts.set(job, parts.filter(Boolean).join(" "));
-  }
-  return searchTexts.get(job);
-}
-
 /** @param {Record<string, string>} [today] The date in each timezone, to tell what is overdue. */
 export function filterJobs(jobs, { site, block, overdue, search = "" }, today) {
-  return matching(jobs, search, searchTextOf).filter(
+  return searchRows(jobs, search).filter(
     (job) =>
       (!site || job.developmentName === site) &&
       (!block || blockOf(job) === block) &&
