@@ -147,7 +147,7 @@ test("settings are checked and saved, and a second development comes into view",
   await expect(shown(page, "Enter a whole number of days from 0 to 365.")).toBeVisible();
   await expectAccessible(page);
   await page.reload();
-  await button(page, "Discard changes").click();
+  await button(page, "Start again").click();
   await expect(field(page, "Default repair days")).toHaveValue("14");
   await field(page, "Default repair days").fill("30");
   await button(page, "Save settings").click();

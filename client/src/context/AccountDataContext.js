@@ -1,11 +1,11 @@
-// Gives the screens their account's cached reads and outbox, once both are loaded.
+// Gives the screens their account's cached reads, outbox and drafts, once they are loaded.
 
 import { QueryClientProvider } from "@tanstack/react-query";
 import { countOf } from "handover-rules/wording";
 import { createContext, use, useEffect, useState } from "react";
 import accountDataFor from "../services/offline/accountData";
 import { watchConnection } from "../services/offline/connection";
-import { removeAllDrafts } from "../services/offline/drafts";
+import { unfinishedIn } from "../services/offline/DraftStore";
 import { releasePhotos, unsentPhotos } from "../services/offline/storedPhotos";
 import { useSignOutStep, useUser } from "./SessionContext";
 
@@ -15,6 +15,12 @@ function unsentWarning(outbox) {
   const count = [...outbox.getSnapshot().queues.values()].flat().length;
   if (count === 0) return null;
   return `${countOf(count, "change has", "changes have")} not been sent. Unsent work stays on this device, and goes only when you sign in here again.`;
+}
+
+function unfinishedWarning(drafts) {
+  const titles = unfinishedIn(drafts.getSnapshot()).map(({ about }) => about.title);
+  if (titles.length === 0) return null;
+  return `Signing out deletes ${countOf(titles.length, "unfinished draft")}, photos included: ${[...new Set(titles)].join(", ")}. Drafts are listed under Unsent work.`;
 }
 
 /** Mount it anew for each account. */
@@ -29,10 +35,11 @@ export function AccountDataProvider({ children }) {
     return data.close;
   }, [data]);
 
+  useSignOutStep({ warning: () => unsentWarning(data.outbox) });
   useSignOutStep({
-    warning: () => unsentWarning(data.outbox),
+    warning: () => unfinishedWarning(data.drafts),
     async clear() {
-      await removeAllDrafts(data.accountId);
+      await data.drafts.removeAll();
       await releasePhotos(await unsentPhotos.names());
     },
   });

@@ -16,10 +16,9 @@ export function useBookingChange(mutationFn, onSuccess) {
 }
 
 /** Books a slot for the unit or, given a booking, moves it there. */
-export const useTakeSlot = (unit, booking, onSuccess) =>
-  useBookingChange(
-    ({ id }) => (booking ? changeBooking(booking.id, { slotId: id }) : bookSlot(unit.id, id)),
-    onSuccess,
+export const useTakeSlot = (unit, booking) =>
+  useBookingChange(({ id }) =>
+    booking ? changeBooking(booking.id, { slotId: id }) : bookSlot(unit.id, id),
   );
 
 export const useSetBookingStatus = (id, onSuccess) =>
@@ -28,15 +27,13 @@ export const useSetBookingStatus = (id, onSuccess) =>
 export const useRecordWalkIn = (onSuccess) => useBookingChange(recordWalkIn, onSuccess);
 
 /** Adds weekly slots or, given a template, replaces it with the first of them. */
-export const useSaveTemplates = (developmentId, template, onSuccess) =>
-  useBookingChange(
-    (templates) =>
-      template ? editTemplate(template.id, templates[0]) : addTemplates(developmentId, templates),
-    onSuccess,
+export const useSaveTemplates = (developmentId, template) =>
+  useBookingChange((templates) =>
+    template ? editTemplate(template.id, templates[0]) : addTemplates(developmentId, templates),
   );
 
 export const useRemoveTemplate = (onSuccess) => useBookingChange(removeTemplate, onSuccess);
 
-export const useAddHoliday = (onSuccess) => useBookingChange(addHoliday, onSuccess);
+export const useAddHoliday = () => useBookingChange(addHoliday);
 
 export const useRemoveHoliday = (onSuccess) => useBookingChange(removeHoliday, onSuccess);

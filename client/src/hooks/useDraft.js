@@ -1,53 +1,43 @@
-// Form state that survives a restart. Show the form once `ready`; until then `draft` is `initial`.
+// State that survives a restart. Forms get it through `useForm`.
 
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useState, useSyncExternalStore } from "react";
 import { useAccountData } from "../context/AccountDataContext";
-import { readDraft, removeDraft, writeDraft } from "../services/offline/drafts";
 
-export default function useDraft(name, initial) {
-  const { accountId } = useAccountData();
-  const [loaded, setLoaded] = useState(null);
-  // Setters read these, so that two changes in one event both count and reach storage at once.
-  const latest = useRef(null);
-  const latestInitial = useRef(initial);
-  useEffect(() => {
-    latestInitial.current = initial;
-  });
+/**
+ * @param {string} name
+ * @param {*} initial what `draft` is while there is none
+ * @param {string|number} [options.subject] these cases, this round, this booking. A draft that was
+ *   left under the same name for another subject is never shown, and the next change replaces it.
+ * @param {string} [options.title] lists the draft in Unsent work, with its `detail` and the `route`
+ *   that reopens it, and has sign-out warn of it
+ * @param {(value: *) => boolean} [options.holdsWork] false while there is too little to list
+ */
+export default function useDraft(name, initial, { subject, holdsWork, ...about } = {}) {
+  const { drafts } = useAccountData();
+  const [thisVisit] = useState(() => Symbol(name));
 
-  const show = useCallback(
-    (value = latestInitial.current) => {
-      latest.current = { name, value };
-      setLoaded(latest.current);
-    },
-    [name],
-  );
+  function read() {
+    const found = drafts.getSnapshot().get(name);
+    // The first release's drafts name no subject.
+    return found && (found.subject ?? subject) === subject ? found : undefined;
+  }
+  const kept = useSyncExternalStore(drafts.subscribe, read);
 
-  useEffect(() => {
-    let wanted = true;
-    readDraft(accountId, name)
-      .catch(() => undefined)
-      .then((saved) => wanted && latest.current?.name !== name && show(saved));
-    return () => {
-      wanted = false;
-    };
-  }, [accountId, name, show]);
+  /** Takes a value or an updater, and still works once the screen has closed. */
+  function setDraft(change) {
+    const { value: before, begunIn } = read() ?? { value: initial, begunIn: thisVisit };
+    const value = typeof change === "function" ? change(before) : change;
+    if (value === undefined) return drafts.remove(name);
+    const listed = about.title && (holdsWork?.(value) ?? true);
+    return drafts.write(name, { value, subject, begunIn, ...(listed && { about }) });
+  }
 
-  // A full device cannot keep the draft, but the form still holds it.
-  const setDraft = useCallback(
-    (change) => {
-      const current = latest.current?.name === name ? latest.current.value : latestInitial.current;
-      const value = typeof change === "function" ? change(current) : change;
-      show(value);
-      return writeDraft(accountId, name, value).catch(() => {});
-    },
-    [accountId, name, show],
-  );
-
-  const clearDraft = useCallback(() => {
-    show();
-    return removeDraft(accountId, name);
-  }, [accountId, name, show]);
-
-  const ready = loaded?.name === name;
-  return { draft: ready ? loaded.value : initial, setDraft, clearDraft, ready };
+  return {
+    draft: kept ? kept.value : initial,
+    /** It was begun on an earlier visit, and the screen must say so. */
+    restored: Boolean(kept) && kept.begunIn !== thisVisit,
+    setDraft,
+    clearDraft: () => drafts.remove(name),
+    ready: true,
+  };
 }

@@ -21,11 +21,11 @@ function Outcome({ mailEnabled, email }) {
 
 export default function ForgotPasswordScreen() {
   const ask = useAskForReset();
-  const form = useForm({ email: "" }, { email: CHECKS.email });
-
-  function submit() {
-    if (form.validate()) ask.mutate(form.values.email.trim());
-  }
+  const form = useForm({
+    initial: { email: "" },
+    check: ({ email }) => ({ email: CHECKS.email(email) }),
+    save: ({ email }) => ask.mutateAsync(email.trim()),
+  });
 
   return (
     <AccessFrame title="Reset your password" below={<LeaveButton />}>
@@ -34,14 +34,9 @@ export default function ForgotPasswordScreen() {
       ) : (
         <>
           <Text tone="muted">Enter the email that you sign in with.</Text>
-          <TextField
-            {...EMAIL}
-            {...form.field("email")}
-            enterKeyHint="send"
-            onSubmitEditing={submit}
-          />
-          <ErrorNotice error={ask.error} />
-          <Button title="Send reset link" loading={ask.isPending} onPress={submit} />
+          <TextField {...EMAIL} {...form.text("email")} enterKeyHint="send" />
+          <ErrorNotice error={form.error} />
+          <Button title="Send reset link" loading={form.saving} onPress={form.submit} />
         </>
       )}
     </AccessFrame>

@@ -6,16 +6,14 @@ import { Button, TextField } from "../shared";
 /** Chat apps add words around a link, and trackers after it. */
 const codeIn = (text) => (text.match(/\/invite\/([\w-]+)/) ?? text.match(/^\s*([\w-]+)\s*$/))?.[1];
 
-const CHECKS = {
-  text: (text) => (codeIn(text) ? null : "Paste the link from your invite, or type its code."),
-};
+const NO_CODE = "Paste the link from your invite, or type its code.";
 
 export default function InviteCodeForm({ onCode }) {
-  const form = useForm({ text: "" }, CHECKS);
-
-  function submit() {
-    if (form.validate()) onCode(codeIn(form.values.text));
-  }
+  const form = useForm({
+    initial: { text: "" },
+    check: ({ text }) => ({ text: codeIn(text) ? null : NO_CODE }),
+    save: ({ text }) => onCode(codeIn(text)),
+  });
 
   return (
     <>
@@ -25,10 +23,9 @@ export default function InviteCodeForm({ onCode }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="go"
-        onSubmitEditing={submit}
-        {...form.field("text")}
+        {...form.text("text")}
       />
-      <Button title="Continue" onPress={submit} />
+      <Button title="Continue" onPress={form.submit} />
     </>
   );
 }

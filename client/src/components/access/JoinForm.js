@@ -23,28 +23,26 @@ export default function JoinForm({ invite, join }) {
   const navigation = useNavigation();
   const user = useUser();
   const { hasAccount } = invite;
-  const detailChecks = {
-    ...(!invite.email && { email: CHECKS.email }),
-    ...(!hasAccount && { displayName: CHECKS.displayName }),
-  };
-  const form = useForm(
-    { email: "", displayName: invite.name ?? "", phone: "", password: "" },
-    { ...detailChecks, password: hasAccount ? CHECKS.knownPassword : CHECKS.newPassword },
-  );
+  const checkPassword = hasAccount ? CHECKS.knownPassword : CHECKS.newPassword;
+  const form = useForm({
+    initial: { email: "", displayName: invite.name ?? "", phone: "", password: "" },
+    check: ({ email, displayName, password }, way) => ({
+      email: !invite.email && CHECKS.email(email),
+      displayName: !hasAccount && CHECKS.displayName(displayName),
+      password: way !== "passkey" && checkPassword(password),
+    }),
+    save({ password, ...typed }, way) {
+      const details = Object.entries(typed)
+        .map(([name, text]) => [name, text.trim()])
+        .filter(([, text]) => text);
+      return join.mutateAsync(
+        { ...Object.fromEntries(details), password, byPasskey: way === "passkey" },
+        { onSuccess: () => navigation.popToTop() },
+      );
+    },
+  });
 
-  function submit({ byPasskey = false } = {}) {
-    if (!form.validate(byPasskey ? Object.keys(detailChecks) : undefined)) return;
-    const { password, ...typed } = form.values;
-    const details = Object.entries(typed)
-      .map(([name, text]) => [name, text.trim()])
-      .filter(([, text]) => text);
-    join.mutate(
-      { ...Object.fromEntries(details), password, byPasskey },
-      { onSuccess: () => navigation.popToTop() },
-    );
-  }
-
-  const byPasskey = join.variables?.byPasskey;
+  const byPasskey = form.way === "passkey";
   return (
     <>
       <Notice {...describe(invite)} />
@@ -54,13 +52,13 @@ export default function JoinForm({ invite, join }) {
       {invite.email ? (
         <Fact label="You sign in as">{invite.email}</Fact>
       ) : (
-        <TextField {...EMAIL} {...form.field("email")} />
+        <TextField {...EMAIL} {...form.text("email")} />
       )}
-      {!hasAccount && <TextField {...NAME} {...form.field("displayName")} />}
+      {!hasAccount && <TextField {...NAME} {...form.text("displayName")} />}
       {!hasAccount && (
         <TextField
           {...PHONE}
-          {...form.field("phone")}
+          {...form.text("phone")}
           hint={invite.role === "owner" ? "Contractors never see your name, email or phone." : null}
         />
       )}
@@ -68,20 +66,19 @@ export default function JoinForm({ invite, join }) {
         {...(hasAccount
           ? { ...KNOWN_PASSWORD, hint: "You already have an account. Enter its password." }
           : { ...NEW_PASSWORD, label: "Password" })}
-        {...form.field("password")}
+        {...form.text("password")}
         enterKeyHint="go"
-        onSubmitEditing={() => submit()}
       />
-      <ErrorNotice error={join.error} />
+      <ErrorNotice error={form.error} />
       <Stack gap="sm">
-        <Button title="Accept invite" loading={join.isPending && !byPasskey} onPress={submit} />
+        <Button title="Accept invite" loading={form.saving && !byPasskey} onPress={form.submit} />
         {passkeysAvailable() && (
           <Button
             variant="grey"
             icon="key"
             title="Use a passkey instead"
-            loading={join.isPending && byPasskey}
-            onPress={() => submit({ byPasskey: true })}
+            loading={form.saving && byPasskey}
+            onPress={() => form.submit("passkey")}
           />
         )}
       </Stack>

@@ -9,24 +9,18 @@ import LeaveButton from "./LeaveButton";
 
 export default function ResetPasswordScreen({ navigation, route }) {
   const reset = useResetPassword(route.params.code);
-  const form = useForm({ password: "" }, { password: CHECKS.newPassword });
-
-  function submit() {
-    if (!form.validate()) return;
-    reset.mutate(form.values.password, { onSuccess: () => navigation.popToTop() });
-  }
+  const form = useForm({
+    initial: { password: "" },
+    check: ({ password }) => ({ password: CHECKS.newPassword(password) }),
+    save: ({ password }) => reset.mutateAsync(password, { onSuccess: () => navigation.popToTop() }),
+  });
 
   return (
     <AccessFrame title="Choose a new password" below={<LeaveButton />}>
       <Text tone="muted">This signs you out on other devices and removes your passkeys.</Text>
-      <TextField
-        {...NEW_PASSWORD}
-        {...form.field("password")}
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
-      <ErrorNotice error={reset.error} />
-      <Button title="Save password" loading={reset.isPending} onPress={submit} />
+      <TextField {...NEW_PASSWORD} {...form.text("password")} enterKeyHint="go" />
+      <ErrorNotice error={form.error} />
+      <Button title="Save password" loading={form.saving} onPress={form.submit} />
     </AccessFrame>
   );
 }

@@ -13,16 +13,16 @@ export default function SignInScreen({ navigation }) {
   const { expiredEmail } = useSession();
   const signIn = useSignIn();
   const passwordField = useRef(null);
-  const form = useForm(
-    { email: expiredEmail ?? "", password: "" },
-    { email: CHECKS.email, password: CHECKS.knownPassword },
-  );
-  const email = form.values.email.trim();
-  const byPasskey = signIn.variables?.byPasskey;
-
-  function submit() {
-    if (form.validate()) signIn.mutate({ email, password: form.values.password });
-  }
+  const form = useForm({
+    initial: { email: expiredEmail ?? "", password: "" },
+    check: ({ email, password }, way) =>
+      way === "passkey"
+        ? {}
+        : { email: CHECKS.email(email), password: CHECKS.knownPassword(password) },
+    save: ({ email, password }, way) =>
+      signIn.mutateAsync({ email: email.trim(), password, byPasskey: way === "passkey" }),
+  });
+  const byPasskey = form.way === "passkey";
 
   return (
     <AccessFrame
@@ -47,30 +47,29 @@ export default function SignInScreen({ navigation }) {
       ) : null}
       <TextField
         {...EMAIL}
-        {...form.field("email")}
+        {...form.text("email")}
         enterKeyHint="next"
         onSubmitEditing={() => passwordField.current.focus()}
       />
       <TextField
         {...KNOWN_PASSWORD}
-        {...form.field("password")}
+        {...form.text("password")}
         ref={passwordField}
         enterKeyHint="go"
-        onSubmitEditing={submit}
       />
       <ErrorNotice
-        error={signIn.error}
-        onRetry={signIn.error?.offline && !byPasskey ? submit : undefined}
+        error={form.error}
+        onRetry={form.error?.offline && !byPasskey ? form.submit : undefined}
       />
       <Stack gap="sm">
-        <Button title="Sign in" loading={signIn.isPending && !byPasskey} onPress={submit} />
+        <Button title="Sign in" loading={form.saving && !byPasskey} onPress={form.submit} />
         {passkeysAvailable() && (
           <Button
             variant="grey"
             icon="key"
             title="Use a passkey"
-            loading={signIn.isPending && byPasskey}
-            onPress={() => signIn.mutate({ byPasskey: true })}
+            loading={form.saving && byPasskey}
+            onPress={() => form.submit("passkey")}
           />
         )}
         <Button

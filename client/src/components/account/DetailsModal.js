@@ -3,36 +3,26 @@
 import { useSaveDetails } from "./useAccount";
 import useForm from "../../hooks/useForm";
 import { CHECKS, NAME, PHONE } from "../access/fields";
-import { Button, Dialog, ErrorNotice, TextField, useToast } from "../shared";
+import { FormDialog, TextField, useToast } from "../shared";
 
 export default function DetailsModal({ user, onClose }) {
   const toast = useToast();
   const save = useSaveDetails();
-  const form = useForm(
-    { displayName: user.displayName, phone: user.phone ?? "" },
-    { displayName: CHECKS.displayName },
-  );
-
-  function onSuccess() {
-    toast("Details saved");
-    onClose();
-  }
-
-  function submit() {
-    const { displayName, phone } = form.values;
-    if (form.validate()) save.mutate({ displayName, phone: phone.trim() || null }, { onSuccess });
-  }
+  const form = useForm({
+    initial: { displayName: user.displayName, phone: user.phone ?? "" },
+    check: ({ displayName }) => ({ displayName: CHECKS.displayName(displayName) }),
+    save: ({ displayName, phone }) =>
+      save.mutateAsync({ displayName, phone: phone.trim() || null }),
+    onSaved() {
+      toast("Details saved");
+      onClose();
+    },
+  });
 
   return (
-    <Dialog
-      visible
-      title="Name and phone"
-      onDismiss={onClose}
-      actions={<Button title="Save" loading={save.isPending} onPress={submit} />}
-    >
-      <TextField {...NAME} {...form.field("displayName")} />
-      <TextField {...PHONE} {...form.field("phone")} onSubmitEditing={submit} />
-      <ErrorNotice error={save.error} />
-    </Dialog>
+    <FormDialog form={form} title="Name and phone" onDismiss={onClose}>
+      <TextField {...NAME} {...form.text("displayName")} />
+      <TextField {...PHONE} {...form.text("phone")} />
+    </FormDialog>
   );
 }

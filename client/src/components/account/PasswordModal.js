@@ -3,46 +3,36 @@
 import { useChangePassword } from "./useAccount";
 import useForm from "../../hooks/useForm";
 import { CHECKS, KNOWN_PASSWORD, NEW_PASSWORD } from "../access/fields";
-import { Button, Dialog, ErrorNotice, TextField, useToast } from "../shared";
+import { FormDialog, TextField, useToast } from "../shared";
 
 export default function PasswordModal({ user, onClose }) {
   const toast = useToast();
   const change = useChangePassword();
-  const form = useForm(
-    { currentPassword: "", password: "" },
-    {
-      ...(user.hasPassword && { currentPassword: CHECKS.knownPassword }),
-      password: CHECKS.newPassword,
+  const form = useForm({
+    initial: { currentPassword: "", password: "" },
+    check: ({ currentPassword, password }) => ({
+      currentPassword: user.hasPassword && CHECKS.knownPassword(currentPassword),
+      password: CHECKS.newPassword(password),
+    }),
+    save: ({ currentPassword, password }) =>
+      change.mutateAsync({ currentPassword: currentPassword || undefined, password }),
+    onSaved() {
+      toast("Password saved");
+      onClose();
     },
-  );
-
-  function onSuccess() {
-    toast("Password saved");
-    onClose();
-  }
-
-  function submit() {
-    const { currentPassword, password } = form.values;
-    if (!form.validate()) return;
-    change.mutate({ currentPassword: currentPassword || undefined, password }, { onSuccess });
-  }
+  });
 
   return (
-    <Dialog
-      visible
+    <FormDialog
+      form={form}
       title={user.hasPassword ? "Change password" : "Set a password"}
+      action="Save password"
       onDismiss={onClose}
-      actions={<Button title="Save password" loading={change.isPending} onPress={submit} />}
     >
       {user.hasPassword && (
-        <TextField
-          {...KNOWN_PASSWORD}
-          {...form.field("currentPassword")}
-          label="Current password"
-        />
+        <TextField {...KNOWN_PASSWORD} {...form.text("currentPassword")} label="Current password" />
       )}
-      <TextField {...NEW_PASSWORD} {...form.field("password")} onSubmitEditing={submit} />
-      <ErrorNotice error={change.error} />
-    </Dialog>
+      <TextField {...NEW_PASSWORD} {...form.text("password")} />
+    </FormDialog>
   );
 }

@@ -5,12 +5,13 @@ import { useEffect, useRef } from "react";
 import { useMembership, useUser } from "../../context/SessionContext";
 import { useTakeSlot } from "../../hooks/bookingChanges";
 import { useSlots, useUnitBookings } from "../../hooks/bookingQueries";
-import useDraft from "../../hooks/useDraft";
+import useForm from "../../hooks/useForm";
 import useIsOnline from "../../hooks/useIsOnline";
 import { spacing } from "../../services/styles/tokens";
 import { appointmentTime, nextKind } from "./appointments";
 import {
   Button,
+  DraftNotice,
   EmptyState,
   ErrorNotice,
   QueryState,
@@ -34,23 +35,22 @@ function BookSlot({ unit, kind, booking, navigation }) {
   const online = useIsOnline();
   const scroller = useRef(null);
   const query = useSlots({ developmentId: unit.developmentId, kind });
-  const { draft: choice, setDraft, clearDraft } = useDraft(`booking:${unit.id}:${kind}`, NO_CHOICE);
-  const slot = query.data?.find(({ id, placesLeft }) => id === choice.slotId && placesLeft > 0);
-
-  const save = useTakeSlot(unit, booking, () => {
-    toast("Booking confirmed");
-    if (navigation.isFocused()) navigation.goBack();
-    clearDraft();
+  const takeSlot = useTakeSlot(unit, booking).mutateAsync;
+  const form = useForm({
+    draft: { name: `booking:${unit.id}:${kind}`, subject: booking?.id ?? "new" },
+    initial: NO_CHOICE,
+    save: ({ slotId }) => takeSlot({ id: slotId }),
+    onSaved() {
+      toast("Booking confirmed");
+      if (navigation.isFocused()) navigation.goBack();
+    },
   });
-
-  function choose(next) {
-    save.reset();
-    setDraft(next);
-  }
+  const choice = form.values;
+  const slot = query.data?.find(({ id, placesLeft }) => id === choice.slotId && placesLeft > 0);
 
   const footer = query.data?.length > 0 && (
     <>
-      <ErrorNotice error={save.error} />
+      <ErrorNotice error={form.error} />
       {slot ? (
         <Text variant="label" center>
           {appointmentTime(slot, unit.timezone)}
@@ -60,8 +60,8 @@ function BookSlot({ unit, kind, booking, navigation }) {
         title={booking ? "Confirm new time" : "Confirm booking"}
         disabled={!slot}
         disabledReason={online ? null : "Connection needed"}
-        loading={save.isPending}
-        onPress={() => save.mutate(slot)}
+        loading={form.saving}
+        onPress={form.submit}
       />
     </>
   );
@@ -76,6 +76,7 @@ function BookSlot({ unit, kind, booking, navigation }) {
           </Text>
         ) : null}
       </Stack>
+      <DraftNotice form={form} />
       <QueryState query={query}>
         {(slots) =>
           slots.length === 0 ? (
@@ -86,7 +87,7 @@ function BookSlot({ unit, kind, booking, navigation }) {
               slots={slots}
               currentSlotId={booking?.slotId}
               choice={choice}
-              onChoose={choose}
+              onChoose={form.edit}
               onShowTimes={({ nativeEvent }) =>
                 scroller.current.scrollTo({ y: nativeEvent.layout.y - spacing.xxl })
               }

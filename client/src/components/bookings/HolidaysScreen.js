@@ -2,9 +2,8 @@
 
 import { formatDay } from "handover-rules/dates";
 import { LIMITS } from "handover-rules/limits";
-import { useState } from "react";
 import { useAddHoliday, useRemoveHoliday } from "../../hooks/bookingChanges";
-import useDraft from "../../hooks/useDraft";
+import useForm from "../../hooks/useForm";
 import useHolidays from "../../hooks/useHolidays";
 import useToday from "../../hooks/useToday";
 import inDevelopment from "../setup/inDevelopment";
@@ -12,6 +11,7 @@ import DateField from "../calendar/DateField";
 import {
   Button,
   Card,
+  DraftNotice,
   EmptyState,
   ErrorNotice,
   IconButton,
@@ -29,42 +29,34 @@ const BLANK = { date: null, name: "" };
 
 function AddHolidayCard({ developmentId, timezone, today }) {
   const toast = useToast();
-  const { draft, setDraft, clearDraft } = useDraft(`holiday:${developmentId}`, BLANK);
-  const [tried, setTried] = useState(false);
-  const add = useAddHoliday(() => {
-    toast("Holiday added");
-    setTried(false);
-    clearDraft();
+  const add = useAddHoliday().mutateAsync;
+  const form = useForm({
+    draft: { name: `holiday:${developmentId}`, title: "New holiday" },
+    initial: BLANK,
+    check: ({ date, name }) => ({
+      date: date ? null : "Choose the date.",
+      name: name.trim() ? null : "Give it a name, such as Polling Day.",
+    }),
+    save: (holiday) => add({ developmentId, ...holiday }),
+    onSaved: () => toast("Holiday added"),
   });
-
-  function submit() {
-    setTried(true);
-    if (draft.date && draft.name.trim()) add.mutate({ developmentId, ...draft });
-  }
 
   return (
     <Card title="Add a holiday">
       <Text variant="small" tone="muted">
         Nobody can book that day. Bookings already on it are flagged for you to move.
       </Text>
+      <DraftNotice form={form} />
       <DateField
         label="Date"
-        value={draft.date}
-        onChange={(date) => setDraft({ ...draft, date })}
-        error={tried && !draft.date ? "Choose the date." : null}
+        {...form.choice("date")}
         developmentId={developmentId}
         timezone={timezone}
         minDay={today}
       />
-      <TextField
-        label="Name"
-        value={draft.name}
-        onChangeText={(name) => setDraft({ ...draft, name })}
-        maxLength={LIMITS.labelLength}
-        error={tried && !draft.name.trim() ? "Give it a name, such as Polling Day." : null}
-      />
-      <ErrorNotice error={add.error} />
-      <Button title="Add holiday" loading={add.isPending} onPress={submit} />
+      <TextField label="Name" maxLength={LIMITS.labelLength} {...form.text("name")} />
+      <ErrorNotice error={form.error} />
+      <Button title="Add holiday" loading={form.saving} onPress={form.submit} />
     </Card>
   );
 }

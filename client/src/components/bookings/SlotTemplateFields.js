@@ -3,8 +3,7 @@
 import { WEEKDAYS } from "handover-rules/slots";
 import { StyleSheet } from "react-native";
 import DateField from "../calendar/DateField";
-import { Button, IconButton, Pill, Row, TextField, TimeField } from "../shared";
-import Field from "../shared/form/Field";
+import { Button, Field, IconButton, Pill, Row, TextField, TimeField } from "../shared";
 import { timeAfter } from "./templateForm";
 
 function Weekdays({ value, single, error, onChange }) {
@@ -31,7 +30,7 @@ function Weekdays({ value, single, error, onChange }) {
   );
 }
 
-function Times({ value: times, errors, onChange }) {
+function Times({ value: times, error: errors, onChange }) {
   const change = (index, part) =>
     onChange(times.map((time, i) => (i === index ? { ...time, ...part } : time)));
   return times.map(({ start, end }, index) => (
@@ -63,8 +62,8 @@ function Times({ value: times, errors, onChange }) {
   ));
 }
 
-export default function SlotTemplateFields({ form, problems, single, site, onChange }) {
-  const set = (field) => (value) => onChange({ ...form, [field]: value });
+export default function SlotTemplateFields({ form, single, site }) {
+  const { times } = form.values;
   const calendar = {
     developmentId: site.developmentId,
     timezone: site.timezone,
@@ -73,43 +72,30 @@ export default function SlotTemplateFields({ form, problems, single, site, onCha
   };
   return (
     <>
-      <Weekdays
-        value={form.weekdays}
-        single={single}
-        error={problems.weekdays}
-        onChange={set("weekdays")}
-      />
-      <Times value={form.times} errors={problems.times} onChange={set("times")} />
+      <Weekdays single={single} {...form.choice("weekdays")} />
+      <Times {...form.choice("times")} />
       {!single && (
         <Button
           compact
           variant="grey"
           icon="plus"
           title="Add another time"
-          onPress={() => set("times")([...form.times, timeAfter(form.times.at(-1))])}
+          onPress={() => form.edit({ times: [...times, timeAfter(times.at(-1))] })}
         />
       )}
-      <TextField
-        label="Places in each slot"
-        inputMode="numeric"
-        value={form.capacity}
-        onChangeText={set("capacity")}
-        error={problems.capacity}
-      />
+      <TextField label="Places in each slot" inputMode="numeric" {...form.text("capacity")} />
       <DateField
         {...calendar}
         label="First date (optional)"
         placeholder="From today"
-        value={form.firstDate}
-        onChange={set("firstDate")}
+        {...form.choice("firstDate")}
       />
       <DateField
         {...calendar}
         label="Last date (optional)"
         placeholder="No end"
-        value={form.lastDate}
-        onChange={set("lastDate")}
-        error={problems.dates}
+        {...form.choice("lastDate")}
+        error={form.errors.dates}
       />
     </>
   );

@@ -2,49 +2,45 @@
 
 import { KIND_LABELS } from "handover-rules/bookings";
 import { countOf } from "handover-rules/wording";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { useRemoveTemplate, useSaveTemplates } from "../../hooks/bookingChanges";
-import useDraft from "../../hooks/useDraft";
-import { Button, Dialog, ErrorNotice, Text, useConfirm, useToast } from "../shared";
+import useForm from "../../hooks/useForm";
+import { Button, FormDialog, Text, useConfirm, useToast } from "../shared";
 import SlotTemplateFields from "./SlotTemplateFields";
-import { BLANK_FORM, formOf, isValid, problemsOf, templatesOf } from "./templateForm";
+import { BLANK_FORM, formOf, problemsOf, templatesOf } from "./templateForm";
 
 const BOOKINGS_STAND = "Bookings already made stay as they are.";
 
 export default function SlotTemplateModal({ site, kind, template, onDismiss }) {
   const toast = useToast();
   const [confirm, confirmDialog] = useConfirm();
-  const [tried, setTried] = useState(false);
-  const {
-    draft: form,
-    setDraft,
-    clearDraft,
-  } = useDraft(
-    `slots:${template?.id ?? `${site.developmentId}:${kind}`}`,
-    template ? formOf(template) : BLANK_FORM,
-  );
-  const templates = templatesOf(form, kind);
+  const title = `${KIND_LABELS[kind]} slots`;
+  const saveTemplates = useSaveTemplates(site.developmentId, template).mutateAsync;
+  const initial = template ? formOf(template) : BLANK_FORM;
+  const form = useForm({
+    // An edit belongs to the slot as it stood, and lapses once anybody changes that.
+    draft: {
+      name: `slots:${template?.id ?? `${site.developmentId}:${kind}`}`,
+      subject: JSON.stringify(initial),
+      title,
+    },
+    initial,
+    check: problemsOf,
+    save: (values) => saveTemplates(templatesOf(values, kind)),
+    onSaved(reply, values) {
+      toast(`${countOf(templatesOf(values, kind).length, "weekly slot")} saved`);
+      onDismiss();
+    },
+  });
 
   function close() {
     onDismiss();
-    clearDraft();
+    form.startAgain();
   }
-  const finish = (message) => () => {
-    toast(message);
-    close();
-  };
-  const save = useSaveTemplates(
-    site.developmentId,
-    template,
-    finish(`${countOf(templates.length, "weekly slot")} saved`),
-  );
-  const remove = useRemoveTemplate(finish("Weekly slot removed"));
 
-  function submit() {
-    setTried(true);
-    if (isValid(form)) save.mutate(templates);
-  }
+  const remove = useRemoveTemplate(() => {
+    toast("Weekly slot removed");
+    close();
+  });
 
   async function askToRemove() {
     const question = { title: "Remove this weekly slot?", message: BOOKINGS_STAND };
@@ -52,37 +48,27 @@ export default function SlotTemplateModal({ site, kind, template, onDismiss }) {
       remove.mutate(template.id);
   }
 
-  const actions = (
-    <>
-      <View style={styles.refusal}>
-        <ErrorNotice error={save.error ?? remove.error} />
-      </View>
-      {template ? (
-        <Button variant="text" title="Remove" loading={remove.isPending} onPress={askToRemove} />
-      ) : (
-        <Button variant="text" title="Discard" onPress={close} />
-      )}
-      <Button title="Save" loading={save.isPending} onPress={submit} />
-    </>
+  const extra = template ? (
+    <Button variant="text" title="Remove" loading={remove.isPending} onPress={askToRemove} />
+  ) : (
+    <Button variant="text" title="Discard" onPress={close} />
   );
 
   return (
-    <Dialog visible title={`${KIND_LABELS[kind]} slots`} onDismiss={onDismiss} actions={actions}>
+    <FormDialog
+      form={form}
+      title={title}
+      extra={extra}
+      extraError={remove.error}
+      onDismiss={onDismiss}
+    >
       {template ? (
         <Text variant="small" tone="muted">
           {BOOKINGS_STAND}
         </Text>
       ) : null}
-      <SlotTemplateFields
-        form={form}
-        problems={tried ? problemsOf(form) : {}}
-        single={Boolean(template)}
-        site={site}
-        onChange={setDraft}
-      />
+      <SlotTemplateFields form={form} single={Boolean(template)} site={site} />
       {confirmDialog}
-    </Dialog>
+    </FormDialog>
   );
 }
-
-const styles = StyleSheet.create({ refusal: { width: "100%" } });

@@ -25,8 +25,6 @@ export const problemsOf = (form) => ({
   dates: datesProblem(form),
 });
 
-export const isValid = (form) => !Object.values(problemsOf(form)).flat().some(Boolean);
-
 export const templatesOf = ({ weekdays, times, capacity, ...dates }, kind) =>
   weekdays.flatMap((weekday) =>
     times.map((time) => ({ kind, weekday, ...time, capacity: Number(capacity), ...dates })),

@@ -1,32 +1,51 @@
-// The dialog of a move that comes with a note. `form` is that move's `useNoteForm`.
+// The dialog of a move that comes with a note and, given a `photosLabel`, with photos.
 
+import { noteProblem } from "handover-rules/inputs";
+import useForm from "../../hooks/useForm";
+import useOutbox from "../../hooks/useOutbox";
+import caseDraft from "../caseParts/caseDraft";
+import PhotoPicker from "../photos/PhotoPicker";
 import usePreparingPhotos from "../photos/usePreparingPhotos";
-import { Button, Dialog, ErrorNotice, Text, TextField } from "../shared";
+import { Button, FormDialog, Text, TextField } from "../shared";
 
-export default function NoteModal({ form, title, intro, field, submit, onDismiss, children }) {
+/** `submit` is `{ action, danger }` for the dialog's button. */
+export default function NoteModal({
+  defect,
+  action,
+  title,
+  intro,
+  field: { initial = "", required, ...field },
+  photosLabel,
+  submit,
+  onQueued,
+  onDismiss,
+}) {
+  const { move } = useOutbox();
   const preparing = usePreparingPhotos();
+  const form = useForm({
+    draft: {
+      ...caseDraft(action, defect, submit.action),
+      name: `${action}:${defect.id}:${defect.round}`,
+    },
+    initial: { note: initial, photos: [] },
+    check: ({ note }) => ({ note: noteProblem(note, { required }) }),
+    save: ({ note, photos }) =>
+      move(defect, action, { note: note.trim(), ...(photos.length > 0 && { photos }) }),
+    onSaved: onQueued,
+  });
+
   return (
-    <Dialog
-      visible={form.ready}
+    <FormDialog
+      form={form}
       title={title}
+      {...submit}
+      busy={preparing}
+      extra={<Button variant="text" title="Cancel" onPress={onDismiss} />}
       onDismiss={onDismiss}
-      actions={
-        <>
-          <Button variant="text" title="Cancel" onPress={onDismiss} />
-          <Button {...submit} loading={preparing || form.saving.isPending} onPress={form.submit} />
-        </>
-      }
     >
       <Text tone="muted">{intro}</Text>
-      <TextField
-        multiline
-        {...field}
-        value={form.note}
-        error={form.problem}
-        onChangeText={(note) => form.change({ note })}
-      />
-      {children}
-      <ErrorNotice error={form.saving.error} />
-    </Dialog>
+      <TextField multiline {...field} {...form.text("note")} />
+      {photosLabel ? <PhotoPicker label={photosLabel} {...form.photos("photos")} /> : null}
+    </FormDialog>
   );
 }

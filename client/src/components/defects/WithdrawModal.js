@@ -1,20 +1,14 @@
 // Takes back a defect that nobody has been given yet.
 
-import useNoteForm from "./useNoteForm";
 import { useToast } from "../shared";
 import NoteModal from "./NoteModal";
 
 export default function WithdrawModal({ defect, onDismiss, onWithdrawn }) {
   const toast = useToast();
-  const form = useNoteForm(defect, "withdraw", {
-    onQueued() {
-      toast("Defect withdrawn");
-      onWithdrawn();
-    },
-  });
   return (
     <NoteModal
-      form={form}
+      defect={defect}
+      action="withdraw"
       title="Withdraw this defect?"
       intro={
         defect.unsent
@@ -22,7 +16,11 @@ export default function WithdrawModal({ defect, onDismiss, onWithdrawn }) {
           : "The case is closed with no repair. Only your managing agent can reopen it."
       }
       field={{ label: "Reason (optional)" }}
-      submit={{ title: "Withdraw defect", variant: "danger" }}
+      submit={{ action: "Withdraw defect", danger: true }}
+      onQueued={() => {
+        toast("Defect withdrawn");
+        onWithdrawn();
+      }}
       onDismiss={onDismiss}
     />
   );

@@ -4,72 +4,52 @@
 import { CANT_DO_LABELS } from "handover-rules/defectTerms";
 import { noteProblem } from "handover-rules/inputs";
 import { countOf } from "handover-rules/wording";
-import { useState } from "react";
+import useForm from "../../hooks/useForm";
 import useOutbox from "../../hooks/useOutbox";
 import { optionsOf } from "../../utils/options";
-import { Button, Checkbox, Dialog, Field, FilterPills, Notice, Text, TextField } from "../shared";
+import caseDraft from "../caseParts/caseDraft";
+import { Button, Checkbox, Field, FilterPills, FormDialog, Text, TextField } from "../shared";
 
 const REASONS = optionsOf(CANT_DO_LABELS);
-const BLANK = { reason: null, note: "", wholeStop: true, tried: false, failure: null };
 
-export default function CantDoModal({ visible, job, others, onDismiss, onReported }) {
+export default function CantDoModal({ job, others, onDismiss, onReported }) {
   const { move } = useOutbox();
-  const [form, setForm] = useState(BLANK);
-  const change = (changed) => setForm((current) => ({ ...current, ...changed }));
-  const { reason, note, wholeStop } = form;
-  const offerOthers = reason === "noAccess" && others.length > 0;
-
-  async function report() {
-    change({ tried: true });
-    if (!reason || noteProblem(note)) return;
-    const jobs = offerOthers && wholeStop ? [job, ...others] : [job];
-    try {
+  const coversOthers = (reason) => reason === "noAccess" && others.length > 0;
+  const form = useForm({
+    draft: caseDraft("cantDo", job, "Can’t do"),
+    initial: { reason: null, note: "", wholeStop: true },
+    check: ({ reason, note }) => ({
+      reason: reason ? null : "Choose a reason.",
+      note: noteProblem(note),
+    }),
+    async save({ reason, note, wholeStop }) {
+      const jobs = coversOthers(reason) && wholeStop ? [job, ...others] : [job];
       for (const each of jobs)
         await move(each, "cantDo", { reason, note: note.trim() || undefined });
-      setForm(BLANK);
-      onReported(jobs);
-    } catch (error) {
-      change({ failure: error.message });
-    }
-  }
+      return jobs;
+    },
+    onSaved: onReported,
+  });
 
   return (
-    <Dialog
-      visible={visible}
+    <FormDialog
+      form={form}
       title="Can't do this job"
+      action="Tell staff"
+      extra={<Button variant="text" title="Cancel" onPress={onDismiss} />}
       onDismiss={onDismiss}
-      actions={
-        <>
-          <Button variant="text" title="Cancel" onPress={onDismiss} />
-          <Button title="Tell staff" onPress={report} />
-        </>
-      }
     >
       <Text tone="muted">Staff are told why. The job stays on your list.</Text>
-      <Field label="Reason" error={form.tried && !reason ? "Choose a reason." : null}>
-        <FilterPills
-          wrap
-          label="Reason"
-          options={REASONS}
-          value={reason}
-          onChange={(value) => change({ reason: value })}
-        />
+      <Field label="Reason" error={form.errors.reason}>
+        <FilterPills wrap label="Reason" options={REASONS} {...form.choice("reason")} />
       </Field>
-      {offerOthers && (
+      {coversOthers(form.values.reason) && (
         <Checkbox
           label={`Also report ${countOf(others.length, "other job")} here`}
-          checked={wholeStop}
-          onChange={(checked) => change({ wholeStop: checked })}
+          {...form.tick("wholeStop")}
         />
       )}
-      <TextField
-        multiline
-        label="Note (optional)"
-        value={note}
-        error={noteProblem(note)}
-        onChangeText={(text) => change({ note: text })}
-      />
-      {form.failure ? <Notice tone="danger">{form.failure}</Notice> : null}
-    </Dialog>
+      <TextField multiline label="Note (optional)" {...form.text("note")} />
+    </FormDialog>
   );
 }

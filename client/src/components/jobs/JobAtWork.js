@@ -12,7 +12,7 @@ import { standingRemarkOf } from "../caseParts/jobHistory";
 import { othersAtStop } from "./jobOrder";
 import RefusalNotice from "../outbox/RefusalNotice";
 import { PhotoTiles } from "../photos/PhotoPicker";
-import { Button, Screen, TextField, useToast } from "../shared";
+import { Button, DraftNotice, Screen, TextField, useToast } from "../shared";
 import CantDoModal from "./CantDoModal";
 import JobSummary from "./JobSummary";
 import OtherJobsCard from "./OtherJobsCard";
@@ -30,16 +30,12 @@ function usePhotosInView(count) {
   return { scroller, onPhotosLayout: ({ nativeEvent }) => (top.current = nativeEvent.layout.y) };
 }
 
-export default function JobAtWork({ job, notes, saved, onRefresh }) {
+export default function JobAtWork({ job, notes, onRefresh }) {
   const navigation = useNavigation();
   const toast = useToast();
   const { move } = useOutbox();
-  const proof = useRepairProof(job, saved);
   const open = useOpenJobs();
-  const [saving, setSaving] = useState(false);
   const [reporting, setReporting] = useState(false);
-
-  const { scroller, onPhotosLayout } = usePhotosInView(proof.photos.length);
 
   const others = othersAtStop(job, open.jobs);
   const doable = others.filter(
@@ -67,12 +63,9 @@ export default function JobAtWork({ job, notes, saved, onRefresh }) {
     }
   }
 
-  async function markDone() {
-    setSaving(true);
-    const done = await proof.markDone().catch(showFailure);
-    setSaving(false);
-    if (done) goOn("Marked done.", doable);
-  }
+  const proof = useRepairProof(job, () => goOn("Marked done.", doable));
+  const { photos, note } = proof.values;
+  const { scroller, onPhotosLayout } = usePhotosInView(photos.length);
 
   function onReported(jobs) {
     setReporting(false);
@@ -83,43 +76,32 @@ export default function JobAtWork({ job, notes, saved, onRefresh }) {
   }
 
   const start = () => move(job, "start").catch(showFailure);
-  const bar = (
-    <WorkBar
-      proof={proof}
-      saving={saving}
-      onStart={mayAct("start", "contractor", job) ? start : null}
-      onMarkDone={markDone}
-    />
-  );
+  const bar = <WorkBar proof={proof} onStart={mayAct("start", "contractor", job) ? start : null} />;
 
   return (
     <Screen scrollRef={scroller} footer={bar} onRefresh={onRefresh}>
       <RefusalNotice id={job.id} />
       <JobSummary job={job} notes={notes} showPlace={false} onPhotosLayout={onPhotosLayout}>
+        <DraftNotice form={proof} disabled={proof.picking.preparing > 0} />
         <PhotoTiles
           label="After photos"
-          photos={proof.photos}
-          onChange={proof.setPhotos}
+          photos={photos}
+          onChange={proof.photos("photos").onChange}
           picking={proof.picking}
         />
-        {proof.photos.length > 0 || proof.note ? (
-          <TextField
-            multiline
-            label="Note on the repair (optional)"
-            value={proof.note}
-            error={proof.problems.note}
-            onChangeText={proof.setNote}
-          />
+        {photos.length > 0 || note ? (
+          <TextField multiline label="Note on the repair (optional)" {...proof.text("note")} />
         ) : null}
       </JobSummary>
       <OtherJobsCard jobs={others} onOpen={show} />
-      <CantDoModal
-        visible={reporting}
-        job={job}
-        others={doable}
-        onDismiss={() => setReporting(false)}
-        onReported={onReported}
-      />
+      {reporting && (
+        <CantDoModal
+          job={job}
+          others={doable}
+          onDismiss={() => setReporting(false)}
+          onReported={onReported}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,25 +3,13 @@
 import { placeOf } from "handover-rules/unitRefs";
 import { useLayoutEffect } from "react";
 import useJob from "./useJob";
-import { useProofDraft } from "./useRepairProof";
 import { isToDo } from "./jobOrder";
+import DraftCard from "../outbox/DraftCard";
 import RefusalNotice from "../outbox/RefusalNotice";
-import PhotoStrip from "../photos/PhotoStrip";
-import { Button, Card, EmptyState, Loading, Notice, QueryState, Screen } from "../shared";
+import { EmptyState, Loading, Notice, QueryState, Screen } from "../shared";
 import JobAtWork from "./JobAtWork";
 import JobSummary from "./JobSummary";
 import { judgeOf } from "../caseParts/jobWords";
-
-/** Photos taken for a job that was closed or reassigned before it was marked done. */
-function UnusedPhotosCard({ saved: { draft, clearDraft } }) {
-  if (draft.photos.length === 0) return null;
-  return (
-    <Card title="Photos you had taken">
-      <PhotoStrip photos={draft.photos} label="After photo" />
-      <Button compact variant="grey" icon="trash-2" title="Delete them" onPress={clearDraft} />
-    </Card>
-  );
-}
 
 function Outcome({ job }) {
   if (job.status === "closed") {
@@ -40,11 +28,9 @@ function Outcome({ job }) {
 
 function JobView({ id, navigation }) {
   const { query, job, notes } = useJob(id);
-  const saved = useProofDraft(id);
   const title = job ? placeOf(job) : "Job";
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  if (job && !saved.ready) return <Screen />;
   if (job === undefined) {
     return (
       <Screen>
@@ -53,7 +39,7 @@ function JobView({ id, navigation }) {
     );
   }
   if (job && isToDo(job)) {
-    return <JobAtWork job={job} notes={notes} saved={saved} onRefresh={query.refetch} />;
+    return <JobAtWork job={job} notes={notes} onRefresh={query.refetch} />;
   }
   return (
     <Screen onRefresh={query.refetch}>
@@ -71,7 +57,7 @@ function JobView({ id, navigation }) {
           action={{ title: "Back to jobs", onPress: () => navigation.goBack() }}
         />
       )}
-      <UnusedPhotosCard saved={saved} />
+      <DraftCard name={`done:${id}`} />
     </Screen>
   );
 }

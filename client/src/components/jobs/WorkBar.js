@@ -3,10 +3,10 @@
 import { StyleSheet } from "react-native";
 import { Button, Row, Text } from "../shared";
 
-export default function WorkBar({ proof, saving, onStart, onMarkDone }) {
-  const { photos, picking, problems } = proof;
-  const hasProof = photos.length > 0;
-  const problem = problems.photos ?? problems.note;
+export default function WorkBar({ proof, onStart }) {
+  const { values, errors, picking, saving, submit } = proof;
+  const hasProof = values.photos.length > 0;
+  const problem = errors.photos ?? errors.note;
   return (
     <>
       {problem ? (
@@ -34,7 +34,7 @@ export default function WorkBar({ proof, saving, onStart, onMarkDone }) {
           icon="check"
           title="Mark done"
           loading={saving || picking.preparing > 0}
-          onPress={onMarkDone}
+          onPress={submit}
           style={styles.button}
         />
       </Row>

@@ -1,15 +1,15 @@
 // Staff log a defect on common property. It queues like any other, and follows the same flow.
 
-import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { COMMON_PROPERTY } from "handover-rules/defectTerms";
 import { useState } from "react";
 import { useMembership } from "../../context/SessionContext";
-import useDraft from "../../hooks/useDraft";
+import useForm from "../../hooks/useForm";
 import useOutbox from "../../hooks/useOutbox";
+import { holdsWork } from "../../services/offline/drafts";
 import { placeFields } from "./commonPlace";
-import { Button, EmptyState, Loading, Screen, Stack } from "../shared";
-import DefectForm from "./DefectForm";
+import { Button, EmptyState, Screen, Stack } from "../shared";
+import DefectForm, { defectProblems } from "./DefectForm";
 import LodgedCard from "./LodgedCard";
 
 const BLANK = {
@@ -21,46 +21,42 @@ const BLANK = {
   photos: [],
 };
 
-function Feedback({ membership: { developmentId, timezone }, navigation }) {
+function Feedback({ membership: { developmentId, developmentName, timezone }, navigation }) {
   const { lodge } = useOutbox();
-  const draftName = `common:${developmentId}`;
-  const { draft, setDraft, clearDraft, ready } = useDraft(draftName, BLANK);
   const [lodged, setLodged] = useState(null);
+  const [place, setPlace] = useState(null);
 
-  const submission = useMutation({
-    mutationFn() {
-      const { id, isCommon, locationNote, photos } = draft;
-      const fields = { ...placeFields(draft), locationNote: locationNote.trim() };
-      return lodge(
+  const form = useForm({
+    draft: {
+      name: `common:${developmentId}`,
+      title: "Common property feedback",
+      detail: developmentName,
+      route: { name: "CommonFeedback" },
+      holdsWork,
+    },
+    initial: { ...BLANK, ...place },
+    check: defectProblems,
+    async save(values) {
+      const { isCommon, locationNote, photos } = values;
+      const id = randomUUID();
+      const fields = { ...placeFields(values), locationNote: locationNote.trim() };
+      await lodge(
         { id, developmentId, isCommon, ...fields, photos },
         { timezone, category: COMMON_PROPERTY, item: COMMON_PROPERTY },
       );
+      return { ...values, id };
     },
-    onSuccess() {
-      setLodged(draft);
-      clearDraft();
-    },
+    onSaved: (defect) => setLodged(defect),
   });
-
-  const change = (changes) => setDraft((current) => ({ ...current, ...changes, id: randomUUID() }));
 
   function addAnother() {
     const { commonArea, basement, levelNumber } = lodged;
-    change({ commonArea, basement, levelNumber });
+    setPlace({ commonArea, basement, levelNumber });
     setLodged(null);
   }
 
-  if (!ready) return <Loading />;
   if (!lodged) {
-    return (
-      <DefectForm
-        form={draft}
-        onChange={change}
-        pickerId={draftName}
-        submitTitle="Submit"
-        submission={submission}
-      />
-    );
+    return <DefectForm form={form} photoField={form.photos("photos")} submitTitle="Submit" />;
   }
   return (
     <Screen>

@@ -1,62 +1,60 @@
 // Corrects a defect's room, item, note and photos: for its owner while it is pending or lodged,
 // and for staff at any time.
 
-import { useMutation } from "@tanstack/react-query";
 import { mayAct } from "handover-rules/statusFlow";
 import { placeOf } from "handover-rules/unitRefs";
 import { useUser } from "../../context/SessionContext";
 import useDefect from "../../hooks/useDefect";
-import useDraft from "../../hooks/useDraft";
+import useForm from "../../hooks/useForm";
 import useOutbox from "../../hooks/useOutbox";
-import { correctionOf, formOf } from "./corrections";
-import { EmptyState, Loading, Notice, QueryState, Row, Button, Text, useToast } from "../shared";
-import DefectForm from "./DefectForm";
+import caseDraft from "../caseParts/caseDraft";
+import DraftCard from "../outbox/DraftCard";
+import { Button, EmptyState, Notice, QueryState, Row, Screen, Text, useToast } from "../shared";
+import { correctedPhotos, correctionOf, formOf, photoChanges } from "./corrections";
+import DefectForm, { defectProblems } from "./DefectForm";
 
-const NO_EDITS = {};
+const draftOf = (defect) => caseDraft("correct", defect, "Correction", "Correct");
 
 function Correction({ defect, navigation }) {
   const { move } = useOutbox();
   const toast = useToast();
-  // The draft holds only the edits, so that the rest follows the defect.
-  const draftName = `correct:${defect.id}`;
-  const { draft: edits, setDraft, clearDraft, ready } = useDraft(draftName, NO_EDITS);
-  const form = { ...formOf(defect), ...edits };
-
-  const submission = useMutation({
-    async mutationFn() {
-      const { request, shown } = correctionOf(defect, form);
+  const form = useForm({
+    draft: draftOf(defect),
+    initial: formOf(defect),
+    check: (values) => defectProblems({ ...values, photos: correctedPhotos(defect, values) }),
+    async save(values) {
+      const { request, shown } = correctionOf(defect, values);
       // Saving a refused lodge offers it to the server again, even unchanged.
       if (Object.keys(request).length === 0 && !defect.unsent) return;
       const sent = await move(defect, "correct", request, { shown, wait: !defect.unsent });
       toast(sent ? "Correction saved" : "Correction saved on this device");
     },
-    onSuccess() {
-      clearDraft();
-      if (navigation.isFocused()) navigation.goBack();
-    },
+    onSaved: () => navigation.isFocused() && navigation.goBack(),
   });
 
-  if (!ready) return <Loading />;
+  const photoField = {
+    ...form.photos("photos"),
+    photos: correctedPhotos(defect, form.values),
+    onChange: (update) =>
+      form.edit((latest) => photoChanges(defect, update(correctedPhotos(defect, latest)))),
+  };
+
   return (
-    <DefectForm
-      form={form}
-      onChange={(changes) => setDraft((current) => ({ ...current, ...changes }))}
-      pickerId={draftName}
-      submitTitle="Save correction"
-      submission={submission}
-    >
+    <DefectForm form={form} photoField={photoField} submitTitle="Save correction">
       <Row between wrap>
         <Text variant="heading">
           {defect.caseNumber ? `Case ${defect.caseNumber} · ` : ""}
           {placeOf(defect)}
         </Text>
-        <Button
-          compact
-          variant="text"
-          title="Undo edits"
-          disabled={Object.keys(edits).length === 0}
-          onPress={clearDraft}
-        />
+        {!form.restored && (
+          <Button
+            compact
+            variant="text"
+            title="Undo edits"
+            disabled={!form.edited}
+            onPress={form.startAgain}
+          />
+        )}
       </Row>
       {defect.unsent && defect.refused ? <Notice tone="danger">{defect.refused}</Notice> : null}
     </DefectForm>
@@ -69,11 +67,14 @@ export default function CorrectScreen({ route, navigation }) {
   if (!defect) return <QueryState query={query}>{() => null}</QueryState>;
   if (!mayAct("correct", role, defect)) {
     return (
-      <EmptyState
-        icon="lock"
-        title="This case can no longer be corrected here"
-        hint="It has moved on since it was lodged. Your managing agent can still correct it."
-      />
+      <Screen>
+        <EmptyState
+          icon="lock"
+          title="This case can no longer be corrected here"
+          hint="It has moved on since it was lodged. Your managing agent can still correct it."
+        />
+        <DraftCard name={draftOf(defect).name} />
+      </Screen>
     );
   }
   return <Correction defect={defect} navigation={navigation} />;

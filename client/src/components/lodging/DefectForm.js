@@ -1,77 +1,57 @@
 // A defect on one page: its fields, its photos, and a button that checks them before it submits.
 
 import { photosProblem } from "handover-rules/inputs";
-import { useState } from "react";
 import usePreparingPhotos from "../photos/usePreparingPhotos";
 import { locationNoteProblem } from "../../utils/catalogueChoices";
 import { placeProblems } from "./commonPlace";
 import PhotoPicker from "../photos/PhotoPicker";
-import { Button, Card, ErrorNotice, Notice, Screen, Text } from "../shared";
+import { Button, Card, DraftNotice, ErrorNotice, Notice, Screen, Text } from "../shared";
 import CommonFields from "./CommonFields";
 import ItemFields from "./ItemFields";
 import NoteFields from "./NoteFields";
 import PrivacyLine from "./PrivacyLine";
 
-const problemsOf = (form) => ({
+export const defectProblems = (form) => ({
   ...(form.isCommon ? placeProblems(form) : { item: form.item ? null : "Choose an item." }),
   locationNote: locationNoteProblem(form),
   photos: photosProblem(form.photos.length, "before"),
 });
 
-/** `submission` is the mutation to run. `children` go above the fields. */
-export default function DefectForm({
-  form,
-  onChange,
-  pickerId,
-  submitTitle,
-  submission,
-  children,
-}) {
-  const [tried, setTried] = useState(false);
+/** `form` comes from `useForm`, and `photoField` goes to the picker. `children` go above the fields. */
+export default function DefectForm({ form, photoField, submitTitle, children }) {
+  const { values, errors, edit } = form;
   const preparing = usePreparingPhotos();
-  const problems = problemsOf(form);
-  const isValid = !Object.values(problems).some(Boolean);
-  const errors = tried ? problems : {};
-
-  function submit() {
-    setTried(true);
-    if (isValid) submission.mutate();
-  }
 
   const footer = (
     <>
-      <ErrorNotice error={submission.error} />
-      {tried && !isValid && (
+      <ErrorNotice error={form.error} />
+      {form.invalid && (
         <Text variant="small" tone="danger" center>
           Check the fields marked in red.
         </Text>
       )}
-      <Button title={submitTitle} loading={submission.isPending || preparing} onPress={submit} />
+      <Button title={submitTitle} loading={form.saving || preparing} onPress={form.submit} />
     </>
   );
 
   return (
     <Screen footer={footer}>
       {children}
+      <DraftNotice form={form} disabled={preparing} />
       <Card>
-        {form.isCommon ? (
-          <CommonFields form={form} errors={errors} onChange={onChange} />
+        {values.isCommon ? (
+          <CommonFields form={values} errors={errors} onChange={edit} />
         ) : (
           <>
-            <ItemFields form={form} error={errors.item} onChange={onChange} />
-            <NoteFields form={form} error={errors.locationNote} onChange={onChange} />
+            <ItemFields form={values} error={errors.item} onChange={edit} />
+            <NoteFields form={values} error={errors.locationNote} onChange={edit} />
           </>
         )}
-        {form.partial ? (
-          // A correction replaces the whole list, and this device knows only the first of them.
+        {values.partial ? (
+          // This device knows only the first of them.
           <Notice icon="image">The photos can be changed once this case has loaded in full.</Notice>
         ) : (
-          <PhotoPicker
-            pickerId={pickerId}
-            photos={form.photos}
-            error={errors.photos}
-            onChange={(photos) => onChange({ photos })}
-          />
+          <PhotoPicker {...photoField} />
         )}
       </Card>
       <PrivacyLine />

@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import useLodgeWizard from "./useLodgeWizard";
 import useUnitDefects from "../../hooks/useUnitDefects";
-import { Button, Loading, Screen, Stack } from "../shared";
+import { Button, Screen, Stack } from "../shared";
 import LodgedCard from "./LodgedCard";
 import WizardStep from "./WizardStep";
 
@@ -24,7 +24,6 @@ export default function LodgeWizard({ unit, start, catalogue }) {
     setLodged(null);
   }
 
-  if (!wizard.ready) return <Loading />;
   if (!lodged) {
     const props = { wizard, unit, catalogue, defects };
     return <WizardStep key={wizard.draft.step} {...props} onSubmitted={showLodged} />;

@@ -4,7 +4,8 @@ import { useMutation } from "@tanstack/react-query";
 import { photosProblem } from "handover-rules/inputs";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { holdsWork, STEPS } from "./useLodgeWizard";
+import { holdsWork } from "../../services/offline/drafts";
+import { STEPS } from "./useLodgeWizard";
 import usePreparingPhotos from "../photos/usePreparingPhotos";
 import { locationNoteProblem } from "../../utils/catalogueChoices";
 import PhotoPicker from "../photos/PhotoPicker";
@@ -15,6 +16,7 @@ import NoteFields from "./NoteFields";
 import PrivacyLine from "./PrivacyLine";
 import ReviewStep from "./ReviewStep";
 import StepDots from "./StepDots";
+import UnfinishedDefect from "./UnfinishedDefect";
 
 const QUESTIONS = {
   room: "Which room?",
@@ -64,6 +66,15 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
     if (!holdsWork(draft) || (await confirm(question))) wizard.restart();
   }
 
+  // These steps show no note or photos, which could then pass unseen into a different defect.
+  if (wizard.resumed && holdsWork(draft) && ["room", "category", "item"].includes(step)) {
+    return (
+      <UnfinishedDefect draft={draft} onContinue={() => goTo(step)} onStartAgain={startAgain}>
+        {confirmDialog}
+      </UnfinishedDefect>
+    );
+  }
+
   const footer = step !== "room" && (
     <>
       <ErrorNotice error={submission.error} />
@@ -90,7 +101,7 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
     <Screen footer={footer}>
       <StepDots count={STEPS.length} index={STEPS.indexOf(step)} />
       {wizard.resumed && step !== "room" && (
-        <Notice action={{ title: "Start again", onPress: startAgain }}>
+        <Notice action={{ title: "Start again", disabled: preparing, onPress: startAgain }}>
           This is the defect that you had not finished.
         </Notice>
       )}
@@ -115,13 +126,7 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
       )}
       {step === "photos" && (
         <Card>
-          <PhotoPicker
-            label="A close-up, and a wider view"
-            pickerId={`lodge:${unit.unitId}`}
-            photos={draft.photos}
-            error={error}
-            onChange={(photos) => change({ photos })}
-          />
+          <PhotoPicker label="A close-up, and a wider view" {...wizard.photoField} error={error} />
         </Card>
       )}
       {step === "review" && (

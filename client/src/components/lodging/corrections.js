@@ -9,10 +9,25 @@ export const formOf = (defect) => ({
   ...defect,
   ...(defect.isCommon && placeFormOf(defect)),
   locationNote: defect.locationNote ?? "",
-  photos: defect.photos.filter(isAsLodged),
+  addedPhotos: [],
+  removedPhotos: [],
 });
 
-const photoList = ({ photos }) => photos.map(photoId).join();
+const lodgedPhotos = (defect) => defect.photos.filter(isAsLodged);
+
+const missingFrom = (photos) => (photo) => !photos.map(photoId).includes(photoId(photo));
+
+/** The defect's photos as they are now, with the user's own additions and removals. */
+export function correctedPhotos(defect, { addedPhotos, removedPhotos }) {
+  const kept = lodgedPhotos(defect).filter((photo) => !removedPhotos.includes(photoId(photo)));
+  return [...kept, ...addedPhotos.filter(missingFrom(kept))];
+}
+
+/** The additions and removals that turn the defect's photos into these. */
+export const photoChanges = (defect, photos) => ({
+  addedPhotos: photos.filter(missingFrom(lodgedPhotos(defect))),
+  removedPhotos: lodgedPhotos(defect).filter(missingFrom(photos)).map(photoId),
+});
 
 /** The move's `request`, and what the row is `shown` with until the server has it. */
 export function correctionOf(defect, form) {
@@ -28,7 +43,9 @@ export function correctionOf(defect, form) {
         Object.entries(wanted).filter(([name, value]) => value !== before[name]),
       ),
       ...(newItem && choiceFields(form)),
-      ...(photoList(form) !== photoList(before) && { photos: form.photos }),
+      ...(form.addedPhotos.length + form.removedPhotos.length > 0 && {
+        photos: correctedPhotos(defect, form),
+      }),
     },
     shown: newItem ? choiceOf(form) : {},
   };

@@ -5,8 +5,11 @@ import { useState } from "react";
 import { choiceFields, choiceOf } from "../../utils/catalogueChoices";
 import useDraft from "../../hooks/useDraft";
 import useOutbox from "../../hooks/useOutbox";
+import { holdsWork } from "../../services/offline/drafts";
 
 export const STEPS = ["room", "category", "item", "note", "photos", "review"];
+
+export const lodgeDraftName = (unitId) => `lodge:${unitId}`;
 
 /** A draft that starts from nothing, from a `room`, or from a defect to be lodged again. */
 function freshDraft({ room, sameAs }) {
@@ -17,15 +20,17 @@ function freshDraft({ room, sameAs }) {
   return { ...blank, ...choiceOf(sameAs), severity: sameAs.severity, locationNote, step: "photos" };
 }
 
-export const holdsWork = ({ photos, locationNote }) => photos.length > 0 || Boolean(locationNote);
-
 /**
  * @param {{unitId, unitRef, developmentId, timezone}} unit
  * @param {{room?: string, sameAs?: object}} start where the user asked to begin
  */
 export default function useLodgeWizard(unit, start) {
   const { lodge } = useOutbox();
-  const { draft: saved, setDraft, clearDraft, ready } = useDraft(`lodge:${unit.unitId}`, null);
+  const { unitId, unitRef } = unit;
+  const name = lodgeDraftName(unitId);
+  const route = { name: "Lodge", params: { unitId } };
+  const about = { title: "New defect", detail: unitRef, route, holdsWork };
+  const { draft: saved, setDraft, clearDraft } = useDraft(name, null, about);
   const [fresh] = useState(() => freshDraft(start));
   const [touched, setTouched] = useState(false);
 
@@ -39,10 +44,13 @@ export default function useLodgeWizard(unit, start) {
     return setDraft((current) => ({ ...next(keeps(current) ? current : fresh), shortcut }));
   }
 
+  // The id names what is submitted: the same words twice are one defect, and other words another.
+  const edit = (changesTo) =>
+    save((current) => ({ ...current, ...changesTo(current), id: randomUUID() }));
+
   /** Gives the new defect's id. */
   async function submit() {
     const { id, locationNote, severity, photos } = draft;
-    const { unitId } = unit;
     await lodge(
       { id, unitId, ...choiceFields(draft), locationNote: locationNote.trim(), severity, photos },
       { ...unit, ...choiceOf(draft) },
@@ -51,12 +59,16 @@ export default function useLodgeWizard(unit, start) {
   }
 
   return {
-    ready,
     draft,
     resumed: !touched && draft === saved,
     goTo: (step) => save((current) => ({ ...current, step })),
-    // The id names what is submitted: the same words twice are one defect, and other words another.
-    change: (changes) => save((current) => ({ ...current, ...changes, id: randomUUID() })),
+    change: (changes) => edit(() => changes),
+    /** Props for a PhotoPicker. */
+    photoField: {
+      pickerId: name,
+      photos: draft.photos,
+      onChange: (update) => edit(({ photos }) => ({ photos: update(photos) })),
+    },
     restart: (from = start) => save(() => freshDraft(from)),
     submit,
     clearDraft,

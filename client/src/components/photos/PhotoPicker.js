@@ -1,5 +1,5 @@
 // A form's photos: square thumbnails with a remove dot, beside tiles for the camera and library.
-// Keep `photos` in a draft and give a stable `pickerId`, and they outlive a restart.
+// Give it `form.photos(field)`. Its `onChange` takes a function from the latest list to the next.
 
 import { LIMITS } from "handover-rules/limits";
 import { useState } from "react";
@@ -14,6 +14,8 @@ import GalleryModal from "./GalleryModal";
 import PhotoButton from "./PhotoButton";
 
 const TILE = 92;
+
+const without = (photo) => (photos) => photos.filter((each) => photoId(each) !== photoId(photo));
 
 function AddTile({ icon, title, onPress }) {
   const width = TILE * Math.max(useFontScale(), 1);
@@ -49,7 +51,7 @@ export function PhotoTiles({ photos, onChange, picking, label, error }) {
             />
             <Touchable
               aria-label={`Remove photo ${index + 1}`}
-              onPress={() => onChange(photos.filter((each) => each !== photo))}
+              onPress={() => onChange(without(photo))}
               style={styles.remove}
             >
               <View style={styles.dot}>
@@ -86,7 +88,7 @@ export function PhotoTiles({ photos, onChange, picking, label, error }) {
 }
 
 export default function PhotoPicker({ label = "Photos", pickerId = label, ...field }) {
-  const picking = usePhotoPicking(pickerId, field.photos, field.onChange);
+  const picking = usePhotoPicking({ ...field, pickerId });
   return <PhotoTiles {...field} label={label} picking={picking} />;
 }
 

@@ -1,9 +1,10 @@
 // Adds photos to a form's list from the camera or the library, up to the limit.
+// Those being prepared still reach the form's draft when its screen is closed or opened again.
 
 import { NavigationRouteContext } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
+import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { LIMITS } from "handover-rules/limits";
-import { use, useEffect, useEffectEvent, useRef, useState } from "react";
+import { use, useEffect, useEffectEvent, useState } from "react";
 import { useAccountData } from "../../context/AccountDataContext";
 import {
   fromCamera,
@@ -16,42 +17,39 @@ import { PREPARING_PHOTOS } from "./usePreparingPhotos";
 const MOST = LIMITS.photosPerPhase;
 const DID_NOT_OPEN = "That did not give a photo. Try again.";
 
-export default function usePhotoPicking(pickerId, photos, onChange) {
+export default function usePhotoPicking({ pickerId, photos, onChange }) {
   const { accountId } = useAccountData();
   const route = use(NavigationRouteContext);
-  const [preparing, setPreparing] = useState(0);
   const [problem, setProblem] = useState(null);
   const [cameraDenied, setCameraDenied] = useState(false);
-  // Compressing takes a while, and the form may change meanwhile.
-  const form = useRef({ photos, onChange });
-  useEffect(() => {
-    form.current = { photos, onChange };
+  const mutationKey = [...PREPARING_PHOTOS, pickerId];
+  const preparing = useIsMutating({ mutationKey });
+  const room = MOST - photos.length - preparing;
+
+  const { mutateAsync: prepare } = useMutation({
+    mutationKey,
+    async mutationFn({ picture, after }) {
+      await after;
+      const photo = await keepPicture(picture);
+      onChange((latest) => [...latest, photo].slice(0, MOST));
+    },
   });
 
-  async function keepAll(pictures) {
-    const fitting = pictures.slice(0, MOST - form.current.photos.length);
-    if (fitting.length < pictures.length) {
+  // One at a time, which keeps their order and holds one picture in memory.
+  function add(pictures) {
+    if (pictures.length > room) {
       setProblem(`There is room for ${MOST} photos, so the rest were left out.`);
     }
-    setPreparing((count) => count + fitting.length);
-    for (const picture of fitting) {
-      try {
-        const photo = await keepPicture(picture);
-        form.current = { ...form.current, photos: [...form.current.photos, photo] };
-        form.current.onChange(form.current.photos);
-      } catch (error) {
-        setProblem(error.message);
-      }
-      setPreparing((count) => count - 1);
+    let after;
+    for (const picture of pictures.slice(0, room)) {
+      after = prepare({ picture, after }).catch((error) => setProblem(error.message));
     }
   }
-
-  const { mutate: add } = useMutation({ mutationKey: PREPARING_PHOTOS, mutationFn: keepAll });
 
   async function pick(source) {
     setProblem(null);
     try {
-      const pictures = await source({ accountId, pickerId, route }, MOST - photos.length);
+      const pictures = await source({ accountId, pickerId, route }, room);
       setCameraDenied(pictures === null);
       if (pictures?.length > 0) add(pictures);
     } catch {
@@ -67,7 +65,7 @@ export default function usePhotoPicking(pickerId, photos, onChange) {
   return {
     takePhoto: () => pick(fromCamera),
     choosePhotos: () => pick(fromLibrary),
-    isFull: photos.length + preparing >= MOST,
+    isFull: room <= 0,
     preparing,
     problem,
     cameraDenied,

@@ -1,4 +1,4 @@
-// The fields of each staff action. Every part takes `{ form, errors, onChange, site, defect }`,
+// The fields of each staff action. Every part takes `{ form, site, defect }`,
 // where `defect` is absent when the action is on many cases.
 
 import { addDays, formatDay } from "handover-rules/dates";
@@ -15,27 +15,18 @@ import ContractorField from "./ContractorField";
 const QUICK_TARGET_DAYS = [7, 14, 30];
 const SEVERITIES = optionsOf({ ...SEVERITY_LABELS, [NO_SEVERITY]: "No severity" });
 
-/** A Select's, DateField's or TimeField's props for one of the form's values. */
-const choice = ({ form, errors, onChange }, name) => ({
-  value: form[name],
-  error: errors[name],
-  onChange: (value) => onChange({ [name]: value }),
-});
-
 function DayField({ site: { developmentId, timezone }, ...field }) {
   const today = useToday(timezone);
   return <DateField developmentId={developmentId} timezone={timezone} minDay={today} {...field} />;
 }
 
-function NoteField({ label = "Note (optional)", action, form, errors, onChange, defect }) {
+function NoteField({ label = "Note (optional)", action, form, defect }) {
   return (
     <TextField
       multiline
       label={label}
       hint={readersOfNote(action, defect)}
-      value={form.note ?? ""}
-      error={errors.note}
-      onChangeText={(note) => onChange({ note })}
+      {...form.text("note")}
     />
   );
 }
@@ -50,14 +41,18 @@ function OptionalTarget(props) {
       placeholder={defect ? `Keep ${formatDay(defect.targetDate)}` : "Keep each case's target"}
       allowHolidays
       clearable
-      {...choice(props, "targetDate")}
+      {...props.form.choice("targetDate")}
     />
   );
 }
 
 const AssignFields = (props) => (
   <>
-    <ContractorField site={props.site} defect={props.defect} {...choice(props, "contractorId")} />
+    <ContractorField
+      site={props.site}
+      defect={props.defect}
+      {...props.form.choice("contractorId")}
+    />
     <OptionalTarget {...props} />
   </>
 );
@@ -65,7 +60,7 @@ const AssignFields = (props) => (
 function TargetFields(props) {
   const { site, defect } = props;
   const today = useToday(site.timezone);
-  const target = choice(props, "targetDate");
+  const target = props.form.choice("targetDate");
   const quick = QUICK_TARGET_DAYS.map((days) => ({
     value: addDays(today, days),
     label: `In ${days} days`,
@@ -94,29 +89,24 @@ function TargetFields(props) {
 }
 
 function VisitFields(props) {
-  const { form, onChange, site, defect, jobsInUnit } = props;
+  const { form, site, defect, jobsInUnit } = props;
   return (
     <>
-      {!form.noVisit && (
+      {!form.values.noVisit && (
         <>
-          <DayField site={site} label="Day" {...choice(props, "day")} />
-          <TimeField label="Time" {...choice(props, "time")} />
+          <DayField site={site} label="Day" {...props.form.choice("day")} />
+          <TimeField label="Time" {...props.form.choice("time")} />
         </>
       )}
       <Stack gap="xs">
         {jobsInUnit > 1 && (
           <Checkbox
             label={`For all ${countOf(jobsInUnit, "job")} that ${defect.contractorName} has in ${defect.unitRef}`}
-            checked={form.wholeUnit}
-            onChange={(wholeUnit) => onChange({ wholeUnit })}
+            {...form.tick("wholeUnit")}
           />
         )}
-        {!defect || defect.visitAt || form.noVisit ? (
-          <Checkbox
-            label="Cancel the visit instead"
-            checked={form.noVisit}
-            onChange={(noVisit) => onChange({ noVisit })}
-          />
+        {!defect || defect.visitAt || form.values.noVisit ? (
+          <Checkbox label="Cancel the visit instead" {...form.tick("noVisit")} />
         ) : null}
       </Stack>
       <Text variant="small" tone="muted">
@@ -156,13 +146,13 @@ function CorrectFields(props) {
         label="Room and item"
         clearLabel="Leave as they are"
         options={items}
-        {...choice(props, "catalogueItemId")}
+        {...props.form.choice("catalogueItemId")}
       />
       <Select
         label="Severity"
         clearLabel="Leave as it is"
         options={SEVERITIES}
-        {...choice(props, "severity")}
+        {...props.form.choice("severity")}
       />
       <Text variant="small" tone="muted">
         Targets stay as they are. Common property has no item or severity to correct.
@@ -172,7 +162,7 @@ function CorrectFields(props) {
 }
 
 function CloseFields(props) {
-  const { form, onChange } = props;
+  const { form } = props;
   return (
     <>
       <Field label="Why (optional)">
@@ -180,8 +170,10 @@ function CloseFields(props) {
           wrap
           label="Why"
           options={optionsOf(CLOSE_REASON_LABELS)}
-          value={form.reason}
-          onChange={(reason) => onChange({ reason: reason === form.reason ? null : reason })}
+          value={form.values.reason}
+          onChange={(reason) =>
+            form.edit({ reason: reason === form.values.reason ? null : reason })
+          }
         />
       </Field>
       <NoteField {...props} label="Note" />

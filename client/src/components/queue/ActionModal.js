@@ -1,55 +1,76 @@
 // The dialog of one staff action, on one case or on many.
 
+import { dayOf, timeOf } from "handover-rules/dates";
 import { placeOf } from "handover-rules/unitRefs";
 import { countOf } from "handover-rules/wording";
-import useActionForm from "./useActionForm";
-import { appliesTo, STAFF_ACTIONS } from "./staffActions";
+import useForm from "../../hooks/useForm";
+import useToday from "../../hooks/useToday";
 import { titleLinesOf, titleOf } from "../caseParts/jobWords";
-import { Button, Dialog, ErrorNotice, Loading, Notice, Text } from "../shared";
+import { FormDialog, Loading, Notice, Text } from "../shared";
+import actionDraft from "./actionDraft";
 import ActionFields from "./ActionFields";
+import { appliesTo, sameVisitFilters, STAFF_ACTIONS, USUAL } from "./staffActions";
+import { useContractorOptions, useUsualContractors } from "./useContractors";
+import useJobsInUnit from "./useJobsInUnit";
 
+function suggestions(defect, usual, timezone) {
+  if (!defect) return { contractorId: usual?.size ? USUAL : null };
+  const { category, contractorId, visitAt } = defect;
+  return {
+    contractorId: contractorId ? null : usual?.get(category),
+    ...(visitAt && { day: dayOf(visitAt, timezone), time: timeOf(visitAt, timezone) }),
+    wholeUnit: true,
+  };
+}
+
+/**
+ * @param {object} props.cases `{ defect }`, `{ rows, count }` or `{ filters, except, count }`
+ * @param {function} props.send takes the cases, the request's fields and what to show meanwhile
+ */
 export default function ActionModal({ action, cases, site, send, onSent, onDismiss }) {
+  const { developmentId, timezone } = site;
   const { defect, rows = [], count } = cases;
-  const { heading } = STAFF_ACTIONS[action];
-  const { ready, sending, failure, fields, submit } = useActionForm({
-    action,
-    cases,
-    site,
-    send,
-    onSent,
+  const { heading, problems, request } = STAFF_ACTIONS[action];
+  const clock = { timezone, today: useToday(timezone) };
+  const contractors = useContractorOptions(developmentId).data;
+  const usual = useUsualContractors(developmentId).data;
+  const { jobsInUnit, counting } = useJobsInUnit(action, defect);
+
+  const form = useForm({
+    draft: actionDraft(action, cases, developmentId),
+    initial: { note: "", ...suggestions(defect, usual, timezone) },
+    check: (values) => problems(values, clock),
+    save(values) {
+      const fields = request(values, clock);
+      const contractorName = contractors?.find(({ value }) => value === fields.contractorId)?.label;
+      const wholeUnit = jobsInUnit > 1 && values.wholeUnit;
+      const subject = wholeUnit ? { filters: sameVisitFilters(defect) } : cases;
+      return send(subject, fields, contractorName && { contractorName });
+    },
+    onSaved: onSent,
   });
+
   const unfit = rows.filter((row) => !appliesTo(action, row)).length;
-  const subject = defect ? `case ${defect.caseNumber}` : countOf(count, "case");
-  const cancelsVisit = action === "setVisit" && fields.form.noVisit;
+  const title = heading(defect ? `case ${defect.caseNumber}` : countOf(count, "case"));
+  const cancelsVisit = action === "setVisit" && form.values.noVisit;
 
   return (
-    <Dialog
-      visible
-      title={heading(subject)}
-      onDismiss={sending ? () => {} : onDismiss}
-      actions={
-        <Button
-          title={cancelsVisit ? "Cancel visit" : heading(subject)}
-          disabled={!ready}
-          loading={sending}
-          onPress={submit}
-        />
-      }
+    <FormDialog
+      form={form}
+      title={title}
+      action={cancelsVisit ? "Cancel visit" : title}
+      busy={counting}
+      onDismiss={form.saving ? () => {} : onDismiss}
     >
       {defect && (
         <Text variant="small" tone="muted" preview={titleLinesOf(defect)}>
           {`${placeOf(defect)} · ${titleOf(defect)}`}
         </Text>
       )}
-      <ErrorNotice error={failure} />
       {unfit > 0 && (
         <Notice tone="warning">{`This does not apply to ${countOf(unfit, "selected case")}, which will not move.`}</Notice>
       )}
-      {ready ? (
-        <ActionFields action={action} site={site} defect={defect} {...fields} />
-      ) : (
-        <Loading />
-      )}
-    </Dialog>
+      {counting ? <Loading /> : <ActionFields {...{ action, form, site, defect, jobsInUnit }} />}
+    </FormDialog>
   );
 }

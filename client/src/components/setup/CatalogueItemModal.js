@@ -2,12 +2,11 @@
 
 import { repairDaysProblem } from "handover-rules/setupInputs";
 import { countOf } from "handover-rules/wording";
+import useForm from "../../hooks/useForm";
 import useCatalogue from "../../hooks/useCatalogue";
 import { useSaveCatalogueItem } from "./useSetup";
-import useSetupForm from "./useSetupForm";
 import { categoriesOf } from "../../utils/catalogueChoices";
-import { Button, ErrorNotice, FilterPills, Stack, TextField, useToast } from "../shared";
-import FormModal from "./FormModal";
+import { Button, FilterPills, FormDialog, Stack, TextField, useToast } from "../shared";
 import { missing, NAME_FIELD, NUMBER_FIELD } from "./setupWords";
 
 const WORDED = ["room", "category", "item"];
@@ -32,7 +31,13 @@ export default function CatalogueItemModal({ site, item = {}, onDismiss }) {
   const asListed = (field, values) =>
     others.find((other) => sameWords(other[field], values[field]))?.[field] ?? values[field];
 
-  const form = useSetupForm(`catalogueItem:${developmentId}:${item.id ?? item.room ?? ""}`, {
+  const saveItem = useSaveCatalogueItem().mutateAsync;
+  const form = useForm({
+    draft: {
+      name: `catalogueItem:${developmentId}:${item.id ?? item.room ?? ""}`,
+      title: "Catalogue item",
+      detail: item.room,
+    },
     initial: {
       room: item.room ?? "",
       category: item.category ?? "",
@@ -47,15 +52,15 @@ export default function CatalogueItemModal({ site, item = {}, onDismiss }) {
         : missing(values.item, "Say what is wrong, such as Hollow tile."),
       repairDays: values.repairDays && repairDaysProblem(values.repairDays),
     }),
-    change: useSaveCatalogueItem(),
-    toRequest: (values) => ({
-      id: item.id,
-      developmentId,
-      room: asListed("room", values),
-      category: asListed("category", values),
-      item: values.item,
-      repairDays: values.repairDays ? Number(values.repairDays) : null,
-    }),
+    save: (values) =>
+      saveItem({
+        id: item.id,
+        developmentId,
+        room: asListed("room", values),
+        category: asListed("category", values),
+        item: values.item,
+        repairDays: values.repairDays ? Number(values.repairDays) : null,
+      }),
     onSaved: () => finish("Item saved"),
   });
 
@@ -68,7 +73,7 @@ export default function CatalogueItemModal({ site, item = {}, onDismiss }) {
     archiving.mutate({ id: item.id, archived: true }, { onSuccess: () => finish("Item archived") });
 
   return (
-    <FormModal
+    <FormDialog
       form={form}
       title={titleOf(item)}
       extra={
@@ -81,6 +86,7 @@ export default function CatalogueItemModal({ site, item = {}, onDismiss }) {
           />
         )
       }
+      extraError={archiving.error}
       onDismiss={onDismiss}
     >
       {!item.room && <TextField label="Room" {...NAME_FIELD} {...form.text("room")} />}
@@ -100,7 +106,6 @@ export default function CatalogueItemModal({ site, item = {}, onDismiss }) {
         {...NUMBER_FIELD}
         {...form.text("repairDays")}
       />
-      <ErrorNotice error={archiving.error} />
-    </FormModal>
+    </FormDialog>
   );
 }

@@ -1,8 +1,8 @@
 // A development's name and rules.
 
 import { cutoffHoursProblem, repairDaysProblem } from "handover-rules/setupInputs";
+import useForm from "../../hooks/useForm";
 import { useChangeDevelopment } from "./useSetup";
-import useSetupForm from "./useSetupForm";
 import { TextField, useToast } from "../shared";
 import FormScreen from "./FormScreen";
 import inDevelopment from "./inDevelopment";
@@ -11,7 +11,13 @@ import { missing, NAME_FIELD, NUMBER_FIELD } from "./setupWords";
 
 function DevelopmentScreen({ site, navigation }) {
   const toast = useToast();
-  const form = useSetupForm(`development:${site.developmentId}`, {
+  const change = useChangeDevelopment(site.developmentId).mutateAsync;
+  const form = useForm({
+    draft: {
+      name: `development:${site.developmentId}`,
+      title: "Settings",
+      detail: site.developmentName,
+    },
     initial: {
       name: site.developmentName,
       defaultRepairDays: String(site.defaultRepairDays),
@@ -23,12 +29,12 @@ function DevelopmentScreen({ site, navigation }) {
       defaultRepairDays: repairDaysProblem(values.defaultRepairDays),
       rescheduleCutoffHours: cutoffHoursProblem(values.rescheduleCutoffHours),
     }),
-    change: useChangeDevelopment(site.developmentId),
-    toRequest: (values) => ({
-      ...values,
-      defaultRepairDays: Number(values.defaultRepairDays),
-      rescheduleCutoffHours: Number(values.rescheduleCutoffHours),
-    }),
+    save: (values) =>
+      change({
+        ...values,
+        defaultRepairDays: Number(values.defaultRepairDays),
+        rescheduleCutoffHours: Number(values.rescheduleCutoffHours),
+      }),
     onSaved() {
       toast("Settings saved");
       navigation.goBack();

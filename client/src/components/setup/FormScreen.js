@@ -1,10 +1,8 @@
 // The frame of a set-up form: its fields on a card, over a save button that stays in reach.
 
-import { Button, Card, ErrorNotice, Loading, Screen, Stack } from "../shared";
-import ResumedNotice from "./ResumedNotice";
+import { Button, Card, DraftNotice, ErrorNotice, Screen, Stack } from "../shared";
 
 export default function FormScreen({ form, action, intro, children }) {
-  if (!form.ready) return <Loading />;
   return (
     <Screen
       footer={
@@ -15,10 +13,10 @@ export default function FormScreen({ form, action, intro, children }) {
       }
     >
       {intro}
+      <DraftNotice form={form} />
       <Card>
         <Stack gap="lg">{children}</Stack>
       </Card>
-      <ResumedNotice form={form} />
     </Screen>
   );
 }

@@ -2,9 +2,9 @@
 
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
+import useForm from "../../hooks/useForm";
 import { useMembership } from "../../context/SessionContext";
 import { useCreateDevelopment } from "./useSetup";
-import useSetupForm from "./useSetupForm";
 import { getSession } from "../../services/session/sessionStore";
 import { TextField } from "../shared";
 import FormScreen from "./FormScreen";
@@ -13,10 +13,11 @@ import { missing, NAME_FIELD } from "./setupWords";
 export default function NewDevelopmentForm({ intro, onCreated }) {
   const { select } = useMembership();
   const [id] = useState(randomUUID);
-  const form = useSetupForm("newDevelopment", {
+  const form = useForm({
+    draft: { name: "newDevelopment", title: "New development" },
     initial: { id, name: "" },
     check: ({ name }) => ({ name: missing(name, "Enter the development's name.") }),
-    change: useCreateDevelopment(),
+    save: useCreateDevelopment().mutateAsync,
     onSaved() {
       select(getSession().user.memberships.find(({ developmentId }) => developmentId === id)?.id);
       onCreated?.();

@@ -7,7 +7,7 @@ import useDraft from "../../hooks/useDraft";
 import { useImportInvites } from "./useSetup";
 import useUnits from "../../hooks/useUnits";
 import { joinDetails } from "../../utils/words";
-import { EmptyState, FilterPills, Loading, QueryState, Screen, Text, useToast } from "../shared";
+import { EmptyState, FilterPills, QueryState, Screen, Text, useToast } from "../shared";
 import inDevelopment from "./inDevelopment";
 import OneInviteForm from "./OneInviteForm";
 import PastedListForm from "./PastedListForm";
@@ -46,11 +46,10 @@ function NewInviteScreen({ site, navigation, route: { params = {} } }) {
   const { developmentId, developmentName } = site;
   const toast = useToast();
   // The screen comes back as it was left, so that what was typed is in view again.
-  const {
-    draft: last,
-    setDraft: setLast,
-    ready,
-  } = useDraft("inviteChoices", { role: "owner", way: "one" });
+  const { draft: last, setDraft: setLast } = useDraft("inviteChoices", {
+    role: "owner",
+    way: "one",
+  });
   const role = LISTS[params.role] ? params.role : last.role;
   const way = params.way ?? (params.unitId ? "one" : last.way);
   const unitsQuery = useUnits(developmentId);
@@ -59,7 +58,6 @@ function NewInviteScreen({ site, navigation, route: { params = {} } }) {
   const importing = useImportInvites(developmentId, role);
 
   function choose(choice) {
-    importing.reset();
     setLast({ role, way, ...choice });
     navigation.setParams(choice);
   }
@@ -84,7 +82,6 @@ function NewInviteScreen({ site, navigation, route: { params = {} } }) {
     </>
   );
 
-  if (!ready) return <Loading />;
   if (role === "owner" && !units?.length) {
     const action = { title: "Add units", onPress: () => navigation.navigate("AddUnits") };
     return (

@@ -2,8 +2,8 @@
 
 import { emailProblem } from "handover-rules/inputs";
 import { useState } from "react";
+import useForm from "../../hooks/useForm";
 import { useCreateInvite } from "./useSetup";
-import useSetupForm from "./useSetupForm";
 import { Select, TextField } from "../shared";
 import FormScreen from "./FormScreen";
 import InviteModal from "./InviteModal";
@@ -19,21 +19,23 @@ export default function OneInviteForm({
   const [made, setMade] = useState(null);
   const isOwner = role === "owner";
   const isContractor = role === "contractor";
-  const form = useSetupForm(`oneInvite:${developmentId}:${unitId ?? ""}`, {
+  const invite = useCreateInvite().mutateAsync;
+  const form = useForm({
+    draft: { name: `oneInvite:${developmentId}:${unitId ?? ""}`, title: "Invite" },
     initial: { unitId, name: "", email: "", companyName: "" },
     check: (values) => ({
       unitId: isOwner && !values.unitId ? "Choose the owner's unit." : null,
       email: emailProblem(values.email.trim()),
     }),
-    change: useCreateInvite(),
-    toRequest: (values) => ({
-      developmentId,
-      role,
-      email: values.email,
-      name: values.name.trim() || null,
-      unitId: isOwner ? values.unitId : null,
-      companyName: (isContractor && values.companyName.trim()) || null,
-    }),
+    save: (values) =>
+      invite({
+        developmentId,
+        role,
+        email: values.email,
+        name: values.name.trim() || null,
+        unitId: isOwner ? values.unitId : null,
+        companyName: (isContractor && values.companyName.trim()) || null,
+      }),
     onSaved: setMade,
   });
 

@@ -2,8 +2,8 @@
 
 import { unitPartProblems } from "handover-rules/unitRefs";
 import { useState } from "react";
+import useForm from "../../hooks/useForm";
 import { useAddUnit } from "./useSetup";
-import useSetupForm from "./useSetupForm";
 import { TextField, useToast } from "../shared";
 import FormScreen from "./FormScreen";
 import { NUMBER_FIELD } from "./setupWords";
@@ -11,11 +11,12 @@ import { NUMBER_FIELD } from "./setupWords";
 export default function OneUnitForm({ developmentId, intro }) {
   const toast = useToast();
   const [floor, setFloor] = useState({ block: "", level: "" });
-  const form = useSetupForm(`oneUnit:${developmentId}`, {
+  const add = useAddUnit().mutateAsync;
+  const form = useForm({
+    draft: { name: `oneUnit:${developmentId}`, title: "New unit" },
     initial: { ...floor, unitNo: "" },
     check: unitPartProblems,
-    change: useAddUnit(),
-    toRequest: (parts) => ({ ...parts, developmentId, level: Number(parts.level) }),
+    save: (parts) => add({ ...parts, developmentId, level: Number(parts.level) }),
     onSaved({ ref }, { block, level }) {
       toast(`${ref} added`);
       setFloor({ block, level });

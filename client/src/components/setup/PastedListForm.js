@@ -3,13 +3,13 @@
 import { countOf } from "handover-rules/wording";
 import { useDeferredValue, useMemo } from "react";
 import { StyleSheet } from "react-native";
+import useForm from "../../hooks/useForm";
 import useListFile from "./useListFile";
-import useSetupForm from "./useSetupForm";
 import {
   Button,
   Card,
+  DraftNotice,
   ErrorNotice,
-  Loading,
   Notice,
   PagedList,
   Screen,
@@ -32,18 +32,15 @@ export default function PastedListForm({
   change,
   onSaved,
 }) {
-  const form = useSetupForm(draftName, {
+  const form = useForm({
+    draft: { name: draftName, title: field.label },
     initial: { text: "" },
-    change,
-    toRequest: ({ text }) => text,
+    save: ({ text }) => change.mutateAsync(text),
     onSaved,
   });
   const { text } = form.values;
+  const replaceText = (next) => form.edit({ text: next });
   const file = useListFile(replaceText);
-  function replaceText(next) {
-    change.reset();
-    form.edit({ text: next });
-  }
 
   const settledText = useDeferredValue(text);
   const parsed = useMemo(
@@ -55,7 +52,6 @@ export default function PastedListForm({
   const isClean = problems.length === 0;
   const count = isClean ? parsed.records.length : 0;
 
-  if (!form.ready) return <Loading />;
   return (
     <Screen
       scroll={false}
@@ -87,6 +83,7 @@ export default function PastedListForm({
         header={
           <>
             {intro}
+            <DraftNotice form={form} />
             <Card>
               <TextField
                 multiline

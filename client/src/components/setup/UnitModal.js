@@ -2,19 +2,19 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { formatDay } from "handover-rules/dates";
+import useForm from "../../hooks/useForm";
 import { useChangeUnit, useRemoveUnit } from "./useSetup";
-import useSetupForm from "./useSetupForm";
-import { Button, ErrorNotice, useConfirm } from "../shared";
-import FormModal from "./FormModal";
+import { Button, FormDialog, useConfirm } from "../shared";
 import LiabilityField from "./LiabilityField";
 
 export default function UnitModal({ site, unit, onDismiss }) {
   const navigation = useNavigation();
   const [confirm, confirmDialog] = useConfirm();
   const removal = useRemoveUnit();
-  const form = useSetupForm(`unit:${unit.id}`, {
+  const form = useForm({
+    draft: { name: `unit:${unit.id}`, title: "Liability date", detail: unit.ref },
     initial: { liabilityEndsOn: unit.liabilityEndsOn },
-    change: useChangeUnit(unit.id),
+    save: useChangeUnit(unit.id).mutateAsync,
     onSaved: onDismiss,
   });
 
@@ -34,12 +34,13 @@ export default function UnitModal({ site, unit, onDismiss }) {
 
   const siteDate = site.liabilityEndsOn ? formatDay(site.liabilityEndsOn) : "not set";
   return (
-    <FormModal
+    <FormDialog
       form={form}
       title={unit.ref}
       extra={
         <Button variant="text" title="Remove unit" loading={removal.isPending} onPress={remove} />
       }
+      extraError={removal.error}
       onDismiss={onDismiss}
     >
       <Button variant="grey" icon="mail" title="Invite an owner" onPress={inviteOwner} />
@@ -49,8 +50,7 @@ export default function UnitModal({ site, unit, onDismiss }) {
         hint={`The development's date is ${siteDate}.`}
         {...form.choice("liabilityEndsOn")}
       />
-      <ErrorNotice error={removal.error} />
       {confirmDialog}
-    </FormModal>
+    </FormDialog>
   );
 }

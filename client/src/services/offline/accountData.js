@@ -1,4 +1,4 @@
-// What the device holds for the signed-in account: its cached reads and photos, and its outbox.
+// What the device holds for the signed-in account: its cached reads and photos, outbox and drafts.
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryCache, QueryClient } from "@tanstack/react-query";
@@ -6,6 +6,7 @@ import { keepAppFiles } from "../device/appFiles";
 import { withLock } from "../device/tabs";
 import { clearBulkPlans } from "./bulkPlans";
 import { noteFailure, noteServerAnswered } from "./connection";
+import DraftStore from "./DraftStore";
 import Outbox from "./Outbox";
 import { clearPhotoCache, trimPhotoCache } from "./photoCache";
 import { clearSavedReads, savedReadsOf } from "./savedReads";
@@ -44,6 +45,7 @@ async function claimCaches(accountId) {
 export default function accountDataFor(user) {
   const queryClient = newQueryClient();
   const outbox = user && new Outbox(user, queryClient);
+  const drafts = new DraftStore(user?.id);
   let stops = null;
 
   async function open() {
@@ -55,9 +57,9 @@ export default function accountDataFor(user) {
     if (!user) return;
 
     const savedReads = savedReadsOf(queryClient, user.id, isCurrent);
-    await Promise.allSettled([savedReads.restore(), outbox.load()]);
+    await Promise.allSettled([savedReads.restore(), outbox.load(), drafts.load()]);
     if (!isCurrent()) return;
-    mine.push(savedReads.follow(), outbox.start());
+    mine.push(savedReads.follow(), outbox.start(), drafts.start());
     Promise.allSettled([sweepStoredPhotos(), trimPhotoCache(), keepAppFiles()]);
   }
 
@@ -66,5 +68,5 @@ export default function accountDataFor(user) {
     stops = null;
   }
 
-  return { accountId: user?.id, queryClient, outbox, open, close };
+  return { accountId: user?.id, queryClient, outbox, drafts, open, close };
 }

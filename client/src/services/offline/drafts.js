@@ -1,24 +1,48 @@
-// What a user has entered in a form and not yet submitted, kept for one account.
+// A draft is what a user has entered in a form and not yet submitted: `{ value, subject, about }`.
+// This reads and writes its stored form, that of the first release included.
 
-import AsyncStorage from "@react-native-async-storage/async-storage";
+const VERSION = 2;
 
-const VERSION = 1;
+export const wordsIn = (value) => value.note || value.locationNote;
 
-const keyOf = (accountId, name) => `draft:${accountId}:${name}`;
+/** The photos that only this device has. */
+export const photosIn = (value) =>
+  (value.addedPhotos ?? value.photos ?? []).filter((photo) => photo.localName);
 
-/** Gives undefined when there is none. */
-export async function readDraft(accountId, name) {
-  const record = JSON.parse(await AsyncStorage.getItem(keyOf(accountId, name)));
-  return record?.v === VERSION ? record.value : undefined;
+export const holdsWork = (value) => Boolean(wordsIn(value)) || photosIn(value).length > 0;
+
+const opens = (title, name, param) => (id) => ({ title, route: { name, params: { [param]: id } } });
+
+// The first release did not store what a draft is about, so its name has to say.
+const ABOUT_BY_KIND = {
+  lodge: opens("New defect", "Lodge", "unitId"),
+  common: () => ({ title: "Common property feedback" }),
+  correct: opens("Correction", "Correct", "id"),
+  done: opens("Proof of a repair", "Job", "id"),
+  reject: opens("Rejection", "Case", "id"),
+  inspection: opens("Joint inspection", "InspectionRun", "unitId"),
+};
+
+function fromFirstRelease(name, stored) {
+  const [kind, id] = name.split(":");
+  // A correction held the whole list, which cannot tell a removal from another's later addition.
+  const { photos, ...fields } = stored;
+  const value =
+    kind === "correct" && photos ? { ...fields, addedPhotos: photosIn(stored) } : stored;
+  if (kind !== "inspection" && !holdsWork(value)) return { value };
+  return { value, about: ABOUT_BY_KIND[kind]?.(id) ?? { title: "Note" } };
 }
 
-export const writeDraft = (accountId, name, value) =>
-  AsyncStorage.setItem(keyOf(accountId, name), JSON.stringify({ v: VERSION, value }));
+export const textOfDraft = ({ value, subject, about }) =>
+  JSON.stringify({ v: VERSION, value, subject, about });
 
-export const removeDraft = (accountId, name) => AsyncStorage.removeItem(keyOf(accountId, name));
-
-export async function removeAllDrafts(accountId) {
-  const keys = await AsyncStorage.getAllKeys();
-  const drafts = keys.filter((key) => key.startsWith(keyOf(accountId, "")));
-  if (drafts.length > 0) await AsyncStorage.multiRemove(drafts);
+/** Gives undefined for a record that this release cannot read. */
+export function draftOfText(name, text) {
+  try {
+    const { v, ...draft } = JSON.parse(text);
+    if (v === 1) return fromFirstRelease(name, draft.value);
+    return v === VERSION ? draft : undefined;
+  } catch {
+    return undefined;
+  }
 }

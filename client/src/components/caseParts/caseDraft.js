@@ -1,0 +1,18 @@
+// The `draft` of a form about one case or job. It belongs to the round that it was begun in.
+
+import { placeOf } from "handover-rules/unitRefs";
+import { getSession } from "../../services/session/sessionStore";
+import { joinDetails } from "../../utils/words";
+
+const ownScreen = () => (getSession().user?.role === "contractor" ? "Job" : "Case");
+
+export default function caseDraft(kind, defect, title, screen = ownScreen()) {
+  const { id, round, caseNumber, room } = defect;
+  return {
+    name: `${kind}:${id}`,
+    subject: round,
+    title,
+    detail: joinDetails(caseNumber && `Case ${caseNumber}`, placeOf(defect), room),
+    route: { name: screen, params: { id } },
+  };
+}

@@ -1,0 +1,16 @@
+// Says that a form holds what was entered on an earlier visit, and offers a clean one.
+
+import Notice from "../feedback/Notice";
+
+export default function DraftNotice({ form: { restored, startAgain }, disabled }) {
+  if (!restored) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="edit-3"
+      action={{ title: "Start again", disabled, onPress: startAgain }}
+    >
+      This is what you entered earlier. It has not been sent.
+    </Notice>
+  );
+}
