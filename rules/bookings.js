@@ -1,5 +1,6 @@
 // Who may book, move or cancel an appointment. Each check gives a sentence, or null when allowed.
 
+const { daysBetween, formatDay } = require("./dates");
 const { countOf } = require("./wording");
 
 const MS_PER_HOUR = 3_600_000;
@@ -21,6 +22,22 @@ const HANDOVER_LABELS = {
   signedOff: "Signed off",
 };
 
+/** What staff may give as the reason for moving or cancelling a booking. */
+const MOVE_REASON_LABELS = {
+  ownerAsked: "The owner asked",
+  unitNotReady: "The unit is not ready",
+  staffAway: "No staff can attend",
+};
+
+/** Every reason that a unit's history can hold. */
+const CHANGE_REASON_LABELS = {
+  ...MOVE_REASON_LABELS,
+  holiday: "Its day became a holiday",
+  keysCollected: "The keys were collected",
+  keysNotCollected: "The keys had not been collected",
+  undone: "Undoes a mistake",
+};
+
 /** Bookings that count against their slot's capacity and their day's load. */
 const HOLDS_A_PLACE = ["booked", "attended", "noShow"];
 
@@ -31,6 +48,19 @@ const NEXT_STATUSES = {
 };
 
 const mayBecome = (booking, status) => NEXT_STATUSES[booking.status]?.includes(status) ?? false;
+
+const mayUndo = ({ status }) => status === "attended" || status === "noShow";
+
+/** Whether this is the booking at which a unit got its keys. */
+const collectedKeys = ({ kind, status }) => kind === "keyCollection" && status === "attended";
+
+/** A warning that a booking is being settled before its day, or null. */
+function earlyWarning({ date }, today) {
+  const days = daysBetween(today, date);
+  if (days <= 0) return null;
+  const wait = days === 1 ? "tomorrow" : `${days} days from now`;
+  return `This booking is not until ${formatDay(date, "ddd D MMM")}, ${wait}.`;
+}
 
 /** Why a unit at `handoverStatus` cannot have an appointment of this kind. */
 function stageProblem(kind, handoverStatus) {
@@ -53,12 +83,23 @@ function cutoffProblem(startsAt, cutoffHours, now = new Date()) {
   return `Appointments can be rescheduled or cancelled until ${until}. Ask your managing agent to change this one.`;
 }
 
+/** A warning to an owner that they could not change a booking of this slot, or null. */
+const finalWarning = (startsAt, cutoffHours, now = new Date()) =>
+  cutoffProblem(startsAt, cutoffHours, now) &&
+  `This time is less than ${countOf(cutoffHours, "hour")} away, so once it is booked only your managing agent can change it.`;
+
 module.exports = {
   KIND_LABELS,
   BOOKING_STATUS_LABELS,
   HANDOVER_LABELS,
+  MOVE_REASON_LABELS,
+  CHANGE_REASON_LABELS,
   HOLDS_A_PLACE,
   mayBecome,
+  mayUndo,
+  collectedKeys,
+  earlyWarning,
+  finalWarning,
   stageProblem,
   cutoffOf,
   cutoffProblem,

@@ -1,11 +1,28 @@
 // What a joint inspection's marks add up to, and when a mark no longer describes its defect.
 // A mark is `{ defectId, status, round, accepted, note }`, with the status and round that were shown.
 
+const UNREPAIRED = ["lodged", "assigned", "inProgress"];
+
 const OUTCOME_LABELS = { allAccepted: "All accepted", outstanding: "Work outstanding" };
+
+/** Why a signing that arrived late left a defect as it was. */
+const UNAPPLIED_LABELS = {
+  changed: "It had changed, so its mark was not applied",
+  unmarked: "It was not on the list that was signed",
+  missing: "It was signed for, but had not been lodged",
+  superseded: "A later inspection had been signed",
+};
 
 const markLabel = ({ accepted }) => (accepted ? "Accepted" : "Still outstanding");
 
 const markStands = (mark, defect) => mark?.status === defect.status && mark.round === defect.round;
+
+/** Whether a signed mark can still be carried out. Work stays outstanding until it is marked done. */
+const markFits = (mark, defect) =>
+  markStands(mark, defect) ||
+  (!mark.accepted &&
+    mark.round === defect.round &&
+    [mark, defect].every(({ status }) => UNREPAIRED.includes(status)));
 
 /** The defects that have no mark, or whose status or round has changed since they were marked. */
 function defectsToAsk(defects, marks) {
@@ -16,4 +33,13 @@ function defectsToAsk(defects, marks) {
 const outcomeOfMarks = (marks) =>
   marks.every((mark) => mark.accepted) ? "allAccepted" : "outstanding";
 
-module.exports = { OUTCOME_LABELS, markLabel, markStands, defectsToAsk, outcomeOfMarks };
+module.exports = {
+  UNREPAIRED,
+  OUTCOME_LABELS,
+  UNAPPLIED_LABELS,
+  markLabel,
+  markStands,
+  markFits,
+  defectsToAsk,
+  outcomeOfMarks,
+};

@@ -7,8 +7,10 @@ module.exports = (sequelize, DataTypes) =>
     bookingId: DataTypes.UUID,
     conductedBy: DataTypes.UUID,
     signedAt: DataTypes.DATE,
+    receivedAt: DataTypes.DATE,
     signerName: DataTypes.TEXT,
     signatureKey: DataTypes.UUID,
     outcome: DataTypes.TEXT,
     items: DataTypes.JSONB,
+    unapplied: DataTypes.JSONB,
   });

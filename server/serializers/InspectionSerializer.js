@@ -12,10 +12,12 @@ class InspectionSerializer {
       timezone: inspection.timezone,
       bookingId: inspection.bookingId,
       signedAt: inspection.signedAt,
+      receivedAt: inspection.receivedAt ?? inspection.signedAt,
       signerName: inspection.signerName,
       signatureKey,
       signature: { storageKey: signatureKey, ...PhotoSerializer.links(signatureKey, caller) },
       outcome: inspection.outcome,
+      unapplied: inspection.unapplied,
       ...(caller.role === "staff" && { conductedByName: inspection.conductedByName }),
     };
   }

@@ -1,11 +1,11 @@
 // Words each kind of message, for one case and for several.
 
-const { KIND_LABELS } = require("../../rules/bookings");
 const { formatDay, formatInstant } = require("../../rules/dates");
 const { CANT_DO_LABELS } = require("../../rules/defectTerms");
 const { DUE_SOON_DAYS } = require("../../rules/targets");
 const { placeOf } = require("../../rules/unitRefs");
 const { countOf } = require("../../rules/wording");
+const bookingMessage = require("./bookingMessage");
 
 const visitOf = ({ detail, timezone }) =>
   detail.visitAt ? `is set for ${formatInstant(detail.visitAt, timezone)}` : "is cancelled";
@@ -66,10 +66,13 @@ const WORDING = {
     one: (m) => `${m.subject} was reopened by staff.`,
     many: (m) => `${countOf(m.count, "case")} at ${m.scope} were reopened by staff.`,
   },
-  booking: {
-    many: ({ scope, timezone, detail: { kind, status, startsAt } }) =>
-      `${KIND_LABELS[kind]} for ${scope}: staff ${status} ${formatInstant(startsAt, timezone)}.`,
+  unsettled: {
+    one: (m) =>
+      `A joint inspection was sent after ${m.subject} had moved on. It was left as it is, so check it.`,
+    many: (m) =>
+      `A joint inspection was sent after ${countOf(m.count, "case")} at ${m.scope} had moved on. Its record says what was left undone.`,
   },
+  booking: { many: bookingMessage },
   digest: {
     many: ({ scope, detail }) =>
       `Your jobs at ${scope}: ${detail.overdue} overdue, ${detail.dueSoon} due within ${DUE_SOON_DAYS} days.`,

@@ -1,3 +1,4 @@
+const { randomUUID } = require("node:crypto");
 const { SINGAPORE } = require("../../../rules/dates");
 const db = require("../../database");
 const BookingService = require("../../services/bookings/BookingService");
@@ -75,10 +76,52 @@ test("owners are told when staff move or cancel their booking, and not of their 
   const booking = await booked(owner, slot, unit);
   expect(await told()).toEqual([]);
 
-  const { body } = await change(staff, booking, { slotId: later.id });
-  expect(await told()).toEqual([expect.stringMatching(/#05-34: staff booked .*, 2:00 pm/)]);
+  const { body } = await change(staff, booking, { slotId: later.id, reason: "unitNotReady" });
+  expect(await told()).toEqual([
+    expect.stringMatching(
+      /#05-34: staff moved it from .*9:00 am to .*2:00 pm, because the unit is not ready/,
+    ),
+  ]);
   await change(staff, body.booking, { status: "cancelled" });
   expect(await told()).toEqual([expect.stringMatching(/staff cancelled .*, 2:00 pm/)]);
+});
+
+test("a new holiday is told to the owner once, and so is the move that it causes", async () => {
+  const unread = async () => {
+    const { messages } = (await owner.get("/messages")).body;
+    await owner.post("/messages/read", {}).expect(200);
+    return messages.filter(({ readAt }) => !readAt).map(({ text }) => text);
+  };
+  const booking = await booked(owner, slot, unit);
+  const holiday = { developmentId, date: slot.date, name: "Polling Day", requestId: randomUUID() };
+  const added = await Promise.all([1, 2].map(() => staff.post("/holidays", holiday).expect(201)));
+  expect(added[1].body).toEqual(added[0].body);
+  expect(await unread()).toEqual([
+    expect.stringMatching(/9:00 am now falls on a holiday, Polling Day/),
+  ]);
+  const nextDay = await openSlot(site, { date: dayAhead(6) });
+  expect(await unread()).toEqual([]);
+
+  await staff.delete(`/holidays/${added[0].body.holiday.id}`).expect(200);
+  expect(await unread()).toEqual([
+    expect.stringMatching(/stands. That day is no longer a holiday/),
+  ]);
+  await staff.post("/holidays", { ...holiday, requestId: randomUUID() }).expect(201);
+  await change(staff, booking, { slotId: nextDay.id }).expect(200);
+  expect(await unread()).toEqual([
+    expect.stringMatching(/moved it from .* to .*, because of a new holiday, Polling Day/),
+  ]);
+});
+
+test("a booking or a move that is sent again gets the same answer, and takes one place", async () => {
+  const request = { slotId: slot.id, unitId: unit.id, requestId: randomUUID() };
+  const { booking } = (await owner.post("/bookings", request).expect(201)).body;
+  expect((await owner.post("/bookings", request).expect(201)).body).toEqual({ booking });
+
+  const move = { slotId: later.id, requestId: randomUUID() };
+  const replies = await Promise.all([1, 2].map(() => change(owner, booking, move).expect(200)));
+  expect(replies[1].body).toEqual(replies[0].body);
+  expect([await bookedCount(slot), await bookedCount(later)]).toEqual([0, 1]);
 });
 
 test("a slot that has started cannot be booked", async () => {

@@ -1,7 +1,16 @@
 const { randomUUID } = require("node:crypto");
 const db = require("../../database");
-const { book, openSlot } = require("../support/bookings");
-const { defectIn, lodge, lodgement, move, repair, reread, upload } = require("../support/defects");
+const { book, openSlot, startSlotIn } = require("../support/bookings");
+const {
+  defectIn,
+  lodge,
+  lodgement,
+  messagesOf,
+  move,
+  repair,
+  reread,
+  upload,
+} = require("../support/defects");
 const { request, useServer } = require("../support/server");
 const { makeSite } = require("../support/site");
 
@@ -178,4 +187,79 @@ test("signing marks its own booking attended, and leaves a later follow-up alone
   expect((await signed([], { bookingId: booking.id })).bookingId).toBe(booking.id);
   expect((await handover()).bookings).toMatchObject([{ status: "attended" }]);
   expect(await records()).toHaveLength(2);
+});
+
+describe("a signing that arrives later", () => {
+  const hoursAgo = (hours) => ({
+    signedAt: new Date(Date.now() - hours * 3_600_000).toISOString(),
+  });
+  const accepted = (defects) => defects.map((defect) => markOf(defect, true));
+
+  test("keeps its time of signing, which cannot be in the future", async () => {
+    const { signedAt } = hoursAgo(3);
+    const inspection = await signed([], { signedAt });
+    expect(inspection).toMatchObject({ signedAt, unapplied: [] });
+    expect(Date.parse(inspection.receivedAt)).toBeGreaterThan(Date.parse(hoursAgo(1).signedAt));
+    expect((await handover()).unit.handoverStatus).toBe("signedOff");
+
+    const { body } = await sign(await signing([], hoursAgo(-1))).expect(422);
+    expect(body.code).toBe("signedInFuture");
+  });
+
+  test("is kept as signed, applies what still fits, tells staff and does not sign the unit off", async () => {
+    const [same, rejected] = [await defectIn(site, "done"), await defectIn(site, "done")];
+    const body = await signing(accepted([same, rejected]), hoursAgo(1));
+    await move(owner, rejected, "reject", { note: "Not level" }).expect(200);
+    const arrived = await lodge(site);
+    expect((await sign({ ...body, ifUnchanged: true }).expect(409)).body.code).toBe("listChanged");
+
+    expect((await sign(body).expect(201)).body.inspection).toMatchObject({
+      outcome: "allAccepted",
+      items: [same, rejected].map(({ id }) => ({ defectId: id, status: "done", round: 1 })),
+      unapplied: [
+        { defectId: rejected.id, why: "changed" },
+        { defectId: arrived.id, why: "unmarked" },
+      ],
+    });
+    const after = await Promise.all([same, rejected, arrived].map((each) => reread(site, each)));
+    expect(after.map(({ status }) => status)).toEqual(["closed", "assigned", "lodged"]);
+    expect((await handover()).unit.handoverStatus).toBe("inspected");
+    expect(await messagesOf(staff)).toContainEqual(
+      expect.stringMatching(/2 cases .* had moved on/),
+    );
+  });
+
+  test("holds the words that were shown, even of a defect that never arrived", async () => {
+    const defect = await defectIn(site, "done");
+    await move(staff, defect, "correct", { locationNote: "Reworded meanwhile" }).expect(200);
+    const shown = { room: "Kitchen", category: "Floor", item: "Tile", locationNote: "By the sink" };
+    const unsent = { id: randomUUID(), status: "lodged", round: 1 };
+    const marks = accepted([unsent, defect]).map((mark) => ({ ...mark, shown }));
+
+    expect(await signed(marks, hoursAgo(1))).toMatchObject({
+      items: [
+        { ...shown, caseNumber: null },
+        { ...shown, caseNumber: defect.caseNumber },
+      ],
+      unapplied: [{ defectId: unsent.id, why: "missing" }],
+    });
+  });
+
+  test("undoes nothing that a later inspection decided", async () => {
+    const defect = await lodge(site);
+    await signed([markOf(defect, false)]);
+    const late = await signed(accepted([defect]), hoursAgo(48));
+
+    expect(late.unapplied).toMatchObject([{ why: "superseded" }]);
+    expect((await reread(site, defect)).status).toBe("lodged");
+    expect((await records()).map(({ outcome }) => outcome)).toEqual(["outstanding", "allAccepted"]);
+    expect((await handover()).unit.handoverStatus).toBe("inspected");
+  });
+
+  test("does not attend a follow-up that is booked for the day it arrives", async () => {
+    const slot = await openSlot(site, { kind: "jointInspection" });
+    await book(owner, slot, site.unit).expect(201);
+    await startSlotIn(slot.id, 0);
+    expect((await signed([], hoursAgo(48))).bookingId).toBeNull();
+  });
 });

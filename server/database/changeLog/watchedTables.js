@@ -36,6 +36,7 @@ const WATCHED = {
     tell("development", to.staff("r.id"), to.allOwners("r.id"), to.allContractors("r.id")),
   ],
   handover_changes: [tell("booking", unitsPeople)],
+  holiday_notices: [],
   holidays: [tell("holiday", staff, allOwners)],
   inspections: [tell("inspection", unitsPeople)],
   invite_codes: [],

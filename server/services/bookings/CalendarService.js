@@ -8,6 +8,7 @@ const {
   templatesClash,
 } = require("../../../rules/slots");
 const db = require("../../database");
+const once = require("../../database/once");
 const { conflict, invalid, notFound } = require("../../errors");
 const HolidayService = require("../holidays/HolidayService");
 const SlotService = require("./SlotService");
@@ -27,6 +28,14 @@ function checkTemplate(template, others) {
     const when = `${WEEKDAYS[template.weekday - 1]}s at ${template.start}`;
     throw conflict("templateExists", `There is already a slot on ${when}. Edit that one instead.`);
   }
+}
+
+async function createHoliday({ developmentId, date, name }) {
+  const existing = await HolidayService.nameOn(developmentId, date);
+  if (existing) {
+    throw conflict("holidayExists", `${formatDay(date)} is already a holiday: ${existing}.`);
+  }
+  return (await db.models.Holiday.create({ developmentId, date, name })).get();
 }
 
 class CalendarService {
@@ -73,16 +82,12 @@ class CalendarService {
     await SlotService.refreshAfter(template.developmentId, () => template.destroy());
   }
 
-  /** Closes a day's slots in one development. Its bookings are flagged from then on. */
-  static addHoliday(caller, { developmentId, date, name }) {
+  /** Closes a day's slots in one development. Its bookings are flagged, and their owners told. */
+  static addHoliday(caller, { developmentId, date, name, requestId }) {
     caller.siteOf(developmentId);
-    return SlotService.refreshAfter(developmentId, async () => {
-      const existing = await HolidayService.nameOn(developmentId, date);
-      if (existing) {
-        throw conflict("holidayExists", `${formatDay(date)} is already a holiday: ${existing}.`);
-      }
-      return db.models.Holiday.create({ developmentId, date, name });
-    });
+    return once(caller, requestId, `holiday ${developmentId} ${date}`, () =>
+      SlotService.refreshAfter(developmentId, () => createHoliday({ developmentId, date, name })),
+    );
   }
 
   /** Removes a holiday that staff added. A bundled one is out of their scope. */

@@ -1,13 +1,17 @@
 // Signs a joint inspection, and reads the permanent records of those signed.
 
-const { stageProblem } = require("../../../rules/bookings");
-const { defectsToAsk, outcomeOfMarks } = require("../../../rules/inspections");
+const { outcomeOfMarks } = require("../../../rules/inspections");
 const db = require("../../database");
+const once = require("../../database/once");
 const { conflict, invalid } = require("../../errors");
 const DefectChangeService = require("../defects/DefectChangeService");
 const MediaService = require("../media/MediaService");
+const announce = require("../messages/announce");
 const BookingService = require("./BookingService");
 const HandoverService = require("./HandoverService");
+const { itemsOf, lockDefects, requireUnchanged, unappliedOf } = require("./signedItems");
+
+const CLOCK_SKEW_MS = 30_000;
 
 const select = (where, bind) =>
   db.rows(
@@ -20,66 +24,78 @@ const select = (where, bind) =>
     bind,
   );
 
-/** Locks a unit's defects and pairs each with its mark, if the marks describe them as they are. */
-async function lockItems(unitId, marks) {
-  const defects = await db.rows(
-    `SELECT id, case_number, room, category, item, location_note, status, round
-     FROM defects WHERE unit_id = $unitId ORDER BY id FOR NO KEY UPDATE`,
-    { unitId },
-  );
-  const defectIds = defectsToAsk(defects, marks).map(({ id }) => id);
-  if (defectIds.length > 0) {
-    const message =
-      "Some defects are new or have changed since the list was shown. Mark those again.";
-    throw conflict("listChanged", message, { defectIds });
+function timeOfSigning(given, now) {
+  const signedAt = new Date(given ?? now);
+  if (signedAt - now > CLOCK_SKEW_MS) {
+    const message = "The time of signing is in the future. Check this device's clock.";
+    throw invalid(message, { code: "signedInFuture", now });
   }
-  if (marks.length !== defects.length) throw invalid("Mark each of this unit's defects once.");
+  return signedAt < now ? signedAt : now;
+}
 
-  const byDefect = new Map(marks.map((mark) => [mark.defectId, mark]));
-  return defects
-    .map(({ id, ...wording }) => {
-      const { accepted, note } = byDefect.get(id);
-      return { defectId: id, ...wording, accepted, note: (!accepted && note) || null };
-    })
-    .sort((a, b) => a.caseNumber - b.caseNumber);
+/** The sender is told too, since their device may have sent the signing from their pocket. */
+const tellStaff = ({ id: unitId, developmentId }, unapplied) =>
+  announce(
+    unapplied.map(({ defectId, why }) => ({
+      to: "staff",
+      kind: "unsettled",
+      defect: { id: why === "missing" ? null : defectId, unitId, developmentId },
+    })),
+  );
+
+// The unit's lock makes a lodging wait, so no defect can slip in unnoticed.
+async function record(caller, request) {
+  const { id, unitId, bookingId, signerName, signatureKey, marks } = request;
+  const unit = await HandoverService.lockUnit(caller, unitId);
+  const receivedAt = new Date();
+  const signedAt = timeOfSigning(request.signedAt, receivedAt);
+  if (await db.models.Inspection.findByPk(id)) {
+    throw conflict("idTaken", "That id belongs to another inspection.");
+  }
+  HandoverService.requireStage(unit, "jointInspection");
+
+  const defects = await lockDefects(unitId);
+  if (request.ifUnchanged ?? !request.signedAt) requireUnchanged(defects, marks);
+  const items = itemsOf(defects, marks);
+  const [later] = await select("i.unit_id = $unitId AND i.signed_at > $signedAt", {
+    unitId,
+    signedAt,
+  });
+  const unapplied = unappliedOf(defects, items, Boolean(later));
+  const fitting = items.filter(
+    (item) => !unapplied.some(({ defectId }) => defectId === item.defectId),
+  );
+  const outcome = outcomeOfMarks(items);
+
+  await MediaService.attach(caller, [signatureKey]);
+  await DefectChangeService.applyInspection(caller, fitting);
+  await db.models.Inspection.create({
+    id,
+    unitId,
+    signedAt,
+    receivedAt,
+    signerName,
+    signatureKey,
+    outcome,
+    items,
+    unapplied,
+    bookingId: await BookingService.attendInspection(caller, unit, { bookingId, signedAt }),
+    conductedBy: caller.id,
+  });
+  const isSettled = outcome === "allAccepted" && unapplied.length === 0;
+  if (!later) await HandoverService.setStatus(caller, unit, isSettled ? "signedOff" : "inspected");
+  await tellStaff(unit, unapplied);
 }
 
 class InspectionService {
   /**
-   * Records the signing and carries out its marks, in one transaction. The unit's lock makes a
-   * lodging wait, so no defect can slip in unmarked. A repeat of `id` changes nothing.
+   * Records a signing and carries out its marks, in one transaction. A repeat of `id` changes
+   * nothing. If the defects have moved on, one with no `signedAt`, or with `ifUnchanged`, is
+   * refused, since the owner is there to sign again. Any other is kept as it was signed.
    */
-  static sign(caller, { id, unitId, bookingId, signerName, signatureKey, marks }) {
-    return db.transaction(async () => {
-      const unit = await HandoverService.lockUnit(caller, unitId);
-      const [earlier] = await select("i.id = $id", { id });
-      if (earlier?.unitId === unitId) return earlier;
-      if (earlier) throw conflict("idTaken", "That id belongs to another inspection.");
-      const problem = stageProblem("jointInspection", unit.handoverStatus);
-      if (problem) throw conflict("wrongStage", problem);
-
-      const items = await lockItems(unitId, marks);
-      const outcome = outcomeOfMarks(items);
-      await MediaService.attach(caller, [signatureKey]);
-      await DefectChangeService.applyInspection(caller, items);
-      await db.models.Inspection.create({
-        id,
-        unitId,
-        bookingId: await BookingService.attendInspection(caller, unit, bookingId),
-        conductedBy: caller.id,
-        signedAt: new Date(),
-        signerName,
-        signatureKey,
-        outcome,
-        items,
-      });
-      await HandoverService.setStatus(
-        caller,
-        unit,
-        outcome === "allAccepted" ? "signedOff" : "inspected",
-      );
-      return InspectionService.find(caller, id);
-    });
+  static async sign(caller, request) {
+    await once(caller, request.id, `inspection ${request.unitId}`, () => record(caller, request));
+    return InspectionService.find(caller, request.id);
   }
 
   /** One record, for the site's staff and the unit's owners. */

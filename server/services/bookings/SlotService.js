@@ -4,6 +4,7 @@ const { expandTemplates } = require("../../../rules/slots");
 const db = require("../../database");
 const { conflict, notFound } = require("../../errors");
 const HolidayService = require("../holidays/HolidayService");
+const BookingNotices = require("./BookingNotices");
 
 const HOLIDAY_NAME = HolidayService.nameSql("s.development_id", "s.date");
 
@@ -44,6 +45,7 @@ class SlotService {
       );
       const result = await change();
       await writeSlots(developmentId, timezone, now);
+      await BookingNotices.tellOfHolidays(developmentId, now);
       return result;
     });
   }
@@ -80,6 +82,13 @@ class SlotService {
     return slot;
   }
 
+  /** Locks the slots of these bookings, in the order in which every other change locks them. */
+  static lockAll(bookings) {
+    return db.rows("SELECT FROM slots WHERE id = ANY($ids::uuid[]) ORDER BY id FOR NO KEY UPDATE", {
+      ids: bookings.map(({ slotId }) => slotId),
+    });
+  }
+
   /** Takes one place in a slot that this transaction has locked. */
   static async takePlace(slot) {
     if (slot.holidayName) {
@@ -92,6 +101,13 @@ class SlotService {
     await db.rows("UPDATE slots SET booked_count = booked_count + 1 WHERE id = $id", {
       id: slot.id,
     });
+  }
+
+  /** Takes a place again for a booking that should not have lost it, and says whether one was free. */
+  static async retakePlace(id) {
+    const sql = `UPDATE slots SET booked_count = booked_count + 1
+      WHERE id = $id AND booked_count < capacity RETURNING id`;
+    return Boolean(await db.row(sql, { id }));
   }
 
   /** Gives back the place that a cancelled or moved booking held. */

@@ -1,10 +1,12 @@
 // Appointments for key collection and joint inspection, and the handover steps that they record.
 
 const { z } = require("zod");
+const { MOVE_REASON_LABELS } = require("../../../../rules/bookings");
 const BookingSerializer = require("../../../serializers/BookingSerializer");
 const BookingListService = require("../../../services/bookings/BookingListService");
 const BookingService = require("../../../services/bookings/BookingService");
 const HandoverService = require("../../../services/bookings/HandoverService");
+const UndoService = require("../../../services/bookings/UndoService");
 const { byId, day, id, inDevelopment } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
 const sendCsv = require("../../sendCsv");
@@ -13,6 +15,7 @@ const router = guardedRouter();
 const ownersAndStaff = ["owner", "staff"];
 const staff = ["staff"];
 const ofUnit = z.object({ unitId: id });
+const repeatable = { requestId: id.optional() };
 
 const one = (booking, caller) => ({ booking: BookingSerializer.booking(booking, caller) });
 const many = (bookings, caller) => ({ bookings: BookingSerializer.list(bookings, caller) });
@@ -61,7 +64,7 @@ router.post(
   {
     summary: "Book a slot for a unit",
     roles: ownersAndStaff,
-    body: ofUnit.extend({ slotId: id }),
+    body: ofUnit.extend({ slotId: id, ...repeatable }),
     status: 201,
   },
   async ({ caller, body }) => one(await BookingService.book(caller, body), caller),
@@ -77,22 +80,47 @@ router.patch(
       .object({
         slotId: id.optional(),
         status: z.enum(["cancelled", "attended", "noShow"]).optional(),
+        reason: z.enum(Object.keys(MOVE_REASON_LABELS)).optional(),
+        ...repeatable,
       })
       .refine(({ slotId, status }) => !slotId !== !status, "Send either a slotId or a status."),
   },
-  async ({ caller, params, body: { slotId, status } }) => {
-    const booking = await (slotId
-      ? BookingService.reschedule(caller, params.id, slotId)
-      : BookingService.setStatus(caller, params.id, status));
-    return one(booking, caller);
+  async ({ caller, params, body }) => {
+    const change = body.slotId ? BookingService.reschedule : BookingService.setStatus;
+    return one(await change(caller, params.id, body), caller);
   },
 );
 
 router.post(
+  "/bookings/:id/undo",
+  {
+    summary: "Take back a booking's Attended or No-show",
+    roles: staff,
+    params: byId,
+    body: z.object(repeatable),
+  },
+  async ({ caller, params, body }) =>
+    one(await UndoService.undoMark(caller, params.id, body), caller),
+);
+
+router.post(
   "/walk-ins",
-  { summary: "Record keys collected without a booking", roles: staff, body: ofUnit, status: 201 },
+  {
+    summary: "Record keys collected without a booking",
+    roles: staff,
+    body: ofUnit.extend(repeatable),
+    status: 201,
+  },
   async ({ caller, body }) => ({
-    unit: BookingSerializer.unit(await BookingService.recordWalkIn(caller, body.unitId)),
+    unit: BookingSerializer.unit(await BookingService.recordWalkIn(caller, body)),
+  }),
+);
+
+router.post(
+  "/walk-ins/undo",
+  { summary: "Take back a walk-in", roles: staff, body: ofUnit.extend(repeatable) },
+  async ({ caller, body }) => ({
+    unit: BookingSerializer.unit(await UndoService.undoWalkIn(caller, body)),
   }),
 );
 

@@ -7,7 +7,7 @@ const CalendarSerializer = require("../../../serializers/CalendarSerializer");
 const CalendarService = require("../../../services/bookings/CalendarService");
 const HolidayService = require("../../../services/holidays/HolidayService");
 const SlotService = require("../../../services/bookings/SlotService");
-const { byId, day, inDevelopment, label } = require("../../fields");
+const { byId, day, id, inDevelopment, label } = require("../../fields");
 const { EVERY_ROLE, guardedRouter } = require("../../guardedRouter");
 
 const router = guardedRouter();
@@ -38,7 +38,7 @@ router.post(
   {
     summary: "Add a holiday to a development",
     roles,
-    body: inDevelopment.extend({ date: day, name: label }),
+    body: inDevelopment.extend({ date: day, name: label, requestId: id.optional() }),
     status: 201,
   },
   async ({ caller, body }) => ({

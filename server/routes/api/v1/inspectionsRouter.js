@@ -4,7 +4,7 @@ const { z } = require("zod");
 const { STATUSES } = require("../../../../rules/statusFlow");
 const InspectionSerializer = require("../../../serializers/InspectionSerializer");
 const InspectionService = require("../../../services/bookings/InspectionService");
-const { byId, id, label, note } = require("../../fields");
+const { byId, id, instant, label, note } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
 
 const router = guardedRouter();
@@ -16,6 +16,8 @@ const mark = z.object({
   round: z.int().min(1),
   accepted: z.boolean(),
   note: note.optional(),
+  // The defect's words as the owner read them, which may since have been corrected.
+  shown: z.object({ room: label, category: label, item: label, locationNote: note }).optional(),
 });
 
 router.post(
@@ -30,6 +32,8 @@ router.post(
       signerName: label,
       signatureKey: id,
       marks: z.array(mark),
+      signedAt: instant.optional(),
+      ifUnchanged: z.boolean().optional(),
     }),
     status: 201,
   },
