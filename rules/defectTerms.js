@@ -15,6 +15,8 @@ const CANT_DO_LABELS = {
   noAccess: "No access",
   wrongTrade: "Wrong trade",
   waitingForParts: "Waiting for parts",
+  withinTolerance: "Within tolerance",
+  cannotFind: "Cannot find it",
 };
 
 /** Why staff close a case. */

@@ -3,6 +3,9 @@
 /** The photos that a defect was lodged with, which a correction replaces. */
 const isAsLodged = ({ phase, round }) => phase === "before" && round === 1;
 
+/** New photos, given their part. */
+const photosIn = (phase, round, photos = []) => photos.map((photo) => ({ ...photo, phase, round }));
+
 /** What a list row shows: the first before photo and the latest round's first after photo. */
 function keyPhotos(photos) {
   const afters = photos.filter(({ phase }) => phase === "after");
@@ -10,4 +13,4 @@ function keyPhotos(photos) {
   return [photos.find(({ phase }) => phase === "before"), latest].filter(Boolean);
 }
 
-module.exports = { isAsLodged, keyPhotos };
+module.exports = { isAsLodged, photosIn, keyPhotos };

@@ -2,24 +2,12 @@
 
 const { z } = require("zod");
 const terms = require("../../rules/defectTerms");
-const { photosProblem } = require("../../rules/inputs");
 const { LIMITS } = require("../../rules/limits");
 const { STATUSES } = require("../../rules/statusFlow");
 const { FLAG_FILTERS, STATUS_GROUPS } = require("../services/defects/defectFilters");
-const { obeying, id, day, instant, label, note, requiredNote, flag, search } = require("./fields");
-
-const oneOf = (labels) => z.enum(Object.keys(labels));
-
-const keys = z
-  .array(id)
-  .refine((list) => new Set(list).size === list.length, "Each photo can be added only once.");
-const photos = (phase) => keys.check(obeying(({ length }) => photosProblem(length, phase)));
-const severity = oneOf(terms.SEVERITY_LABELS).nullish();
-const level = z
-  .int()
-  .min(LIMITS.lowestLevel)
-  .max(LIMITS.highestLevel)
-  .refine((value) => value !== 0, "There is no level 0: the first basement is -1.");
+const ACTION_FIELDS = require("./actionFields");
+const { level, oneOf, photos, remark, severity } = require("./defectFields");
+const { id, day, instant, label, note, flag, search } = require("./fields");
 
 const lodged = { id, locationNote: note.default(""), photoKeys: photos("before").prefault([]) };
 const lodgement = z.discriminatedUnion("isCommon", [
@@ -34,53 +22,19 @@ const lodgement = z.discriminatedUnion("isCommon", [
   z.object({ ...lodged, isCommon: z.literal(true), developmentId: id, commonArea: label, level }),
 ]);
 
-const remark = { note: note.optional() };
-const reason = { note: requiredNote.prefault("") };
-const itemCorrection = { catalogueItemId: id.nullish(), severity, ...remark };
-
-// The fields of each action. These can also be taken on many defects at once.
-const BULK_FIELDS = {
-  assign: {
-    contractorId: id.optional(),
-    usual: z.boolean().optional(),
-    targetDate: day.optional(),
-    ...remark,
-  },
-  setTarget: { targetDate: day, ...remark },
-  setVisit: { visitAt: instant.nullable(), ...remark },
-  chase: remark,
-  close: { ...reason, reason: oneOf(terms.CLOSE_REASON_LABELS).optional() },
-  reopen: { ...reason, targetDate: day.optional() },
-  correct: itemCorrection,
-};
-
-const ACTION_FIELDS = {
-  ...BULK_FIELDS,
-  start: remark,
-  markDone: { photoKeys: photos("after").prefault([]), ...remark },
-  cantDo: { reason: oneOf(terms.CANT_DO_LABELS), ...remark },
-  confirm: remark,
-  reject: { ...reason, photoKeys: keys.max(LIMITS.photosPerPhase).optional() },
-  withdraw: remark,
-  correct: {
-    ...itemCorrection,
-    room: label.nullish(),
-    locationNote: note.optional(),
-    commonArea: label.optional(),
-    level: level.optional(),
-    photoKeys: photos("before").optional(),
-  },
-  reword: { note },
-  withholdPhoto: { storageKey: id, withheld: z.boolean() },
-};
-
-const anyAction = (fieldsByAction, shared) =>
+/** A request for any of the actions to which `fieldsOf` gives fields. */
+const anyAction = (fieldsOf, shared) =>
   z.discriminatedUnion(
     "action",
-    Object.entries(fieldsByAction).map(([action, fields]) =>
-      z.object({ action: z.literal(action), requestId: id, ...shared, ...fields }),
-    ),
+    Object.entries(ACTION_FIELDS)
+      .filter(([, request]) => fieldsOf(request))
+      .map(([action, request]) =>
+        z.object({ action: z.literal(action), requestId: id, ...shared, ...fieldsOf(request) }),
+      ),
   );
+
+const onOne = ({ fields }) => fields;
+const onMany = ({ fields, bulk }) => (bulk === true ? fields : bulk);
 
 const filters = z
   .object({
@@ -102,14 +56,14 @@ module.exports = {
   level,
   filters,
   lodgement,
-  transition: anyAction(ACTION_FIELDS, { round: z.int32().min(1).optional() }),
-  bulk: anyAction(BULK_FIELDS, { ids: z.array(id).min(1).max(LIMITS.bulkDefects) }),
-  chase: z.object({ requestId: id.optional(), ...remark }),
+  transition: anyAction(onOne, { round: z.int32().min(1).optional() }),
+  bulk: anyAction(onMany, { ids: z.array(id).min(1).max(LIMITS.bulkDefects) }),
+  chase: z.object({ requestId: id.optional(), note: remark }),
   amendment: z.object({
     targetDate: day.optional(),
     visitAt: instant.nullish(),
     severity,
     locationNote: note.optional(),
-    ...remark,
+    note: remark,
   }),
 };

@@ -2,35 +2,16 @@
 // entries and messages. One move and a thousand take the same path.
 
 const { randomUUID } = require("node:crypto");
-const { UNDER_REPAIR, outcomeOf, waitingOn } = require("../../../rules/statusFlow");
+const ACTIONS = require("../../../rules/actions");
+const { afterAction, changesHands, startsAfresh } = require("../../../rules/caseModel");
+const { isSoAlready } = require("../../../rules/statusFlow");
 const db = require("../../database");
 const { insertRecords, updateRecords } = require("../../database/records");
 const announce = require("../messages/announce");
 const auditEntry = require("./auditEntry");
 const CaseLookups = require("./CaseLookups");
-
-const EFFECTS = { ...require("./moveEffects"), ...require("./editEffects") };
-const FRESH_ROUND = { visitAt: null, doneOn: null, remindedAt: null, blockedReason: null };
-
-const defined = (patch = {}) =>
-  Object.fromEntries(Object.entries(patch).filter(([, value]) => value !== undefined));
-
-const isHandedOn = (before, after) =>
-  after.round !== before.round || after.contractorId !== before.contractorId;
-
-/** Brings the fields that follow from status, round and contractor into line. */
-function settle(before, changed, now) {
-  const after = { ...changed };
-  if (after.status === "lodged") after.contractorId = null;
-  const handedOn = isHandedOn(before, after);
-  if (handedOn) Object.assign(after, FRESH_ROUND);
-  if (!UNDER_REPAIR.includes(after.status)) after.blockedReason = null;
-  if (after.status === "closed")
-    Object.assign(after, { closedAt: before.closedAt ?? now, visitAt: null });
-  else Object.assign(after, { closedAt: null, closedHow: null });
-  if (handedOn || waitingOn(after) !== waitingOn(before)) after.waitingSince = now;
-  return after;
-}
+const DefectPhotos = require("./DefectPhotos");
+const EFFECTS = require("./effects");
 
 class CaseBatch {
   #caller;
@@ -42,6 +23,7 @@ class CaseBatch {
   #jobNotes = [];
   #notices = [];
   #writes = [];
+  #handedOn = [];
 
   /** The demo plans past moves, with a clock and lookups of its own. */
   constructor(caller, defects, { now = new Date(), lookups = new CaseLookups(defects) } = {}) {
@@ -62,24 +44,35 @@ class CaseBatch {
 
   /** Adds one change, which the caller must already be allowed. A refusal adds nothing. */
   async plan(before, request) {
-    const { action, note } = request;
-    const [caller, lookups, now] = [this.#caller, this.#lookups, this.#now];
-    const { timezone } = caller.siteOf(before.developmentId);
-    const effect = await EFFECTS[action](before, request, { caller, lookups, now, timezone });
+    const { action } = request;
+    const { lookUp, follow } = EFFECTS[action] ?? {};
+    const context = { caller: this.#caller, lookups: this.#lookups };
+    const { timezone } = this.#caller.siteOf(before.developmentId);
+    const given = { ...request, role: this.#caller.role, now: this.#now, timezone };
+    const facts = { ...given, ...(await lookUp?.(before, given, context)) };
+    if (isSoAlready(before, action, facts)) return;
 
-    let outcome = outcomeOf(action, before);
-    if (outcome.round > before.round) {
-      const contractor = await lookups.contractor(before.developmentId, before.contractorId);
-      outcome = outcomeOf(action, before, { hasContractor: Boolean(contractor) });
-    }
-    const after = settle(before, { ...before, ...outcome, ...defined(effect.patch) }, now);
-
-    const changedFields = Object.keys(after).filter((field) => after[field] !== before[field]);
-    changedFields.forEach((field) => this.#fields.add(field));
-    if (changedFields.length > 0) this.#changed.push(after);
-    if (effect.write) this.#writes.push(effect.write);
-    this.#audit(before, after, { action, note, detail: effect.detail });
+    const after = afterAction(before, action, facts);
+    const effect = (await follow?.({ before, after, facts }, context)) ?? {};
+    const { note = facts.note, detail, copies, write } = effect;
+    this.#change(before, { ...after, ...copies });
+    this.#addPhotos(after, ACTIONS[action].addsPhotos, facts);
+    if (write) this.#writes.push(write);
+    this.#audit(before, after, { action, note, detail });
     await this.#tell(before, after, action, effect);
+  }
+
+  #change(before, after) {
+    const fields = Object.keys(after).filter((field) => after[field] !== before[field]);
+    fields.forEach((field) => this.#fields.add(field));
+    if (fields.length > 0) this.#changed.push(after);
+    if (before.status !== "lodged" && changesHands(before, after)) this.#handedOn.push(after.id);
+  }
+
+  #addPhotos(defect, phase, { photoKeys }) {
+    if (phase && photoKeys) {
+      this.#writes.push(() => DefectPhotos.add(this.#caller, defect, phase, photoKeys));
+    }
   }
 
   #audit(before, after, entry) {
@@ -107,12 +100,21 @@ class CaseBatch {
       this.#notices.push({ defect, noteId: notice.to === "contractor" ? noteId : null, ...notice });
     }
     // The owner may be planning to stay home for it.
-    if (isHandedOn(before, defect) && before.visitAt && new Date(before.visitAt) > this.#now) {
+    if (startsAfresh(before, defect) && before.visitAt && new Date(before.visitAt) > this.#now) {
       this.#notices.push({ defect, to: "owner", kind: "visit", detail: { visitAt: null } });
     }
     if (defect.status === "lodged" && before.status !== "lodged") {
       this.#notices.push({ defect, to: "staff", kind: "unassigned" });
     }
+  }
+
+  /** What a contractor told staff does not follow the job to the next one. */
+  async #leaveNotesBehind() {
+    if (this.#handedOn.length === 0) return;
+    await db.rows(
+      "UPDATE job_notes SET left_behind = true WHERE defect_id = ANY($ids::uuid[]) AND kind = 'cantDo'",
+      { ids: this.#handedOn },
+    );
   }
 
   /** What `save` would write, apart from photos. */
@@ -126,6 +128,7 @@ class CaseBatch {
     await updateRecords("defects", [...this.#fields], this.#changed);
     for (const write of this.#writes) await write();
     await insertRecords("audit_entries", this.#entries);
+    await this.#leaveNotesBehind();
     await insertRecords("job_notes", this.#jobNotes);
     await announce(this.#notices, { actorId: this.#caller.id });
   }

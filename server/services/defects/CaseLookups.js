@@ -45,8 +45,10 @@ class CaseLookups {
     );
   }
 
-  description(developmentId, request) {
-    return this.#once(`item ${developmentId}`, () => describeDefect(developmentId, request));
+  description(developmentId, { catalogueItemId, room }) {
+    return this.#once(`item ${developmentId} ${catalogueItemId} ${room}`, () =>
+      describeDefect(developmentId, { catalogueItemId, room }),
+    );
   }
 
   async masker(defect) {

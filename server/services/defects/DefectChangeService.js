@@ -2,7 +2,7 @@
 
 const { createHash } = require("node:crypto");
 const { STATUS_LABELS } = require("../../../rules/defectTerms");
-const { UNDER_REPAIR, refusalFor } = require("../../../rules/statusFlow");
+const { UNDER_REPAIR, isSoAlready, refusalFor } = require("../../../rules/statusFlow");
 const db = require("../../database");
 const { Refusal, conflict, forbidden, notFound } = require("../../errors");
 const CaseBatch = require("./CaseBatch");
@@ -22,25 +22,19 @@ function wrongStatus(caller, { status }, action) {
   return conflict("wrongStatus", `This ${nounFor(caller)} is ${state}. ${advice}`);
 }
 
-/** Starting a started job, or clearing a visit that was never set, succeeds and does nothing. */
-const isSoAlready = (defect, { action, visitAt }) =>
-  (action === "start" && defect.status === "inProgress") ||
-  (action === "setVisit" && !visitAt && !defect.visitAt);
-
 /** Plans a request that a user made, if the rules allow it. */
 async function planAllowed(batch, caller, defect, request) {
-  const { action, round = defect.round } = request;
-  const refusal = refusalFor(action, caller.role, defect);
+  const { action, round } = request;
+  const refusal = refusalFor(action, caller.role, defect, round);
   if (refusal === "role") throw forbidden();
-  if (round !== defect.round) {
+  if (refusal === "round") {
     throw conflict(
       "earlierRound",
       `This ${nounFor(caller)} has since moved to round ${defect.round}. Look at it again first.`,
     );
   }
-  if (isSoAlready(defect, request)) return;
-  if (refusal) throw wrongStatus(caller, defect, action);
-  await batch.plan(defect, request);
+  if (!refusal) await batch.plan(defect, request);
+  else if (!isSoAlready(defect, action, request)) throw wrongStatus(caller, defect, action);
 }
 
 async function moveOne(caller, id, request) {
@@ -97,7 +91,7 @@ class DefectChangeService {
   static moveMany(caller, { ids, ...request }) {
     const digest = createHash("sha256").update(ids.join()).digest("base64url");
     return once(caller, request.requestId, `${request.action} ${digest}`, () =>
-      moveEach(caller, [...new Set(ids)], request),
+      moveEach(caller, [...new Set(ids)], { ...request, inBulk: true }),
     );
   }
 

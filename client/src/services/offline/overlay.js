@@ -1,8 +1,10 @@
 // Lays unsent entries over the server's defects and jobs, so that screens show what the user has
 // done. A touched row gains `pending`, or `refused` with the reason.
 
-import { isAsLodged } from "handover-rules/photos";
-import { mayAct, outcomeOf, waitingOn } from "handover-rules/statusFlow";
+import { readAfterAction } from "handover-rules/caseModel";
+import { SINGAPORE } from "handover-rules/dates";
+import { photosIn } from "handover-rules/photos";
+import { refusalFor } from "handover-rules/statusFlow";
 
 const NEW_DEFECT = {
   unsent: true,
@@ -24,66 +26,26 @@ const NEW_DEFECT = {
   timeline: [],
 };
 
-const photosOf = ({ photos = [] }, phase, round) =>
-  photos.map((photo) => ({ ...photo, phase, round }));
-
-const closed = (closedHow, { order }) => ({ closedHow, closedAt: new Date(order).toISOString() });
-
-const NEW_ROUND = { visitAt: null, blockedReason: null, closedAt: null, closedHow: null };
-
-/** What each move changes, besides status and round. */
-const EFFECTS = {
-  assign: (row, { fields: { contractorId = row.contractorId, targetDate } }) => ({
-    contractorId,
-    targetDate: targetDate ?? row.targetDate,
-    visitAt: contractorId === row.contractorId ? row.visitAt : null,
-    blockedReason: null,
-  }),
-  start: () => ({ blockedReason: null }),
-  markDone: (row, entry) => ({
-    blockedReason: null,
-    photos: [...row.photos, ...photosOf(entry, "after", row.round)],
-  }),
-  cantDo: (row, { fields }) => ({ blockedReason: fields.reason }),
-  confirm: (row, entry) => closed(row.isCommon ? "confirmedByStaff" : "confirmed", entry),
-  reject: (row, entry) => ({
-    ...NEW_ROUND,
-    photos: [...row.photos, ...photosOf(entry, "before", row.round + 1)],
-  }),
-  withdraw: (row, entry) => closed("withdrawn", entry),
-  close: (row, entry) => closed(entry.fields.reason ?? "staff", entry),
-  reopen: (row, { fields }) => ({ ...NEW_ROUND, targetDate: fields.targetDate ?? row.targetDate }),
-  setTarget: (row, { fields }) => ({ targetDate: fields.targetDate }),
-  setVisit: (row, { fields }) => ({ visitAt: fields.visitAt }),
-  correct: (row, entry) => ({
-    ...entry.fields,
-    photos: entry.photos
-      ? [...photosOf(entry, "before", 1), ...row.photos.filter((photo) => !isAsLodged(photo))]
-      : row.photos,
-  }),
-  reword: (row, { fields }) => ({ contractorNote: fields.note || null }),
-  withholdPhoto: (row, { fields: { storageKey, withheld } }) => ({
-    photos: row.photos.map((each) =>
-      each.storageKey === storageKey ? { ...each, withheld } : each,
-    ),
-  }),
-};
+/** An entry's `shown` stands for what the server will look up. */
+const factsOf = ({ id, fields, shown, photos, order }, { timezone = SINGAPORE }, role) => ({
+  ...fields,
+  ...shown,
+  requestId: id,
+  photos,
+  role,
+  now: new Date(order).toISOString(),
+  timezone,
+});
 
 function afterEntry(row, entry, role) {
-  if (entry.refusal) return { ...row, refused: entry.refusal.message };
+  const { action, round, refusal } = entry;
+  if (refusal) return { ...row, refused: refusal.message };
   // A move that no longer fits is one that the server has already taken, or is about to refuse.
-  const fits =
-    entry.action !== "lodge" && entry.round === row.round && mayAct(entry.action, role, row);
-  if (!fits) return { ...row, pending: true };
-
-  const moved = {
-    ...row,
-    ...EFFECTS[entry.action]?.(row, entry),
-    ...outcomeOf(entry.action, row, { hasContractor: Boolean(row.contractorId) }),
-    ...entry.shown,
+  const fits = action !== "lodge" && !refusalFor(action, role, row, round);
+  return {
+    ...(fits ? readAfterAction(row, action, factsOf(entry, row, role)) : row),
+    pending: true,
   };
-  const overdue = Boolean(moved.overdue) && moved.status !== "closed";
-  return { ...moved, overdue, waitingOn: waitingOn(moved), pending: true };
 }
 
 const newDefectOf = (lodge) => ({
@@ -91,7 +53,7 @@ const newDefectOf = (lodge) => ({
   id: lodge.id,
   ...lodge.fields,
   ...lodge.shown,
-  photos: photosOf(lodge, "before", 1),
+  photos: photosIn("before", 1, lodge.photos),
 });
 
 /** The last result for each queue, so that a row keeps its identity until something changes. */

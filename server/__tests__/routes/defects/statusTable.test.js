@@ -7,9 +7,14 @@ const { makeSite } = require("../../support/site");
 const STATUSES = ["lodged", "assigned", "inProgress", "done", "closed"];
 const everyTo = (to, from) => Object.fromEntries(from.map((status) => [status, to]));
 
+// `assign` names the contractor who has the job already, if any.
 // action: [who in a unit, who on common property, { from: to }]
 const TABLE = {
-  assign: ["staff", "staff", everyTo("assigned", ["lodged", "assigned", "inProgress"])],
+  assign: [
+    "staff",
+    "staff",
+    { lodged: "assigned", assigned: "assigned", inProgress: "inProgress" },
+  ],
   start: ["contractor", "contractor", everyTo("inProgress", ["assigned", "inProgress"])],
   markDone: ["contractor", "contractor", { inProgress: "done" }],
   cantDo: ["contractor", "contractor", { assigned: "assigned", inProgress: "inProgress" }],

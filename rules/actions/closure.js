@@ -1,0 +1,38 @@
+// Closing a case, and sending it back.
+
+const { OPEN, STATUSES, judgeOf, only } = require("./terms");
+
+const judge = (role, defect) => role === judgeOf(defect);
+
+module.exports = {
+  confirm: {
+    by: judge,
+    from: ["done"],
+    to: "closed",
+    change: ({ isCommon }) => ({ closedHow: isCommon ? "confirmedByStaff" : "confirmed" }),
+  },
+
+  reject: { by: judge, from: ["done"], to: "assigned", newRound: true, addsPhotos: "before" },
+
+  withdraw: {
+    by: only("owner"),
+    from: ["lodged"],
+    to: "closed",
+    change: () => ({ closedHow: "withdrawn" }),
+  },
+
+  close: {
+    by: only("staff"),
+    from: OPEN,
+    to: "closed",
+    change: (defect, { reason = "staff" }) => ({ closedHow: reason }),
+  },
+
+  reopen: {
+    by: only("staff"),
+    from: STATUSES,
+    to: "assigned",
+    newRound: true,
+    change: (defect, { targetDate }) => ({ targetDate }),
+  },
+};

@@ -1,0 +1,34 @@
+// Correcting what was lodged.
+
+const { isAsLodged, photosIn } = require("../photos");
+const { STATUSES, only } = require("./terms");
+
+const IN_A_UNIT = ["locationNote", "severity", "catalogueItemId", "room", "category", "item"];
+const ON_COMMON_PROPERTY = ["locationNote", "commonArea", "level"];
+
+/** The names of the fields that a correction changes. */
+const correctedFields = (defect, facts) =>
+  (defect.isCommon ? ON_COMMON_PROPERTY : IN_A_UNIT).filter(
+    (field) => facts[field] !== undefined && facts[field] !== defect[field],
+  );
+
+/** `photos` with `lodged`, some kept and some new, in place of those that it was lodged with. */
+function withLodged(photos, lodged) {
+  const kept = ({ storageKey }) =>
+    storageKey && photos.find((each) => each.storageKey === storageKey);
+  return [
+    ...photosIn("before", 1, lodged).map((photo) => kept(photo) || photo),
+    ...photos.filter((photo) => !isAsLodged(photo)),
+  ];
+}
+
+module.exports = {
+  correct: {
+    by: only("owner", "staff"),
+    from: STATUSES,
+    fromFor: { owner: ["lodged"] },
+    change: (defect, facts) =>
+      Object.fromEntries(correctedFields(defect, facts).map((field) => [field, facts[field]])),
+    related: (defect, { photos }) => ({ photos: photos && withLodged(defect.photos, photos) }),
+  },
+};

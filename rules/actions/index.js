@@ -1,0 +1,19 @@
+// Every action on a defect, by name. An action has:
+//   by(role, defect)          whether that role may take it
+//   from, fromFor?            the statuses that it starts from, and narrower ones for a role
+//   to?                       the status that it leads to
+//   newRound?                 it sends the work back to the contractor
+//   anyRound?                 it still applies when the defect has gone on to a later round
+//   addsPhotos?               the phase in which its photos join the defect's
+//   change?(defect, facts)    the defect's own fields that it sets; undefined ones stay as they are
+//   related?(defect, facts)   what it changes of all that is stored apart and read with the defect
+//   soAlready?(defect, facts) whether it succeeds with nothing to do or record
+
+module.exports = {
+  ...require("./assignment"),
+  ...require("./closure"),
+  ...require("./corrections"),
+  ...require("./redaction"),
+  ...require("./repair"),
+  ...require("./schedule"),
+};

@@ -1,0 +1,69 @@
+// What an action makes of a defect. The server saves the result, and the app shows it until then.
+//
+// `facts` are the request's fields, whatever had to be looked up for it, and `role`, `now` and
+// `timezone`. `contractorLeft` says that work sent back has nobody to return to.
+
+const ACTIONS = require("./actions");
+const { todayIn } = require("./dates");
+const { photosIn } = require("./photos");
+const { UNDER_REPAIR, waitingOn } = require("./statusFlow");
+const { daysRemaining, isOverdue } = require("./targets");
+
+/** These hold only while one contractor is at work on one round. */
+const NOT_AT_WORK = { blockedReason: null, chasedAt: null };
+const FRESH_START = { ...NOT_AT_WORK, visitAt: null, doneOn: null, remindedAt: null };
+
+const defined = (fields = {}) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+
+const changesHands = (before, after) => after.contractorId !== before.contractorId;
+
+const startsAfresh = (before, after) => after.round !== before.round || changesHands(before, after);
+
+function stepOf({ status, round, contractorId }, { to = status, newRound }, { contractorLeft }) {
+  if (!newRound) return { status: to };
+  return { status: contractorId && !contractorLeft ? to : "lodged", round: round + 1 };
+}
+
+/** Brings the fields that follow from status, round and contractor into line. */
+function settle(before, changed, now) {
+  const after = { ...changed };
+  const set = (fields) => Object.assign(after, fields);
+  if (after.status === "lodged") set({ contractorId: null });
+  const isFresh = startsAfresh(before, after);
+  if (isFresh) set(FRESH_START);
+  if (!UNDER_REPAIR.includes(after.status)) set(NOT_AT_WORK);
+  if (after.status === "closed") set({ closedAt: before.closedAt ?? now, visitAt: null });
+  else set({ closedAt: null, closedHow: null });
+  if (isFresh || waitingOn(after) !== waitingOn(before)) set({ waitingSince: now });
+  return after;
+}
+
+/** The defect's own fields after an action that `refusalFor` allows. */
+function afterAction(defect, action, facts) {
+  const rule = ACTIONS[action];
+  const changed = { ...stepOf(defect, rule, facts), ...defined(rule.change?.(defect, facts)) };
+  return settle(defect, { ...defect, ...changed }, facts.now);
+}
+
+/** What is worked out from a defect and today's date, and never stored. */
+const derivedFrom = (defect, today) => ({
+  daysRemaining: defect.targetDate && daysRemaining(defect.targetDate, today),
+  overdue: isOverdue(defect, today),
+  waitingOn: waitingOn(defect),
+});
+
+/** `afterAction` for a defect or job as it is read: with its photos, and all that is derived. */
+function readAfterAction(defect, action, facts) {
+  const { addsPhotos, related } = ACTIONS[action];
+  const after = afterAction(defect, action, facts);
+  const added = addsPhotos ? photosIn(addsPhotos, after.round, facts.photos) : [];
+  return {
+    ...after,
+    photos: [...defect.photos, ...added],
+    ...defined(related?.(defect, facts)),
+    ...derivedFrom(after, todayIn(facts.timezone, facts.now)),
+  };
+}
+
+module.exports = { afterAction, readAfterAction, derivedFrom, changesHands, startsAfresh };

@@ -1,0 +1,36 @@
+// Who hears that a case is closed or sent back.
+
+const closing = ({ after: { closedHow } }) => ({ detail: { closedHow } });
+
+async function findContractor({ developmentId, contractorId }, facts, { lookups }) {
+  return { contractorLeft: !(await lookups.contractor(developmentId, contractorId)) };
+}
+
+const RETURNED = { to: "contractor", kind: "returned" };
+
+module.exports = {
+  confirm: { follow: closing },
+
+  withdraw: { follow: closing },
+
+  close: {
+    follow({ after }) {
+      const kind = after.closedHow === "inspection" ? "accepted" : "closed";
+      return { ...closing({ after }), tell: ["owner", "contractor"].map((to) => ({ to, kind })) };
+    },
+  },
+
+  reject: {
+    lookUp: findContractor,
+    follow: ({ facts }) => ({ jobNote: facts.note, tell: [RETURNED] }),
+  },
+
+  reopen: {
+    lookUp: findContractor,
+    follow: ({ facts: { note, targetDate } }) => ({
+      detail: { targetDate },
+      jobNote: note,
+      tell: [RETURNED, { to: "owner", kind: "reopened" }],
+    }),
+  },
+};

@@ -1,0 +1,39 @@
+// A correction: the catalogue's wording, a record of what stood before, and a new masked copy.
+
+const { invalid } = require("../../../errors");
+const DefectPhotos = require("../DefectPhotos");
+const { requireDescription } = require("../describeDefect");
+const { maskedCopy } = require("../maskedCopy");
+
+module.exports = {
+  correct: {
+    async lookUp(defect, facts, { lookups }) {
+      if (defect.isCommon && facts.inBulk) {
+        throw invalid("Common property has no item or severity to change.", {
+          code: "commonProperty",
+        });
+      }
+      // The same item keeps the wording that it was lodged with, whatever the catalogue says now.
+      const isSameItem = facts.catalogueItemId
+        ? facts.catalogueItemId === defect.catalogueItemId
+        : !facts.room;
+      const { catalogueItemId, room, category, item } =
+        isSameItem || defect.isCommon
+          ? defect
+          : await lookups.description(defect.developmentId, facts);
+      return { catalogueItemId, room, category, item };
+    },
+
+    async follow({ before, after, facts: { photoKeys } }, { caller, lookups }) {
+      requireDescription(after);
+      const replaced = Object.entries(before).filter(([field, value]) => value !== after[field]);
+      const earlierKeys = photoKeys && (await DefectPhotos.lodgedKeys(after.id));
+      return {
+        copies: maskedCopy(after, await lookups.masker(after)),
+        detail: { before: { ...Object.fromEntries(replaced), photoKeys: earlierKeys } },
+        write:
+          photoKeys && (() => DefectPhotos.replaceLodged(caller, after.id, earlierKeys, photoKeys)),
+      };
+    },
+  },
+};

@@ -1,0 +1,14 @@
+// What the server does around each action of rules/actions/, which alone say what becomes of the
+// defect. An effect has either or both of these, which also get `{ caller, lookups }` and write nothing.
+//
+// lookUp(defect, facts) gives further facts, or throws a refusal.
+//
+// follow({ before, after, facts }) gives any of:
+//   detail   facts for the audit entry
+//   note     words for the audit entry, in place of the request's; null for none
+//   jobNote  words for whichever contractor holds the job
+//   tell     notices `{ to, kind }`; the contractor's carries the job note
+//   copies   columns that only the server keeps, such as the masked wording
+//   write    a function that makes further writes, after the defect's own
+
+module.exports = require("../../../gatherFolder")(__dirname);
