@@ -26,11 +26,14 @@ const linksFilter = {
   })),
 };
 
-// Firebase comes through Swift Package Manager, which needs dynamic frameworks.
-const crashReportPlugins = [
-  ...crashReports.packages,
-  ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
-];
+const buildProperties = {
+  ios: {
+    // iOS 27 does not launch an app without the scene lifecycle.
+    enableSceneSupport: true,
+    // Firebase comes through Swift Package Manager, which needs dynamic frameworks.
+    ...(crashReports.enabled && { useFrameworks: "dynamic" }),
+  },
+};
 
 module.exports = {
   name: "Handover",
@@ -86,7 +89,10 @@ module.exports = {
       "expo-splash-screen",
       { image: "./assets/mark.png", imageWidth: 200, backgroundColor: colors.header },
     ],
-    ...(crashReports.enabled ? crashReportPlugins : []),
+    // Plugins change files last to first, and Firebase's looks for a line that this one removes.
+    ["expo-build-properties", buildProperties],
+    ...(crashReports.enabled ? crashReports.packages : []),
+    "./releaseSigning.config.js",
   ],
   extra: { serverUrl: server.origin, crashReports: crashReports.enabled },
 };

@@ -14,6 +14,7 @@ const CLIENT = path.join(ROOT, "client");
 const PLATFORMS = ["ios", "android"];
 const HOST = "handover.example.com";
 const APP_ID = "sg.example.handover";
+const SCENES = "ExpoReactNativeFactoryProvider";
 const COPIED = /^(assets|src|package\.json|index\.js|App\.js|.*\.config\.js)$/;
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), "handover-phone-"));
@@ -77,6 +78,7 @@ function checkPlainProjects() {
       "choose photos of defects",
       "save an unsent photo",
       "<string>handover</string>",
+      "UIApplicationSceneManifest",
     ],
     lacks: ["NSMicrophoneUsageDescription", "NSFaceIDUsageDescription"],
   });
@@ -86,7 +88,7 @@ function checkPlainProjects() {
   project.expect("ios/Handover/Images.xcassets/AppIcon.appiconset/Contents.json", {
     has: [".png"],
   });
-  project.expect("ios/Handover/AppDelegate.swift", { lacks: ["Firebase"] });
+  project.expect("ios/Handover/AppDelegate.swift", { has: [SCENES], lacks: ["Firebase"] });
   project.expect("android/app/src/main/AndroidManifest.xml", {
     has: [
       'android:scheme="handover"',
@@ -99,7 +101,10 @@ function checkPlainProjects() {
   project.expect("android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml", {
     has: ["monochrome"],
   });
-  project.expect("android/app/build.gradle", { has: [APP_ID], lacks: ["google-services"] });
+  project.expect("android/app/build.gradle", {
+    has: [APP_ID, "? signingConfigs.publisher : null"],
+    lacks: ["google-services"],
+  });
   project.expectFirebaseLinked(false);
 }
 
@@ -108,7 +113,7 @@ function checkProjectsWithCrashReports() {
     [FIREBASE_FILES.ios]: '<?xml version="1.0"?><plist version="1.0"><dict/></plist>',
     [FIREBASE_FILES.android]: "{}",
   });
-  project.expect("ios/Handover/AppDelegate.swift", { has: ["FirebaseApp.configure()"] });
+  project.expect("ios/Handover/AppDelegate.swift", { has: [SCENES, "FirebaseApp.configure()"] });
   project.expect("ios/Podfile.properties.json", { has: ['"ios.useFrameworks": "dynamic"'] });
   project.expect("android/app/build.gradle", { has: ["google-services", "firebase.crashlytics"] });
   project.expectFirebaseLinked(true);

@@ -1,4 +1,4 @@
-// Draws the app's icons into client/assets: a home with a tick in it.
+// Draws the app's icons into client/: a home with a tick in it.
 
 const path = require("node:path");
 const sharp = require("sharp");
@@ -19,14 +19,20 @@ function draw(size, shapes) {
   return sharp(Buffer.from(svg)).png({ compressionLevel: 9 });
 }
 
+const badge = (size) => draw(size, ground(24) + home(1.05));
+
 const ICONS = {
   // The App Store takes no transparency, and rounds the corners itself.
-  "icon.png": draw(1024, ground(0) + home(1)).removeAlpha(),
+  "assets/icon.png": draw(1024, ground(0) + home(1)).removeAlpha(),
   // Android may crop all but the middle six tenths.
-  "mark.png": draw(1024, home(0.7)),
-  "badge.png": draw(192, ground(24) + home(1.05)),
+  "assets/mark.png": draw(1024, home(0.7)),
+  "assets/badge.png": badge(192),
+  "public/icons/192.png": badge(192),
+  "public/icons/512.png": badge(512),
+  // A home screen cuts this one to its own shape.
+  "public/icons/full-bleed.png": draw(512, ground(0) + home(0.9)).removeAlpha(),
 };
 
 for (const [name, image] of Object.entries(ICONS)) {
-  image.toFile(path.join(__dirname, "../client/assets", name));
+  image.toFile(path.join(__dirname, "../client", name));
 }

@@ -24,7 +24,7 @@ async function storedBy(page) {
         const read = (method) => settled(database.transaction(store).objectStore(store)[method]());
         parts.push(...(await read("getAllKeys")));
         for (const value of await read("getAll")) {
-          parts.push(JSON.stringify(value), await value.blob?.text());
+          parts.push(JSON.stringify(value), await new Blob([value.bytes]).text());
         }
       }
       database.close();

@@ -27,8 +27,12 @@ const filesIn = (page, folder) =>
     if (!(await indexedDB.databases()).some((each) => each.name === name)) return {};
     const store = (await answer(indexedDB.open(name))).transaction("files").objectStore("files");
     const [names, files] = await Promise.all([answer(store.getAllKeys()), answer(store.getAll())]);
-    const texts = await Promise.all(files.map(({ blob }) => blob.text()));
-    return Object.fromEntries(names.map((each, index) => [each, texts[index]]));
+    const records = files.map(({ bytes }, index) => [names[index], bytes]);
+    return Object.fromEntries(
+      records
+        .filter(([key]) => typeof key === "string")
+        .map(([key, bytes]) => [key, new TextDecoder().decode(bytes)]),
+    );
   }, folder);
 
 const namesIn = async (page, folder) => Object.keys(await filesIn(page, folder));

@@ -4,7 +4,7 @@ import {
   recoverPictures,
   takePicture,
 } from "../../src/services/device/camera";
-import { openFolder } from "../../src/services/device/files";
+import { openCacheFolder, openFolder } from "../../src/services/device/files";
 import { withLock } from "../../src/services/device/tabs";
 import { keepOnlyPhotos, trimPhotoCache } from "../../src/services/offline/photoCache";
 import { camera, imagePicker, picture } from "../support/fakeCamera";
@@ -30,6 +30,26 @@ describe("the camera", () => {
 
     camera.allowed = false;
     expect(await takePicture()).toBeNull();
+  });
+
+  test("a double tap is harmless, but a picker that stays unanswered is reported as stuck", async () => {
+    let answer;
+    camera.next.push(new Promise((resolve) => (answer = resolve)));
+    const first = choosePictures(1);
+    expect(await choosePictures(1)).toEqual([]);
+
+    const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 30_000);
+    await expect(takePicture()).rejects.toMatchObject({ code: "pickerStuck" });
+    answer(null);
+    await first;
+    expect(await takePicture()).toHaveLength(1);
+    clock.mockRestore();
+  });
+
+  test("a picker that failed does not hold up the next", async () => {
+    camera.next.push(Promise.reject(new Error("Failed to parse PhotoPicker result")), null);
+    await expect(choosePictures(1)).rejects.toThrow("Failed");
+    expect(await choosePictures(1)).toEqual([]);
   });
 
   test("the library is asked for no more than there is room for", async () => {
@@ -98,8 +118,20 @@ describe("a folder", () => {
   });
 });
 
+test("a cache leaves the documents whole, and goes on working once the system empties it", async () => {
+  await openFolder("cached-reads").writeText("reads.json", "from release 1");
+  const cache = openCacheFolder("cached-reads");
+  expect(await cache.readText("reads.json")).toBe("from release 1");
+  expect([...files.keys()]).toEqual(["file:///cache/cached-reads/reads.json"]);
+
+  emptySystemCache();
+  expect(await cache.readText("reads.json")).toBeNull();
+  await cache.writeText("reads.json", "again");
+  expect(await cache.readText("reads.json")).toBe("again");
+});
+
 describe("the photo cache", () => {
-  const folder = openFolder("cached-photos");
+  const folder = openCacheFolder("cached-photos");
 
   async function cache(keys, megabytes) {
     for (const [savedAt, key] of keys.entries()) {

@@ -21,3 +21,12 @@ test("a link is shared as a message, since Android ignores a url", async () => {
   expect(await shareLink("https://handover.example.com/invite/abc")).toBe("shared");
   expect(share).toHaveBeenCalledWith({ message: "https://handover.example.com/invite/abc" });
 });
+
+test("a share sheet that is still open refuses the next, and a later one works", async () => {
+  const share = () => shareText({ filename: "schedule.csv", text: "unit" });
+  shareAsync.mockReturnValueOnce(new Promise(() => {}));
+  share();
+  shareAsync.mockRejectedValueOnce(new Error("Another share request is being processed now."));
+  await expect(share()).rejects.toThrow("Another share request");
+  await expect(share()).resolves.toBeUndefined();
+});

@@ -26,15 +26,28 @@ export const picture = ({ bytes = SMALL_JPEG, width = 4032, height = 3024, undec
 
 export const camera = {
   reset() {
+    camera.cancel?.(null);
     /** `next` holds the results to come: each a list of pictures, null to cancel, or a promise. */
-    Object.assign(camera, { allowed: true, next: [], leftOver: null, resizes: [] });
+    Object.assign(camera, { allowed: true, open: false, next: [], leftOver: null, resizes: [] });
   },
 };
 camera.reset();
 
 const resultOf = (assets) => ({ canceled: assets === null, assets });
-const launch = async () =>
-  resultOf(camera.next.length > 0 ? await camera.next.shift() : [picture()]);
+
+/** As on Android, a picker that has not answered makes every later one say "cancelled". */
+async function launch() {
+  if (camera.open) return resultOf(null);
+  camera.open = true;
+  const reset = new Promise((resolve) => (camera.cancel = resolve));
+  try {
+    return resultOf(
+      await Promise.race([camera.next.length > 0 ? camera.next.shift() : [picture()], reset]),
+    );
+  } finally {
+    camera.open = false;
+  }
+}
 
 export const imagePicker = {
   requestCameraPermissionsAsync: async () => ({ granted: camera.allowed }),

@@ -28,7 +28,11 @@ function emptyFolder(folderUri) {
 }
 
 /** What the system does when it runs short of space. */
-export const emptySystemCache = () => emptyFolder(Paths.cache.uri);
+export function emptySystemCache() {
+  for (const uris of [files, folders]) {
+    for (const uri of uris.keys()) if (uri.startsWith(Paths.cache.uri)) uris.delete(uri);
+  }
+}
 
 export function wipeFileSystem() {
   files.clear();
@@ -104,6 +108,19 @@ export class File {
 export class Directory {
   constructor(...parts) {
     this.uri = join(parts);
+  }
+
+  get exists() {
+    return folderExists(this.uri);
+  }
+
+  moveSync(destination) {
+    destination.create();
+    for (const name of namesIn(this.uri)) {
+      files.set(`${destination.uri}/${name}`, files.get(`${this.uri}/${name}`));
+    }
+    this.delete();
+    this.uri = destination.uri;
   }
 
   create({ idempotent } = {}) {

@@ -3,8 +3,9 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import usePhotoUri from "./usePhotoUri";
+import { isUndecoded } from "../../services/offline/storedPhotos";
 import { colors, radius } from "../../services/styles/tokens";
-import { Icon } from "../shared";
+import { Icon, Text } from "../shared";
 
 export default function Photo({
   photo,
@@ -34,6 +35,10 @@ export default function Photo({
           onLoad={onLoad}
           style={StyleSheet.absoluteFill}
         />
+      ) : isUndecoded(photo) ? (
+        <Text variant="caption" tone="muted" center>
+          Shows once sent
+        </Text>
       ) : (
         <Icon name={photo && uri === null ? "cloud-off" : "image"} color={colors.slate[400]} />
       )}

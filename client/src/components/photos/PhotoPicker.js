@@ -6,6 +6,7 @@ import { useState } from "react";
 import { Linking, StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import usePhotoPicking from "./usePhotoPicking";
+import { freePicker } from "../../services/device/camera";
 import { useFontScale } from "../../services/styles/textSize";
 import { colors, radius, spacing, TOUCH } from "../../services/styles/tokens";
 import { photoId } from "./photoId";
@@ -14,6 +15,19 @@ import GalleryModal from "./GalleryModal";
 import PhotoButton from "./PhotoButton";
 
 const TILE = 92;
+
+const OBSTACLES = {
+  cameraDenied: {
+    title: "The camera is turned off for this app",
+    children: "Choose photos from your library, or allow the camera in your phone’s settings.",
+    action: { title: "Open settings", onPress: () => Linking.openSettings() },
+  },
+  pickerStuck: {
+    title: "The camera and library are not answering",
+    children: "Restart the app to use them again. What you have entered is kept.",
+    action: { title: "Restart the app", onPress: () => freePicker() },
+  },
+};
 
 const without = (photo) => (photos) => photos.filter((each) => photoId(each) !== photoId(photo));
 
@@ -72,15 +86,8 @@ export function PhotoTiles({ photos, onChange, picking, label, error }) {
           </>
         )}
       </Row>
-      {picking.cameraDenied && (
-        <Notice
-          tone="warning"
-          icon="camera-off"
-          title="The camera is turned off for this app"
-          action={{ title: "Open settings", onPress: () => Linking.openSettings() }}
-        >
-          Choose photos from your library, or allow the camera in your phone’s settings.
-        </Notice>
+      {picking.obstacle && (
+        <Notice tone="warning" icon="camera-off" {...OBSTACLES[picking.obstacle]} />
       )}
       <GalleryModal photos={photos} index={opened} onClose={() => setOpened(null)} />
     </Field>

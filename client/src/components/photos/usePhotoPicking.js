@@ -16,12 +16,13 @@ import { PREPARING_PHOTOS } from "./usePreparingPhotos";
 
 const MOST = LIMITS.photosPerPhase;
 const DID_NOT_OPEN = "That did not give a photo. Try again.";
+const LOST = "Your phone closed the app before the photo came back. Take it again.";
 
 export default function usePhotoPicking({ pickerId, photos, onChange }) {
   const { accountId } = useAccountData();
   const route = use(NavigationRouteContext);
   const [problem, setProblem] = useState(null);
-  const [cameraDenied, setCameraDenied] = useState(false);
+  const [obstacle, setObstacle] = useState(null);
   const mutationKey = [...PREPARING_PHOTOS, pickerId];
   const preparing = useIsMutating({ mutationKey });
   const room = MOST - photos.length - preparing;
@@ -50,16 +51,21 @@ export default function usePhotoPicking({ pickerId, photos, onChange }) {
     setProblem(null);
     try {
       const pictures = await source({ accountId, pickerId, route }, room);
-      setCameraDenied(pictures === null);
+      setObstacle(pictures === null ? "cameraDenied" : null);
       if (pictures?.length > 0) add(pictures);
-    } catch {
-      setProblem(DID_NOT_OPEN);
+    } catch ({ code }) {
+      if (code === "pickerStuck") setObstacle(code);
+      else setProblem(DID_NOT_OPEN);
     }
   }
 
-  const addRecovered = useEffectEvent((pictures) => pictures.length > 0 && add(pictures));
+  const addRecovered = useEffectEvent((pictures) =>
+    pictures.length > 0 ? add(pictures) : setProblem(LOST),
+  );
   useEffect(() => {
-    fromInterruptedPicker(accountId, pickerId).then((pictures) => addRecovered(pictures));
+    fromInterruptedPicker(accountId, pickerId).then(
+      (pictures) => pictures && addRecovered(pictures),
+    );
   }, [accountId, pickerId]);
 
   return {
@@ -68,6 +74,6 @@ export default function usePhotoPicking({ pickerId, photos, onChange }) {
     isFull: room <= 0,
     preparing,
     problem,
-    cameraDenied,
+    obstacle,
   };
 }

@@ -3,7 +3,9 @@
 const APP_FILE = /^\/(_expo|assets)\//;
 
 export async function keepAppFiles() {
-  if (__DEV__) return;
+  if (__DEV__ || !isSecureContext) return;
+  // Without this a browser that is short of space may evict everything, unsent work included.
+  navigator.storage.persist();
   const loaded = performance.getEntriesByType("resource").map(({ name }) => name);
   const urls = new Set([
     `${location.origin}/`,

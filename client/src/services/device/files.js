@@ -1,11 +1,25 @@
-// Lasting folders of files on a phone. Callers keep names, never URIs: iOS moves the app's
-// folder on each update.
+// Folders of files on a phone. Callers keep names, never URIs: iOS moves the app's folder on each
+// update.
 
 import { Directory, File, Paths } from "expo-file-system";
 
-export function openFolder(folderName) {
+/** For work that exists nowhere else. iOS copies it to iCloud. */
+export const openFolder = (folderName) => folderAt(() => new Directory(Paths.document, folderName));
+
+/** For what can be fetched again. The system may empty it when it is short of space. */
+export function openCacheFolder(folderName) {
+  return folderAt(() => {
+    const folder = new Directory(Paths.cache, folderName);
+    // Release 1 kept its caches among the documents.
+    const earlier = !folder.exists && new Directory(Paths.document, folderName);
+    if (earlier?.exists) earlier.moveSync(folder);
+    return folder;
+  });
+}
+
+function folderAt(locate) {
   const directory = () => {
-    const folder = new Directory(Paths.document, folderName);
+    const folder = locate();
     folder.create({ idempotent: true });
     return folder;
   };

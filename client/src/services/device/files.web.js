@@ -1,13 +1,23 @@
-// Lasting folders of files in a browser: one IndexedDB database a folder.
+// Folders of files in a browser: one IndexedDB database a folder.
+//
+// A file is `{ bytes, type }` under its name, since Safari's private mode refuses a Blob. Its size
+// and time are under `[name]`, so that listing reads no file. Release 1 stored `{ blob, savedAt }`.
 
-import { clear, createStore, del, entries, get, keys, set, values } from "idb-keyval";
+import { clear, createStore, delMany, get, getMany, keys, setMany } from "idb-keyval";
 
-export function openFolder(folderName) {
+export function openCacheFolder(folderName) {
   const store = createStore(folderName, "files");
   const objectUrls = new Map();
 
-  const read = async (name) => (await get(name, store))?.blob ?? null;
-  const write = (name, blob) => set(name, { blob, savedAt: Date.now() }, store);
+  async function read(name) {
+    const file = await get(name, store);
+    return file ? (file.blob ?? new Blob([file.bytes], { type: file.type })) : null;
+  }
+
+  async function write(name, blob) {
+    const file = [name, { bytes: await blob.arrayBuffer(), type: blob.type }];
+    await setMany([file, [[name], { bytes: blob.size, savedAt: Date.now() }]], store);
+  }
 
   async function fetchIn(name, url) {
     const response = await fetch(url);
@@ -20,12 +30,30 @@ export function openFolder(folderName) {
     objectUrls.delete(name);
   }
 
+  const names = async () => (await keys(store)).filter((key) => typeof key === "string");
+
+  async function factsOfBlob(name) {
+    const { blob, savedAt } = await get(name, store);
+    return { bytes: blob.size, savedAt };
+  }
+
+  async function list() {
+    const all = await names();
+    const facts = await getMany(
+      all.map((name) => [name]),
+      store,
+    );
+    return Promise.all(
+      all.map(async (name, index) => ({ name, ...(facts[index] ?? (await factsOfBlob(name))) })),
+    );
+  }
+
   return {
     async uriOf(name) {
+      if (objectUrls.has(name)) return objectUrls.get(name);
       const blob = await read(name);
-      if (!blob) return null;
-      if (!objectUrls.has(name)) objectUrls.set(name, URL.createObjectURL(blob));
-      return objectUrls.get(name);
+      if (blob && !objectUrls.has(name)) objectUrls.set(name, URL.createObjectURL(blob));
+      return objectUrls.get(name) ?? null;
     },
 
     formPart: read,
@@ -39,20 +67,15 @@ export function openFolder(folderName) {
     writeText: (name, text) => write(name, new Blob([text])),
 
     async remove(name) {
-      await del(name, store);
+      await delMany([name, [name]], store);
       forgetUrl(name);
     },
 
-    names: () => keys(store),
+    names,
 
-    bytes: async () => (await values(store)).reduce((total, { blob }) => total + blob.size, 0),
+    bytes: async () => (await list()).reduce((total, { bytes }) => total + bytes, 0),
 
-    list: async () =>
-      (await entries(store)).map(([name, { blob, savedAt }]) => ({
-        name,
-        bytes: blob.size,
-        savedAt,
-      })),
+    list,
 
     async clear() {
       await clear(store);
@@ -60,3 +83,6 @@ export function openFolder(folderName) {
     },
   };
 }
+
+/** A browser keeps or evicts all of a site's storage together: see `keepAppFiles`. */
+export const openFolder = openCacheFolder;

@@ -2,9 +2,13 @@
 
 export const PRINT_LABEL = "Print or save as PDF";
 
+// It stays until the next is printed: Android Chrome says "afterprint" before it has read the page.
+let frame;
+
 /** The browser names a saved PDF after the page's title. */
 export async function printPdf({ html }) {
-  const frame = Object.assign(document.createElement("iframe"), { srcdoc: html, tabIndex: -1 });
+  frame?.remove();
+  frame = Object.assign(document.createElement("iframe"), { srcdoc: html, tabIndex: -1 });
   frame.setAttribute("sandbox", "allow-same-origin allow-modals");
   frame.setAttribute("aria-hidden", "true");
   // As wide as the paper: with no width, every letter would first be laid out on a line of its own.
@@ -13,6 +17,5 @@ export async function printPdf({ html }) {
     frame.addEventListener("load", resolve);
     document.body.append(frame);
   });
-  frame.contentWindow.addEventListener("afterprint", () => setTimeout(() => frame.remove()));
   frame.contentWindow.print();
 }

@@ -4,8 +4,8 @@
 import limitConcurrency from "./limitConcurrency";
 import { absoluteUrl } from "../api/http";
 import { fetchPhotoLinks } from "../api/media";
-import { openFolder } from "../device/files";
-import { unsentPhotos } from "./storedPhotos";
+import { openCacheFolder } from "../device/files";
+import { isUndecoded, unsentPhotos } from "./storedPhotos";
 
 const MAX_BYTES = 500 * 1024 * 1024;
 const BYTES_AFTER_TRIM = 0.8 * MAX_BYTES;
@@ -13,7 +13,7 @@ const PREFETCHES_AT_ONCE = 3;
 const THUMBNAILS_AT_ONCE = 4;
 const LINKS = { thumbnail: "thumbnailUrl", full: "url" };
 
-const folder = openFolder("cached-photos");
+const folder = openCacheFolder("cached-photos");
 /** Downloads under way, by file name. One that is taken out of here is no longer wanted. */
 const downloads = new Map();
 /** Photos to fetch ahead, by file name, oldest request first. */
@@ -57,7 +57,8 @@ function downloadOnce(photo, size) {
  * @returns {Promise<string|null>} null when there is nothing to show
  */
 export async function photoUri(photo, size, isWanted = () => true) {
-  const stored = photo.localName && (await unsentPhotos.uriOf(photo.localName));
+  const stored =
+    photo.localName && !isUndecoded(photo) && (await unsentPhotos.uriOf(photo.localName));
   if (stored || !photo.storageKey) return stored || null;
 
   const cached = (cachedSize) => folder.uriOf(nameOf(photo.storageKey, cachedSize));
@@ -99,6 +100,7 @@ export async function prefetchPhotos(photos, { full = false } = {}) {
 
 /** Keeps a photo that was just uploaded, so that its sender need not download it. */
 export async function cacheUploadedPhoto({ localName, storageKey }) {
+  if (isUndecoded({ localName })) return;
   await folder.copyIn(nameOf(storageKey, "full"), await unsentPhotos.uriOf(localName));
 }
 

@@ -1,6 +1,7 @@
 // From the camera or the library to lasting storage.
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { LIMITS } from "handover-rules/limits";
 import { choosePictures, compressPicture, recoverPictures, takePicture } from "../device/camera";
 import { storePhoto } from "./storedPhotos";
 
@@ -10,14 +11,19 @@ const OPEN_PICKER = "open-picker";
 
 const note = (picker) => AsyncStorage.setItem(OPEN_PICKER, JSON.stringify(picker));
 
+/** More than one after a double tap, whose second picker answers at once. */
+let opened = 0;
+
 async function whileNoting(picker, pick) {
+  opened += 1;
   // Not awaited: a browser opens its file chooser only straight after a tap.
   const noted = Promise.allSettled([note(picker)]);
   try {
     return await pick();
   } finally {
     await noted;
-    await AsyncStorage.removeItem(OPEN_PICKER);
+    opened -= 1;
+    if (opened === 0) await AsyncStorage.removeItem(OPEN_PICKER);
   }
 }
 
@@ -38,18 +44,24 @@ export async function takeInterruptedRoute(accountId) {
   return route;
 }
 
+/** Gives null unless this picker was open when the app was closed. */
 export async function fromInterruptedPicker(accountId, pickerId) {
-  if ((await interruptedPicker(accountId)).pickerId !== pickerId) return [];
+  if ((await interruptedPicker(accountId)).pickerId !== pickerId) return null;
   await AsyncStorage.removeItem(OPEN_PICKER);
   return recoverPictures();
 }
 
+/** The server converts these. */
+const isSendableHeic = ({ fileName, fileSize }) =>
+  /\.hei[cf]$/i.test(fileName) && fileSize <= LIMITS.imageBytes;
+
 /** Compresses and stores one picture. What it throws can be shown to the user. */
 export async function keepPicture(picture) {
-  const uri = await compressPicture(picture).catch(() => {
+  const jpeg = await compressPicture(picture).catch(() => {
+    if (isSendableHeic(picture)) return null;
     throw new Error("That file is not a photo that can be used. Choose another.");
   });
-  return storePhoto(uri).catch(() => {
+  return (jpeg ? storePhoto(jpeg) : storePhoto(picture.uri, "heic")).catch(() => {
     throw new Error("There is no room to keep that photo. Free up some storage and try again.");
   });
 }

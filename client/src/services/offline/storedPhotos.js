@@ -9,11 +9,14 @@ import { shareFile } from "../device/share";
 export const unsentPhotos = openFolder("unsent-photos");
 
 /** Copies a picture out of the picker's cache, which the system empties, and gives its photo. */
-export async function storePhoto(uri) {
-  const localName = `${randomUUID()}.jpg`;
+export async function storePhoto(uri, format = "jpg") {
+  const localName = `${randomUUID()}.${format}`;
   await unsentPhotos.copyIn(localName, uri);
   return { localName };
 }
+
+/** A HEIC that this device cannot decode is sent as it is, and can be shown only afterwards. */
+export const isUndecoded = (photo) => Boolean(photo?.localName?.endsWith(".heic"));
 
 /** Hands a copy to the user: through the share sheet on a phone, as a download in a browser. */
 export const saveStoredPhoto = async ({ localName }) =>
