@@ -1,63 +1,32 @@
-// The people to invite, from a pasted list: unit, name and email for owners, and name, email and
-// company for contractors and staff.
+// The people to invite, from a pasted list: a unit and its owners' names, emails and phones, or a
+// name, email and company for contractors and staff.
 
-const { emailProblem } = require("./inputs");
 const { LIMITS } = require("./limits");
-const { NOT_UTF8, quoted, readTable } = require("./pastedTable");
+const { readTable } = require("./pastedTable");
+const { PERSON_COLUMNS, isPhoneCell, readPeople } = require("./personCells");
 const { UNIT_HEADINGS, nameUnitCells, readUnit } = require("./unitCells");
-
-const PERSON = "((home)?owner|purchaser|buyer|resident|customer|contact(?=name|person))s?";
-const PERSON_HEADINGS = {
-  email: [/^[a-z]{0,12}(email|emailaddress|emailid)$/, /^mail$/],
-  name: [
-    new RegExp(`^${PERSON}(full)?name$|^(full)?nameof${PERSON}$`),
-    /^(full)?names?$|^nameasin/,
-    /^(first|given)name$/,
-    new RegExp(`^${PERSON}(person)?$`),
-  ],
-  surname: [/^(last|family|sur)name$/],
-  company: [/^(company|firm|contractor)(name)?$/],
-};
 
 const needsHeader = (columns) => ({
   error: `It is not clear which column is which. Add a header row: ${columns}.`,
 });
 
-function readPerson({ email: cell = "", name: given = "", surname = "", company = "" }) {
-  if (!cell) return { error: "The email is missing." };
-  if (cell.split("@").length > 2) {
-    return { error: `${quoted(cell)}: Put each person on a line of their own.` };
-  }
-  const [, shownName = "", address = cell] = cell.match(/^([^<]*)<([^<>]+)>$/) ?? [];
-  const email = address.replace(/^mailto:|[;,]$/gi, "").toLowerCase();
-  const hasSurname = ` ${given} `.includes(` ${surname} `);
-  const name = (hasSurname ? given : `${given} ${surname}`).trim() || shownName.trim();
-
-  if (`${email}${name}${company}`.includes("\ufffd")) return { error: NOT_UTF8 };
-  const problem = emailProblem(email);
-  if (problem) return { error: `${quoted(cell)}: ${problem}` };
-  if (Math.max(name.length, company.length) > LIMITS.labelLength) {
-    return { error: `Keep each name to ${LIMITS.labelLength} characters or fewer.` };
-  }
-  return { value: { email, name: name || null, companyName: company || null } };
-}
-
-/** With no header, the email is the cell with an @. */
-function splitOffEmail(cells) {
-  const isEmail = (cell) => cell.includes("@");
+/** With no header, emails and phones are known by their looks. A spaced @ is part of a name. */
+function splitOffContacts(cells) {
+  const isEmail = (cell) => /\S@|@\S/.test(cell);
+  const isPhone = (cell) => isPhoneCell(cell) && !readUnit({ unit: cell }).value;
   return {
-    email: cells.filter(isEmail).join(", "),
-    rest: cells.filter((cell) => cell && !isEmail(cell)),
+    email: cells.filter(isEmail),
+    phone: cells.filter(isPhone),
+    rest: cells.filter((cell) => cell && !isEmail(cell) && !isPhone(cell)),
   };
 }
 
 const teamFormat = {
-  headings: PERSON_HEADINGS,
-  read: readPerson,
+  read: readPeople,
   readBare(cells) {
-    const { email, rest } = splitOffEmail(cells);
-    if (rest.length > 2) return needsHeader("Name, Email, Company");
-    return readPerson({ email, name: rest[0], company: rest[1] });
+    const { email, rest } = splitOffContacts(cells);
+    if (rest.length > 2 || email.length > 1) return needsHeader("Name, Email, Company");
+    return readPeople({ email, name: rest.slice(0, 1), company: rest[1] });
   },
   describe: ({ email }) => email,
 };
@@ -78,23 +47,26 @@ function ownerFormat(units) {
     if (error) return { error };
     const unit = byRef.get(parts.ref);
     if (!unit) return { error: `${parts.ref} is not in this development. Add the unit first.` };
-    const person = readPerson({ ...fields, company: "" });
-    if (person.error) return person;
-    return { value: { ...person.value, unitId: unit.id, unitRef: unit.ref } };
+    const people = readPeople({ ...fields, company: "" });
+    if (people.error) return people;
+    return { value: people.value.map((each) => ({ ...each, unitId: unit.id, unitRef: unit.ref })) };
   }
 
   function readBare(cells) {
-    const { email, rest } = splitOffEmail(cells);
+    const { email, phone, rest } = splitOffContacts(cells);
     const isName = (cell = "") => cell !== "" && !/\d/.test(cell);
-    let name;
-    if (isName(rest.at(-1))) name = rest.pop();
-    else if (isName(rest[0]) && !readUnit(nameUnitCells(rest)).value) name = rest.shift();
+    const name = [];
+    const needsName = () => name.length < Math.max(email.length, 1);
+    while (needsName() && isName(rest.at(-1))) name.unshift(rest.pop());
+    while (needsName() && isName(rest[0]) && !readUnit(nameUnitCells(rest)).value) {
+      name.push(rest.shift());
+    }
     if (rest.length > 3 || rest.slice(1).some(isName)) return needsHeader("Unit, Name, Email");
-    return read({ ...nameUnitCells(rest), name, email });
+    return read({ ...nameUnitCells(rest), name, email, phone });
   }
 
   return {
-    headings: { ...UNIT_HEADINGS, ...PERSON_HEADINGS },
+    headings: { ...UNIT_HEADINGS, ...PERSON_COLUMNS.headings },
     read,
     readBare,
     describe: ({ email, unitRef }) => `${email} for ${unitRef}`,
@@ -106,14 +78,19 @@ function ownerFormat(units) {
  * @param {"owner" | "contractor" | "staff"} role
  * @param {object[]} [units] The development's units, which owners' lines must name.
  * @returns {{ records: object[], problems: { line, error }[] }} Each record has `line`, `email`,
- *   `name` and `companyName`, and an owner's has `unitId` and `unitRef`.
+ *   `name` and `companyName`, and an owner's has `unitId`, `unitRef` and `alsoKnown`: the
+ *   line's other names and its phone numbers, for masking.
  */
 const parseInviteList = (text, role, units = []) =>
   readTable(text, {
     noun: "invite",
     limit: LIMITS.invitesPerImport,
     keyField: "email",
+    ...PERSON_COLUMNS,
     ...(role === "owner" ? ownerFormat(units) : teamFormat),
   });
 
-module.exports = { parseInviteList };
+/** The same for a record, an invite and a membership that give one person one place. */
+const placeKey = ({ email, unitId }) => `${email} ${unitId ?? ""}`;
+
+module.exports = { parseInviteList, placeKey };

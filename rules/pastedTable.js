@@ -2,6 +2,7 @@
 // header under optional titles, columns in any order. Every bad line is named, counted as pasted.
 
 const Papa = require("papaparse");
+const { headerOf } = require("./tableHeader");
 const { countOf } = require("./wording");
 
 const SEPARATORS = ["\t", ";", "|", ","];
@@ -45,37 +46,21 @@ function splitRows(pasted, maxRows) {
   return rows;
 }
 
-/** Which cell holds each field, if these cells are headings. A field's earlier patterns win. */
-function headerOf(cells, { headings, keyField }) {
-  const words = cells.map((cell) =>
-    /^[^@]{1,60}$/.test(cell) ? cell.toLowerCase().replace(/\(.*\)|[^a-z]/g, "") : "",
-  );
-  const columns = {};
-  let repeated;
-  for (const [field, patterns] of Object.entries(headings)) {
-    const pattern = patterns.find((each) => words.some((word) => each.test(word)));
-    if (!pattern) continue;
-    const [first, second] = words.flatMap((word, index) => (pattern.test(word) ? [index] : []));
-    columns[field] = first;
-    if (second !== undefined) repeated = `"${cells[first]}" and "${cells[second]}"`;
-  }
-  return keyField in columns || Object.keys(columns).length > 1 ? { columns, repeated } : null;
-}
-
 function readRow({ cells, badQuotes }, header, format) {
   if (badQuotes) return { error: "A quotation mark on this line is not closed." };
   if (!header) {
     const filled = cells.map(Boolean);
     return format.readBare(cells.slice(filled.indexOf(true), filled.lastIndexOf(true) + 1));
   }
-  const fields = Object.entries(header.columns).map(([field, at]) => [field, cells[at] ?? ""]);
+  const cellsAt = (at) => (Array.isArray(at) ? Array.from(at, cellsAt) : (cells[at] ?? ""));
+  const fields = Object.entries(header.columns).map(([field, at]) => [field, cellsAt(at)]);
   return format.read(Object.fromEntries(fields));
 }
 
 /** Rows above the first header are titles, unless one of them reads as a record. */
 function withoutTitles(rows, format) {
   const headerAt = rows.findIndex(
-    ({ cells }) => headerOf(cells, format)?.columns[format.keyField] >= 0,
+    ({ cells }) => headerOf(cells, format)?.columns[format.keyField] !== undefined,
   );
   const above = rows.slice(0, Math.max(headerAt, 0));
   const holdsData = above.some((row) => readRow(row, null, format).value);
@@ -91,7 +76,10 @@ const refused = (line, error) => ({ records: [], problems: [{ line, error }] });
  * @param {number} format.limit The most rows allowed.
  * @param {Object<string, RegExp[]>} format.headings Matched against a heading's lower-case letters.
  * @param {string} format.keyField The field that every header must have.
- * @param {Function} format.read Named fields to `{ value }` or `{ error }`.
+ * @param {string[]} [format.numbered] Fields that each of a line's people has, as in "Email 2".
+ * @param {string[]} [format.gathered] Fields that any number of columns may hold.
+ * @param {Function} format.read Named fields to `{ value }` or `{ error }`. A numbered or gathered
+ *   field is a list of cells, and `value` may be a list of records.
  * @param {Function} format.readBare The same for the cells of a list with no header.
  * @param {Function} format.describe A value in words. Two rows described alike are duplicates.
  * @returns {{ records: object[], problems: { line: number, error: string }[] }}
@@ -119,17 +107,19 @@ function readTable(text, format) {
     }
     if (newHeader) header = newHeader;
     if (newHeader || (error && TOTAL_ROW.test(cells.find(Boolean)))) continue;
-    if (records.length + problems.length === format.limit) return refused(line, tooMany);
 
-    const name = value && format.describe(value);
-    if (error) {
-      problems.push({ line, error });
-    } else if (firstLines.has(name)) {
-      problems.push({ line, error: `${name} is already on line ${firstLines.get(name)}.` });
+    const values = error ? [] : [value].flat();
+    const twin = values.map(format.describe).find((name) => firstLines.has(name));
+    if (error || twin) {
+      problems.push({
+        line,
+        error: error ?? `${twin} is already on line ${firstLines.get(twin)}.`,
+      });
     } else {
-      firstLines.set(name, line);
-      records.push({ line, ...value });
+      for (const each of values) firstLines.set(format.describe(each), line);
+      records.push(...values.map((each) => ({ line, ...each })));
     }
+    if (records.length + problems.length > format.limit) return refused(line, tooMany);
   }
   if (rows.length > maxRows) return refused(rows.at(-1).line, tooMany);
   if (records.length + problems.length > 0) return { records, problems };

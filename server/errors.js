@@ -15,6 +15,12 @@ module.exports = {
   unauthorised: withStatus(401),
   forbidden: (message = "Your account is not allowed to do that.") =>
     new Refusal(403, "forbidden", message),
+  accessEnded: () =>
+    new Refusal(
+      403,
+      "accessEnded",
+      "Your access has ended. Ask your managing agent for an invite.",
+    ),
   /** Also for a row outside the caller's scope, so that the two cannot be told apart. */
   notFound: (thing) => new Refusal(404, "notFound", `That ${thing} was not found.`),
   conflict: withStatus(409),

@@ -8,6 +8,8 @@ const { settings } = require("./config/settings");
 const ChangeFeed = require("./services/changes/ChangeFeed");
 const scheduledJobs = require("./services/cron");
 const { startScheduledWork } = require("./services/cron/runner");
+const MailSender = require("./services/mail/MailSender");
+const mailKinds = require("./services/mailKinds");
 
 /** How long requests under way may take to finish, once the server is told to stop. */
 const GRACE_MS = 25_000;
@@ -33,5 +35,6 @@ module.exports = async function serve() {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, buildApp());
   await once(server.listen(settings.port, settings.host), "listening");
   settings.port = server.address().port;
-  return () => Promise.all([finishRequests(server), stopScheduledWork()]);
+  const stopMail = MailSender.start(mailKinds);
+  return () => Promise.all([finishRequests(server), stopMail(), stopScheduledWork()]);
 };

@@ -45,7 +45,7 @@ const environment = z.object({
 });
 
 /** A count of proxies, "true" for the nearest one alone, or their addresses. */
-function trustedProxies(value = "false") {
+function trustedProxies(value = "loopback") {
   if (value === "false") return false;
   if (value === "true") return 1;
   return /^\d+$/.test(value) ? Number(value) : value;

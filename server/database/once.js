@@ -22,11 +22,14 @@ module.exports = function once(caller, requestId, fingerprint, work) {
     );
     if (!isFirst) {
       const earlier = await db.row(
-        `SELECT fingerprint, outcome FROM receipts WHERE ${receipt}`,
+        `SELECT fingerprint, outcome, outcome_dropped FROM receipts WHERE ${receipt}`,
         bind,
       );
-      if (earlier.fingerprint === fingerprint) return earlier.outcome;
-      throw conflict("requestIdReused", "That id was used for another request. Send a new one.");
+      if (earlier.fingerprint !== fingerprint) {
+        throw conflict("requestIdReused", "That id was used for another request. Send a new one.");
+      }
+      if (earlier.outcomeDropped) throw conflict("alreadyDone", "This was done some months ago.");
+      return earlier.outcome;
     }
     const outcome = await work();
     if (outcome) {

@@ -2,7 +2,7 @@
 
 const pick = require("./pick");
 
-const USER = ["id", "role", "displayName", "email", "phone", "companyName"];
+const USER = ["id", "role", "displayName", "email", "phone", "companyName", "mayCreateDevelopment"];
 const SITE = ["id", "developmentId", "developmentName", "timezone"];
 const SITE_AND_UNIT = [
   ...SITE,

@@ -73,6 +73,10 @@ const WORDING = {
       `A joint inspection was sent after ${countOf(m.count, "case")} at ${m.scope} had moved on. Its record says what was left undone.`,
   },
   booking: { many: bookingMessage },
+  resetLink: {
+    many: ({ developmentName }) =>
+      `Staff at ${developmentName} made a link that resets your password. If you did not ask for it, change your password, which ends the link.`,
+  },
   digest: {
     many: ({ scope, detail }) =>
       `Your jobs at ${scope}: ${detail.overdue} overdue, ${detail.dueSoon} due within ${DUE_SOON_DAYS} days.`,

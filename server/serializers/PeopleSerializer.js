@@ -4,7 +4,15 @@ const { dayOf } = require("../../rules/dates");
 const pick = require("./pick");
 
 const PERSON = ["id", "role", "email", "companyName", "unitId", "unitRef"];
-const PROGRESS = ["state", "mailState", "createdAt", "expiresAt", "usedAt"];
+const PROGRESS = [
+  "state",
+  "mailState",
+  "mailProblem",
+  "needsLink",
+  "createdAt",
+  "expiresAt",
+  "usedAt",
+];
 
 class PeopleSerializer {
   static LINK_COLUMNS = ["unit", "name", "email", "role", "link", "expires"];
@@ -23,7 +31,7 @@ class PeopleSerializer {
   }
 
   static membership(membership) {
-    return pick(membership, [...PERSON, "userId", "displayName", "phone"]);
+    return pick(membership, [...PERSON, "userId", "displayName", "phone", "lastResetLink"]);
   }
 
   static contractor({ userId, displayName, companyName }) {

@@ -121,12 +121,40 @@ describe("the catalogue", () => {
     expect(await itemsOf("Foyer")).toContain("Marble stained");
   });
 
+  test("no twin gets in by another case or spacing, an edit or a restore", async () => {
+    const add = async (fields) =>
+      (await staff.post("/catalogue", { ...here, ...fields }).expect(201)).body.catalogueItem;
+    const first = await add({
+      room: "kitchen",
+      category: "FLOOR",
+      item: "Oil stain",
+      repairDays: 3,
+    });
+    expect(first).toMatchObject({ room: "Kitchen", category: "Floor" });
+    const twin = { room: "KITCHEN", category: "floor", item: "oil  Stain" };
+    expect(await add(twin)).toEqual(first);
+    expect(await add({ ...twin, repairDays: 9 })).toEqual({ ...first, repairDays: 9 });
+
+    const second = await add({ ...twin, item: "Rust stain" });
+    const edit = ({ id }, changes) => staff.patch(`/catalogue/${id}`, changes);
+    await edit(second, { item: "OIL STAIN" }).expect(409, {
+      code: "itemExists",
+      error: "Kitchen already has “Oil stain” under Floor.",
+    });
+    await edit(first, { archived: true }).expect(200);
+    await edit(second, { item: "Oil stain" }).expect(200);
+    await edit(first, { archived: false }).expect(409);
+  });
+
   test("a room can be copied, renamed and archived", async () => {
     const change = (action, room, name) =>
       staff.post(`/catalogue/${action}-room`, { ...here, room, name });
     await change("copy", "Bedroom 3", "Kitchen").expect(409);
+    await change("copy", "Bedroom 3", "kitchen").expect(409);
     await change("copy", "Bedroom 3", "Bedroom 4").expect(201);
-    await change("rename", "Bedroom 4", "Study").expect(200);
+    await change("rename", "Bedroom 4", "bedroom3").expect(409);
+    await change("rename", "Bedroom 4", "study").expect(200);
+    await change("rename", "study", "Study").expect(200);
     expect(await itemsOf("Study")).toEqual(await itemsOf("Bedroom 3"));
     await change("archive", "Study").expect(200);
     expect(await itemsOf("Study")).toEqual([]);

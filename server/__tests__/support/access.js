@@ -33,6 +33,12 @@ async function join(site, fields) {
   return { ...body, email: body.user.email, ...api(body.accessToken) };
 }
 
+/** The address of a user's membership of the site. */
+async function membershipPath({ staff, developmentId }, { id }) {
+  const { body } = await staff.get("/memberships", { developmentId });
+  return `/memberships/${body.memberships.find(({ userId }) => userId === id).id}`;
+}
+
 const signIn = (email, password = PASSWORD) => api().post("/auth/sign-in", { email, password });
 
 const paste = (person, path, query, text) =>
@@ -53,6 +59,7 @@ module.exports = {
   accept,
   preview,
   join,
+  membershipPath,
   signIn,
   paste,
   expireAll,

@@ -41,8 +41,11 @@ const WATCHED = {
   inspections: [tell("inspection", unitsPeople)],
   invite_codes: [],
   invites: [tell("invite", staff)],
+  issued_resets: [tell("member", staff)],
   job_notes: [partOfCase(allSides)],
   level_inspections: [tell("inspection", staff)],
+  mail_pause: [tell("invite", through("developments d", to.staff("d.id")))],
+  mails: [tell("invite", staff)],
   media: [],
   memberships: [tell("access", to.user("r.user_id")), tell("member", staff)],
   messages: [tell("message", to.user("r.user_id"))],
@@ -75,6 +78,8 @@ const WATCHED = {
 
 /** Columns that no screen shows. An update to these alone is no change. */
 const BOOKKEEPING = {
+  mail_pause: ["tries", "until"],
+  mails: ["tries", "due_at", "claimed_until"],
   developments: ["last_case_number", "owner_names_version"],
 };
 

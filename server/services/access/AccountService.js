@@ -4,8 +4,10 @@ const db = require("../../database");
 const { invalid } = require("../../errors");
 const OwnerNameService = require("../defects/OwnerNameService");
 const SessionService = require("../SessionService");
+const DevelopmentService = require("../setup/DevelopmentService");
 const PasskeyService = require("./PasskeyService");
 const PasswordService = require("./PasswordService");
+const { endResetLinks } = require("./resetLinks");
 const { COUNTERS, TryLimitService } = require("./TryLimitService");
 
 class AccountService {
@@ -22,7 +24,8 @@ class AccountService {
        WHERE m.user_id = $userId AND m.ended_at IS NULL ORDER BY m.created_at, m.id`,
       { userId },
     );
-    return { ...user, memberships };
+    const profile = { ...user, memberships };
+    return { ...profile, mayCreateDevelopment: await DevelopmentService.mayCreate(profile) };
   }
 
   /** Changes the name or phone. An owner's new one is hidden from contractors from now on. */
@@ -58,7 +61,7 @@ class AccountService {
   /** Stores a hash, and ends the reset links and sessions from before it, except `keepSession`. */
   static async replacePassword(userId, passwordHash, keepSession) {
     await db.models.User.update({ passwordHash }, { where: { id: userId } });
-    await db.rows("DELETE FROM password_resets WHERE user_id = $userId", { userId });
+    await endResetLinks(userId);
     await SessionService.closeAll(userId, keepSession);
   }
 

@@ -13,22 +13,31 @@ const PasswordService = require("./PasswordService");
 const SignInService = require("./SignInService");
 const { COUNTERS, TryLimitService } = require("./TryLimitService");
 
+const deadLink = () =>
+  gone("inviteInvalid", "This invite is no longer valid, ask your managing agent.");
+
 /** The link with no email, printed at start, dies as soon as any staff account exists. */
 async function liveInvite(code) {
   const [invite] = await findInvites(
-    `i.id = (SELECT invite_id FROM invite_codes WHERE code_hash = $codeHash) AND ${WAITING}
-     AND (i.email IS NOT NULL OR NOT EXISTS (SELECT FROM users WHERE role = 'staff'))`,
+    `i.id = (SELECT invite_id FROM invite_codes WHERE code_hash = $codeHash AND ended_at IS NULL)
+     AND ${WAITING} AND (i.email IS NOT NULL OR NOT EXISTS (SELECT FROM users WHERE role = 'staff'))`,
     { codeHash: hashOf(code) },
   );
-  if (invite) return invite;
-  throw gone("inviteInvalid", "This invite is no longer valid, ask your managing agent.");
+  return invite;
+}
+
+/** A link that once worked is no guess, however often its holder opens it again. */
+async function refuseLink(code, address) {
+  const wasOurs = await db.row("SELECT FROM invite_codes WHERE code_hash = $codeHash", {
+    codeHash: hashOf(code),
+  });
+  if (!wasOurs) await TryLimitService.spend([COUNTERS.unknownLinksFrom(address)]);
+  throw deadLink();
 }
 
 /** The invite behind a code, the email it is for, and the account that has that email already. */
 async function lookUp({ code, email: typedEmail }, address) {
-  const invite = await TryLimitService.guard([COUNTERS.deadLinksFrom(address)], () =>
-    liveInvite(code),
-  );
+  const invite = (await liveInvite(code)) ?? (await refuseLink(code, address));
   const email = invite.email ?? typedEmail;
   const account = email && (await db.models.User.findOne({ where: { email } }));
   if (account && account.role !== invite.role) throw otherRole(email);
@@ -75,6 +84,7 @@ async function addMembership(user, { developmentId, unitId }) {
 function join(code, { id, developmentId }, userOf) {
   return withNamedLock(`people:${developmentId}`, async () => {
     const invite = await liveInvite(code);
+    if (!invite) throw deadLink();
     await db.rows("UPDATE invites SET used_at = now() WHERE id = $id", { id });
     const user = await userOf();
     if (developmentId) await addMembership(user, invite);

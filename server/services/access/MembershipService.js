@@ -4,11 +4,16 @@ const db = require("../../database");
 const withNamedLock = require("../../database/withNamedLock");
 const { conflict } = require("../../errors");
 const DefectChangeService = require("../defects/DefectChangeService");
+const { endLinks, findInvites } = require("./inviteRows");
 
 const currentMembers = (developmentId, role = null) =>
   db.rows(
     `SELECT m.id, m.user_id, m.unit_id, m.created_at, unit.ref AS unit_ref, u.role, u.display_name,
-       u.email, u.phone, u.company_name
+       u.email, u.phone, u.company_name,
+       (SELECT json_build_object('at', r.at, 'by', issuer.display_name)
+         FROM issued_resets r JOIN users issuer ON issuer.id = r.issued_by
+         WHERE r.user_id = u.id AND r.development_id = m.development_id
+         ORDER BY r.at DESC LIMIT 1) AS last_reset_link
      FROM memberships m JOIN users u ON u.id = m.user_id LEFT JOIN units unit ON unit.id = m.unit_id
      WHERE m.development_id = $developmentId AND m.ended_at IS NULL
        AND u.role = coalesce($role, u.role)
@@ -16,13 +21,18 @@ const currentMembers = (developmentId, role = null) =>
     { developmentId, role },
   );
 
-/** Someone who has left must not get back in through a staff link that they once copied. */
-const dropStaffLinksSeenBy = ({ userId, developmentId }) =>
-  db.rows(
-    `DELETE FROM invite_codes USING invites i WHERE i.id = invite_id AND shown_to = $userId
-       AND i.development_id = $developmentId AND i.role = 'staff'`,
-    { userId, developmentId },
-  );
+/**
+ * Someone who has left must not get back in through a link that they kept.
+ * @returns {Promise<object[]>} The invites that this leaves in need of a new link.
+ */
+async function endLinksShownTo({ userId, developmentId }) {
+  const ids = await endLinks("c.shown_to = $userId AND i.development_id = $developmentId", {
+    userId,
+    developmentId,
+  });
+  await db.rows("UPDATE invites SET lost_link = true WHERE id = ANY($ids)", { ids });
+  return (await findInvites("i.id = ANY($ids)", { ids })).filter(({ needsLink }) => needsLink);
+}
 
 class MembershipService {
   /** A development's current members, of one role or all: staff, contractors, then owners. */
@@ -31,27 +41,30 @@ class MembershipService {
     return currentMembers(developmentId, role);
   }
 
-  /** Ends a membership at once and keeps its row. A contractor's open jobs go back to staff. */
+  /**
+   * Ends a membership at once and keeps its row. A contractor's open jobs go back to staff.
+   * @returns {Promise<object[]>} The invites that now need a new link.
+   */
   static async end(caller, id) {
     const membership = await db.models.Membership.findByPk(id, { include: "user" });
     caller.inScope(membership, "person");
     const { developmentId, user } = membership;
 
-    await withNamedLock(`people:${developmentId}`, async () => {
+    return withNamedLock(`people:${developmentId}`, async () => {
       // Defects first and the membership second, which is the order in which a move locks them.
       if (user.role === "contractor") await DefectChangeService.lockJobs(developmentId, user.id);
       const [ended] = await db.models.Membership.update(
         { endedAt: new Date() },
         { where: { id, endedAt: null } },
       );
-      if (!ended) return;
+      if (!ended) return [];
       if (user.role === "contractor")
         await DefectChangeService.releaseJobs(caller, developmentId, user.id);
-      if (user.role !== "staff") return;
+      if (user.role !== "staff") return [];
       if ((await currentMembers(developmentId, "staff")).length === 0) {
         throw conflict("lastStaff", "A development needs one staff member. Invite another first.");
       }
-      await dropStaffLinksSeenBy(membership);
+      return endLinksShownTo(membership);
     });
   }
 }

@@ -3,11 +3,11 @@
 const { emailProblem } = require("../../../rules/inputs");
 const db = require("../../database");
 const { invalid, notFound } = require("../../errors");
-const { openInvites, otherRole } = require("./inviteRows");
+const { linksTo, openInvites, otherRole } = require("./inviteRows");
 
 async function staffLink(email, developmentId) {
-  const [{ link }] = await db.transaction(() =>
-    openInvites([{ email }], { developmentId, role: "staff" }),
+  const [{ link }] = await db.transaction(async () =>
+    linksTo(await openInvites([{ email }], { developmentId, role: "staff" })),
   );
   return link;
 }

@@ -13,8 +13,9 @@ class SignInService {
   /** The user that `{ email, password }` or `{ passkey }` belongs to. Failures are counted. */
   static async prove({ email, password, passkey }, address) {
     const fromAddress = COUNTERS.signInsFrom(address);
-    if (passkey)
-      return TryLimitService.guard([fromAddress], () => PasskeyService.holderOf(passkey));
+    if (passkey) {
+      return TryLimitService.countFailures([fromAddress], () => PasskeyService.holderOf(passkey));
+    }
 
     const forAccount = COUNTERS.passwordsFor(email);
     const user = await TryLimitService.guard([fromAddress, forAccount], async () => {

@@ -1,52 +1,64 @@
-// Limits on guessing, counted in the database so that every process shares them. A whole handover
-// office has one address, so an address is allowed far more than an account.
+// Limits on guessing, counted in the database so that every process shares them. A whole estate can
+// be behind one address, so what honest people do there is allowed for each person that we know of.
 
 const { ipKeyGenerator } = require("express-rate-limit");
 const { countOf } = require("../../../rules/wording");
 const db = require("../../database");
 const { tooManyTries } = require("../../errors");
 const { hashOf } = require("./codes");
+const { WAITING } = require("./inviteRows");
 
 const WINDOW = "15 minutes";
-const GUESS_REFUSALS = ["wrongCredential", "wrongPassword", "inviteInvalid", "resetInvalid"];
+const GUESS_REFUSALS = ["wrongCredential", "wrongPassword"];
 
-const counter = (kind, limit) => (subject) => ({ key: hashOf(`${kind}:${subject}`), limit });
+const counter = (kind, allowance) => (subject) => ({
+  key: hashOf(`${kind}:${subject}`),
+  ...allowance,
+});
 const byAddress =
-  (kind, limit) =>
+  (kind, allowance) =>
   (address = "") =>
-    counter(kind, limit)(ipKeyGenerator(address));
+    counter(kind, allowance)(ipKeyGenerator(address));
 
 const COUNTERS = {
-  passwordsFor: counter("password", 10),
-  signInsFrom: byAddress("signIn", 100),
-  deadLinksFrom: byAddress("link", 100),
-  resetsFor: counter("reset", 3),
-  resetsFrom: byAddress("resetAddress", 100),
-  challengesFrom: byAddress("challenge", 1000),
+  passwordsFor: counter("password", { limit: 10 }),
+  signInsFrom: byAddress("signIn", { limit: 100, perPerson: 3 }),
+  unknownLinksFrom: byAddress("link", { limit: 100 }),
+  resetsFor: counter("reset", { limit: 3 }),
+  resetsFrom: byAddress("resetAddress", { limit: 100, perPerson: 1 }),
+  challengesFrom: byAddress("challenge", { limit: 1000, perPerson: 3 }),
 };
 
 const SECONDS_LEFT = "extract(epoch FROM expires_at - now())::float AS seconds_left";
 
-function refusal({ secondsLeft }) {
+async function refuseIfOver({ limit, perPerson }, { tries, secondsLeft }) {
+  if (tries <= limit) return;
+  if (perPerson) {
+    const { people } = await db.row(
+      `SELECT ((SELECT count(*) FROM users)
+         + (SELECT count(*) FROM invites i WHERE ${WAITING}))::int AS people`,
+    );
+    if (tries <= limit + perPerson * people) return;
+  }
   const wait = countOf(Math.max(Math.ceil(secondsLeft / 60), 1), "minute");
-  return tooManyTries(`Too many tries. Wait ${wait}, then try again.`);
+  throw tooManyTries(`Too many tries. Wait ${wait}, then try again.`);
 }
 
 async function refuseIfSpent(counters) {
   for (const counted of counters) {
-    const spent = await db.row(
-      `SELECT ${SECONDS_LEFT} FROM try_counts
-       WHERE key_hash = $key AND tries >= $limit AND expires_at > now()`,
-      counted,
+    const next = await db.row(
+      `SELECT tries + 1 AS tries, ${SECONDS_LEFT} FROM try_counts
+       WHERE key_hash = $key AND expires_at > now()`,
+      { key: counted.key },
     );
-    if (spent) throw refusal(spent);
+    if (next) await refuseIfOver(counted, next);
   }
 }
 
 class TryLimitService {
   /** Counts one try on each counter, and refuses if that is over a limit. */
   static async spend(counters) {
-    for (const { key, limit } of counters) {
+    for (const counted of counters) {
       const count = await db.row(
         `INSERT INTO try_counts AS old VALUES ($key, 1, now() + interval '${WINDOW}')
          ON CONFLICT (key_hash) DO UPDATE SET
@@ -54,22 +66,27 @@ class TryLimitService {
            expires_at = CASE WHEN old.expires_at > now() THEN old.expires_at
              ELSE excluded.expires_at END
          RETURNING tries, ${SECONDS_LEFT}`,
-        { key },
+        { key: counted.key },
       );
-      if (count.tries > limit) throw refusal(count);
+      await refuseIfOver(counted, count);
     }
   }
 
-  /**
-   * Runs `check`, which tests a secret, and counts only its failures. The limits are read again
-   * afterwards, so that guesses sent all at once learn no more than guesses sent in turn.
-   */
-  static async guard(counters, check) {
-    await refuseIfSpent(counters);
-    const result = await check().catch(async (error) => {
+  /** Runs `check` and counts its failures. For a secret beyond guessing, so the right one passes. */
+  static countFailures(counters, check) {
+    return check().catch(async (error) => {
       if (GUESS_REFUSALS.includes(error.code)) await TryLimitService.spend(counters);
       throw error;
     });
+  }
+
+  /**
+   * The same for a password, where past a limit the right one is refused too. The limits are read
+   * again afterwards, so that guesses sent all at once learn no more than guesses sent in turn.
+   */
+  static async guard(counters, check) {
+    await refuseIfSpent(counters);
+    const result = await TryLimitService.countFailures(counters, check);
     await refuseIfSpent(counters);
     return result;
   }

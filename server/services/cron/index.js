@@ -3,8 +3,7 @@
 module.exports = [
   // One job a line.
   require("./embeddedUpkeep"),
-  require("./expiredAccess"),
-  require("./inviteMail"),
+  require("./pruning"),
   require("./contractorDigest"),
   require("./confirmationReminder"),
   require("./unattachedPhotos"),

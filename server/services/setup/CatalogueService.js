@@ -1,6 +1,7 @@
 // A development's defect catalogue. Items are archived, never deleted, so that a defect queued
 // offline still lodges.
 
+const { sameItem, sameLabel, twinProblem } = require("../../../rules/catalogue");
 const db = require("../../database");
 const withNamedLock = require("../../database/withNamedLock");
 const { conflict, notFound } = require("../../errors");
@@ -11,10 +12,29 @@ async function requireRoom(developmentId, room) {
   if (!(await db.models.CatalogueItem.count(inRoom(developmentId, room)))) throw notFound("room");
 }
 
-async function requireFreeName(developmentId, name) {
-  if (await db.models.CatalogueItem.count(inRoom(developmentId, name))) {
-    throw conflict("roomExists", `There is already a room called ${name}.`);
-  }
+const currentItems = (developmentId) =>
+  db.rows(
+    `SELECT id, room, category, item FROM catalogue_items
+     WHERE development_id = $developmentId AND archived_at IS NULL ORDER BY position`,
+    { developmentId },
+  );
+
+/** `ownName` is that of a room being renamed, which may be respelt. */
+async function requireFreeName(developmentId, name, ownName) {
+  const items = await currentItems(developmentId);
+  const taken = items.find(({ room }) => room !== ownName && sameLabel(room, name));
+  if (taken) throw conflict("roomExists", `There is already a room called ${taken.room}.`);
+}
+
+/** The room and category as the catalogue spells them already, so "kitchen" joins "Kitchen". */
+function placeAmong(items, wording) {
+  const spelling = (field) => {
+    const known = items
+      .map((each) => each[field])
+      .filter((name) => sameLabel(name, wording[field]));
+    return known.includes(wording[field]) ? wording[field] : (known[0] ?? wording[field]);
+  };
+  return { room: spelling("room"), category: spelling("category") };
 }
 
 function changeCatalogue(caller, developmentId, work) {
@@ -36,22 +56,30 @@ class CatalogueService {
     );
   }
 
-  /** Adds an item. Sending the same one again returns it, so a retry makes no twin. */
-  static add(caller, { repairDays = null, ...wording }) {
+  /** Adds an item. If it is there already, that one is returned, with any repair days now given. */
+  static add(caller, { repairDays, ...wording }) {
     const { CatalogueItem } = db.models;
-    const fields = { ...wording, repairDays, archivedAt: null };
-    return changeCatalogue(
-      caller,
-      wording.developmentId,
-      async () => (await CatalogueItem.findOne({ where: fields })) ?? CatalogueItem.create(fields),
-    );
+    return changeCatalogue(caller, wording.developmentId, async () => {
+      const items = await currentItems(wording.developmentId);
+      const twin = items.find((each) => sameItem(each, wording));
+      if (twin) return (await CatalogueItem.findByPk(twin.id)).update({ repairDays });
+      return CatalogueItem.create({ ...wording, ...placeAmong(items, wording), repairDays });
+    });
   }
 
   /** Edits, archives or restores an item. Lodged defects keep their wording and targets. */
   static async update(caller, id, { archived, ...changes }) {
     const item = caller.inScope(await db.models.CatalogueItem.findByPk(id), "catalogue item");
     if (archived !== undefined) changes.archivedAt = archived ? new Date() : null;
-    return item.update(changes);
+    return changeCatalogue(caller, item.developmentId, async () => {
+      const wanted = { ...(await item.reload()).get(), ...changes };
+      if (wanted.archivedAt) return item.update(changes);
+      const others = (await currentItems(item.developmentId)).filter((each) => each.id !== id);
+      // Twins that the first release let in can still have their repair days changed.
+      const problem = (item.archivedAt || !sameItem(item, wanted)) && twinProblem(wanted, others);
+      if (problem) throw conflict("itemExists", problem);
+      return item.update({ ...changes, ...placeAmong(others, wanted) });
+    });
   }
 
   /** Makes a room called `name` with the same items as `room`. */
@@ -72,7 +100,7 @@ class CatalogueService {
   static renameRoom(caller, { developmentId, room, name }) {
     return changeCatalogue(caller, developmentId, async () => {
       await requireRoom(developmentId, room);
-      await requireFreeName(developmentId, name);
+      await requireFreeName(developmentId, name, room);
       await db.models.CatalogueItem.update({ room: name }, { where: { developmentId, room } });
     });
   }

@@ -3,7 +3,7 @@
 const { randomUUID } = require("node:crypto");
 const db = require("../../database");
 const withNamedLock = require("../../database/withNamedLock");
-const { conflict } = require("../../errors");
+const { accessEnded, conflict } = require("../../errors");
 const { STARTER_CATALOGUE } = require("../../config/starterCatalogue");
 
 class DevelopmentService {
@@ -12,8 +12,21 @@ class DevelopmentService {
     return db.models.Development.findAll({ where: { id: caller.developmentIds }, order: ["name"] });
   }
 
+  /** Staff may, unless all their access has ended and the operator has not invited them since. */
+  static async mayCreate({ id, role, memberships }) {
+    if (role !== "staff") return false;
+    if (memberships.length > 0) return true;
+    return !(await db.row(
+      `SELECT FROM memberships m JOIN users u ON u.id = m.user_id
+       WHERE u.id = $id AND NOT EXISTS (SELECT FROM invites
+         WHERE development_id IS NULL AND email = u.email AND used_at > m.ended_at)`,
+      { id },
+    ));
+  }
+
   /** Makes a development with the starter catalogue. Repeating its `id` makes no second one. */
-  static create(caller, { id = randomUUID(), ...fields }) {
+  static async create(caller, { id = randomUUID(), ...fields }) {
+    if (!(await DevelopmentService.mayCreate(caller))) throw accessEnded();
     const { CatalogueItem, Development, Membership } = db.models;
     const membership = { userId: caller.id, developmentId: id };
     return withNamedLock(`development:${id}`, async () => {

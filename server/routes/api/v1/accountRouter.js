@@ -7,6 +7,7 @@ const PasskeyService = require("../../../services/access/PasskeyService");
 const { newPassword, passkey, phone, secret } = require("../../accessFields");
 const { byId, label } = require("../../fields");
 const { EVERY_ROLE: roles, guardedRouter } = require("../../guardedRouter");
+const inPasswordLine = require("../../passwordLine");
 
 const router = guardedRouter();
 
@@ -36,10 +37,10 @@ router.post(
     roles,
     body: z.object({ currentPassword: secret.optional(), password: newPassword }),
   },
-  async ({ caller, body }) => {
+  inPasswordLine(async ({ caller, body }) => {
     await AccountService.changePassword(caller, body);
     return me({ caller });
-  },
+  }),
 );
 
 router.get("/me/passkeys", { summary: "List your passkeys", roles }, async ({ caller }) => ({

@@ -6,6 +6,7 @@ const SignInService = require("../../../services/access/SignInService");
 const SessionService = require("../../../services/SessionService");
 const { email, newPassword, passkey, secret, useCookie } = require("../../accessFields");
 const { guardedRouter } = require("../../guardedRouter");
+const inPasswordLine = require("../../passwordLine");
 const { dropCookie, readCookies, refreshTokenIn, sessionReply } = require("../../sessionReply");
 
 const router = guardedRouter();
@@ -36,7 +37,9 @@ router.post(
         "Enter your email and password.",
       ),
   },
-  async ({ body, req }, res) => sessionReply(await SignInService.signIn(body, req.ip), body, res),
+  inPasswordLine(async ({ body, req }, res) =>
+    sessionReply(await SignInService.signIn(body, req.ip), body, res),
+  ),
 );
 
 router.post(
@@ -68,14 +71,25 @@ router.post(
 );
 
 router.post(
+  "/auth/reset-preview",
+  {
+    summary: "See whose reset link this is, without using it",
+    roles,
+    body: z.object({ code: secret }),
+  },
+  async ({ body, req }) => ({ reset: await PasswordResetService.preview(body.code, req.ip) }),
+);
+
+router.post(
   "/auth/reset-password",
   {
     summary: "Choose a new password through a reset link",
     roles,
     body: z.object({ code: secret, password: newPassword, useCookie }),
   },
-  async ({ body, req }, res) =>
+  inPasswordLine(async ({ body, req }, res) =>
     sessionReply(await PasswordResetService.complete(body, req.ip), body, res),
+  ),
 );
 
 module.exports = router;

@@ -3,7 +3,7 @@
 const { z } = require("zod");
 const PeopleSerializer = require("../../../serializers/PeopleSerializer");
 const InviteService = require("../../../services/access/InviteService");
-const MailService = require("../../../services/access/MailService");
+const MailQueue = require("../../../services/mail/MailQueue");
 const { email } = require("../../accessFields");
 const { byId, id, inDevelopment, label } = require("../../fields");
 const { EVERY_ROLE, guardedRouter } = require("../../guardedRouter");
@@ -38,7 +38,7 @@ router.post(
   {
     summary: "Invite everyone on a pasted list, or nobody",
     roles,
-    query: inDevelopment.extend({ role: role.default("owner") }),
+    query: inDevelopment.extend({ role: role.default("owner"), requestId: id.optional() }),
     ...pastedList,
     status: 201,
   },
@@ -53,7 +53,15 @@ router.get(
   { summary: "List a development's invites with their state", roles, query: inDevelopment },
   async ({ caller, query }) => ({
     invites: (await InviteService.list(caller, query.developmentId)).map(PeopleSerializer.invite),
-    mailEnabled: MailService.enabled,
+    mailEnabled: MailQueue.enabled,
+  }),
+);
+
+router.post(
+  "/invites/retry-mail",
+  { summary: "Try again every email that failed or is delayed", roles, body: inDevelopment },
+  async ({ caller, body }) => ({
+    retried: await InviteService.retryMail(caller, body.developmentId),
   }),
 );
 

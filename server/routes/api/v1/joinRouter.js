@@ -6,6 +6,7 @@ const JoinService = require("../../../services/access/JoinService");
 const { email, passkey, phone, secret, useCookie } = require("../../accessFields");
 const { label } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
+const inPasswordLine = require("../../passwordLine");
 const { sessionReply } = require("../../sessionReply");
 
 const router = guardedRouter();
@@ -50,7 +51,9 @@ router.post(
     }),
     status: 201,
   },
-  async ({ body, req }, res) => sessionReply(await JoinService.accept(body, req.ip), body, res),
+  inPasswordLine(async ({ body, req }, res) =>
+    sessionReply(await JoinService.accept(body, req.ip), body, res),
+  ),
 );
 
 module.exports = router;

@@ -3,6 +3,7 @@
 const { z } = require("zod");
 const { notFound } = require("../../../errors");
 const readImage = require("../../../middleware/readImage");
+const requireAccess = require("../../../middleware/requireAccess");
 const Caller = require("../../../services/Caller");
 const PhotoAccessService = require("../../../services/defects/PhotoAccessService");
 const { linksFor, isLiveLink } = require("../../../services/media/mediaLinks");
@@ -20,7 +21,7 @@ router.post(
     summary: "Upload a JPEG, PNG, WebP or HEIC image as the multipart field `file`",
     roles: EVERY_ROLE,
     consumes: "multipart/form-data",
-    before: [readImage],
+    before: [requireAccess, readImage],
     status: 201,
   },
   async ({ caller, req }) => ({ storageKey: await MediaService.upload(caller, req.file.buffer) }),

@@ -2,6 +2,7 @@
 
 const PeopleSerializer = require("../../../serializers/PeopleSerializer");
 const MembershipService = require("../../../services/access/MembershipService");
+const PasswordResetService = require("../../../services/access/PasswordResetService");
 const { byId, inDevelopment } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
 
@@ -29,7 +30,22 @@ router.get(
 router.delete(
   "/memberships/:id",
   { summary: "End a membership", roles, params: byId },
-  ({ caller, params }) => MembershipService.end(caller, params.id),
+  async ({ caller, params }) => ({
+    invitesNeedingLinks: (await MembershipService.end(caller, params.id)).map(
+      PeopleSerializer.invite,
+    ),
+  }),
+);
+
+router.post(
+  "/memberships/:id/reset-link",
+  {
+    summary: "Make a link that resets an owner's or contractor's password",
+    roles,
+    params: byId,
+    status: 201,
+  },
+  async ({ caller, params }) => ({ reset: await PasswordResetService.issue(caller, params.id) }),
 );
 
 module.exports = router;
