@@ -127,15 +127,15 @@ describe("a pasted list", () => {
   test("invites joint owners, and hides their names and phones from contractors", async () => {
     const { body } = await importList(
       "Unit,Purchaser 1,Email 1,Purchaser 2,Email 2,Purchaser 3,Contact No\n" +
-        "#05-34,Tan Mei,mei@example.com,Lim Wei,wei@example.com,Summer Koh,3120 2400",
+        "#05-34,Tan Mei,mei@example.com,Lim Wei,wei@example.com,Hidayah Koh,3120 2400",
     ).expect(201);
     expect(body.invites.map(({ name }) => name)).toEqual(["Tan Mei", "Lim Wei"]);
 
-    const defect = await lodge(site, { locationNote: "Crack seen by summer, 3120 2400" });
+    const defect = await lodge(site, { locationNote: "Crack seen by hidayah, 3120 2400" });
     await move(site.staff, defect, "assign", { contractorId: site.contractor.id }).expect(200);
     const { job } = (await site.contractor.get(`/jobs/${defect.id}`).expect(200)).body;
     expect(job.locationNote).toContain("Crack");
-    expect(job.locationNote).not.toMatch(/summer|3120|2400/);
+    expect(job.locationNote).not.toMatch(/hidayah|3120|2400/);
   });
 
   test("gives contractors their company", async () => {

@@ -6,7 +6,6 @@ const {
   expireAll,
   join,
   newEmail,
-  preview,
   signIn,
   statusesOf,
 } = require("../support/access");

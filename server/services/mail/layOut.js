@@ -15,10 +15,12 @@ const STYLES = {
   address: "color:#475569;font-size:12px;word-break:break-all",
 };
 
-const asText = (part) => (part.link ? `${part.label}:\n${part.link}` : part);
+const isParagraph = (part) => typeof part === "string";
+
+const asText = (part) => (isParagraph(part) ? part : `${part.label}:\n${part.link}`);
 
 function asHtml(part) {
-  if (!part.link) return `<p>${escapeHtml(part)}</p>`;
+  if (isParagraph(part)) return `<p>${escapeHtml(part)}</p>`;
   const link = escapeHtml(part.link);
   return `<p><a href="${link}" style="${STYLES.button}">${escapeHtml(part.label)}</a></p>
 <p style="${STYLES.address}">${link}</p>`;
