@@ -8,6 +8,7 @@ const LIMITS = Object.freeze({
   imagePixels: 50_000_000,
   photoEdge: 1600,
   photosPerPhase: 6,
+  coversPerPhoto: 50,
   unattachedPhotos: 2000,
   unattachedPhotoDays: 30,
   noteLength: 1000,

@@ -13,6 +13,7 @@ module.exports = {
   ...require("./assignment"),
   ...require("./closure"),
   ...require("./corrections"),
+  ...require("./covers"),
   ...require("./redaction"),
   ...require("./repair"),
   ...require("./schedule"),

@@ -8,12 +8,4 @@ module.exports = {
     from: STATUSES,
     change: (defect, { note }) => ({ contractorNote: note || null }),
   },
-
-  withholdPhoto: {
-    by: only("staff"),
-    from: STATUSES,
-    related: ({ photos }, { storageKey, withheld }) => ({
-      photos: photos.map((each) => (each.storageKey === storageKey ? { ...each, withheld } : each)),
-    }),
-  },
 };

@@ -10,8 +10,8 @@ exports.up = (run) =>
       d.masked_note AS location_note, d.masked_category AS category, d.masked_item AS item,
       d.status, d.round, d.target_date, d.visit_at,
       (SELECT coalesce(json_agg(photo), '[]') FROM (
-        SELECT storage_key AS "storageKey", phase, round FROM photos
-        WHERE defect_id = d.id AND NOT withheld AND removed_at IS NULL
+        SELECT m.copy_key AS "storageKey", phase, round FROM photos JOIN media m USING (storage_key)
+        WHERE defect_id = d.id AND NOT m.withheld AND removed_at IS NULL
         ORDER BY round, phase DESC, position) photo) AS photos
     FROM defects d JOIN developments site ON site.id = d.development_id;
   `);

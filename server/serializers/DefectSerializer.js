@@ -77,7 +77,7 @@ function summariser(caller) {
       waitingOn: waitingOn(defect),
       photos: photos.map((photo) => ({
         ...PhotoSerializer.forReader(photo, caller),
-        withheld: photo.withheld,
+        ...pick(photo, ["withheld", "unreadable", "covers"]),
       })),
     });
   };

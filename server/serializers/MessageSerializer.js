@@ -72,6 +72,12 @@ const WORDING = {
     many: (m) =>
       `A joint inspection was sent after ${countOf(m.count, "case")} at ${m.scope} had moved on. Its record says what was left undone.`,
   },
+  photoUnread: {
+    one: (m) =>
+      `A photo of ${m.subject} could not be checked for writing, so it is withheld from the contractor.`,
+    many: (m) =>
+      `Photos at ${m.scope} could not be checked for writing, so they are withheld from contractors.`,
+  },
   booking: { many: bookingMessage },
   resetLink: {
     many: ({ developmentName }) =>

@@ -68,8 +68,13 @@ async function markedJob(site) {
   await act(staff, "reopen");
   await act(staff, "setTarget", { targetDate: dayAhead(20) });
   await act(staff, "chase");
+  const boxes = [{ x: 0, y: 0, width: 0.5, height: 1 }];
+  await act(owner, "coverPhoto", { storageKey: photoKeys[0], boxes });
   await act(staff, "withholdPhoto", { storageKey: photoKeys[1], withheld: true });
-  return { job: defect, shownKey: photoKeys[0], withheldKey: photoKeys[1] };
+  const copyKeyOf = async (key) =>
+    (await db.row("SELECT copy_key FROM media WHERE storage_key = $key", { key })).copyKey;
+  const [shownKey, withheldKey] = [await copyKeyOf(photoKeys[0]), await copyKeyOf(photoKeys[1])];
+  return { job: defect, shownKey, hiddenKeys: [withheldKey, ...photoKeys] };
 }
 
 async function signInspection(site, defects) {
@@ -102,7 +107,7 @@ async function makeMarkedSite() {
   );
   const site = { ...plain, owner };
 
-  const { job, shownKey, withheldKey } = await markedJob(site);
+  const { job, shownKey, hiddenKeys } = await markedJob(site);
   const reworded = await lodge(site, { photoKeys: [await uploadMarked(owner)] });
   await move(staff, reworded, "reword", { note: TEXT }).expect(200);
   await move(staff, reworded, "assign", { contractorId: contractor.id }).expect(200);
@@ -122,7 +127,7 @@ async function makeMarkedSite() {
   await owner.patch("/me", { displayName: OWNER.name }).expect(200);
 
   const privateKeys = [
-    withheldKey,
+    ...hiddenKeys,
     inspection.signatureKey,
     unassigned.photos[0].storageKey,
     await uploadMarked(owner),

@@ -65,6 +65,8 @@ const fillers = () => ({
   date: dayAhead(5),
   visitAt: null,
   withheld: true,
+  boxes: [{ x: 0, y: 0, width: 0.5, height: 0.5 }],
+  coverIds: ["a"],
   inspected: true,
   templates: [TEMPLATE],
   signerName: "Outsider",

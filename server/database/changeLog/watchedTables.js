@@ -26,6 +26,14 @@ const partOfCase = (sides) => ({
   id: "r.defect_id",
 });
 
+const PHOTO_ROW =
+  "photos p JOIN defects d ON d.id = p.defect_id WHERE p.storage_key = r.storage_key";
+const ofPhoto = {
+  ...tell("defect", through(PHOTO_ROW, ...allSides("d"))),
+  id: `(SELECT d.id FROM ${PHOTO_ROW})`,
+  only: "UPDATE",
+};
+
 const WATCHED = {
   // One table a line, in alphabetical order. An empty list says that no screen shows the table.
   audit_entries: [partOfCase(ownersAndStaff)],
@@ -46,7 +54,7 @@ const WATCHED = {
   level_inspections: [tell("inspection", staff)],
   mail_pause: [tell("invite", through("developments d", to.staff("d.id")))],
   mails: [tell("invite", staff)],
-  media: [],
+  media: [ofPhoto],
   memberships: [tell("access", to.user("r.user_id")), tell("member", staff)],
   messages: [tell("message", to.user("r.user_id"))],
   migrations: [],
@@ -63,6 +71,7 @@ const WATCHED = {
   slots: [tell("slot", staff, to.slotWatchers("r.development_id"))],
   try_counts: [],
   units: [tell("unit", staff, to.unitOwners("r.id"))],
+  unread_photos: [],
   users: [
     tell("account", to.user("r.id")),
     tell(
@@ -81,6 +90,7 @@ const BOOKKEEPING = {
   mail_pause: ["tries", "until"],
   mails: ["tries", "due_at", "claimed_until"],
   developments: ["last_case_number", "owner_names_version"],
+  media: ["attached", "reading"],
 };
 
 module.exports = { WATCHED, BOOKKEEPING };

@@ -7,6 +7,7 @@ module.exports = [
   require("./contractorDigest"),
   require("./confirmationReminder"),
   require("./unattachedPhotos"),
+  require("./unreadPhotos"),
   require("./slotUpkeep"),
   require("./changeLogUpkeep"),
 ];

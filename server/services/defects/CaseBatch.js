@@ -7,6 +7,7 @@ const { afterAction, changesHands, startsAfresh } = require("../../../rules/case
 const { isSoAlready } = require("../../../rules/statusFlow");
 const db = require("../../database");
 const { insertRecords, updateRecords } = require("../../database/records");
+const ReadingQueue = require("../covers/ReadingQueue");
 const announce = require("../messages/announce");
 const auditEntry = require("./auditEntry");
 const CaseLookups = require("./CaseLookups");
@@ -127,6 +128,8 @@ class CaseBatch {
   async save() {
     await updateRecords("defects", [...this.#fields], this.#changed);
     for (const write of this.#writes) await write();
+    const assigned = this.#changed.filter(({ status }) => status === "assigned");
+    await ReadingQueue.addCases(assigned.map(({ id }) => id));
     await insertRecords("audit_entries", this.#entries);
     await this.#leaveNotesBehind();
     await insertRecords("job_notes", this.#jobNotes);

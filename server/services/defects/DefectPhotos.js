@@ -2,7 +2,7 @@
 
 const db = require("../../database");
 const { insertRecords } = require("../../database/records");
-const { notFound } = require("../../errors");
+const ReadingQueue = require("../covers/ReadingQueue");
 const MediaService = require("../media/MediaService");
 
 const LODGED = "defect_id = $defectId AND phase = 'before' AND round = 1 AND removed_at IS NULL";
@@ -23,6 +23,7 @@ class DefectPhotos {
         takenAt,
       })),
     );
+    if (keys.length > 0) await ReadingQueue.addCases([defectId]);
   }
 
   /** The keys of the photos that the defect was lodged with, as corrected since. */
@@ -46,15 +47,6 @@ class DefectPhotos {
        WHERE ${LODGED}`,
       { defectId, keys },
     );
-  }
-
-  static async setWithheld(defectId, storageKey, withheld) {
-    const found = await db.row(
-      `UPDATE photos SET withheld = $withheld
-       WHERE defect_id = $defectId AND storage_key = $storageKey RETURNING id`,
-      { defectId, storageKey, withheld },
-    );
-    if (!found) throw notFound("photo");
   }
 }
 

@@ -28,7 +28,9 @@ const FIELDS = `${KEY}, d.is_common, d.unit_id, d.unit_ref, d.block, d.common_ar
     AS contractor_name`;
 
 const PHOTOS = `(SELECT json_agg(photo) FROM (
-  SELECT storage_key AS "storageKey", phase, round, withheld FROM photos
+  SELECT storage_key AS "storageKey", phase, round, m.withheld, m.covers,
+    m.reading = 'failed' AS unreadable
+  FROM photos JOIN media m USING (storage_key)
   WHERE defect_id = d.id AND removed_at IS NULL
   ORDER BY round, phase DESC, position) photo) AS photos`;
 

@@ -4,9 +4,9 @@ const db = require("../../database");
 const { notFound } = require("../../errors");
 const JobService = require("./JobService");
 
-async function maySee(caller, key) {
-  const media = await db.row(
-    `SELECT m.attached, m.uploaded_by, p.defect_id,
+const find = (key) =>
+  db.row(
+    `SELECT m.storage_key <> $key AS is_copy, m.attached, m.uploaded_by, p.defect_id,
        coalesce(d.development_id, u.development_id) AS development_id,
        coalesce(d.unit_id, u.id) AS unit_id
      FROM media m
@@ -14,10 +14,11 @@ async function maySee(caller, key) {
      LEFT JOIN defects d ON d.id = p.defect_id
      LEFT JOIN units u ON p.id IS NULL
        AND u.id = (SELECT unit_id FROM inspections WHERE signature_key = m.storage_key)
-     WHERE m.storage_key = $key`,
+     WHERE m.storage_key = $key OR m.copy_key = $key AND NOT m.withheld`,
     { key },
   );
-  if (!media) return false;
+
+async function maySee(caller, media, key) {
   if (!media.attached) return media.uploadedBy === caller.id;
   if (caller.role !== "contractor") return caller.reaches(media);
   const job = await JobService.find(caller, media.defectId);
@@ -25,9 +26,14 @@ async function maySee(caller, key) {
 }
 
 class PhotoAccessService {
-  /** Throws a 404 unless the caller may see the image now. */
+  /**
+   * Throws a 404 unless the caller may see the image now. A job lists only its photos' copies.
+   * @returns {Promise<{ isCopy: boolean }>} whether the key names a photo's covered copy
+   */
   static async requireAccess(caller, key) {
-    if (!caller || !(await maySee(caller, key))) throw notFound("photo");
+    const media = caller && (await find(key));
+    if (!media || !(await maySee(caller, media, key))) throw notFound("photo");
+    return { isCopy: media.isCopy };
   }
 }
 

@@ -4,7 +4,9 @@ const { randomUUID } = require("node:crypto");
 const { LIMITS } = require("../../../rules/limits");
 const { countOf } = require("../../../rules/wording");
 const db = require("../../database");
+const { insertRecords } = require("../../database/records");
 const { invalid } = require("../../errors");
+const firstCopy = require("../covers/firstCopy");
 const MediaStore = require("./MediaStore");
 const reencode = require("./reencode");
 
@@ -23,10 +25,8 @@ class MediaService {
     }
     const key = randomUUID();
     await MediaStore.put(key, await reencode(bytes));
-    await db.rows("INSERT INTO media (storage_key, uploaded_by) VALUES ($key, $id)", {
-      key,
-      id: caller.id,
-    });
+    const row = { storageKey: key, uploadedBy: caller.id, ...firstCopy(key, caller.role) };
+    await insertRecords("media", [row]);
     return key;
   }
 

@@ -22,6 +22,8 @@ const shrink = (bytes, edge, quality) =>
     .toBuffer()
     .catch(refuse);
 
+const thumbnailOf = (full) => shrink(full, THUMBNAIL_EDGE, 70);
+
 module.exports = async function reencode(bytes) {
   if (bytes.length === 0) refuse();
   const { format, width, height } = await sharp(bytes, { limitInputPixels: false })
@@ -32,5 +34,7 @@ module.exports = async function reencode(bytes) {
     throw tooLarge(`That image is over the limit of ${LIMITS.imagePixels / 1e6} megapixels.`);
   }
   const full = await shrink(bytes, LIMITS.photoEdge, 82);
-  return { full, thumbnail: await shrink(full, THUMBNAIL_EDGE, 70) };
+  return { full, thumbnail: await thumbnailOf(full) };
 };
+
+module.exports.thumbnailOf = thumbnailOf;

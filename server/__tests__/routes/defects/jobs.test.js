@@ -53,7 +53,7 @@ test("the view and the job hold exactly the agreed fields, and no table of peopl
     `SELECT json_agg(table_name ORDER BY table_name) AS tables
      FROM information_schema.view_table_usage WHERE view_name = 'contractor_jobs'`,
   );
-  expect(tables).toEqual(["defects", "developments", "photos"]);
+  expect(tables).toEqual(["defects", "developments", "media", "photos"]);
 });
 
 test("a name learnt later is masked in all that was written before, and cannot be searched", async () => {
@@ -87,7 +87,7 @@ test("a defect lodged while its owner's name changes is masked too", async () =>
 test("staff can reword the note and withhold a photo, on the record", async () => {
   const defect = await defectIn(site, "assigned", { locationNote: "My helper Nita is home" });
   const [photo] = (await jobOf(defect)).job.photos;
-  const { storageKey } = photo;
+  const { storageKey } = defect.photos[0];
   await request().get(photo.url).expect(200);
 
   await move(owner, defect, "reword", { note: "x" }).expect(403);
@@ -98,7 +98,7 @@ test("staff can reword the note and withhold a photo, on the record", async () =
   await owner.get(`/defects/${defect.id}/contractor-view`).expect(200, seen);
   await request().get(photo.url).expect(404);
   await request().get(photo.thumbnailUrl).expect(404);
-  await contractor.get(`/media/${storageKey}`).expect(404);
+  await contractor.get(`/media/${photo.storageKey}`).expect(404);
 
   const original = await reread(site, defect);
   expect(original).toMatchObject({

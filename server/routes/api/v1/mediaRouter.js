@@ -5,12 +5,14 @@ const { notFound } = require("../../../errors");
 const readImage = require("../../../middleware/readImage");
 const requireAccess = require("../../../middleware/requireAccess");
 const Caller = require("../../../services/Caller");
+const CopyService = require("../../../services/covers/CopyService");
 const PhotoAccessService = require("../../../services/defects/PhotoAccessService");
 const { linksFor, isLiveLink } = require("../../../services/media/mediaLinks");
 const MediaService = require("../../../services/media/MediaService");
 const MediaStore = require("../../../services/media/MediaStore");
 const { id } = require("../../fields");
 const { EVERY_ROLE, guardedRouter } = require("../../guardedRouter");
+const sendCopy = require("../../sendCopy");
 const sendImage = require("../../sendImage");
 
 const router = guardedRouter();
@@ -35,24 +37,26 @@ router.get(
     params: z.object({ key: id }),
   },
   async ({ caller, params }) => {
-    await PhotoAccessService.requireAccess(caller, params.key);
+    const { isCopy } = await PhotoAccessService.requireAccess(caller, params.key);
+    const checking = isCopy && (await CopyService.askFor(params.key)).reading !== "done";
     const { url, thumbnailUrl, expires } = linksFor(params.key, caller.id);
-    return { url, thumbnailUrl, expiresAt: new Date(expires * 1000) };
+    return { url, thumbnailUrl, expiresAt: new Date(expires * 1000), checking };
   },
 );
 
 router.get(
   "/media/:key/:size",
   {
-    summary: "Download an image by its signed URL",
+    summary:
+      "Download an image by its signed URL; a contractor's copy is a 503 until it is checked",
     roles: "public",
     params: z.object({ key: id, size: z.enum(MediaStore.SIZES) }),
     query: z.object({ user: id, expires: z.coerce.number().int(), signature: z.string() }),
   },
   async ({ params: { key, size }, query }, res) => {
     if (!isLiveLink(key, query)) throw notFound("photo");
-    await PhotoAccessService.requireAccess(await Caller.ofUser(query.user), key);
-    await sendImage(res, key, size);
+    const { isCopy } = await PhotoAccessService.requireAccess(await Caller.ofUser(query.user), key);
+    await (isCopy ? sendCopy : sendImage)(res, key, size);
   },
 );
 

@@ -1,0 +1,26 @@
+// Changing what a contractor is shown of a photo. Owners can hide more; only staff can hide less.
+
+const { coversAfter } = require("../covers");
+const { STATUSES, only } = require("./terms");
+
+const onPhoto = (by, changeOf) => ({
+  by,
+  from: STATUSES,
+  anyRound: true,
+  related: ({ photos }, facts) => ({
+    photos: photos.map((photo) =>
+      photo.storageKey === facts.storageKey ? { ...photo, ...changeOf(photo, facts) } : photo,
+    ),
+  }),
+});
+
+const withCovers = (photo, facts) => ({ covers: coversAfter(photo, facts) });
+
+module.exports = {
+  coverPhoto: onPhoto(only("owner", "staff"), withCovers),
+  uncoverPhoto: onPhoto(only("staff"), withCovers),
+  withholdPhoto: onPhoto(only("owner", "staff"), (photo, { withheld }) => ({
+    withheld,
+    unreadable: withheld && photo.unreadable,
+  })),
+};
