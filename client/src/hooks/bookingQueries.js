@@ -12,23 +12,24 @@ import { fetchIncompleteYear } from "../services/api/holidays";
 import { fetchInspection, listInspections } from "../services/api/inspections";
 import { listSlots, listTemplates } from "../services/api/slots";
 
-// Other people fill slots and settle bookings all day, so a screen asks again whenever it opens.
-const queryOf = (name, fetcher) =>
+// Slots and cutoffs pass with the hour, which is no change, so a screen asks again when it opens.
+const queryOf = (name, fetcher, ...follows) =>
   function useNamedQuery(subject) {
     return useQuery({
       queryKey: ["bookings", name, subject],
       queryFn: () => fetcher(subject),
       staleTime: 0,
+      meta: { follows },
     });
   };
 
-export const useUnitBookings = queryOf("unit", fetchUnitBookings);
-export const useDayBookings = queryOf("day", listDayBookings);
-export const useFlaggedBookings = queryOf("flagged", listFlaggedBookings);
-export const useBookingCounts = queryOf("counts", countBookings);
-export const useHandoverChanges = queryOf("changes", listHandoverChanges);
-export const useSlots = queryOf("slots", listSlots);
-export const useTemplates = queryOf("templates", listTemplates);
-export const useIncompleteYear = queryOf("incompleteYear", fetchIncompleteYear);
-export const useInspections = queryOf("inspections", listInspections);
-export const useInspection = queryOf("inspection", fetchInspection);
+export const useUnitBookings = queryOf("unit", fetchUnitBookings, "booking", "unit", "holiday");
+export const useDayBookings = queryOf("day", listDayBookings, "booking", "unit", "holiday");
+export const useFlaggedBookings = queryOf("flagged", listFlaggedBookings, "booking", "holiday", "slot");
+export const useBookingCounts = queryOf("counts", countBookings, "booking", "day");
+export const useHandoverChanges = queryOf("changes", listHandoverChanges, "booking");
+export const useSlots = queryOf("slots", listSlots, "slot", "holiday", "day");
+export const useTemplates = queryOf("templates", listTemplates, "slot");
+export const useIncompleteYear = queryOf("incompleteYear", fetchIncompleteYear, "holiday");
+export const useInspections = queryOf("inspections", listInspections, "inspection");
+export const useInspection = queryOf("inspection", fetchInspection, "inspection");

@@ -8,7 +8,7 @@ export const catalogueQuery = (developmentId) => ({
   queryKey: queryKeys.catalogue(developmentId),
   queryFn: () => fetchCatalogue(developmentId),
   enabled: Boolean(developmentId),
-  meta: { keepAfterSend: true },
+  meta: { follows: ["catalogue"] },
 });
 
 export default function useCatalogue(developmentId) {

@@ -3,12 +3,23 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { fetchDefect } from "../services/api/defects";
-import { queryKeys } from "../services/api/queryKeys";
-import { keepDefect } from "../services/offline/cachedReplies";
+import { aboutCase, queryKeys } from "../services/api/queryKeys";
+import { keepDefect } from "../services/offline/cachedDefects";
 import useOneWithOutbox from "./useOneWithOutbox";
 import useOutboxState from "./useOutboxState";
 
 export const isSameStage = (a, b) => a?.status === b.status && a.round === b.round;
+
+export const defectQuery = (id) => ({
+  queryKey: queryKeys.defect(id),
+  staleTime: 0,
+  meta: { ...aboutCase(id), patchedInFull: true },
+  async queryFn({ client, signal }) {
+    const defect = await fetchDefect(id, signal);
+    keepDefect(client, defect);
+    return defect;
+  },
+});
 
 /** The defect's row in whichever list has heard from the server last, if that was after `since`. */
 function newerRow(queryClient, id, since) {
@@ -39,16 +50,7 @@ function withRow(detail, row) {
 export default function useDefect(id) {
   const queryClient = useQueryClient();
   const unsent = useOutboxState(({ queues }) => queues.get(id)?.[0].action === "lodge");
-  const query = useQuery({
-    queryKey: queryKeys.defect(id),
-    enabled: !unsent,
-    staleTime: 0,
-    async queryFn({ signal }) {
-      const defect = await fetchDefect(id, signal);
-      keepDefect(queryClient, defect);
-      return defect;
-    },
-  });
+  const query = useQuery({ ...defectQuery(id), enabled: !unsent });
 
   const { data, dataUpdatedAt } = query;
   const gone = [403, 404].includes(query.error?.status);

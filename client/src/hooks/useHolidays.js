@@ -8,5 +8,6 @@ export default function useHolidays(developmentId) {
     queryKey: ["holidays", developmentId],
     queryFn: () => listHolidays(developmentId),
     enabled: Boolean(developmentId),
+    meta: { follows: ["holiday"] },
   });
 }

@@ -12,6 +12,7 @@ export const unitDefectsQuery = (unitId) => ({
   enabled: Boolean(unitId),
   // Every read signs the photo links anew, so comparing it with the last would find no row alike.
   structuralSharing: false,
+  meta: { follows: ["defect"], patchedInFull: true },
 });
 
 /** The many screens that follow it are drawn again when a read ends, and not when one starts. */

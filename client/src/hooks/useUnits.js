@@ -8,7 +8,7 @@ export const unitsQuery = (developmentId) => ({
   queryKey: queryKeys.units(developmentId),
   queryFn: () => fetchUnits(developmentId),
   enabled: Boolean(developmentId),
-  meta: { keepAfterSend: true },
+  meta: { follows: ["unit"] },
 });
 
 export default function useUnits(developmentId) {

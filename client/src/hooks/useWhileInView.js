@@ -3,12 +3,11 @@
 
 import { useIsFocused } from "@react-navigation/native";
 
-export default function useWhileInView({ everyMs } = {}) {
+export default function useWhileInView() {
   const inView = useIsFocused();
   return {
     // A first read goes on out of view, or its spinner would turn there for ever.
     enabled: (query) => inView || query.state.status === "pending",
     staleTime: 0,
-    refetchInterval: inView && everyMs,
   };
 }

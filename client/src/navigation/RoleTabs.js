@@ -2,15 +2,16 @@
 
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
-import { useMembership } from "../context/SessionContext";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { useMembership, useUser } from "../context/SessionContext";
 import useDefectsAtHand from "../components/defects/useDefectsAtHand";
 import useReadyToLodge from "../components/lodging/useReadyToLodge";
 import useReturnToPicker from "../components/photos/useReturnToPicker";
 import { ErrorBoundary } from "../components/shared";
-import { useReceiveMessages } from "../components/messages/useMessages";
 import useSoonAfter from "../hooks/useSoonAfter";
 import useWide from "../hooks/useWide";
+import followChanges from "../services/changes/followChanges";
 import AppHeader from "./AppHeader";
 import TabBar from "./TabBar";
 
@@ -24,6 +25,12 @@ function useHasOpened() {
   return hasOpened;
 }
 
+function useFollowChanges() {
+  const queryClient = useQueryClient();
+  const { role } = useUser();
+  useEffect(() => followChanges(queryClient, role), [queryClient, role]);
+}
+
 export default function RoleTabs({ tabs: allTabs }) {
   // Staff with no development have nothing to see until they create one in Setup.
   const { membership } = useMembership();
@@ -31,7 +38,7 @@ export default function RoleTabs({ tabs: allTabs }) {
   const tabs = setup && !membership ? [setup] : allTabs;
   const rail = useWide();
   const hasOpened = useHasOpened();
-  useReceiveMessages();
+  useFollowChanges();
   useReadyToLodge();
   useDefectsAtHand();
   useReturnToPicker();

@@ -25,7 +25,7 @@ export const useInvite = (code) =>
     queryFn: () => auth.previewInvite(code),
     gcTime: 0,
     staleTime: Infinity,
-    meta: { persist: false, keepAfterSend: true },
+    meta: { persist: false, follows: [] },
   });
 
 /** Takes the person's details, with a `password` or `byPasskey: true`. */

@@ -1,4 +1,4 @@
-// The dashboard's figures. They are read again every few seconds while it is in view.
+// The dashboard's figures. They follow every change while it is in view.
 
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import {
@@ -10,7 +10,6 @@ import {
 import { countCases } from "../../services/api/queue";
 import useWhileInView from "../../hooks/useWhileInView";
 
-const REFRESH_MS = 15_000;
 const DASHBOARD = "dashboard";
 
 /** The three kinds of case that wait for staff, as the queue's filters. No case is in two. */
@@ -31,21 +30,22 @@ async function fetchOverview(developmentId) {
   return { ...dashboard, tasks: Object.fromEntries(tasks) };
 }
 
-function useFigures(name, fetch, developmentId) {
+function useFigures(name, fetch, developmentId, alsoFollows) {
   return useQuery({
     queryKey: [DASHBOARD, name, developmentId],
     queryFn: () => fetch(developmentId),
-    ...useWhileInView({ everyMs: REFRESH_MS }),
+    meta: { follows: ["defect", "day", ...alsoFollows] },
+    ...useWhileInView(),
   });
 }
 
-export const useOverview = (developmentId) => useFigures("overview", fetchOverview, developmentId);
+export const useOverview = (developmentId) => useFigures("overview", fetchOverview, developmentId, ["unit", "booking", "slot", "holiday"]);
 
 export const useContractorFigures = (developmentId) =>
-  useFigures("contractors", fetchContractorFigures, developmentId);
+  useFigures("contractors", fetchContractorFigures, developmentId, ["member"]);
 
 export const useCommonProperty = (developmentId) =>
-  useFigures("commonProperty", fetchCommonProperty, developmentId);
+  useFigures("commonProperty", fetchCommonProperty, developmentId, ["inspection", "unit"]);
 
 export function useRefreshDashboard() {
   const queryClient = useQueryClient();

@@ -3,12 +3,11 @@
 
 import { useQueries, useQueryClient } from "@tanstack/react-query";
 import { useMembership } from "../../context/SessionContext";
-import { fetchDefect } from "../../services/api/defects";
 import { queryKeys } from "../../services/api/queryKeys";
 import { prefetchPhotos } from "../../services/offline/photoCache";
 import { isToConfirm } from "./defectViews";
 import { defectPhotosOf, photosOf } from "../caseParts/jobHistory";
-import { isSameStage } from "../../hooks/useDefect";
+import { defectQuery, isSameStage } from "../../hooks/useDefect";
 import useSoonAfter from "../../hooks/useSoonAfter";
 import { unitDefectsQuery } from "../../hooks/useUnitDefects";
 
@@ -16,12 +15,10 @@ import { unitDefectsQuery } from "../../hooks/useUnitDefects";
 const REPAIRS_IN_FULL = 50;
 
 async function detailOf(queryClient, row) {
-  const queryKey = queryKeys.defect(row.id);
-  const cached = queryClient.getQueryData(queryKey);
+  const cached = queryClient.getQueryData(queryKeys.defect(row.id));
   // A copy restored from disk has no links to fetch its photos by.
   if (isSameStage(cached, row) && cached.photos[0]?.url) return cached;
-  const queryFn = ({ signal }) => fetchDefect(row.id, signal);
-  return queryClient.fetchQuery({ queryKey, queryFn, staleTime: 0 });
+  return queryClient.fetchQuery(defectQuery(row.id));
 }
 
 async function fetchAhead(queryClient, rows) {
@@ -38,15 +35,13 @@ async function fetchAhead(queryClient, rows) {
 export default function useDefectsAtHand() {
   const queryClient = useQueryClient();
   const units = useMembership().memberships.filter(({ unitId }) => unitId);
-  const readAt = useQueries({
+  const lists = useQueries({
     queries: units.map(({ unitId }) => unitDefectsQuery(unitId)),
-    combine: (lists) => lists.map((list) => list.dataUpdatedAt).join(),
+    combine: (queries) => queries.map(({ data }) => data),
   });
 
-  useSoonAfter(readAt, () => {
-    const rows = units.flatMap(
-      ({ unitId }) => queryClient.getQueryData(queryKeys.unitDefects(unitId))?.defects ?? [],
-    );
+  useSoonAfter(lists, () => {
+    const rows = lists.flatMap((list) => list?.defects ?? []);
     // The screens work without this, and the next read tries again.
     if (rows.length > 0) Promise.allSettled([fetchAhead(queryClient, rows)]);
   });

@@ -1,16 +1,11 @@
 // The before and after photos of a listed repair: all of them, in full, if it was fetched ahead.
 
 import { useQuery } from "@tanstack/react-query";
-import { fetchDefect } from "../../services/api/defects";
-import { queryKeys } from "../../services/api/queryKeys";
+import { defectQuery } from "../../hooks/useDefect";
 import { defectPhotosOf, photosOf } from "../caseParts/jobHistory";
 
 export default function useRepairPhotos(row) {
-  const { data: detail } = useQuery({
-    queryKey: queryKeys.defect(row.id),
-    queryFn: ({ signal }) => fetchDefect(row.id, signal),
-    enabled: false,
-  });
+  const { data: detail } = useQuery({ ...defectQuery(row.id), enabled: false });
   const round = row.photos.findLast(({ phase }) => phase === "after")?.round;
   const source = detail && photosOf(detail, "after", round).length > 0 ? detail : row;
   return {

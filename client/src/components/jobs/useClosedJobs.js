@@ -5,7 +5,8 @@ import { useMemo } from "react";
 import { fetchJobs } from "../../services/api/jobs";
 import { queryKeys } from "../../services/api/queryKeys";
 
-const PASSING = { meta: { persist: false }, gcTime: 0 };
+const meta = { follows: ["defect"], patchedInFull: true };
+const PASSING = { meta: { ...meta, persist: false }, gcTime: 0 };
 
 /** @param {{ developmentId?: string, block?: string, q?: string }} [filters] */
 export default function useClosedJobs(filters = {}) {
@@ -15,6 +16,7 @@ export default function useClosedJobs(filters = {}) {
     queryFn: ({ pageParam, signal }) => fetchJobs({ ...params, cursor: pageParam }, signal),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
+    meta,
     ...(Object.values(filters).some(Boolean) && PASSING),
   });
   const pages = query.data?.pages;

@@ -2,6 +2,7 @@
 // and whatever belongs to a job that has gone is dropped.
 
 import { useQueryClient } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { queryKeys } from "../../services/api/queryKeys";
 import { keepOnlyPhotos, prefetchPhotos } from "../../services/offline/photoCache";
 import { defectPhotosOf } from "../caseParts/jobHistory";
@@ -20,9 +21,14 @@ async function dropAllBut(queryClient, jobs) {
     queryKey: queryKeys.jobDetails,
     predicate: ({ queryKey }) => !held.has(queryKey.at(-1)),
   };
-  queryClient.removeQueries({ ...unlisted, type: "inactive" });
+  queryClient.removeQueries({
+    queryKey: queryKeys.jobDetails,
+    type: "inactive",
+    // One that is out of date may hold words that have since been hidden.
+    predicate: (query) => unlisted.predicate(query) || query.state.isInvalidated,
+  });
   // One that is on screen may be newer than the lists, so the server is asked.
-  await queryClient.invalidateQueries(unlisted);
+  await queryClient.invalidateQueries(unlisted, { cancelRefetch: false });
   const shown = queryClient.getQueriesData(unlisted).map(([, data]) => data?.job);
   const photos = [...jobs, ...shown].flatMap((job) => job?.photos ?? []);
   await keepOnlyPhotos(photos.map((photo) => photo.storageKey));
@@ -43,8 +49,9 @@ export default function useJobsAtHand() {
   const queryClient = useQueryClient();
   const open = useOpenJobs().query;
   const closed = useClosedJobs();
+  const lists = useMemo(() => [open.data, closed.jobs], [open.data, closed.jobs]);
 
-  useSoonAfter(`${open.dataUpdatedAt} ${closed.query.dataUpdatedAt}`, () => {
+  useSoonAfter(lists, () => {
     if (!open.data) return;
     // The screens work without either, and the next list tries again.
     Promise.allSettled([

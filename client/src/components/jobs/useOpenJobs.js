@@ -5,15 +5,10 @@ import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { fetchOpenJobs } from "../../services/api/jobs";
 import { queryKeys } from "../../services/api/queryKeys";
+import { OPEN_JOBS } from "../../services/offline/cachedJobs";
 import { notesByJob } from "../caseParts/jobHistory";
 import useWithOutbox from "../../hooks/useWithOutbox";
 
-// Thousands of jobs run to megabytes, so a longer list is refetched less often. A message or a
-// pull refreshes it at any time.
-const FRESH_MS_PER_JOB = 200;
-const freshFor = ({ state }) => (state.data?.jobs.length ?? 0) * FRESH_MS_PER_JOB + 15_000;
-
-const OPEN_JOBS = queryKeys.jobList({ status: "open" });
 // It has a key of its own, so that nothing counts it, saves it or takes it for the whole list.
 const FIRST_PAGE = queryKeys.jobList({ status: "open", page: "first" });
 
@@ -33,11 +28,12 @@ export default function useOpenJobs({ firstPage = false } = {}) {
   const query = useQuery({
     queryKey: OPEN_JOBS,
     queryFn: ({ signal }) => readOpenJobs(queryClient, signal),
-    staleTime: freshFor,
+    // Thousands of jobs run to megabytes, so they are read again only when the feed calls for it.
+    staleTime: Infinity,
     structuralSharing: false,
-    meta: { patchedInFull: true },
+    meta: { follows: ["defect"], patchedInFull: true },
   });
-  const first = useQuery({ queryKey: FIRST_PAGE, queryFn: skipToken, meta: { persist: false } });
+  const first = useQuery({ queryKey: FIRST_PAGE, queryFn: skipToken, meta: { follows: [], persist: false } });
   const partial = firstPage && !query.data && Boolean(first.data);
   const { jobs, notes } = (partial ? first.data : query.data) ?? {};
   return {

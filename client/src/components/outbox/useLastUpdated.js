@@ -1,8 +1,10 @@
-// How old the oldest read on screen is, as "5 minutes ago", or null when there is none.
+// When all the reads on screen were last known to be true,
+// as "5 minutes ago", or null when there is none.
 
 import { useQueryClient } from "@tanstack/react-query";
 import { formatAge } from "handover-rules/dates";
 import { useEffect, useState } from "react";
+import { lastHeardAt } from "../../services/push/pushChannel";
 
 const RECHECK_MS = 5000;
 
@@ -10,7 +12,7 @@ function ageOfReads(queryClient) {
   const times = queryClient
     .getQueryCache()
     .findAll({ type: "active", predicate: (query) => query.state.data !== undefined })
-    .map((query) => query.state.dataUpdatedAt);
+    .map(({ state }) => Math.max(state.dataUpdatedAt, state.isInvalidated ? 0 : lastHeardAt()));
   return times.length > 0 ? formatAge(Math.min(...times)) : null;
 }
 

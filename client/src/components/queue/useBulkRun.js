@@ -1,7 +1,6 @@
 // One action on many cases. The ids are gathered first, so that moving a case cannot change which
 // others match. They then go a batch at a time, each under a request id that a retry keeps.
 
-import { useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { LIMITS } from "handover-rules/limits";
 import { useEffect, useRef, useState } from "react";
@@ -9,7 +8,6 @@ import { useAccountData } from "../../context/AccountDataContext";
 import ApiError from "../../services/api/ApiError";
 import { fetchCaseIds, moveCases } from "../../services/api/queue";
 import { readBulkPlan, removeBulkPlan, writeBulkPlan } from "../../services/offline/bulkPlans";
-import { refreshReads } from "../../services/offline/cachedReplies";
 import { isOnline } from "../../services/offline/connection";
 
 const NEEDS_SERVER =
@@ -44,7 +42,6 @@ const isLong = ({ batches }) => batches.length > 1;
  */
 export default function useBulkRun(developmentId, { resumes, onAllMoved }) {
   const { accountId } = useAccountData();
-  const queryClient = useQueryClient();
   const [run, setRun] = useState(null);
   const sending = useRef(null);
 
@@ -81,7 +78,6 @@ export default function useBulkRun(developmentId, { resumes, onAllMoved }) {
       now = { ...now, error };
     }
     sending.current = null;
-    refreshReads(queryClient);
     if (now.answered < batches.length) return setRun({ ...now, phase: "stopped" });
 
     await forget(now.plan);

@@ -9,6 +9,7 @@ export default function useCaseCount(filters, options) {
     queryKey: [...queryKeys.defects, "count", filters],
     queryFn: () => countCases(filters),
     staleTime: 0,
+    meta: { follows: ["defect", "day"] },
     ...options,
   });
 }

@@ -7,7 +7,7 @@ import {
   fetchUsualContractors,
 } from "../../services/api/contractors";
 
-const meta = { keepAfterSend: true };
+const meta = { follows: ["member"] };
 const usualKey = (developmentId) => ["usualContractors", developmentId];
 
 const asOptions = (contractors) =>

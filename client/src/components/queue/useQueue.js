@@ -17,7 +17,7 @@ export default function useQueue(developmentId, chosen) {
   const options = {
     ...useWhileInView(),
     placeholderData: keepPreviousData,
-    meta: { persist: !chosen.q },
+    meta: { follows: ["defect", "day"], persist: !chosen.q },
   };
   const query = useInfiniteQuery({
     queryKey: queryKeys.defectList(filters),

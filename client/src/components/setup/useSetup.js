@@ -20,20 +20,20 @@ import {
 } from "../../services/api/people";
 import { addUnit, changeUnit, importUnits, removeUnit } from "../../services/api/units";
 
-const siteQuery = (name, fetch, developmentId) => ({
+const siteQuery = (name, fetch, developmentId, kind) => ({
   queryKey: [name, developmentId],
   queryFn: () => fetch(developmentId),
-  meta: { keepAfterSend: true },
+  meta: { follows: [kind] },
 });
 
 export const useInvites = (developmentId) =>
-  useQuery(siteQuery("invites", fetchInvites, developmentId));
+  useQuery(siteQuery("invites", fetchInvites, developmentId, "invite"));
 
 export const useMembers = (developmentId) =>
-  useQuery(siteQuery("members", fetchMembers, developmentId));
+  useQuery(siteQuery("members", fetchMembers, developmentId, "member"));
 
 export const useArchivedItems = (developmentId) =>
-  useQuery(siteQuery("archivedItems", fetchArchivedItems, developmentId));
+  useQuery(siteQuery("archivedItems", fetchArchivedItems, developmentId, "catalogue"));
 
 function useChange(mutationFn) {
   const queryClient = useQueryClient();

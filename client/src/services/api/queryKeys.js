@@ -15,3 +15,6 @@ export const queryKeys = {
   catalogue: (developmentId) => ["catalogue", developmentId],
   units: (developmentId) => ["units", developmentId],
 };
+
+/** The `meta` of a query that shows one case. */
+export const aboutCase = (defectId) => ({ follows: ["defect"], defectId });

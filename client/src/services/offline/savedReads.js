@@ -1,5 +1,6 @@
 // The last copy of each read, saved for as long as the session lasts. It is kept in files of
-// bounded size, outside AsyncStorage, so it can never crowd out the outbox.
+// bounded size, outside AsyncStorage, so it can never crowd out the outbox. A file is lines of JSON:
+// react-query's stamp, and then a read a line.
 
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import {
@@ -7,12 +8,11 @@ import {
   persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
 import { openFolder } from "../device/files";
+import { hasData, pagesOf, withoutPhotoLinks } from "./cachedLists";
 
 const VERSION = 1;
 const MAX_QUERIES = 1000;
 const MAX_PAGES = 3;
-// They expire in minutes and are over half of a list. The photo cache asks for new ones.
-const PHOTO_LINKS = /,"(?:url|thumbnailUrl)":"[^"]*"/g;
 
 const isDetail = ({ queryKey }) => queryKey[1] === "detail";
 
@@ -22,65 +22,78 @@ const FILES = [
   { name: "cases.json", maxCharacters: 4_000_000, holds: isDetail },
 ];
 
-const folder = openFolder("cached-reads");
-/** Each query's data as JSON, so that a save serialises only what has changed. */
-const jsonOfData = new WeakMap();
-
-function dataJson(data) {
-  if (typeof data !== "object" || data === null) return JSON.stringify(data);
-  if (!jsonOfData.has(data)) {
-    const kept = data.pageParams
-      ? { pages: data.pages.slice(0, MAX_PAGES), pageParams: data.pageParams.slice(0, MAX_PAGES) }
-      : data;
-    jsonOfData.set(data, JSON.stringify(kept).replace(PHOTO_LINKS, ""));
-  }
-  return jsonOfData.get(data);
-}
-
-/** Adds a member whose value is already JSON to an object, as JSON. */
-const jsonWith = (object, name, json) => `{"${name}":${json},${JSON.stringify(object).slice(1)}`;
-
 // A restored copy is shown at once and refetched, whatever its last fetch came to.
-function queryJson({ state: { data, ...state }, ...query }) {
-  const restored = {
-    ...state,
-    status: "success",
-    error: null,
-    fetchFailureReason: null,
-    isInvalidated: true,
-  };
-  return jsonWith(query, "state", jsonWith(restored, "data", dataJson(data)));
-}
+const AS_RESTORED = {
+  status: "success",
+  fetchStatus: "idle",
+  error: null,
+  fetchFailureReason: null,
+  isInvalidated: true,
+};
 
-/** Keeps what fits, the newest first. */
-function serialize({ clientState, ...stamp }, maxCharacters) {
-  const ranked = [...clientState.queries].sort(
-    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+const folder = openFolder("cached-reads");
+
+const firstPagesOf = (data) =>
+  data?.pageParams
+    ? { pages: data.pages.slice(0, MAX_PAGES), pageParams: data.pageParams.slice(0, MAX_PAGES) }
+    : data;
+
+const lineOf = ({ state, ...query }) =>
+  JSON.stringify(
+    { ...query, state: { ...state, ...AS_RESTORED, data: firstPagesOf(state.data) } },
+    withoutPhotoLinks,
   );
-  const kept = [];
-  let room = maxCharacters;
-  for (const json of ranked.slice(0, MAX_QUERIES).map(queryJson)) {
-    if (json.length > room) continue;
-    room -= json.length;
-    kept.push(json);
+
+/** Keeps what fits, the newest first. A read that has not changed is not serialised again. */
+function serializerFor(maxCharacters) {
+  let lines = new Map();
+  function savedOf(query) {
+    const { data, dataUpdatedAt } = query.state;
+    const last = lines.get(query.queryHash);
+    const isSame = last?.data === data && last.dataUpdatedAt === dataUpdatedAt;
+    return isSame ? last : { data, dataUpdatedAt, line: lineOf(query) };
   }
-  return jsonWith(stamp, "clientState", `{"mutations":[],"queries":[${kept.join()}]}`);
+
+  return ({ clientState, ...stamp }) => {
+    const newest = [...clientState.queries]
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .slice(0, MAX_QUERIES);
+    lines = new Map(newest.map((query) => [query.queryHash, savedOf(query)]));
+    const kept = [JSON.stringify(stamp)];
+    let room = maxCharacters;
+    for (const { line } of lines.values()) {
+      if (line.length > room) continue;
+      room -= line.length;
+      kept.push(line);
+    }
+    return kept.join("\n");
+  };
 }
 
-const worthSaving = ({ state, meta }) =>
-  state.data !== undefined && meta?.persist !== false && ![403, 404].includes(state.error?.status);
+/** Release 1.0 could save a Wi-Fi sign-in page in place of a reply. */
+const isReply = ({ state: { data } }) =>
+  data === null || pagesOf(data).every((page) => typeof page !== "string");
+
+function deserialize(text) {
+  const [stamp, ...reads] = text.split("\n").map((line) => JSON.parse(line));
+  // Release 1.0 wrote its reads inside the stamp.
+  const queries = (stamp.clientState?.queries ?? reads).filter(isReply);
+  return { ...stamp, clientState: { mutations: [], queries } };
+}
+
+const mayBeSaved = (query) => query.meta?.persist !== false;
 
 // react-query's own subscription also saves as a read starts, just when its screen is being drawn.
 const changesWhatIsSaved = ({ type, action, query }) =>
-  query.meta?.persist !== false &&
-  (type === "removed" || ["success", "error"].includes(action?.type));
+  mayBeSaved(query) && (type === "removed" || ["success", "setState"].includes(action?.type));
 
 /**
  * Saves are delayed, so `isCurrent` is asked before each: one that comes due after sign-out must
  * not bring a file back.
+ * @param {string} owner whose reads they are. Files that were saved for another are not restored
  * @returns `restore()` never rejects; `follow()` saves each change, and gives the function to stop
  */
-export function savedReadsOf(queryClient, accountId, isCurrent) {
+export function savedReadsOf(queryClient, owner, isCurrent) {
   const storage = {
     getItem: folder.readText,
     setItem: (name, text) => isCurrent() && folder.writeText(name, text),
@@ -92,12 +105,13 @@ export function savedReadsOf(queryClient, accountId, isCurrent) {
     persister: createAsyncStoragePersister({
       storage,
       key: name,
-      serialize: (client) => serialize(client, maxCharacters),
+      serialize: serializerFor(maxCharacters),
+      deserialize,
     }),
-    buster: `${VERSION}:${accountId}`,
+    buster: `${VERSION}:${owner}`,
     maxAge: Infinity,
     dehydrateOptions: {
-      shouldDehydrateQuery: (query) => holds(query) && worthSaving(query),
+      shouldDehydrateQuery: (query) => holds(query) && hasData(query) && mayBeSaved(query),
       shouldDehydrateMutation: () => false,
     },
   }));

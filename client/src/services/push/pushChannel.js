@@ -1,53 +1,93 @@
-// The app's half of PushChannel, in its local version: it asks the server for messages while the
-// app is in front. It needs no vendor and no notification permission. The server's half is `send`.
+// The app's half of PushChannel, in its local version: while the app is in front, it holds the
+// changes feed open. It needs no vendor and no notification permission. The server's half is `send`.
 
-import { AppState } from "react-native";
-import { fetchInbox } from "../api/messages";
+import { focusManager } from "@tanstack/react-query";
+import { fetchChanges } from "../api/changes";
+import { noteFailure, noteServerAnswered, onConnectionChange } from "../offline/connection";
+import { getSession } from "../session/sessionStore";
 
-export const POLL_MS = 20_000;
+/** On a busy site, changes are taken in batches this far apart. */
+const BATCH_MS = 700;
+const LONGEST_RETRY_MS = 15_000;
 
 const listeners = new Set();
+let heardAt = 0;
 
-// The server adds to a message that is still unread, so one id can arrive more than once.
-const versionOf = ({ id, at }) => `${id} ${at}`;
+// Jittered, so that the apps on a site do not all come back at once after an outage.
+const retryAfter = (failures) =>
+  Math.min(500 * 2 ** failures, LONGEST_RETRY_MS) * (1 - Math.random() / 2);
 
-const versionsIn = (inbox) => new Set(inbox.messages.map(versionOf));
+const pause = (ms, signal) =>
+  new Promise((resolve) => {
+    const timer = setTimeout(resolve, ms);
+    signal.addEventListener("abort", () => resolve(clearTimeout(timer)));
+  });
 
 /**
- * Starts receiving for the signed-in user. Returns a function that stops.
- * @param {Promise<object>} [firstInbox] the inbox as the app opened, none of which is news
+ * Starts receiving for the signed-in user.
+ * @param {() => object} wishes gives what to hear besides the usual: `{ slots }`
+ * @returns `askAgain()`, for when the wishes have changed, and `stop()`
  */
-function register(firstInbox) {
-  let seen = new Set();
+function register(wishes) {
+  let cursor;
+  let failures = 0;
+  let step = new AbortController();
   let registered = true;
-  firstInbox?.then(
-    (inbox) => (seen = versionsIn(inbox)),
-    () => {},
-  );
 
-  async function poll() {
-    if (AppState.currentState === "background") return;
-    // After a failure, the next poll brings whatever this one missed.
-    const inbox = await fetchInbox().catch(() => null);
-    if (!inbox || !registered) return;
-    const arrived = inbox.messages.filter((each) => !each.readAt && !seen.has(versionOf(each)));
-    seen = versionsIn(inbox);
-    if (arrived.length > 0) listeners.forEach((listener) => listener(arrived));
+  function askAgain() {
+    step.abort();
+    step = new AbortController();
   }
 
-  const timer = setInterval(poll, POLL_MS);
-  const subscription = AppState.addEventListener("change", poll);
-  return () => {
-    registered = false;
-    clearInterval(timer);
-    subscription.remove();
+  /** Gives how long to pause before the next. */
+  async function poll() {
+    // The session's own cursor is older than every read, so that no change falls between them.
+    const from = cursor ?? getSession().firstCursor;
+    const wait = failures > 0 ? 0 : undefined;
+    const reply = await fetchChanges({ ...wishes(), cursor: from, wait }, step.signal);
+    cursor = from ? reply.cursor : (getSession().firstCursor ?? reply.cursor);
+    [failures, heardAt] = [0, Date.now()];
+    noteServerAnswered();
+    if (registered) listeners.forEach((listener) => listener(reply.changes));
+    return reply.changes.length > 0 ? BATCH_MS : 0;
+  }
+
+  async function run() {
+    while (registered) {
+      const { signal } = step;
+      let ms = LONGEST_RETRY_MS;
+      try {
+        if (focusManager.isFocused()) ms = await poll();
+      } catch (error) {
+        noteFailure(error);
+        if (!signal.aborted) ms = retryAfter((failures += 1));
+      }
+      if (!signal.aborted) await pause(ms, signal);
+    }
+  }
+
+  const stops = [onConnectionChange(askAgain), focusManager.subscribe(askAgain)];
+  run();
+  return {
+    askAgain,
+    stop() {
+      [registered, heardAt] = [false, 0];
+      stops.forEach((stop) => stop());
+      step.abort();
+    },
   };
 }
 
-/** Calls `listener` with each batch of new messages. Returns a function that stops. */
+/**
+ * Calls `listener` with each answer's changes, as `[{ kind, id? }]`, which may be none. A message
+ * comes as the kind "message". Returns a function that stops.
+ */
 function onReceive(listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
+
+/** When the server last said what had changed, or 0. */
+export const lastHeardAt = () => heardAt;
 
 export default { register, onReceive };

@@ -6,7 +6,18 @@ import { dropRefreshToken, keepRefreshToken } from "../device/session";
 
 const KEY = "handover.session";
 
-const SIGNED_OUT = { user: null, membershipId: null, accessToken: null, expiredEmail: null };
+const SIGNED_OUT = {
+  user: null,
+  membershipId: null,
+  accessToken: null,
+  expiredEmail: null,
+  /** The place in the changes feed before this launch read anything. */
+  firstCursor: undefined,
+  /** Memberships that have ended, until the user has been told. */
+  endedAccess: null,
+  /** The id of the last membership to end. Nothing that was cached before it is shown again. */
+  lastEndedId: null,
+};
 
 let session = SIGNED_OUT;
 const listeners = new Set();
@@ -17,9 +28,9 @@ function publish(changes) {
 }
 
 async function save(changes) {
-  const { user, membershipId } = { ...session, ...changes };
+  const { user, membershipId, endedAccess, lastEndedId } = { ...session, ...changes };
   publish(changes);
-  await AsyncStorage.setItem(KEY, JSON.stringify({ user, membershipId }));
+  await AsyncStorage.setItem(KEY, JSON.stringify({ user, membershipId, endedAccess, lastEndedId }));
 }
 
 export const getSession = () => session;
@@ -34,26 +45,34 @@ export async function restoreSession() {
   publish({ ...SIGNED_OUT, ...stored, launchUserId: stored?.user?.id });
 }
 
-/** Keeps the same object while nothing in it changed, so that screens do not redraw. */
-const latest = (user) =>
-  JSON.stringify(user) === JSON.stringify(session.user) ? session.user : user;
+/** What a newer copy of the signed-in user changes. If nothing, screens do not redraw. */
+function newsIn(user) {
+  if (JSON.stringify(user) === JSON.stringify(session.user)) return {};
+  const ended = session.user.memberships.filter(
+    ({ developmentId, unitId }) =>
+      !user.memberships.some((now) => now.developmentId === developmentId && now.unitId === unitId),
+  );
+  if (ended.length === 0) return { user };
+  return { user, endedAccess: [...(session.endedAccess ?? []), ...ended], lastEndedId: ended[0].id };
+}
 
 /** Takes the reply to a sign-in, an accepted invite, a reset or a refresh. */
-export async function adoptSession({ accessToken, refreshToken, user }) {
+export async function adoptSession({ accessToken, refreshToken, user, cursor }) {
   await keepRefreshToken(refreshToken);
-  const switched = user.id !== session.user?.id;
-  await save({
-    ...(switched && { ...SIGNED_OUT, launchUserId: null }),
-    accessToken,
-    user: latest(user),
-  });
+  await save(
+    user.id === session.user?.id
+      ? { ...newsIn(user), accessToken, firstCursor: session.firstCursor ?? cursor }
+      : { ...SIGNED_OUT, launchUserId: null, user, accessToken, firstCursor: cursor },
+  );
 }
 
 export async function updateUser(user) {
-  if (user.id === session.user?.id) await save({ user: latest(user) });
+  if (user.id === session.user?.id) await save(newsIn(user));
 }
 
 export const selectMembership = (membershipId) => save({ membershipId });
+
+export const acknowledgeEndedAccess = () => save({ endedAccess: null });
 
 export async function endSession({ expiredEmail = null } = {}) {
   await save({ ...SIGNED_OUT, expiredEmail, launchUserId: null });
