@@ -6,18 +6,23 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import AccessEndedDialog from "./src/components/access/AccessEndedDialog";
 import { ErrorBoundary, ToastProvider } from "./src/components/shared";
 import { AccountDataProvider } from "./src/context/AccountDataContext";
-import { SessionProvider, useUser } from "./src/context/SessionContext";
+import { SessionProvider, useAccessKey } from "./src/context/SessionContext";
 import AppNavigator from "./src/navigation/AppNavigator";
+import ScreenBoundary from "./src/navigation/ScreenBoundary";
 import { FONT_FILES } from "./src/services/styles/fontFiles";
 import { paperSettings, paperTheme } from "./src/services/styles/themes";
 
 /** Everything that belongs to one account, or to nobody while signed out. */
 function CurrentAccount() {
   return (
-    <AccountDataProvider key={useUser()?.id}>
-      <AppNavigator />
+    <AccountDataProvider key={useAccessKey()}>
+      <ScreenBoundary>
+        <AppNavigator />
+      </ScreenBoundary>
+      <AccessEndedDialog />
     </AccountDataProvider>
   );
 }

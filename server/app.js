@@ -2,6 +2,7 @@
 
 const compression = require("compression");
 const express = require("express");
+const { REPLY_MARK } = require("../rules/replyMark");
 const { settings } = require("./config/settings");
 const { notFound } = require("./errors");
 const answerErrors = require("./middleware/answerErrors");
@@ -12,8 +13,8 @@ const appLinks = require("./routes/appLinks");
 const { mountRoutes } = require("./routes/guardedRouter");
 const webApp = require("./routes/webApp");
 
-function neverStore(req, res, next) {
-  res.set("Cache-Control", "no-store");
+function apiHeaders(req, res, next) {
+  res.set({ "Cache-Control": "no-store", [REPLY_MARK]: "1" });
   next();
 }
 
@@ -26,7 +27,7 @@ module.exports = function buildApp() {
     .set("trust proxy", settings.trustProxy)
     .set("etag", false)
     .use(logRequests, securityHeaders(), compression({ level: 1 }))
-    .use("/api/v1", neverStore, mountRoutes(routes))
+    .use("/api/v1", apiHeaders, mountRoutes(routes))
     .use("/api", unknownAddress)
     .use(appLinks, webApp(), unknownAddress, answerErrors);
 };

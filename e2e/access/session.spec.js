@@ -40,7 +40,7 @@ test("a session survives a reload on a cookie that scripts cannot read", async (
 
   await button(page, "Sign out").click();
   await expect(button(page, "Sign in")).toBeVisible();
-  expect(await page.context().cookies()).toEqual([]);
+  await expect.poll(() => page.context().cookies()).toEqual([]);
   await expect
     .poll(() => page.evaluate(() => JSON.stringify({ ...localStorage })))
     .not.toContain(site.unit.ref);

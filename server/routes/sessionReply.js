@@ -6,6 +6,7 @@ const { LIMITS } = require("../../rules/limits");
 const { publicOrigin } = require("../config/settings");
 const AccountSerializer = require("../serializers/AccountSerializer");
 const AccountService = require("../services/access/AccountService");
+const ChangeFeed = require("../services/changes/ChangeFeed");
 
 const COOKIE = "handover_session";
 
@@ -23,10 +24,12 @@ const refreshTokenIn = ({ body, req }) =>
   body.useCookie ? String(req.cookies[COOKIE]) : body.refreshToken;
 
 async function sessionReply({ userId, accessToken, refreshToken }, { useCookie }, res) {
+  // Taken first, so that whatever changes after the user is read is in the feed from here.
+  const cursor = await ChangeFeed.current.cursorNow();
   const user = AccountSerializer.user(await AccountService.profile(userId));
-  if (!useCookie) return { accessToken, refreshToken, user };
+  if (!useCookie) return { accessToken, refreshToken, user, cursor };
   res.cookie(COOKIE, refreshToken, { ...cookieOptions(), maxAge: LIMITS.sessionDays * MS_PER_DAY });
-  return { accessToken, user };
+  return { accessToken, user, cursor };
 }
 
 const dropCookie = (res) => res.clearCookie(COOKIE, cookieOptions());

@@ -12,10 +12,12 @@ test("the connection is probed at our own health route, and nowhere else", async
 
   const [{ reachabilityUrl, reachabilityTest }] = configure.mock.lastCall;
   expect(reachabilityUrl).toBe("http://localhost/api/v1/health");
+  const headers = new Map([["handover-api", "1"]]);
   expect([
-    await reachabilityTest({ status: 200 }),
-    await reachabilityTest({ status: 503 }),
-  ]).toEqual([true, false]);
+    await reachabilityTest({ status: 200, headers }),
+    await reachabilityTest({ status: 503, headers }),
+    await reachabilityTest({ status: 200, headers: new Map() }),
+  ]).toEqual([true, false, false]);
 });
 
 test("an answer from the server outranks the system, and silence has the system look again", () => {

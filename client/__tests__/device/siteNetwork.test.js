@@ -16,7 +16,7 @@ Object.assign(NativeModules.RNCNetInfo, {
 
 test("a network that has our server but no internet counts as connected, after each change", async () => {
   jest.useFakeTimers();
-  global.fetch = jest.fn(async () => ({ status: 200 }));
+  global.fetch = jest.fn(async () => ({ status: 200, headers: new Map([["handover-api", "1"]]) }));
   const { isOnline, watchConnection } = require("../../src/services/offline/connection");
   watchConnection();
   await waitFor(() => expect(global.fetch).toHaveBeenCalled());

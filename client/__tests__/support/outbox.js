@@ -2,6 +2,7 @@
 
 import { waitFor } from "@testing-library/react-native";
 import { AxiosError } from "axios";
+import { REPLY_MARK } from "handover-rules/replyMark";
 import { randomUUID } from "node:crypto";
 import accountDataFor from "../../src/services/offline/accountData";
 import { watchConnection } from "../../src/services/offline/connection";
@@ -70,6 +71,7 @@ export const replyOf = (config, status, data) =>
   new AxiosError("Request failed", AxiosError.ERR_BAD_RESPONSE, config, null, {
     status,
     data,
+    headers: { [REPLY_MARK]: "1" },
     config,
   });
 

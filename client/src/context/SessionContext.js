@@ -1,28 +1,20 @@
 // The session as screens see it: the user, their current development or unit, and signing out.
 
 import { createContext, use, useEffect, useState, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
-import { readAccount } from "../services/api/account";
-import { signOut as revokeTokens } from "../services/api/auth";
+import reloadUser from "../services/session/reloadUser";
 import {
-  endSession,
   getSession,
   restoreSession,
   selectMembership,
-  updateUser,
   watchSession,
 } from "../services/session/sessionStore";
+import { signOut, watchSignOuts } from "../services/session/signOut";
 
 const NO_MEMBERSHIPS = [];
 
 const SignOutSteps = createContext(null);
 
 const useSessionField = (field) => useSyncExternalStore(watchSession, () => getSession()[field]);
-
-/** Without a connection the stored user stands, so a failed call needs no handling. */
-async function reloadUser() {
-  if (getSession().user) await readAccount().then(updateUser, () => {});
-}
 
 export function SessionProvider({ children }) {
   const [steps] = useState(() => new Set());
@@ -32,16 +24,19 @@ export function SessionProvider({ children }) {
     restoreSession()
       .finally(() => setRestored(true))
       .then(reloadUser);
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") reloadUser();
-    });
-    return () => subscription.remove();
+    return watchSignOuts();
   }, []);
 
   return <SignOutSteps value={steps}>{restored && children}</SignOutSteps>;
 }
 
 export const useUser = () => useSessionField("user");
+
+/** Memberships that have ended, until the user has been told. Otherwise null. */
+export const useEndedAccess = () => useSessionField("endedAccess");
+
+/** Changes whenever all that is shown and cached must go: with the account, or when access ends. */
+export const useAccessKey = () => `${useUser()?.id} ${useSessionField("lastEndedId")}`;
 
 /** `expiredEmail` is set while signed out because that account's session ran out. */
 export function useSession() {
@@ -69,11 +64,6 @@ export function useSignOut() {
   const steps = use(SignOutSteps);
   return {
     warnings: () => [...steps].map((step) => step.warning?.()).filter(Boolean),
-    async signOut() {
-      // With no connection the server cannot be told, but this device still forgets the session.
-      await revokeTokens().catch(() => {});
-      await Promise.all([...steps].map((step) => step.clear?.()));
-      await endSession();
-    },
+    signOut: () => signOut(() => Promise.all([...steps].map((step) => step.clear?.()))),
   };
 }

@@ -3,13 +3,13 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
-import { ErrorBoundary } from "../components/shared";
 import { useUser } from "../context/SessionContext";
 import { navigationTheme } from "../services/styles/themes";
 import AppHeader from "./AppHeader";
 import { linksFor } from "./links";
 import RoleTabs from "./RoleTabs";
 import { routesFor } from "./routes";
+import ScreenBoundary from "./ScreenBoundary";
 
 const Stack = createNativeStackNavigator();
 
@@ -25,7 +25,7 @@ export default function AppNavigator() {
   return (
     <NavigationContainer theme={navigationTheme} {...links} documentTitle={documentTitle}>
       <Stack.Navigator
-        screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
         screenOptions={{ header: (props) => <AppHeader {...props} /> }}
       >
         {user && (

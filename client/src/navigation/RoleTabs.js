@@ -8,11 +8,11 @@ import { useMembership, useUser } from "../context/SessionContext";
 import useDefectsAtHand from "../components/defects/useDefectsAtHand";
 import useReadyToLodge from "../components/lodging/useReadyToLodge";
 import useReturnToPicker from "../components/photos/useReturnToPicker";
-import { ErrorBoundary } from "../components/shared";
 import useSoonAfter from "../hooks/useSoonAfter";
 import useWide from "../hooks/useWide";
 import followChanges from "../services/changes/followChanges";
 import AppHeader from "./AppHeader";
+import ScreenBoundary from "./ScreenBoundary";
 import TabBar from "./TabBar";
 
 const Tab = createBottomTabNavigator();
@@ -44,7 +44,7 @@ export default function RoleTabs({ tabs: allTabs }) {
   useReturnToPicker();
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       backBehavior="fullHistory"
       tabBar={(props) => <TabBar {...props} tabs={tabs} rail={rail} />}
       screenOptions={{ tabBarPosition: rail ? "left" : "bottom" }}

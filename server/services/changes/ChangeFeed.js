@@ -45,6 +45,11 @@ class ChangeFeed {
     return ChangeFeed.#current;
   }
 
+  async cursorNow() {
+    await this.#recent.catchUp();
+    return this.#recent.now.cursor;
+  }
+
   /** A session's caller, read again only if the log shows that their access has changed. */
   async callerOf(sessionId) {
     if (!this.#recent.now) await this.#recent.catchUp();

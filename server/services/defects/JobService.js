@@ -43,9 +43,10 @@ class JobService {
    * One page of the contractor's jobs: open ones first, by visit and then target. Closed ones, asked
    * for alone, come latest target first.
    */
-  static async page(caller, { status, developmentId, block, q, limit, cursor }) {
+  static async page(caller, { ids, status, developmentId, block, q, limit, cursor }) {
     const [beyond, direction] = status === "closed" ? ["<", "DESC"] : [">", "ASC"];
     const where = heldBy(caller);
+    if (ids) where.oneOf("j.id", ids);
     if (status) where.equals(IS_CLOSED, status === "closed");
     if (developmentId) where.equals("j.development_id", developmentId);
     if (block) where.equals(BLOCK, block);

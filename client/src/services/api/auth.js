@@ -1,6 +1,7 @@
 // Getting in and out: sign-in, invites and password resets.
 
-import { proofOfSession, TOKEN_DELIVERY } from "../device/session";
+import { TOKEN_DELIVERY } from "../device/session";
+import { settleSignOut } from "../session/signOut";
 import { api } from "./http";
 
 function post(path, body, { repeatable = true } = {}) {
@@ -8,14 +9,14 @@ function post(path, body, { repeatable = true } = {}) {
 }
 
 /** A code or a passkey's challenge works once, so a call that spends one is never repeated. */
-const openSession = (path, body) =>
-  post(path, { ...body, ...TOKEN_DELIVERY }, { repeatable: !body.code && !body.passkey });
+async function openSession(path, body) {
+  await settleSignOut();
+  return post(path, { ...body, ...TOKEN_DELIVERY }, { repeatable: !body.code && !body.passkey });
+}
 
 export const signIn = (credential) => openSession("/auth/sign-in", credential);
 
 export const signInOptions = async () => (await post("/auth/passkey-options", {})).options;
-
-export const signOut = async () => post("/auth/sign-out", await proofOfSession());
 
 export const previewInvite = async (code) => (await post("/invites/preview", { code })).invite;
 

@@ -4,6 +4,7 @@
 // Options of our own on a call: `anonymous` sends no token, `repeatable` allows that repeat.
 
 import { create, isAxiosError, isCancel } from "axios";
+import { REPLY_MARK } from "handover-rules/replyMark";
 import { proofOfSession } from "../device/session";
 import { adoptSession, expireSession, getSession } from "../session/sessionStore";
 import ApiError, { timedOut } from "./ApiError";
@@ -57,19 +58,17 @@ async function sign(config) {
   return config;
 }
 
-/** A Wi-Fi sign-in page answers every call with a 200. That must never count as a reply. */
+/** A Wi-Fi sign-in page answers every call. Neither its yes nor its no may count as a reply. */
 function believe(response) {
-  const { config, headers, data } = response;
-  const isOurs = config.responseType
-    ? !headers["content-type"]?.includes("html")
-    : typeof data === "object" && data !== null;
-  if (isOurs) return response;
+  if (response.headers[REPLY_MARK]) return response;
   throw new ApiError(NOT_OURS, { status: 0, code: "offline" });
 }
 
 function recover(error) {
   if (!isAxiosError(error) || isCancel(error)) throw error;
   const { config, response } = error;
+  // A proxy's 5xx says only that the server is down, which is true.
+  if (response?.status < 500) believe(response);
   if (response?.status === 401 && config.sentToken && !config.refusedToken) {
     return http.request({ ...config, refusedToken: config.sentToken });
   }

@@ -3,7 +3,7 @@
 import allPages from "./allPages";
 import { api } from "./http";
 
-export const fetchJob = (id) => api.get(`/jobs/${id}`);
+export const fetchJob = (id, signal) => api.get(`/jobs/${id}`, { signal });
 
 export const fetchJobs = (params, signal) => api.get("/jobs", { params, signal });
 

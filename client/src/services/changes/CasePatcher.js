@@ -3,6 +3,7 @@
 
 import { fetchDefect } from "../api/defects";
 import { fetchJobs } from "../api/jobs";
+import { queryKeys } from "../api/queryKeys";
 import { forgetDefect, keepDefect } from "../offline/cachedDefects";
 import { keepJobs } from "../offline/cachedJobs";
 import { noteFailure } from "../offline/connection";
@@ -28,7 +29,14 @@ const BY_ROLE = {
   contractor: {
     most: 100,
     fetch: (ids) => fetchJobs({ ids: ids.join(), limit: ids.length }),
-    keep: keepJobs,
+    keep(queryClient, ids, fresh) {
+      const kept = keepJobs(queryClient, ids, fresh);
+      // Only the server knows where a job belongs among the pages of closed ones.
+      if (fresh.jobs.some(({ status }) => status === "closed")) {
+        queryClient.invalidateQueries({ queryKey: queryKeys.jobList({ status: "closed" }) });
+      }
+      return kept;
+    },
   },
 };
 
@@ -48,15 +56,13 @@ export default class CasePatcher {
     this.#source = BY_ROLE[role];
   }
 
-  /** Gives false if there are too many, or for staff. Then the lists must be read again. */
+  /** Gives back the ids that it will not patch: all, if there are too many or the user is staff. */
   take(ids) {
-    ids.forEach((id) => this.#changed.add(id));
-    if (this.#changed.size > (this.#source?.most ?? 0)) {
-      this.#changed.clear();
-      return false;
-    }
+    const all = new Set([...this.#changed, ...ids]);
+    const fits = all.size <= this.#source?.most;
+    this.#changed = fits ? all : new Set();
     if (this.#changed.size > 0) this.#pacer.ask();
-    return true;
+    return fits ? [] : [...all];
   }
 
   /** A reply and a fetch can arrive in either order, so after a reply the case is fetched anew. */

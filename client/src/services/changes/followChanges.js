@@ -7,6 +7,7 @@
 
 import { notifyManager } from "@tanstack/react-query";
 import { todayIn } from "handover-rules/dates";
+import { hasData } from "../offline/cachedLists";
 import { onReplyKept } from "../offline/cachedReplies";
 import { follows, isBehind } from "../offline/queryClient";
 import pushChannel from "../push/pushChannel";
@@ -20,6 +21,19 @@ const SWEEPING = ["all", "access", "development"];
 
 /** What is overdue changes at midnight with no write. That is told as the kind "day". */
 const daysNow = () => getSession().user?.memberships.map(({ timezone }) => todayIn(timezone)).join();
+
+function isAltered(query, { kinds, ids, unpatchedIds }) {
+  return kinds.some((kind) => {
+    if (SWEEPING.includes(kind)) return query.meta?.follows?.length !== 0;
+    if (kind !== "defect") return follows(query, kind);
+    const shows = (id) => (query.meta?.defectId ?? id) === id;
+    return follows(query, kind) && (isPatched(query) ? unpatchedIds : ids).some(shows);
+  });
+}
+
+/** An earlier refetch of what is on screen failed, or was cancelled by the outbox. */
+const isOwedRefetch = (query) =>
+  query.isActive() && hasData(query) && query.state.fetchStatus === "idle" && isBehind(query);
 
 /** @returns the function that stops following */
 export default function followChanges(queryClient, role) {
@@ -44,28 +58,18 @@ export default function followChanges(queryClient, role) {
     pacers.get(query).ask();
   }
 
-  function receive(reported) {
-    const [yesterday, changes] = [days, [...reported]];
+  function receive(changes) {
+    const kinds = new Set(changes.map(({ kind }) => kind));
+    if (days !== daysNow()) kinds.add("day");
     days = daysNow();
-    if (days !== yesterday) changes.push({ kind: "day" });
-    const has = (kinds) => changes.some(({ kind }) => kinds.includes(kind));
-    const sweeping = has(SWEEPING);
-    const patched = patcher.take(changes.filter(({ kind }) => kind === "defect").map(({ id }) => id));
-    const alters = (query, { kind, id }) =>
-      follows(query, kind) &&
-      (kind !== "defect" || (!(patched && isPatched(query)) && (query.meta?.defectId ?? id) === id));
-    // An earlier refetch may have failed, or been cancelled by the outbox.
-    const isOwed = (query) =>
-      query.isActive() && query.state.fetchStatus === "idle" && isBehind(query);
-    const isAffected = (query) =>
-      query.meta?.follows?.length !== 0 &&
-      (sweeping ||
-        (!patched && isPatched(query) && !query.meta.defectId) ||
-        changes.some((change) => alters(query, change)) ||
-        (query.state.data !== undefined && isOwed(query)));
+    const ids = changes.filter(({ kind }) => kind === "defect").map(({ id }) => id);
+    const news = { kinds: [...kinds], ids, unpatchedIds: patcher.take(ids) };
 
-    notifyManager.batch(() => cache.findAll({ predicate: isAffected }).forEach(refetch));
-    if (userIsBehind || has(aboutUser)) reloadUser().then((done) => (userIsBehind = !done));
+    const predicate = (query) => isAltered(query, news) || isOwedRefetch(query);
+    notifyManager.batch(() => cache.findAll({ predicate }).forEach(refetch));
+    if (userIsBehind || aboutUser.some((kind) => kinds.has(kind))) {
+      reloadUser().then((done) => (userIsBehind = !done));
+    }
   }
 
   const showsSlots = (query) => query.meta?.follows?.includes("slot");
@@ -76,7 +80,9 @@ export default function followChanges(queryClient, role) {
     channel.stop,
     pushChannel.onReceive(receive),
     onReplyKept((id) => patcher.afterReply(id)),
-    cache.subscribe(({ type, query }) => {
+    cache.subscribe(({ type, action, query }) => {
+      // Loading a further page cancels a refetch of the earlier ones.
+      if (action?.meta?.fetchMore && query.state.isInvalidated) refetch(query);
       if (type === "removed") pacers.delete(query);
       if (type === "observerAdded" && role === "owner" && showsSlots(query)) channel.askAgain();
     }),

@@ -3,6 +3,7 @@
 import * as SecureStore from "expo-secure-store";
 
 const KEY = "handover.refreshToken";
+const SIGNED_OUT_KEY = "handover.signedOutToken";
 
 // An upload that outlasts the screen lock must still be able to renew its session.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -14,8 +15,22 @@ export const keepRefreshToken = (token) => SecureStore.setItemAsync(KEY, token, 
 
 export const dropRefreshToken = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
 
-/** The body of a refresh or a sign-out, or null when the token is gone. */
-export async function proofOfSession() {
-  const refreshToken = await SecureStore.getItemAsync(KEY, OPTIONS);
+async function proofUnder(key) {
+  const refreshToken = await SecureStore.getItemAsync(key, OPTIONS);
   return refreshToken ? { refreshToken } : null;
 }
+
+/** The body of a refresh, or null when the token is gone. */
+export const proofOfSession = () => proofUnder(KEY);
+
+/** From here the session's token can be used only to end it. */
+export async function oweSignOut() {
+  const proof = await proofOfSession();
+  if (proof) await SecureStore.setItemAsync(SIGNED_OUT_KEY, proof.refreshToken, OPTIONS);
+  await dropRefreshToken();
+}
+
+/** The body of a sign-out that the server has not had yet, or null. */
+export const owedSignOut = () => proofUnder(SIGNED_OUT_KEY);
+
+export const clearOwedSignOut = () => SecureStore.deleteItemAsync(SIGNED_OUT_KEY, OPTIONS);

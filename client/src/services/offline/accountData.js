@@ -1,41 +1,29 @@
 // What the device holds for the signed-in account: its cached reads and photos, outbox and drafts.
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { QueryCache, QueryClient } from "@tanstack/react-query";
 import { keepAppFiles } from "../device/appFiles";
 import { withLock } from "../device/tabs";
+import { getSession } from "../session/sessionStore";
 import { clearBulkPlans } from "./bulkPlans";
-import { noteFailure, noteServerAnswered } from "./connection";
 import DraftStore from "./DraftStore";
 import Outbox from "./Outbox";
 import { clearPhotoCache, trimPhotoCache } from "./photoCache";
+import newQueryClient from "./queryClient";
+import suspectRestoredReads from "./restoredReads";
 import { clearSavedReads, savedReadsOf } from "./savedReads";
 import { sweepStoredPhotos } from "./storedPhotos";
 
 const CACHE_OWNER = "cache-owner";
 
-// Nothing pauses for want of a connection: a read fails and keeps its last copy, and a write
-// outside the outbox fails at once.
-const newQueryClient = () =>
-  new QueryClient({
-    queryCache: new QueryCache({ onSuccess: noteServerAnswered, onError: noteFailure }),
-    defaultOptions: {
-      queries: {
-        networkMode: "always",
-        refetchOnReconnect: true,
-        retry: false,
-        staleTime: 15_000,
-        gcTime: Infinity,
-      },
-      mutations: { networkMode: "always" },
-    },
-  });
+/** An account that loses a unit or a development counts as a new owner, and starts afresh. */
+const cacheOwnerOf = (user) =>
+  user ? [user.id, getSession().lastEndedId].filter(Boolean).join(":") : "nobody";
 
-/** Empties the caches unless they are this account's. Outboxes stay, each for its own account. */
-async function claimCaches(accountId) {
-  if ((await AsyncStorage.getItem(CACHE_OWNER)) === accountId) return;
+/** Empties the caches unless they are this owner's. Outboxes stay, each for its own account. */
+async function claimCaches(owner) {
+  if ((await AsyncStorage.getItem(CACHE_OWNER)) === owner) return;
   await Promise.all([clearSavedReads(), clearPhotoCache(), clearBulkPlans()]);
-  await AsyncStorage.setItem(CACHE_OWNER, accountId);
+  await AsyncStorage.setItem(CACHE_OWNER, owner);
 }
 
 /**
@@ -46,19 +34,22 @@ export default function accountDataFor(user) {
   const queryClient = newQueryClient();
   const outbox = user && new Outbox(user, queryClient);
   const drafts = new DraftStore(user?.id);
+  const cacheOwner = cacheOwnerOf(user);
   let stops = null;
+  let afterCrash = null;
 
   async function open() {
     const mine = [];
     const isCurrent = () => stops === mine;
     stops = mine;
     // The app works without its caches, so a failure to read or empty them does not stop it.
-    await Promise.allSettled([withLock(CACHE_OWNER, () => claimCaches(user?.id ?? "nobody"))]);
+    await Promise.allSettled([withLock(CACHE_OWNER, () => claimCaches(cacheOwner))]);
     if (!user) return;
 
-    const savedReads = savedReadsOf(queryClient, user.id, isCurrent);
+    const savedReads = savedReadsOf(queryClient, cacheOwner, isCurrent);
     await Promise.allSettled([savedReads.restore(), outbox.load(), drafts.load()]);
     if (!isCurrent()) return;
+    afterCrash = suspectRestoredReads(queryClient);
     mine.push(savedReads.follow(), outbox.start(), drafts.start());
     Promise.allSettled([sweepStoredPhotos(), trimPhotoCache(), keepAppFiles()]);
   }
@@ -68,5 +59,7 @@ export default function accountDataFor(user) {
     stops = null;
   }
 
-  return { accountId: user?.id, queryClient, outbox, drafts, open, close };
+  const setAsideRestoredReads = () => afterCrash?.();
+
+  return { accountId: user?.id, queryClient, outbox, drafts, open, close, setAsideRestoredReads };
 }

@@ -7,7 +7,6 @@ import { changePages, isAlike, listsUnder, photoKeysOf } from "./cachedLists";
 import { dropPhotos } from "./photoCache";
 
 export const OPEN_JOBS = queryKeys.jobList({ status: "open" });
-const CLOSED_LISTS = queryKeys.jobList({ status: "closed" });
 export const NO_JOB = { job: null, notes: [] };
 
 const isClosed = ({ status }) => status === "closed";
@@ -39,7 +38,6 @@ function replaceIn(page, isReplaced, fresh) {
 /** `fresh` is a page of those among `ids` that are still this contractor's. The rest are removed. */
 export async function keepJobs(queryClient, ids, fresh) {
   const asked = new Set(ids);
-  const wasClosed = new Set();
   const photosBefore = [];
 
   for (const list of listsUnder(queryClient, queryKeys.jobLists)) {
@@ -48,9 +46,8 @@ export async function keepJobs(queryClient, ids, fresh) {
     changePages(queryClient, list, (page) => {
       const held = partOf(page, (id) => asked.has(id));
       const isListed = (job) => isWhole || held.jobs.some(({ id }) => id === job.id);
-      const staying = fresh.jobs.filter((job) => fits(job) && isListed(job));
+      const staying = fresh.jobs.filter((job) => asked.has(job.id) && fits(job) && isListed(job));
       const now = partOf(fresh, (id) => staying.some((job) => job.id === id));
-      held.jobs.filter(isClosed).forEach(({ id }) => wasClosed.add(id));
       photosBefore.push(...keysIn(held));
       const isNoNews = ids.every((id) => isAlike(jobIn(held, id), jobIn(now, id)));
       return isNoNews ? page : replaceIn(page, (id) => asked.has(id), now);
@@ -62,9 +59,6 @@ export async function keepJobs(queryClient, ids, fresh) {
       if (held) photosBefore.push(...keysIn({ ...held, jobs: [held.job] }));
       return held && jobIn(fresh, id);
     });
-  }
-  if (fresh.jobs.some((job) => isClosed(job) && !wasClosed.has(job.id))) {
-    queryClient.invalidateQueries({ queryKey: CLOSED_LISTS });
   }
 
   const photosNow = new Set(keysIn(fresh));

@@ -3,14 +3,17 @@
 
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { MS_PER_DAY } from "handover-rules/dates";
+import { REPLY_MARK } from "handover-rules/replyMark";
 import { AppState } from "react-native";
 import { absoluteUrl } from "../api/http";
 
 // Android calls a network without internet unreachable whatever NetInfo's settings, and
 // NetInfo keeps quiet about a probe that ends as the one before it did.
-async function serverIsUp({ status }) {
-  if (status === 200) noteServerAnswered();
-  return status === 200;
+async function serverIsUp({ status, headers }) {
+  const isUp = status === 200 && headers.has(REPLY_MARK);
+  if (isUp) noteServerAnswered();
+  return isUp;
 }
 
 export function watchConnection() {
@@ -18,6 +21,8 @@ export function watchConnection() {
   NetInfo.configure({
     reachabilityUrl: absoluteUrl("/api/v1/health"),
     reachabilityTest: serverIsUp,
+    // While all is well, the changes feed is the probe.
+    reachabilityLongTimeout: MS_PER_DAY,
     useNativeReachability: false,
     shouldFetchWiFiSSID: false,
   });

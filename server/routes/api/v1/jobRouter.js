@@ -5,16 +5,21 @@ const JobSerializer = require("../../../serializers/JobSerializer");
 const JobService = require("../../../services/defects/JobService");
 const { notesOf, requireCase } = require("../../caseReplies");
 const { filters } = require("../../defectSchemas");
-const { byId, paging } = require("../../fields");
+const { byId, id, paging } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
 const sendCsv = require("../../sendCsv");
 
 const router = guardedRouter();
 const roles = ["contractor"];
 
+const ids = z
+  .string()
+  .transform((list) => list.split(","))
+  .pipe(z.array(id).max(100));
+
 const jobFilters = filters
   .pick({ developmentId: true, block: true, q: true })
-  .extend({ status: z.enum(["open", "closed"]).optional(), ...paging });
+  .extend({ ids: ids.optional(), status: z.enum(["open", "closed"]).optional(), ...paging });
 
 router.get(
   "/jobs",

@@ -1,4 +1,5 @@
-// Stands in for a screen when drawing it throws, and reports the crash.
+// Stands in for a screen when drawing it throws, and reports the crash. If it is given `recover`,
+// and that resolves to true, the screen is drawn again instead.
 
 import { Component } from "react";
 import { StyleSheet, View } from "react-native";
@@ -10,15 +11,17 @@ export default class ErrorBoundary extends Component {
   state = { crashed: false };
 
   static getDerivedStateFromError() {
-    return { crashed: true };
+    return { crashed: true, recovering: true };
   }
 
-  componentDidCatch(error) {
+  async componentDidCatch(error) {
     reportCrash(error);
+    this.setState({ crashed: !(await this.props.recover?.()), recovering: false });
   }
 
   render() {
     if (!this.state.crashed) return this.props.children;
+    if (this.props.recover && this.state.recovering) return <View style={styles.page} />;
     return (
       <View style={styles.page}>
         <EmptyState
