@@ -30,10 +30,7 @@ test("a message raises a badge with no notification permission, refreshes the li
   await expect(page.getByRole("tab", { name: "Messages", exact: true })).toBeVisible();
 });
 
-test("a new job joins the list without the list being fetched again", async ({
-  page,
-  site,
-}) => {
+test("a new job joins the list without the list being fetched again", async ({ page, site }) => {
   await site.lodge({ status: "assigned" });
   await signIn(page, site.contractor);
   await expect(page.getByRole("tab", { name: "Messages, 1 new" })).toBeVisible();

@@ -101,7 +101,10 @@ test("staff are warned when slots reach a year whose holidays are incomplete", a
   site,
 }) => {
   await page.route("**/api/v1/holidays?*", (route) =>
-    route.fulfill({ headers: { "handover-api": "1" }, json: { holidays: [], incompleteYear: 2028 } }),
+    route.fulfill({
+      headers: { "handover-api": "1" },
+      json: { holidays: [], incompleteYear: 2028 },
+    }),
   );
   await signIn(page, site.staff, "/bookings");
   await expect(shown(page, "Some holidays for 2028 are missing")).toBeVisible();

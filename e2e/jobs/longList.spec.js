@@ -16,7 +16,10 @@ test("a long list draws only what shows, also under an open job, and keeps its p
       id: `copy-${index}`,
       caseNumber: index + 1,
     }));
-    await route.fulfill({ headers: { "handover-api": "1" }, json: { jobs, notes: [], nextCursor: null } });
+    await route.fulfill({
+      headers: { "handover-api": "1" },
+      json: { jobs, notes: [], nextCursor: null },
+    });
   });
   await page.route(/\/api\/v1\/\w+\/copy-/, (route) => route.abort());
   await signIn(page, site.contractor);

@@ -29,7 +29,7 @@ beforeEach(async () => {
 
 afterEach(closePhone);
 
-const savedReads = (name = "reads.json") => new File(Paths.document, "cached-reads", name);
+const savedReads = (name = "reads.json") => new File(Paths.cache, "cached-reads", name);
 const untilSaved = (text, name) =>
   waitFor(async () => expect(await savedReads(name).text()).toContain(text));
 

@@ -44,7 +44,8 @@ export const sendAll = (phone) =>
 export const takePhotos = (count, options) =>
   Promise.all(Array.from({ length: count }, () => keepPicture(picture(options))));
 
-export const filesIn = (folder) => namesIn(`${Paths.document.uri}/${folder}`);
+export const filesIn = (folder) =>
+  namesIn(`${Paths[folder.startsWith("cached-") ? "cache" : "document"].uri}/${folder}`);
 
 /** Queues a defect as the wizard does, and gives it as a screen would pass it to `move`. */
 export async function queueLodge({ outbox }, { unit, item }, fields = {}) {

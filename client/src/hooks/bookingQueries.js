@@ -25,7 +25,13 @@ const queryOf = (name, fetcher, ...follows) =>
 
 export const useUnitBookings = queryOf("unit", fetchUnitBookings, "booking", "unit", "holiday");
 export const useDayBookings = queryOf("day", listDayBookings, "booking", "unit", "holiday");
-export const useFlaggedBookings = queryOf("flagged", listFlaggedBookings, "booking", "holiday", "slot");
+export const useFlaggedBookings = queryOf(
+  "flagged",
+  listFlaggedBookings,
+  "booking",
+  "holiday",
+  "slot",
+);
 export const useBookingCounts = queryOf("counts", countBookings, "booking", "day");
 export const useHandoverChanges = queryOf("changes", listHandoverChanges, "booking");
 export const useSlots = queryOf("slots", listSlots, "slot", "holiday", "day");

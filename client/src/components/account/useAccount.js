@@ -17,7 +17,11 @@ export function usePasskeys() {
   const queryClient = useQueryClient();
   const onSuccess = () => queryClient.invalidateQueries({ queryKey: PASSKEYS });
   return {
-    query: useQuery({ queryKey: PASSKEYS, queryFn: account.listPasskeys, meta: { follows: ["account"] } }),
+    query: useQuery({
+      queryKey: PASSKEYS,
+      queryFn: account.listPasskeys,
+      meta: { follows: ["account"] },
+    }),
     add: useMutation({
       mutationFn: async () =>
         account.addPasskey(await answerWithPasskey(await account.newPasskeyOptions())),

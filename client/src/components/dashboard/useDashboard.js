@@ -39,7 +39,8 @@ function useFigures(name, fetch, developmentId, alsoFollows) {
   });
 }
 
-export const useOverview = (developmentId) => useFigures("overview", fetchOverview, developmentId, ["unit", "booking", "slot", "holiday"]);
+export const useOverview = (developmentId) =>
+  useFigures("overview", fetchOverview, developmentId, ["unit", "booking", "slot", "holiday"]);
 
 export const useContractorFigures = (developmentId) =>
   useFigures("contractors", fetchContractorFigures, developmentId, ["member"]);

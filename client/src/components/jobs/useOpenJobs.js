@@ -33,7 +33,11 @@ export default function useOpenJobs({ firstPage = false } = {}) {
     structuralSharing: false,
     meta: { follows: ["defect"], patchedInFull: true },
   });
-  const first = useQuery({ queryKey: FIRST_PAGE, queryFn: skipToken, meta: { follows: [], persist: false } });
+  const first = useQuery({
+    queryKey: FIRST_PAGE,
+    queryFn: skipToken,
+    meta: { follows: [], persist: false },
+  });
   const partial = firstPage && !query.data && Boolean(first.data);
   const { jobs, notes } = (partial ? first.data : query.data) ?? {};
   return {

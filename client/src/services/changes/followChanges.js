@@ -20,7 +20,10 @@ import Pacer from "./Pacer";
 const SWEEPING = ["all", "access", "development"];
 
 /** What is overdue changes at midnight with no write. That is told as the kind "day". */
-const daysNow = () => getSession().user?.memberships.map(({ timezone }) => todayIn(timezone)).join();
+const daysNow = () =>
+  getSession()
+    .user?.memberships.map(({ timezone }) => todayIn(timezone))
+    .join();
 
 function isAltered(query, { kinds, ids, unpatchedIds }) {
   return kinds.some((kind) => {

@@ -16,7 +16,10 @@ const keysIn = (page) => photoKeysOf(listsOf(page).flatMap(([, rows]) => rows));
 /** The page's lists, cut down to the jobs whose ids pass `keeps`. */
 const partOf = (page, keeps) =>
   Object.fromEntries(
-    listsOf(page).map(([name, rows]) => [name, rows.filter((row) => keeps(row.defectId ?? row.id))]),
+    listsOf(page).map(([name, rows]) => [
+      name,
+      rows.filter((row) => keeps(row.defectId ?? row.id)),
+    ]),
   );
 
 /** One job of a page, in the shape of that job's own read. */

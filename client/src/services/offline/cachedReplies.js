@@ -21,7 +21,9 @@ function cancelReads(queryClient) {
   const reads = [queryKeys.defects, queryKeys.jobs].flatMap((queryKey) =>
     queryClient.getQueryCache().findAll({ queryKey, fetchStatus: "fetching", predicate: hasData }),
   );
-  return Promise.all(reads.map((read) => read.cancel({ revert: true }).then(() => read.invalidate())));
+  return Promise.all(
+    reads.map((read) => read.cancel({ revert: true }).then(() => read.invalidate())),
+  );
 }
 
 /** Resolves once the screens have been given the reply to an entry about `id`. */

@@ -18,7 +18,8 @@ export default function newQueryClient() {
   function onError(error, query) {
     noteFailure(error);
     if (!isOutOfReach(error)) return;
-    if (query.meta?.defectId && error.status === 404) forgetDefect(queryClient, query.meta.defectId);
+    if (query.meta?.defectId && error.status === 404)
+      forgetDefect(queryClient, query.meta.defectId);
     query.setState({ data: undefined });
   }
 

@@ -7,7 +7,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
-import { openFolder } from "../device/files";
+import { openCacheFolder } from "../device/files";
 import { hasData, pagesOf, withoutPhotoLinks } from "./cachedLists";
 
 const VERSION = 1;
@@ -31,7 +31,7 @@ const AS_RESTORED = {
   isInvalidated: true,
 };
 
-const folder = openFolder("cached-reads");
+const folder = openCacheFolder("cached-reads");
 
 const firstPagesOf = (data) =>
   data?.pageParams

@@ -53,7 +53,11 @@ function newsIn(user) {
       !user.memberships.some((now) => now.developmentId === developmentId && now.unitId === unitId),
   );
   if (ended.length === 0) return { user };
-  return { user, endedAccess: [...(session.endedAccess ?? []), ...ended], lastEndedId: ended[0].id };
+  return {
+    user,
+    endedAccess: [...(session.endedAccess ?? []), ...ended],
+    lastEndedId: ended[0].id,
+  };
 }
 
 /** Takes the reply to a sign-in, an accepted invite, a reset or a refresh. */
