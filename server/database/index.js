@@ -40,15 +40,15 @@ const db = {
   /** Signs tokens and photo URLs. It lives in the database, so every process shares it. */
   signingKey: null,
 
-  /** Connects without touching the schema. `snapshot` seeds an in-memory database. */
-  async connect({ snapshot } = {}) {
+  /** Connects without touching the schema. `embeddedOptions` go to `openEmbedded`. */
+  async connect(embeddedOptions) {
     if (settings.databaseUrl) {
       db.sequelize = new Sequelize(settings.databaseUrl, {
         ...SHARED_OPTIONS,
         ...POSTGRES_OPTIONS,
       });
     } else {
-      db.embedded = await require("./embedded").openEmbedded({ ...settings, snapshot });
+      db.embedded = await require("./embedded").openEmbedded({ ...settings, ...embeddedOptions });
       db.sequelize = new Sequelize({ ...SHARED_OPTIONS, ...db.embedded.options });
     }
     db.models = defineModels(db.sequelize);

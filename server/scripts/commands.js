@@ -34,7 +34,8 @@ async function perform(name, input) {
   const deadline = Date.now() + BUSY_WAIT_MS;
   for (;;) {
     try {
-      await db.connect();
+      // A backup must need no room on the data's disk, which may be full.
+      await db.connect(name === "backup" ? { copyTo: `${input.file}.working-copy` } : {});
       return await tasks[name](input);
     } catch (error) {
       if (error.code !== "DATA_DIR_IN_USE" || Date.now() > deadline) throw error;

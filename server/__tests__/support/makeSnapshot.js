@@ -11,7 +11,7 @@ module.exports = async function makeSnapshot() {
   if (process.env.TEST_DATABASE_URL) return;
   loadSettings({ DATABASE_URL: "memory://" });
   await db.open();
-  const snapshot = await db.embedded.engine.dumpDataDir("none");
+  const snapshot = await db.embedded.dump();
   await db.close();
   await fs.writeFile(path.join(process.env.TEST_SCRATCH, "snapshot.tar"), snapshot.stream());
 };
