@@ -6,6 +6,7 @@ module.exports = {
   transform: {},
   testTimeout: 120_000,
   workerIdleMemoryLimit: "1GB",
+  setupFiles: ["./server/__tests__/support/quickStart.js"],
   globalSetup: "./server/__tests__/support/makeSnapshot.js",
   globalTeardown: "./server/__tests__/support/removeSnapshot.js",
 };

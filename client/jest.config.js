@@ -23,6 +23,7 @@ function project(platform, testMatch) {
     transformIgnorePatterns: [
       ...preset.transformIgnorePatterns.map((pattern) => pattern.replace(".pnpm", "@shopify")),
       "/e2e/support/",
+      "/server/__tests__/support/",
     ],
   };
 }

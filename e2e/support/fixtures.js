@@ -18,7 +18,7 @@ const test = base.extend({
   sharedServer: [
     // Playwright reads a fixture's needs from this pattern, even when it has none.
     // eslint-disable-next-line no-empty-pattern
-    ({}, use) => lendServer(use, { DATABASE_URL: "memory://" }),
+    ({}, use) => lendServer(use, {}),
     { scope: "worker", timeout: 120_000 },
   ],
 

@@ -6,12 +6,20 @@ const fs = require("node:fs");
 const os = require("node:os");
 const path = require("node:path");
 const { promisify } = require("node:util");
+const { placeEmptyDatabase } = require("../../server/__tests__/support/emptyDatabase");
+const QUICK_START = require("../../server/__tests__/support/quickStart");
 
 const HANDOVER = path.join(__dirname, "../../server/scripts/handover.js");
 const READY = /Handover is ready at (\S+)\n/;
 
-// A developer's own database or mail server must never be reached from a test.
-const ISOLATED = { DATABASE_URL: "", SMTP_URL: "", PUBLIC_URL: "", HOST: "127.0.0.1" };
+// A developer's own database, photo store or mail server must never be reached from a test.
+const ISOLATED = {
+  DATABASE_URL: "",
+  MEDIA_URL: "",
+  SMTP_URL: "",
+  PUBLIC_URL: "",
+  HOST: "127.0.0.1",
+};
 
 function outputWhenReady(child) {
   return new Promise((resolve, reject) => {
@@ -33,10 +41,11 @@ function outputWhenReady(child) {
  * `command` is what `handover` is run with.
  */
 async function startServer(settings = {}, command = ["start"]) {
-  const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), "handover-"));
+  const dataDir = placeEmptyDatabase(fs.mkdtempSync(path.join(os.tmpdir(), "handover-")));
   const env = {
     ...process.env,
     ...ISOLATED,
+    NODE_OPTIONS: QUICK_START,
     PORT: "0",
     LOG_LEVEL: "error",
     DATA_DIR: dataDir,

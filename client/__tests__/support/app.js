@@ -46,7 +46,7 @@ export function withServer() {
   const world = { newSite: (options) => makeSite(world.server, options) };
 
   beforeAll(async () => {
-    world.server = await startServer({ DATABASE_URL: "memory://" });
+    world.server = await startServer();
     Object.assign(http.defaults, {
       baseURL: `${world.server.url}/api/v1`,
       adapter: overNetwork,

@@ -6,8 +6,10 @@ const net = require("node:net");
 const path = require("node:path");
 const { POSTGRES_URL, scratchFolder, createPostgresDatabase } = require("../support/databases");
 const { lodge, lodgement, picture, reread, sendPhoto } = require("../support/defects");
-const { openSite } = require("../support/openSite");
-const { eventually, startHandover, killAll } = require("../support/processes");
+const { placeEmptyDatabase } = require("../support/emptyDatabase");
+const { openSite, signIn } = require("../support/openSite");
+const { eventually, runHandover, startHandover, killAll } = require("../support/processes");
+const QUICK_START = require("../support/quickStart");
 
 const UNAVAILABLE = { status: 503, body: { code: "unavailable" } };
 
@@ -24,26 +26,68 @@ async function expectResumes(site, waiting, earlier) {
   }
 }
 
+/** A server on the embedded database, with the faults of support/fullDisk.js. */
+async function onFaultyDisk() {
+  const flags = scratchFolder();
+  const env = {
+    DATA_DIR: placeEmptyDatabase(scratchFolder()),
+    FULL_DISK: path.join(flags, "full"),
+    FAILING_SYNC: path.join(flags, "failing"),
+    NODE_OPTIONS: `${QUICK_START} --require ${JSON.stringify(require.resolve("../support/fullDisk"))}`,
+  };
+  const server = await startHandover(env);
+  return { env, server, site: await openSite(server) };
+}
+
 test("a full disk under the embedded database", async () => {
-  const FULL_DISK = path.join(scratchFolder(), "full");
-  const NODE_OPTIONS = `--require ${JSON.stringify(require.resolve("../support/fullDisk"))}`;
-  const site = await openSite(
-    await startHandover({ DATA_DIR: scratchFolder(), FULL_DISK, NODE_OPTIONS }),
-  );
+  const { env, site } = await onFaultyDisk();
   const earlier = [];
 
   for (let time = 0; time < 2; time++) {
     earlier.push(await lodge(site));
     const waiting = await lodgement(site, site.owner);
-    fs.writeFileSync(FULL_DISK, "");
+    fs.writeFileSync(env.FULL_DISK, "");
     expect(await sendPhoto(site.owner, await picture().jpeg().toBuffer())).toMatchObject(
       UNAVAILABLE,
     );
     const tries = await Promise.all([1, 2, 3].map(() => site.owner.post("/defects", waiting)));
     expect(tries).toMatchObject([UNAVAILABLE, UNAVAILABLE, UNAVAILABLE]);
-    fs.rmSync(FULL_DISK);
+    fs.rmSync(env.FULL_DISK);
     await expectResumes(site, waiting, earlier);
   }
+});
+
+test("a commit that cannot be synced is not acknowledged, and restarts give their memory back", async () => {
+  const { env, server, site } = await onFaultyDisk();
+  const earlier = [await lodge(site)];
+  const megabytes = [];
+  for (let restart = 0; restart < 6; restart++) {
+    const waiting = await lodgement(site, site.owner);
+    fs.writeFileSync(env.FAILING_SYNC, "");
+    expect(await site.owner.post("/defects", waiting)).toMatchObject(UNAVAILABLE);
+    fs.rmSync(env.FAILING_SYNC);
+    await eventually(async () => (await site.owner.get("/me")).ok);
+    megabytes.push(server.residentMegabytes());
+    if (restart === 5) await expectResumes(site, waiting, earlier);
+  }
+  // An engine is 165 MB, and there are at least three between these readings.
+  expect(Math.min(...megabytes.slice(-2)) - Math.max(...megabytes.slice(0, 2))).toBeLessThan(165);
+});
+
+test("a server that was killed on a full disk can be backed up to another", async () => {
+  const { env, server, site } = await onFaultyDisk();
+  const defect = await lodge(site);
+  fs.writeFileSync(env.FULL_DISK, "");
+  await server.stop("SIGKILL");
+  expect((await runHandover(["start"], env)).output).toContain("Is its disk full?");
+
+  const file = path.join(scratchFolder(), "backup.tar");
+  expect(await runHandover(["backup", file], env)).toMatchObject({ exitCode: 0 });
+  expect(fs.readdirSync(path.dirname(file))).toEqual(["backup.tar"]);
+  const elsewhere = { DATA_DIR: placeEmptyDatabase(scratchFolder()) };
+  expect(await runHandover(["restore", file], elsewhere)).toMatchObject({ exitCode: 0 });
+  const staff = await signIn((await startHandover(elsewhere)).origin, "staff@example.com");
+  expect(await reread({ staff }, defect)).toMatchObject({ status: "lodged", photos: [{}] });
 });
 
 /** A loopback relay to PostgreSQL. It drops any connection over which `cutsAt` is sent. */

@@ -1,10 +1,11 @@
 // The handover command as a process of its own, reached over loopback as a user would reach it.
 
-const { spawn } = require("node:child_process");
+const { execFileSync, spawn } = require("node:child_process");
 const { once } = require("node:events");
 const os = require("node:os");
 const path = require("node:path");
 const { setTimeout: sleep } = require("node:timers/promises");
+const QUICK_START = require("./quickStart");
 
 const CHECKOUT_COMMAND = path.join(__dirname, "../../scripts/handover.js");
 const running = new Set();
@@ -24,7 +25,7 @@ async function eventually(check) {
 function launch(args, env, command = CHECKOUT_COMMAND) {
   const child = spawn(command, args, {
     cwd: os.tmpdir(),
-    env: { PATH: process.env.PATH, PORT: "0", ...env },
+    env: { PATH: process.env.PATH, PORT: "0", NODE_OPTIONS: QUICK_START, ...env },
   });
   const launched = {
     pid: child.pid,
@@ -39,6 +40,7 @@ function launch(args, env, command = CHECKOUT_COMMAND) {
       child.kill(signal);
       return launched.exitCode;
     },
+    residentMegabytes: () => Math.round(execFileSync("ps", ["-o", "rss=", "-p", child.pid]) / 1024),
     logLines: () => launched.output.match(/^\{.*\}$/gm)?.map((line) => JSON.parse(line)) ?? [],
   };
   for (const stream of [child.stdout, child.stderr]) {
