@@ -1,6 +1,6 @@
 // A whole photo that can be drawn on. It reports taps and drags as points on the photo.
 
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
   Gesture,
@@ -27,31 +27,26 @@ export default function PhotoSurface({ photo, label, onTap, onDrag, children }) 
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width);
   const [proportions, setProportions] = useState(null);
-  const [drag, setDrag] = useState(null);
-  const start = useRef(null);
+  const [touch, setTouch] = useState(null);
   const room = { width, height: window.height * SHARE_OF_WINDOW };
   const size = fitted(proportions ?? UNTIL_LOADED, room);
-  const dragTo = (touch) => [pointAt(start.current, size), pointAt(touch, size)];
+  const pointsOf = (from, to) => [pointAt(from, size), pointAt(to, size)];
 
-  function begin({ x, y }) {
-    start.current = { x, y };
-  }
-
-  function finish({ x, y, state }) {
-    setDrag(null);
-    if (state === State.CANCELLED) return;
-    const isTap = Math.hypot(x - start.current.x, y - start.current.y) < LEAST_DRAG;
-    if (isTap) onTap(pointAt(start.current, size));
-    else onDrag(...dragTo({ x, y }));
+  function finish(end) {
+    // A quick tap can end before its start has been drawn.
+    const start = touch?.start ?? end;
+    setTouch(null);
+    if (end.state === State.CANCELLED) return;
+    if (Math.hypot(end.x - start.x, end.y - start.y) < LEAST_DRAG) onTap(pointAt(start, size));
+    else onDrag(...pointsOf(start, end));
   }
 
   const pan = Gesture.Pan()
-    .withTestId(label)
     .enabled(Boolean(proportions))
     .runOnJS(true)
     .minDistance(0)
-    .onBegin(begin)
-    .onUpdate((touch) => setDrag(dragTo(touch)))
+    .onBegin((start) => setTouch({ start, end: start }))
+    .onUpdate((end) => setTouch((now) => now && { ...now, end }))
     .onFinalize(finish);
 
   return (
@@ -71,7 +66,7 @@ export default function PhotoSurface({ photo, label, onTap, onDrag, children }) 
             style={[StyleSheet.absoluteFill, styles.photo]}
           />
           <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
-            {proportions && children(size, drag)}
+            {proportions && children(size, touch && pointsOf(touch.start, touch.end))}
           </View>
         </View>
       </GestureDetector>
