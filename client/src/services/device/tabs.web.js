@@ -1,6 +1,6 @@
 // Taking turns with the app's other browser tabs, and telling them what has changed.
 
-import inTurn from "./inTurn";
+import withLocalLock from "./localLock";
 
 const BEAT_MS = 1000;
 const SILENCE_MS = 5000;
@@ -39,7 +39,7 @@ function amongTabs(name, work) {
  * plain HTTP there are no locks between tabs, so two may send one entry, which the server takes once.
  */
 export const withLock = (name, work) =>
-  inTurn(name, () => (navigator.locks ? amongTabs(name, work) : work()));
+  withLocalLock(name, () => (navigator.locks ? amongTabs(name, work) : work()));
 
 export function joinOtherTabs(topic, onMessage) {
   let channel = new BroadcastChannel(topic);

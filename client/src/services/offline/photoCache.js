@@ -1,7 +1,7 @@
 // The server's photos, kept on the device by storage key: their URLs expire, their pixels do not.
 // expo-image's own disk cache can neither fetch ahead nor drop by key, and a browser has none.
 
-import limitConcurrency from "./limitConcurrency";
+import pLimit from "p-limit";
 import { absoluteUrl } from "../api/http";
 import { fetchPhotoLinks } from "../api/media";
 import { openCacheFolder } from "../device/files";
@@ -18,9 +18,9 @@ const folder = openCacheFolder("cached-photos");
 const downloads = new Map();
 /** Photos to fetch ahead, by file name, oldest request first. */
 const waiting = new Map();
-let prefetchers = 0;
 // A fast scroll passes hundreds of thumbnails, which must not hold up the rows it stops at.
-const inTurn = limitConcurrency(THUMBNAILS_AT_ONCE);
+const limitThumbnails = pLimit(THUMBNAILS_AT_ONCE);
+const limitPrefetches = pLimit(PREFETCHES_AT_ONCE);
 
 const nameOf = (storageKey, size) => `${size}-${storageKey}.jpg`;
 const namesOf = (storageKeys) =>
@@ -65,7 +65,7 @@ export async function photoUri(photo, size, isWanted = () => true) {
   const atHand = (await cached(size)) ?? (await cached("full"));
   if (atHand) return atHand;
   const download = () => isWanted() && downloadOnce(photo, size);
-  await Promise.allSettled([size === "thumbnail" ? inTurn(download) : download()]);
+  await Promise.allSettled([size === "thumbnail" ? limitThumbnails(download) : download()]);
   return (await cached(size)) ?? cached("thumbnail");
 }
 
@@ -73,7 +73,6 @@ export async function photoUri(photo, size, isWanted = () => true) {
 export const cachedThumbnailUri = ({ storageKey }) => folder.uriOf(nameOf(storageKey, "thumbnail"));
 
 async function prefetchWaiting() {
-  prefetchers += 1;
   for (const [name, { photo, size }] of waiting) {
     waiting.delete(name);
     try {
@@ -83,7 +82,6 @@ async function prefetchWaiting() {
       if (!error.status) waiting.clear();
     }
   }
-  prefetchers -= 1;
 }
 
 /** Fetches ahead the thumbnails of these photos, and then the full photos if asked. */
@@ -95,7 +93,9 @@ export async function prefetchPhotos(photos, { full = false } = {}) {
       if (!have.has(name)) waiting.set(name, { photo, size });
     }
   }
-  await Promise.all(Array.from({ length: PREFETCHES_AT_ONCE - prefetchers }, prefetchWaiting));
+  await Promise.all(
+    Array.from({ length: PREFETCHES_AT_ONCE }, () => limitPrefetches(prefetchWaiting)),
+  );
 }
 
 /** Keeps a photo that was just uploaded, so that its sender need not download it. */
