@@ -13,4 +13,18 @@ function keyPhotos(photos) {
   return [photos.find(({ phase }) => phase === "before"), latest].filter(Boolean);
 }
 
-module.exports = { isAsLodged, photosIn, keyPhotos };
+/**
+ * The `current` photos with one person's additions and removals: they saw `seenKeys`, and `wanted`
+ * these. What others added or removed meanwhile stands. With no `seenKeys`, `wanted` replaces all.
+ */
+function mergedPhotos(current, wanted, seenKeys) {
+  if (!seenKeys) return wanted;
+  const among = (photos, { storageKey }) => photos.some((each) => each.storageKey === storageKey);
+  const seen = ({ storageKey }) => seenKeys.includes(storageKey);
+  return [
+    ...wanted.filter((photo) => !seen(photo) || among(current, photo)),
+    ...current.filter((photo) => !seen(photo) && !among(wanted, photo)),
+  ];
+}
+
+module.exports = { isAsLodged, photosIn, keyPhotos, mergedPhotos };

@@ -1,6 +1,6 @@
 // Correcting what was lodged.
 
-const { isAsLodged, photosIn } = require("../photos");
+const { isAsLodged, mergedPhotos, photosIn } = require("../photos");
 const { STATUSES, only } = require("./terms");
 
 const IN_A_UNIT = ["locationNote", "severity", "catalogueItemId", "room", "category", "item"];
@@ -12,8 +12,9 @@ const correctedFields = (defect, facts) =>
     (field) => facts[field] !== undefined && facts[field] !== defect[field],
   );
 
-/** `photos` with `lodged`, some kept and some new, in place of those that it was lodged with. */
-function withLodged(photos, lodged) {
+/** `photos` with `wanted`, some kept and some new, in place of those that it was lodged with. */
+function withLodged(photos, wanted, seenKeys) {
+  const lodged = mergedPhotos(photos.filter(isAsLodged), wanted, seenKeys);
   const kept = ({ storageKey }) =>
     storageKey && photos.find((each) => each.storageKey === storageKey);
   return [
@@ -29,6 +30,8 @@ module.exports = {
     fromFor: { owner: ["lodged"] },
     change: (defect, facts) =>
       Object.fromEntries(correctedFields(defect, facts).map((field) => [field, facts[field]])),
-    related: (defect, { photos }) => ({ photos: photos && withLodged(defect.photos, photos) }),
+    related: (defect, { photos, seenPhotoKeys }) => ({
+      photos: photos && withLodged(defect.photos, photos, seenPhotoKeys),
+    }),
   },
 };

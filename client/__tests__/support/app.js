@@ -81,6 +81,12 @@ export function withServer() {
     await launch(path);
   };
 
+  /** Closes the app and opens it again, signing in afresh. */
+  world.reopenApp = (person, path) => {
+    screen.unmount();
+    return world.openApp(person, path);
+  };
+
   return world;
 }
 

@@ -1,6 +1,6 @@
 // Requests that correct what was lodged.
 
-const { level, photos, remark, severity } = require("../defectFields");
+const { level, optionalPhotos, photos, remark, severity } = require("../defectFields");
 const { id, label, note } = require("../fields");
 
 const ofAnyCase = { catalogueItemId: id.nullish(), severity, note: remark };
@@ -14,6 +14,7 @@ module.exports = {
       commonArea: label.optional(),
       level: level.optional(),
       photoKeys: photos("before").optional(),
+      seenPhotoKeys: optionalPhotos,
     },
     bulk: ofAnyCase,
   },

@@ -29,6 +29,12 @@ export const photoChanges = (defect, photos) => ({
   removedPhotos: lodgedPhotos(defect).filter(missingFrom(photos)).map(photoId),
 });
 
+/** What lets the server keep others' changes. Photos that are still on their way have no keys yet. */
+function seenKeysOf(defect) {
+  const keys = lodgedPhotos(defect).map(({ storageKey }) => storageKey);
+  return !defect.unsent && keys.every(Boolean) && { seenPhotoKeys: keys };
+}
+
 /** The move's `request`, and what the row is `shown` with until the server has it. */
 export function correctionOf(defect, form) {
   const before = formOf(defect);
@@ -45,6 +51,7 @@ export function correctionOf(defect, form) {
       ...(newItem && choiceFields(form)),
       ...(form.addedPhotos.length + form.removedPhotos.length > 0 && {
         photos: correctedPhotos(defect, form),
+        ...seenKeysOf(defect),
       }),
     },
     shown: newItem ? choiceOf(form) : {},

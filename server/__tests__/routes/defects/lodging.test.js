@@ -167,6 +167,22 @@ describe("correcting", () => {
     await site.staff.get(`/media/${dropped}`).expect(200);
   });
 
+  test("a correction that names the photos it saw leaves others' changes alone", async () => {
+    const uploads = (count) => Promise.all(Array.from({ length: count }, () => upload(site.owner)));
+    const [kept, goneFirst, goneSecond, addedFirst, addedSecond] = await uploads(5);
+    const seenPhotoKeys = [kept, goneFirst, goneSecond];
+    const defect = await lodge(site, { photoKeys: seenPhotoKeys });
+    const correct = (photoKeys) =>
+      move(site.owner, defect, "correct", { photoKeys, seenPhotoKeys });
+    await correct([kept, goneSecond, addedFirst]).expect(200);
+    await correct([kept, goneFirst, addedSecond]).expect(200);
+
+    const tooMany = await correct([kept, ...(await uploads(4))]).expect(422);
+    expect(tooMany.text).toMatch(/Someone else has changed/);
+    const { photos } = await reread(site, defect);
+    expect(photos.map(({ storageKey }) => storageKey)).toEqual([kept, addedSecond, addedFirst]);
+  });
+
   test("once assigned only staff can, and the contractor reads the correction", async () => {
     const defect = await defectIn(site, "assigned");
     await move(site.owner, defect, "correct", { locationNote: "Late" }).expect(409);

@@ -1,9 +1,20 @@
 // A correction: the catalogue's wording, a record of what stood before, and a new masked copy.
 
+const { photosProblem } = require("../../../../rules/inputs");
+const { mergedPhotos } = require("../../../../rules/photos");
 const { invalid } = require("../../../errors");
 const DefectPhotos = require("../DefectPhotos");
 const { requireDescription } = require("../describeDefect");
 const { maskedCopy } = require("../maskedCopy");
+
+const asPhotos = (keys) => keys.map((storageKey) => ({ storageKey }));
+
+function keysAfter(earlierKeys, { photoKeys, seenPhotoKeys }) {
+  const photos = mergedPhotos(asPhotos(earlierKeys), asPhotos(photoKeys), seenPhotoKeys);
+  const problem = photosProblem(photos.length, "before");
+  if (problem) throw invalid(`Someone else has changed this case's photos. ${problem}`);
+  return photos.map(({ storageKey }) => storageKey);
+}
 
 module.exports = {
   correct: {
@@ -24,10 +35,11 @@ module.exports = {
       return { catalogueItemId, room, category, item };
     },
 
-    async follow({ before, after, facts: { photoKeys } }, { caller, lookups }) {
+    async follow({ before, after, facts }, { caller, lookups }) {
       requireDescription(after);
       const replaced = Object.entries(before).filter(([field, value]) => value !== after[field]);
-      const earlierKeys = photoKeys && (await DefectPhotos.lodgedKeys(after.id));
+      const earlierKeys = facts.photoKeys && (await DefectPhotos.lodgedKeys(after.id));
+      const photoKeys = facts.photoKeys && keysAfter(earlierKeys, facts);
       return {
         copies: maskedCopy(after, await lookups.masker(after)),
         detail: { before: { ...Object.fromEntries(replaced), photoKeys: earlierKeys } },
