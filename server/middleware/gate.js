@@ -1,7 +1,7 @@
 // The one access gate: turns the bearer token into a caller and checks the route's roles.
 
 const { forbidden } = require("../errors");
-const SessionService = require("../services/SessionService");
+const SessionService = require("../services/access/SessionService");
 
 /**
  * `roles` is a list of roles, or "public" for a route that needs no session. `callerOf` gives a

@@ -6,7 +6,7 @@ beforeAll(() => jest.resetModules());
 function phone({ serverUrl = "https://handover.example.com", expoGo = false, ...native } = {}) {
   jest.resetModules();
   jest.dontMock("react-native-passkeys");
-  jest.doMock("../../src/services/api/serverUrl", () => ({ SERVER_URL: serverUrl }));
+  jest.doMock("../../src/services/device/serverUrl", () => ({ SERVER_URL: serverUrl }));
   jest.doMock("expo", () => ({ isRunningInExpoGo: () => expoGo }));
   jest.doMock("expo-modules-core", () => ({
     requireNativeModule(name) {

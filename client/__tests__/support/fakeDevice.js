@@ -31,4 +31,4 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
-jest.mock("../../src/services/api/serverUrl", () => ({ SERVER_URL: "http://localhost" }));
+jest.mock("../../src/services/device/serverUrl", () => ({ SERVER_URL: "http://localhost" }));

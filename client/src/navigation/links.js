@@ -3,7 +3,7 @@
 import { getStateFromPath } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import { Linking } from "react-native";
-import { SERVER_URL } from "../services/api/serverUrl";
+import { SERVER_URL } from "../services/device/serverUrl";
 import { getSession } from "../services/session/sessionStore";
 
 /** Where someone was going when they had to sign in first. */

@@ -3,7 +3,7 @@
 const { randomUUID } = require("node:crypto");
 const { normaliseUnit } = require("../../../rules/unitRefs");
 const db = require("../../database");
-const SessionService = require("../../services/SessionService");
+const SessionService = require("../../services/access/SessionService");
 const { api } = require("./server");
 
 /** A member who can call the API: `person.get("/defects")`. */

@@ -3,8 +3,8 @@
 const db = require("../../database");
 const { invalid } = require("../../errors");
 const OwnerNameService = require("../defects/OwnerNameService");
-const SessionService = require("../SessionService");
 const DevelopmentService = require("../setup/DevelopmentService");
+const SessionService = require("./SessionService");
 const PasskeyService = require("./PasskeyService");
 const PasswordService = require("./PasswordService");
 const { endResetLinks } = require("./resetLinks");

@@ -2,7 +2,7 @@
 
 const db = require("../../database");
 const { unauthorised } = require("../../errors");
-const SessionService = require("../SessionService");
+const SessionService = require("./SessionService");
 const PasskeyService = require("./PasskeyService");
 const PasswordService = require("./PasswordService");
 const { COUNTERS, TryLimitService } = require("./TryLimitService");

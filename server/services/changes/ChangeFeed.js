@@ -4,7 +4,7 @@
 const db = require("../../database");
 const { audiencesOf } = require("../../database/changeLog/audiences");
 const { MOST_LISTED } = require("../../database/changeLog/schema");
-const SessionService = require("../SessionService");
+const SessionService = require("../access/SessionService");
 const Moment = require("./Moment");
 const RecentChanges = require("./RecentChanges");
 

@@ -8,7 +8,7 @@ import { REPLY_MARK } from "handover-rules/replyMark";
 import { proofOfSession } from "../device/session";
 import { adoptSession, expireSession, getSession } from "../session/sessionStore";
 import ApiError, { timedOut } from "./ApiError";
-import { SERVER_URL } from "./serverUrl";
+import { SERVER_URL } from "../device/serverUrl";
 
 const SLOW_MS = 12_000;
 const NOT_OURS = "Something other than the server answered. This Wi-Fi may need you to sign in.";

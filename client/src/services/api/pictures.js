@@ -1,7 +1,7 @@
 // A photo's signed URL as a data URL, for a page that must hold its own pictures.
 
 import { api } from "./http";
-import { SERVER_URL } from "./serverUrl";
+import { SERVER_URL } from "../device/serverUrl";
 
 const readAsDataUrl = (blob) =>
   new Promise((resolve, reject) => {

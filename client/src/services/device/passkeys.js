@@ -1,7 +1,7 @@
 // Passkeys, through the platform's own prompt.
 
 import { isRunningInExpoGo } from "expo";
-import { SERVER_URL } from "../api/serverUrl";
+import { SERVER_URL } from "./serverUrl";
 
 const NOT_USED = "No passkey was used. Try again, or use a password.";
 const ALREADY_HERE = "This device already has a passkey for your account.";

@@ -3,7 +3,7 @@
 const { z } = require("zod");
 const PasswordResetService = require("../../../services/access/PasswordResetService");
 const SignInService = require("../../../services/access/SignInService");
-const SessionService = require("../../../services/SessionService");
+const SessionService = require("../../../services/access/SessionService");
 const { email, newPassword, passkey, secret, useCookie } = require("../../accessFields");
 const { guardedRouter } = require("../../guardedRouter");
 const inPasswordLine = require("../../passwordLine");

@@ -2,11 +2,11 @@
 
 const { createHmac } = require("node:crypto");
 const jwt = require("jsonwebtoken");
-const { LIMITS } = require("../../rules/limits");
-const db = require("../database");
-const { unauthorised } = require("../errors");
-const { hashOf, newCode } = require("./access/codes");
-const Caller = require("./Caller");
+const { LIMITS } = require("../../../rules/limits");
+const db = require("../../database");
+const { unauthorised } = require("../../errors");
+const { hashOf, newCode } = require("./codes");
+const Caller = require("../Caller");
 
 const ACCESS_LIFETIME = "15m";
 const EXPIRY = `now() + interval '${LIMITS.sessionDays} days'`;
