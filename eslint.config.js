@@ -19,6 +19,12 @@ module.exports = defineConfig([
   { files: ["client/**"], extends: [expo], rules: { "import/named": "error" } },
   { files: ["client/src/**"], rules: forbidImports("**/server/**") },
   {
+    // Features get their controls from the kit's index, and only the kit knows Paper.
+    files: ["client/src/**"],
+    ignores: ["client/src/components/shared/**", "client/src/services/styles/**"],
+    rules: forbidImports("**/server/**", "react-native-paper", "**/shared/*/*"),
+  },
+  {
     files: ["**/__tests__/**", "client/*.config.js"],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },

@@ -3,6 +3,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
+import { TapShield } from "../components/shared";
 import { useUser } from "../context/SessionContext";
 import { navigationTheme } from "../services/styles/themes";
 import AppHeader from "./AppHeader";
@@ -50,6 +51,7 @@ export default function AppNavigator() {
           />
         ))}
       </Stack.Navigator>
+      <TapShield />
     </NavigationContainer>
   );
 }

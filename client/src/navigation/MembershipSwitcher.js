@@ -15,7 +15,7 @@ export default function MembershipSwitcher() {
 
   if (memberships.length === 1) {
     return (
-      <Text variant="label" style={styles.only}>
+      <Text variant="label" preview={2} style={styles.only}>
         {membership.developmentName}
       </Text>
     );
@@ -29,7 +29,7 @@ export default function MembershipSwitcher() {
         onPress={() => setChoosing(true)}
         style={styles.switcher}
       >
-        <Text variant="label" tone="inverse" style={styles.name}>
+        <Text variant="label" tone="inverse" preview={2} style={styles.name}>
           {nameOf(membership)}
         </Text>
         <Icon name="chevron-down" size={16} color={colors.white} />

@@ -1,7 +1,7 @@
 // The tab bar and its badges. It wraps as text grows, where the stock bar would cut its labels.
 
 import { StyleSheet, View } from "react-native";
-import { AppMark, Icon, Row, Text, Touchable } from "../components/shared";
+import { AppMark, Badge, Icon, Row, Text, Touchable } from "../components/shared";
 import { useFontScale } from "../services/styles/textSize";
 import { colors, LARGE_TEXT, radius, spacing, TOUCH } from "../services/styles/tokens";
 
@@ -34,17 +34,11 @@ function TabItem({ tab, selected, rail, onPress }) {
       >
         {title}
       </Text>
-      {count > 0 && (
-        <Text
-          variant="caption"
-          tone="inverse"
-          center
-          maxFontSizeMultiplier={LARGEST_LABEL}
-          style={[styles.badge, rail ? styles.railBadge : styles.barBadge]}
-        >
-          {count > 99 ? "99+" : count}
-        </Text>
-      )}
+      <Badge
+        count={count}
+        largest={LARGEST_LABEL}
+        style={rail ? styles.railBadge : styles.barBadge}
+      />
     </Touchable>
   );
 }
@@ -99,14 +93,6 @@ const styles = StyleSheet.create({
   barIcon: { paddingHorizontal: 14, paddingVertical: spacing.xs, borderRadius: radius.pill },
   barIconSelected: { backgroundColor: colors.primary[100] },
   label: { flexShrink: 1 },
-  badge: {
-    minWidth: 18,
-    paddingHorizontal: 5,
-    paddingVertical: 1,
-    overflow: "hidden",
-    borderRadius: 9,
-    backgroundColor: colors.danger[700],
-  },
   barBadge: { position: "absolute", top: 2, left: "54%" },
   rail: { minWidth: 200, paddingHorizontal: spacing.md, backgroundColor: colors.slate[900] },
   brand: { minHeight: 60, paddingHorizontal: spacing.md },

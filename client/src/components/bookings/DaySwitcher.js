@@ -60,6 +60,7 @@ export default function DaySwitcher({ site, date, count, onChange }) {
     <Card style={styles.card}>
       <Row gap="xs">
         <IconButton
+          repeats
           icon="chevron-left"
           label="Previous day"
           onPress={() => onChange(addDays(date, -1))}
@@ -73,6 +74,7 @@ export default function DaySwitcher({ site, date, count, onChange }) {
           style={styles.day}
         />
         <IconButton
+          repeats
           icon="chevron-right"
           label="Next day"
           onPress={() => onChange(addDays(date, 1))}

@@ -63,6 +63,7 @@ export default function DayCalendar({
     <Stack gap="xs">
       <Row between>
         <IconButton
+          repeats
           icon="chevron-left"
           label="Previous month"
           disabled={Boolean(minDay) && month <= monthOf(minDay)}
@@ -72,6 +73,7 @@ export default function DayCalendar({
           {formatDay(`${month}-01`, "MMMM YYYY")}
         </Text>
         <IconButton
+          repeats
           icon="chevron-right"
           label="Next month"
           disabled={Boolean(maxDay) && month >= monthOf(maxDay)}

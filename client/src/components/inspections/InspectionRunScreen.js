@@ -5,8 +5,7 @@ import { useEffect } from "react";
 import { useUnitBookings } from "../../hooks/bookingQueries";
 import useInspectionRun from "./useInspectionRun";
 import useUnitDefects from "../../hooks/useUnitDefects";
-import { EmptyState, Loading, QueryState, Screen } from "../shared";
-import { hasShowableData } from "../shared/feedback/QueryState";
+import { EmptyState, Loading, QueryState, Screen, hasShowableData } from "../shared";
 import MarkStep from "./MarkStep";
 import SignStep from "./SignStep";
 

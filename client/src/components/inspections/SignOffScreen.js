@@ -6,8 +6,17 @@ import { StyleSheet } from "react-native";
 import { useInspection } from "../../hooks/bookingQueries";
 import { colors } from "../../services/styles/tokens";
 import Photo from "../photos/Photo";
-import { Button, Card, Chip, EmptyState, Fact, PagedList, Screen, Text } from "../shared";
-import { hasShowableData } from "../shared/feedback/QueryState";
+import {
+  Button,
+  Card,
+  Chip,
+  EmptyState,
+  Fact,
+  PagedList,
+  Screen,
+  Text,
+  hasShowableData,
+} from "../shared";
 import { areaRows, rowType } from "./areaRows";
 import DefectSummary from "./DefectSummary";
 import OutcomeChip from "./OutcomeChip";

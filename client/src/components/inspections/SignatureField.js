@@ -4,8 +4,7 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { Dimensions, StyleSheet, View } from "react-native";
 import { colors, radius, spacing } from "../../services/styles/tokens";
-import { Button } from "../shared";
-import Field from "../shared/form/Field";
+import { Button, Field } from "../shared";
 import SignaturePad from "./SignaturePad";
 
 const MAX_WIDTH = 520;

@@ -8,8 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../../services/styles/tokens";
 import { photoId } from "./photoId";
 import { joinDetails, PHASE_LABELS } from "../../utils/words";
-import { IconButton, Row, Text } from "../shared";
-import { ORIENTATIONS } from "../shared/feedback/Dialog";
+import { IconButton, ORIENTATIONS, Row, TapShield, Text } from "../shared";
 import Photo from "./Photo";
 
 function captionOf({ phase, round }, index, count) {
@@ -66,6 +65,7 @@ function Viewer({ photos, firstIndex, onClose }) {
         </Text>
         <IconButton
           onDark
+          repeats
           icon="chevron-left"
           label="Previous photo"
           disabled={index === 0}
@@ -73,6 +73,7 @@ function Viewer({ photos, firstIndex, onClose }) {
         />
         <IconButton
           onDark
+          repeats
           icon="chevron-right"
           label="Next photo"
           disabled={index === photos.length - 1}
@@ -98,6 +99,7 @@ export default function GalleryModal({ photos, index, onClose }) {
       onRequestClose={onClose}
     >
       <Viewer photos={photos} firstIndex={index} onClose={onClose} />
+      <TapShield />
     </Modal>
   );
 }

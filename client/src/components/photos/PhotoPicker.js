@@ -4,13 +4,12 @@
 import { LIMITS } from "handover-rules/limits";
 import { useState } from "react";
 import { Linking, StyleSheet, View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import usePhotoPicking from "./usePhotoPicking";
 import { freePicker } from "../../services/device/camera";
 import { useFontScale } from "../../services/styles/textSize";
 import { colors, radius, spacing, TOUCH } from "../../services/styles/tokens";
 import { photoId } from "./photoId";
-import { Field, Icon, Notice, Row, Text, Touchable } from "../shared";
+import { Field, Icon, Notice, Row, Spinner, Text, Touchable } from "../shared";
 import GalleryModal from "./GalleryModal";
 import PhotoButton from "./PhotoButton";
 
@@ -76,7 +75,7 @@ export function PhotoTiles({ photos, onChange, picking, label, error }) {
         ))}
         {busy && (
           <View style={[styles.tile, styles.preparing]}>
-            <ActivityIndicator aria-label="Preparing photo" />
+            <Spinner aria-label="Preparing photo" />
           </View>
         )}
         {!picking.isFull && (

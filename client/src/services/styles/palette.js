@@ -23,6 +23,7 @@ const colors = {
   text: slate[900],
   muted: slate[600],
   header: slate[800],
+  ripple: "rgba(148, 163, 184, 0.4)",
   scrim: "rgba(15, 23, 42, 0.6)",
 };
 

@@ -29,7 +29,7 @@ export const paperTheme = {
 };
 
 export const paperSettings = {
-  icon: ({ name, size, color }) => <Feather name={name} size={size} color={color} />,
+  icon: ({ name, size, color }) => <Feather aria-hidden name={name} size={size} color={color} />,
 };
 
 export const navigationTheme = {

@@ -14,6 +14,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, shadows, spacing, widths } from "../../../services/styles/tokens";
 import IconButton from "../form/IconButton";
+import TapShield from "../form/TapShield";
 import Row from "../layout/Row";
 import Text from "../layout/Text";
 
@@ -86,6 +87,7 @@ export default function Dialog({
           )}
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,18 +1,23 @@
 // What stands in for missing content: a pale icon, a title, one hint and the next step.
 
-import { StyleSheet, View } from "react-native";
-import { colors, radius, spacing, widths } from "../../../services/styles/tokens";
+import { StyleSheet } from "react-native";
+import { colors, spacing, widths } from "../../../services/styles/tokens";
 import Button from "../form/Button";
-import Icon from "../layout/Icon";
+import IconTile from "../layout/IconTile";
 import Stack from "../layout/Stack";
 import Text from "../layout/Text";
 
 export default function EmptyState({ icon = "inbox", title, hint, action }) {
   return (
     <Stack gap="sm" style={styles.empty}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={32} color={colors.slate[500]} />
-      </View>
+      <IconTile
+        round
+        icon={icon}
+        size={72}
+        color={colors.slate[500]}
+        ground={colors.slate[200]}
+        style={styles.icon}
+      />
       <Text variant="heading" center>
         {title}
       </Text>
@@ -35,11 +40,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
-  icon: {
-    padding: 20,
-    marginBottom: spacing.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.slate[200],
-  },
+  icon: { marginBottom: spacing.sm },
   action: { marginTop: spacing.sm },
 });

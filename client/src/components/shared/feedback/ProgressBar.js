@@ -1,26 +1,28 @@
 // How far along something is, from 0 to 1.
 
 import { StyleSheet, View } from "react-native";
-import { colors, radius, tones } from "../../../services/styles/tokens";
+import { ProgressBar as PaperProgressBar } from "react-native-paper";
+import { radius, tones } from "../../../services/styles/tokens";
 
 export default function ProgressBar({ value, label, tone = "primary", style }) {
-  const percent = Math.round(Math.min(Math.max(value || 0, 0), 1) * 100);
+  const progress = Math.min(Math.max(value || 0, 0), 1);
+  // In a browser Paper's bar takes its parent's whole height, and does not state its value.
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.track, style]}
-    >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: tones[tone].solid }]} />
+    <View>
+      <PaperProgressBar
+        progress={progress}
+        color={tones[tone].solid}
+        aria-label={label}
+        aria-busy={false}
+        aria-valuenow={Math.round(progress * 100)}
+        style={[styles.track, style]}
+        fillStyle={styles.fill}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { height: 8, borderRadius: radius.pill, backgroundColor: colors.slate[200] },
-  fill: { height: "100%", borderRadius: radius.pill },
+  track: { height: 8, borderRadius: radius.pill },
+  fill: { borderRadius: radius.pill },
 });

@@ -1,7 +1,9 @@
 // The frame of a form field: its label above, and its error or hint below.
 
 import { StyleSheet } from "react-native";
-import { colors, radius, spacing } from "../../../services/styles/tokens";
+import { HelperText } from "react-native-paper";
+import { scalable } from "../../../services/styles/textSize";
+import { colors, radius, spacing, typeScale } from "../../../services/styles/tokens";
 import Stack from "../layout/Stack";
 import Text from "../layout/Text";
 
@@ -12,21 +14,22 @@ export const boxStyle = ({ error, focused }) => [
   focused && styles.focused,
 ];
 
+// Paper would stop this text growing at 150%.
+const Help = (props) => (
+  <HelperText padding="none" maxFontSizeMultiplier={0} style={styles.help} {...props} />
+);
+
 export default function Field({ label, error, hint, style, children }) {
   return (
     <Stack gap="xs" style={style}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
-        <Text role="alert" variant="small" tone="danger">
+        <Help type="error" role="alert">
           {error}
-        </Text>
+        </Help>
       ) : null}
-      {hint && !error ? (
-        <Text variant="small" tone="muted">
-          {hint}
-        </Text>
-      ) : null}
+      {hint && !error ? <Help type="info">{hint}</Help> : null}
     </Stack>
   );
 }
@@ -43,6 +46,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: colors.card,
   },
+  help: { ...scalable(typeScale.small), paddingVertical: 0 },
   focused: { borderColor: colors.primary[600], boxShadow: `0 0 0 1px ${colors.primary[600]}` },
   invalid: { borderColor: colors.danger[600], boxShadow: `0 0 0 1px ${colors.danger[600]}` },
 });

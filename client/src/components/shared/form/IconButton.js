@@ -1,30 +1,35 @@
-// A button that shows only an icon. `label` is its spoken name.
+// A button that shows only an icon. `label` is its spoken name. A double tap counts once, unless
+// the button `repeats`, as an arrow that pages does.
 
 import { StyleSheet } from "react-native";
+import { IconButton as PaperIconButton } from "react-native-paper";
 import { colors, radius, TOUCH } from "../../../services/styles/tokens";
-import Icon from "../layout/Icon";
-import Touchable from "./Touchable";
+import { shieldTap } from "./TapShield";
 
-export default function IconButton({ icon, label, onPress, onDark, disabled, style }) {
+export default function IconButton({ icon, label, onPress, onDark, disabled, repeats, style }) {
+  function press(event) {
+    if (!repeats) shieldTap(event);
+    onPress();
+  }
+
   return (
-    <Touchable
+    <PaperIconButton
+      icon={icon}
+      size={22}
+      iconColor={onDark ? colors.white : colors.slate[700]}
+      rippleColor={colors.ripple}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.button, disabled && styles.disabled, style]}
-    >
-      <Icon name={icon} size={22} color={onDark ? colors.white : colors.slate[700]} />
-    </Touchable>
+      hitSlop={0}
+      onPress={press}
+      style={[styles.button, style]}
+      contentStyle={styles.round}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: TOUCH,
-    height: TOUCH,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.pill,
-  },
-  disabled: { opacity: 0.35 },
+  // Overflow must show, or the keyboard's focus ring is cut away.
+  button: { width: TOUCH, height: TOUCH, margin: 0, overflow: "visible" },
+  round: { borderRadius: radius.pill },
 });

@@ -1,8 +1,9 @@
 // A row in a menu or a plain list.
 
 import { StyleSheet, View } from "react-native";
-import { colors, radius, spacing } from "../../../services/styles/tokens";
+import { colors, spacing } from "../../../services/styles/tokens";
 import Icon from "../layout/Icon";
+import IconTile from "../layout/IconTile";
 import Text from "../layout/Text";
 import Touchable from "../form/Touchable";
 
@@ -25,11 +26,7 @@ export default function ListRow({
       style={[styles.row, style]}
       {...props}
     >
-      {icon ? (
-        <View style={styles.icon}>
-          <Icon name={icon} size={18} color={colors.primary[700]} />
-        </View>
-      ) : null}
+      {icon ? <IconTile icon={icon} /> : null}
       {left}
       <View style={styles.words}>
         <Text>{title}</Text>
@@ -55,6 +52,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     backgroundColor: colors.card,
   },
-  icon: { padding: 9, borderRadius: radius.md, backgroundColor: colors.primary[50] },
   words: { flex: 1 },
 });
