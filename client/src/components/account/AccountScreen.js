@@ -3,9 +3,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useUser } from "../../context/SessionContext";
-import { colors, radius, spacing } from "../../services/styles/tokens";
+import { colors } from "../../services/styles/tokens";
 import { joinDetails, ROLE_LABELS } from "../../utils/words";
-import { Card, Divider, Icon, ListRow, Row, Screen, Text } from "../shared";
+import UnsentRow from "../outbox/UnsentRow";
+import { Card, Divider, IconTile, ListRow, Row, Screen, Text } from "../shared";
 import DetailsModal from "./DetailsModal";
 import PasskeysCard from "./PasskeysCard";
 import PasswordModal from "./PasswordModal";
@@ -19,9 +20,7 @@ export default function AccountScreen() {
     <Screen>
       <Card>
         <Row gap="md">
-          <View style={styles.avatar}>
-            <Icon name="user" size={24} color={colors.primary[700]} />
-          </View>
+          <IconTile round icon="user" size={56} ground={colors.primary[100]} />
           <View style={styles.identity}>
             <Text variant="heading">{user.displayName}</Text>
             <Text variant="small" tone="muted">
@@ -48,6 +47,7 @@ export default function AccountScreen() {
         />
       </Card>
       <PasskeysCard />
+      <UnsentRow />
       <EndSessionButton />
       {editing === "details" && <DetailsModal user={user} onClose={close} />}
       {editing === "password" && <PasswordModal user={user} onClose={close} />}
@@ -56,6 +56,5 @@ export default function AccountScreen() {
 }
 
 const styles = StyleSheet.create({
-  avatar: { padding: spacing.lg, borderRadius: radius.pill, backgroundColor: colors.primary[100] },
   identity: { flex: 1 },
 });

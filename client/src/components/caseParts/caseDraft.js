@@ -1,6 +1,7 @@
 // The `draft` of a form about one case or job. It belongs to the round that it was begun in.
 
 import { placeOf } from "handover-rules/unitRefs";
+import { holdsWork } from "../../services/offline/drafts";
 import { getSession } from "../../services/session/sessionStore";
 import { joinDetails } from "../../utils/words";
 
@@ -14,5 +15,6 @@ export default function caseDraft(kind, defect, title, screen = ownScreen()) {
     title,
     detail: joinDetails(caseNumber && `Case ${caseNumber}`, placeOf(defect), room),
     route: { name: screen, params: { id } },
+    holdsWork,
   };
 }

@@ -2,25 +2,26 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
-import { StyleSheet, View } from "react-native";
 import useOpenTab from "../../hooks/useOpenTab";
+import { joinDetails } from "../../utils/words";
+import useUnfinished from "../outbox/useUnfinished";
 import useUnsent from "../outbox/useUnsent";
-import { radius, tones } from "../../services/styles/tokens";
-import { Card, Icon, ListRow } from "../shared";
-
-function Mark({ icon, tone }) {
-  return (
-    <View style={[styles.mark, { backgroundColor: tones[tone].soft }]}>
-      <Icon name={icon} size={18} color={tones[tone].text} />
-    </View>
-  );
-}
+import { tones } from "../../services/styles/tokens";
+import { Card, IconTile, ListRow } from "../shared";
 
 export default function NeedsYouCard({ counts: { toConfirm, overdue } }) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const { waiting, refused } = useUnsent();
+  const unlodged = useUnfinished().filter(({ about }) => about.route?.name === "Lodge");
   const needs = [
+    ...unlodged.map(({ value, about }) => ({
+      icon: "edit-3",
+      tone: "warning",
+      title: "Unfinished defect",
+      detail: joinDetails(about.detail, value.room, value.item, "Not sent"),
+      onPress: () => navigation.navigate("Lodge", about.route.params),
+    })),
     toConfirm > 0 && {
       icon: "check-square",
       tone: "accent",
@@ -55,10 +56,12 @@ export default function NeedsYouCard({ counts: { toConfirm, overdue } }) {
   return (
     <Card flush title="For your attention">
       {needs.map(({ icon, tone, ...row }) => (
-        <ListRow key={icon} {...row} left={<Mark icon={icon} tone={tone} />} />
+        <ListRow
+          key={row.title + row.detail}
+          {...row}
+          left={<IconTile icon={icon} color={tones[tone].text} ground={tones[tone].soft} />}
+        />
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ mark: { padding: 9, borderRadius: radius.md } });

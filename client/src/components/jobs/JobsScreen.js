@@ -9,6 +9,7 @@ import { EmptyState, ExportButton, Notice, PagedList, Screen } from "../shared";
 import JobCard from "./JobCard";
 import JobFilters, { NO_FILTERS } from "./JobFilters";
 import JobViewBar from "./JobViewBar";
+import LeftPhotosNotice from "./LeftPhotosNotice";
 import StopHeading from "./StopHeading";
 
 const EMPTY = {
@@ -84,6 +85,7 @@ export default function JobsScreen({ navigation }) {
           <>
             {wide && views}
             <JobFilters {...{ filters, sites, blocks, offerOverdue }} onChange={setFilters} />
+            <LeftPhotosNotice />
             {partial && (
               <Notice icon="download">These are your first jobs. The rest are loading.</Notice>
             )}

@@ -13,7 +13,10 @@ import { Button, EmptyState, Notice, QueryState, Row, Screen, Text, useToast } f
 import { correctedPhotos, correctionOf, formOf, photoChanges } from "./corrections";
 import DefectForm, { defectProblems } from "./DefectForm";
 
-const draftOf = (defect) => caseDraft("correct", defect, "Correction", "Correct");
+const draftOf = (defect) => ({
+  ...caseDraft("correct", defect, "Correction", "Correct"),
+  holdsWork: () => true,
+});
 
 function Correction({ defect, navigation }) {
   const { move } = useOutbox();

@@ -4,11 +4,11 @@ import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import { memo } from "react";
 import useOutbox from "../../hooks/useOutbox";
-import { saveStoredPhoto } from "../../services/offline/storedPhotos";
 import { joinDetails } from "../../utils/words";
 import PhotoStrip from "../photos/PhotoStrip";
-import { Button, Card, Notice, Row, Stack, Text, useConfirm, useToast } from "../shared";
+import { Button, Card, Notice, Row, Stack, Text, useConfirm } from "../shared";
 import PendingBadge from "./PendingBadge";
+import SavePhotosButton from "./SavePhotosButton";
 
 const ACTION_LABELS = {
   lodge: "New defect",
@@ -33,16 +33,7 @@ function RefusalActions({ entry }) {
   const navigation = useNavigation();
   const { dismiss, resend } = useOutbox();
   const [confirm, confirmDialog] = useConfirm();
-  const toast = useToast();
   const stored = entry.photos?.filter((photo) => photo.localName) ?? [];
-
-  async function savePhotos() {
-    try {
-      for (const photo of stored) await saveStoredPhoto(photo);
-    } catch {
-      toast("The photos could not be saved. Try again.");
-    }
-  }
 
   async function confirmDismiss() {
     const agreed = await confirm({
@@ -66,9 +57,7 @@ function RefusalActions({ entry }) {
           onPress={() => navigation.navigate("Correct", { id: entry.defectId })}
         />
       )}
-      {stored.length > 0 && (
-        <Button compact variant="grey" icon="download" title="Save photos" onPress={savePhotos} />
-      )}
+      <SavePhotosButton photos={stored} />
       <Button compact variant="grey" title="Try again" onPress={() => resend(entry)} />
       <Button compact variant="text" title="Dismiss" onPress={confirmDismiss} />
       {confirmDialog}

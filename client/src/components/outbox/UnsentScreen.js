@@ -1,17 +1,21 @@
-// Everything that the server does not have yet, and why. What needs the user comes first.
+// Everything that the server does not have yet, and why. What needs the user comes first,
+// and unfinished drafts last.
 
 import { countOf } from "handover-rules/wording";
 import useIsOnline from "../../hooks/useIsOnline";
 import useOutbox from "../../hooks/useOutbox";
 import useUnsent from "./useUnsent";
 import { Button, EmptyState, Notice, PagedList, Screen } from "../shared";
+import DraftCard from "./DraftCard";
 import UnsentCard from "./UnsentCard";
+import useUnfinished from "./useUnfinished";
 
 const KEPT = "Your work is saved on this device, and goes by itself while the app is open.";
 
 export default function UnsentScreen() {
   const { sendNow } = useOutbox();
   const { waiting, refused, progress, failure } = useUnsent();
+  const drafts = useUnfinished().map(({ name }) => ({ id: name, isDraft: true }));
   const online = useIsOnline();
   const why = online ? failure : "There is no connection.";
   const hasWaiting = waiting.length > 0;
@@ -31,8 +35,10 @@ export default function UnsentScreen() {
       }
     >
       <PagedList
-        items={[...refused, ...waiting]}
-        renderItem={({ item }) => <UnsentCard entry={item} />}
+        items={[...refused, ...waiting, ...drafts]}
+        renderItem={({ item }) =>
+          item.isDraft ? <DraftCard key={item.id} name={item.id} /> : <UnsentCard entry={item} />
+        }
         header={
           hasWaiting && (
             <Notice icon="upload-cloud" title={`${countOf(waiting.length, "change")} to send`}>

@@ -2,6 +2,7 @@
 // meant for some owners is never offered for others.
 
 import { countOf } from "handover-rules/wording";
+import { holdsWork } from "../../services/offline/drafts";
 import caseDraft from "../caseParts/caseDraft";
 import { STAFF_ACTIONS } from "./staffActions";
 
@@ -16,5 +17,6 @@ export default function actionDraft(action, cases, developmentId) {
     subject: JSON.stringify([filters, count, ids.sort()]),
     title,
     detail: countOf(count, "selected case"),
+    holdsWork,
   };
 }
