@@ -6,7 +6,7 @@ const { countOf } = require("../../../rules/wording");
 const db = require("../../database");
 const { insertRecords } = require("../../database/records");
 const { invalid } = require("../../errors");
-const firstCopy = require("../covers/firstCopy");
+const firstCopy = require("./firstCopy");
 const MediaStore = require("./MediaStore");
 const reencode = require("./reencode");
 
