@@ -12,9 +12,9 @@ const sendCsv = require("../../sendCsv");
 const router = guardedRouter();
 const roles = ["contractor"];
 
+/** Joined by commas, or as a repeated field. */
 const ids = z
-  .string()
-  .transform((list) => list.split(","))
+  .union([z.string().transform((list) => list.split(",")), z.array(z.string())])
   .pipe(z.array(id).max(100));
 
 const jobFilters = filters
