@@ -17,4 +17,5 @@ module.exports = {
   ...require("./redaction"),
   ...require("./repair"),
   ...require("./schedule"),
+  ...require("./wording"),
 };

@@ -16,11 +16,12 @@ const OWNER = {
 };
 const NAME_ON_INVITE = "Xanthippe Vorlander";
 const FORMER_NAME = "Ozymandias Brightwater";
+const TENANT = "Tiger Lemon";
 const FORMER_OWNER = "Ignatius Marchbanks";
 
 /** Only the unit's owners and the development's staff may ever receive these. */
 const IDENTITY = [
-  ...[OWNER.name, NAME_ON_INVITE, FORMER_NAME, FORMER_OWNER].flatMap((name) => name.split(" ")),
+  ...[OWNER.name, NAME_ON_INVITE, FORMER_NAME, FORMER_OWNER, TENANT].flatMap((name) => name.split(" ")),
   "zq.marker",
   "walls.example",
   OWNER.phone,
@@ -29,7 +30,7 @@ const IDENTITY = [
 /** Its contractor may read this too, but nobody else. */
 const REPAIR_WORDS = "efflorescence";
 
-const TEXT = `${REPAIR_WORDS}, ask ${OWNER.name}, ${NAME_ON_INVITE}, ${FORMER_NAME} or ${FORMER_OWNER} on ${OWNER.phone} or ${OWNER.email}`;
+const TEXT = `${REPAIR_WORDS}, ask ${OWNER.name}, ${NAME_ON_INVITE}, ${FORMER_NAME} or ${FORMER_OWNER} on ${OWNER.phone} or ${OWNER.email}, ${TENANT.toLowerCase()}`;
 
 const markedPhoto = () =>
   picture()
@@ -126,6 +127,8 @@ async function makeMarkedSite() {
   // The owner takes this name only now, so all that was typed above must be masked again.
   await owner.patch("/me", { displayName: OWNER.name }).expect(200);
 
+  const listed = await owner.post(`/units/${unit.id}/people`, { entries: [TENANT] }).expect(200);
+
   const privateKeys = [
     ...hiddenKeys,
     inspection.signatureKey,
@@ -138,6 +141,7 @@ async function makeMarkedSite() {
     unassigned,
     shownKey,
     privateKeys,
+    listedPerson: listed.body.people[0],
     slot,
     booking,
     inspection,

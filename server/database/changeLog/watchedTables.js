@@ -54,6 +54,7 @@ const WATCHED = {
   level_inspections: [tell("inspection", staff)],
   mail_pause: [tell("invite", through("developments d", to.staff("d.id")))],
   mails: [tell("invite", staff)],
+  masking_rules: [],
   media: [ofPhoto],
   memberships: [tell("access", to.user("r.user_id")), tell("member", staff)],
   messages: [tell("message", to.user("r.user_id"))],
@@ -70,6 +71,7 @@ const WATCHED = {
   slot_templates: [tell("slot", staff)],
   slots: [tell("slot", staff, to.slotWatchers("r.development_id"))],
   try_counts: [],
+  unit_people: [tell("unitPeople", unitsPeople)],
   units: [tell("unit", staff, to.unitOwners("r.id"))],
   unread_photos: [],
   users: [
@@ -83,6 +85,7 @@ const WATCHED = {
     ),
   ],
   usual_contractors: [tell("member", staff)],
+  word_choices: [partOfCase(ownersAndStaff)],
 };
 
 /** Columns that no screen shows. An update to these alone is no change. */

@@ -5,7 +5,9 @@ const { passwordProblem } = require("../../../rules/inputs");
 const db = require("../../database");
 const withNamedLock = require("../../database/withNamedLock");
 const { conflict, gone, invalid, unauthorised } = require("../../errors");
+const Caller = require("../Caller");
 const OwnerNameService = require("../defects/OwnerNameService");
+const UnitPeopleService = require("../defects/UnitPeopleService");
 const { hashOf } = require("./codes");
 const { WAITING, findInvites, otherRole } = require("./inviteRows");
 const PasskeyService = require("./PasskeyService");
@@ -71,23 +73,25 @@ async function createAccount(details, { passwordHash, passkey }) {
   return user;
 }
 
-async function addMembership(user, { developmentId, unitId }) {
+async function addMembership(user, { developmentId, unitId }, people) {
   await db.rows(
     `INSERT INTO memberships (user_id, development_id, unit_id)
      VALUES ($userId, $developmentId, $unitId) ON CONFLICT DO NOTHING`,
     { userId: user.id, developmentId, unitId },
   );
-  if (unitId) await OwnerNameService.remember([unitId], user.displayName, user.email, user.phone);
+  if (!unitId) return;
+  await OwnerNameService.remember([unitId], user.displayName, user.email, user.phone);
+  if (people) await UnitPeopleService.add(await Caller.ofUser(user.id), unitId, people);
 }
 
 /** Uses up the invite, and admits the user that `userOf` gives, all in one transaction. */
-function join(code, { id, developmentId }, userOf) {
+function join({ code, people }, { id, developmentId }, userOf) {
   return withNamedLock(`people:${developmentId}`, async () => {
     const invite = await liveInvite(code);
     if (!invite) throw deadLink();
     await db.rows("UPDATE invites SET used_at = now() WHERE id = $id", { id });
     const user = await userOf();
-    if (developmentId) await addMembership(user, invite);
+    if (developmentId) await addMembership(user, invite, people);
     return SignInService.admit(user);
   });
 }
@@ -113,14 +117,14 @@ class JoinService {
    * @returns {Promise<{ userId, accessToken, refreshToken }>}
    */
   static async accept(request, address) {
-    const { code, credential, displayName, phone } = request;
+    const { credential, displayName, phone } = request;
     const { invite, email, account } = await lookUp(request, address);
     if (account) {
       const user = await SignInService.prove({ email, ...credential }, address);
       if (user.id !== account.id) {
         throw unauthorised("wrongCredential", `That passkey is not the one for ${email}.`);
       }
-      return join(code, invite, () => user);
+      return join(request, invite, () => user);
     }
     const details = {
       role: invite.role,
@@ -130,7 +134,7 @@ class JoinService {
       companyName: invite.companyName,
     };
     const checked = await checkNewCredential(invite, credential);
-    return join(code, invite, () => createAccount(details, checked));
+    return join(request, invite, () => createAccount(details, checked));
   }
 }
 

@@ -2,36 +2,8 @@
 // numbers. None is ever forgotten.
 
 const db = require("../../database");
-const { updateRecords } = require("../../database/records");
-const Masker = require("../redaction/Masker");
-const { MASKED_FIELDS, maskedCopy } = require("./maskedCopy");
-const neighboursOf = require("./neighboursOf");
-
-async function remask(unitIds) {
-  const defects = await db.rows(
-    "SELECT * FROM defects WHERE unit_id = ANY($unitIds::uuid[]) ORDER BY id FOR NO KEY UPDATE",
-    { unitIds },
-  );
-  if (defects.length === 0) return;
-  const maskerOf = await OwnerNameService.maskers(defects);
-  const stale = defects.flatMap((defect) => {
-    const copy = maskedCopy(defect, maskerOf(defect));
-    const isCurrent = MASKED_FIELDS.every((field) => copy[field] === defect[field]);
-    return isCurrent ? [] : [{ id: defect.id, ...copy }];
-  });
-  await updateRecords("defects", MASKED_FIELDS, stale);
-
-  const notes = await db.rows(
-    `SELECT n.id, n.text, d.unit_id, d.development_id FROM job_notes n JOIN defects d ON d.id = n.defect_id
-     WHERE d.unit_id = ANY($unitIds::uuid[])`,
-    { unitIds },
-  );
-  const masked = notes.map((note) => ({
-    id: note.id,
-    maskedText: maskerOf(note).mask(note.text),
-  }));
-  await updateRecords("job_notes", ["maskedText"], masked);
-}
+const MaskedCopyService = require("./MaskedCopyService");
+const maskersFor = require("./maskersFor");
 
 class OwnerNameService {
   /** Adds a person's names, email and phone number to each of these units. */
@@ -63,30 +35,12 @@ class OwnerNameService {
          WHERE id IN (SELECT development_id FROM units WHERE id = ANY($unitIds::uuid[]))`,
         { unitIds },
       );
-      await remask(unitIds);
+      await MaskedCopyService.remakeUnits(unitIds);
     });
   }
 
-  /** A function from each of these `{ developmentId, unitId }` to its masker. */
-  static async maskers(places) {
-    const unitIds = [...new Set(places.map(({ unitId }) => unitId))];
-    const units = await db.rows(
-      `SELECT unit_id, json_agg(name) AS names FROM owner_names
-       WHERE unit_id = ANY($unitIds::uuid[]) GROUP BY unit_id`,
-      { unitIds },
-    );
-    const namesOf = new Map(units.map(({ unitId, names }) => [unitId, names]));
-    const sites = new Map();
-    for (const { developmentId } of places) {
-      if (!sites.has(developmentId)) sites.set(developmentId, await neighboursOf(developmentId));
-    }
-    const made = new Map();
-    return ({ developmentId, unitId }) => {
-      const key = unitId ?? developmentId;
-      if (!made.has(key)) made.set(key, new Masker(namesOf.get(unitId), sites.get(developmentId)));
-      return made.get(key);
-    };
-  }
+  /** A function from each of these cases to its masker. */
+  static maskers = maskersFor;
 }
 
 module.exports = OwnerNameService;

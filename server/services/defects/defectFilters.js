@@ -39,6 +39,9 @@ const FLAGS = {
   isCommon: () => "d.is_common",
   cantDo: () => "d.blocked_reason IS NOT NULL",
   afterLiability: () => "d.after_liability",
+  // The defects_hidden index holds this same expression.
+  hidden: () => `d.photo_hidden OR d.notes_hidden OR strpos(d.masked_note || d.masked_category
+    || d.masked_item || coalesce(d.masked_room, d.masked_common_area, ''), '[hidden]') > 0`,
   doneByTarget: () => "d.done_on <= d.target_date",
   fixedFirstTime: () => `${STATUS_GROUPS.closed} AND d.round = 1 AND d.done_on IS NOT NULL`,
 };

@@ -1,62 +1,102 @@
-// Hides people in text that a contractor will read, and leaves the rest exactly as typed.
+// Makes the copy of a text that a contractor may read: only what is known to be harmless passes,
+// exactly as it was typed.
 
 const findAddresses = require("./findAddresses");
-const findPhones = require("./findPhones");
-const { findTitledNames } = require("./findTitledNames");
+const findChinese = require("./findChinese");
+const findNumbers = require("./findNumbers");
+const findWords = require("./findWords");
 const foldText = require("./foldText");
-const { OwnerContacts, isContact } = require("./OwnerContacts");
-const SpacedName = require("./SpacedName");
-const { splitWords } = require("./splitWords");
-const UnspacedName = require("./UnspacedName");
+const People = require("./People");
+const siteOf = require("./siteOf");
 
 const HIDDEN = "[hidden]";
+const NO_SITE = siteOf();
+const NOBODY = { people: new People(), neighbours: new People() };
 
-/** Spans that overlap, or that only spaces part, become one mark. */
-function hide(text, spans) {
-  let masked = "";
+/** Cuts text at the spans. Those that overlap, or that only spaces part, become one hidden piece. */
+function cut(text, spans) {
+  const pieces = [];
   let end = 0;
-  for (const [from, to] of spans.sort(([a], [b]) => a - b)) {
+  for (const [from, to, own = false] of spans.toSorted(([a], [b]) => a - b)) {
     const kept = text.slice(end, Math.max(end, from));
-    if (!masked || /[^ ]/.test(kept)) masked += kept + HIDDEN;
+    if (pieces.length > 0 && /^(?: *|[-_.'])$/.test(kept)) pieces.at(-1).text += text.slice(end, Math.max(end, to));
+    else pieces.push({ text: kept, hidden: false }, { text: text.slice(from, to), hidden: true });
+    pieces.at(-1).own ||= own;
     end = Math.max(end, to);
   }
-  return masked + text.slice(end);
+  return [...pieces, { text: text.slice(end), hidden: false }].filter((piece) => piece.text);
+}
+
+/** `[start, end]` of each place where one of these phrases stands whole, in any letter case. */
+function findPhrases({ lower }, phrases) {
+  const runsOn = (at) => /^(?:[a-z]{2}|\d{2})$/.test(lower.slice(Math.max(0, at - 1), at + 1));
+  const spans = [];
+  for (const phrase of phrases.map((typed) => foldText(typed).lower).filter(Boolean)) {
+    for (let at = lower.indexOf(phrase); at >= 0; at = lower.indexOf(phrase, at + 1)) {
+      if (!runsOn(at) && !runsOn(at + phrase.length)) spans.push([at, at + phrase.length]);
+    }
+  }
+  return spans;
 }
 
 class Masker {
-  #people;
+  /** Raise this when a rule or a list changes. Copies made by an older version are made again. */
+  static VERSION = 2;
+
+  static HIDDEN = HIDDEN;
+
+  #known;
+  #choices;
 
   /**
-   * @param {string[]} known The names, emails and phone numbers of the unit's owners, past and
+   * @param {string[]} [known] The names, emails and phone numbers of the unit's people, past and
    *   present. None for common property.
-   * @param {import("./Neighbours")} [neighbours] The owners of the whole development.
+   * @param {ReturnType<typeof siteOf>} [site]
+   * @param {{ hide: string[], uncover: string[] }} [choices] Words that a person chose to hide or
+   *   to show. Nobody can uncover the unit's people.
    */
-  constructor(known = [], neighbours) {
-    const names = known.filter((entry) => entry && !isContact(entry)).map(foldText);
-    this.#people = [
-      ...names.flatMap((name) => [new SpacedName(name), new UnspacedName(name)]),
-      new OwnerContacts(known.filter(isContact)),
-      ...(neighbours ? [neighbours] : []),
-    ];
+  constructor(known = [], site = NO_SITE, choices) {
+    this.#known = { ...site, people: new People().learn(known) };
+    this.#choices = choices;
+  }
+
+  /** The text in order, as `{ text, hidden, own }`. `own` marks the unit's people. */
+  pieces(text) {
+    const folded = foldText(text);
+    const { hide = [], uncover = [] } = this.#choices ?? {};
+    // The catalogue reads the same in every unit, so a gap in it would give a name away.
+    const known = this.#known.labels.has(text) ? { ...this.#known, ...NOBODY } : this.#known;
+    const { people, neighbours } = known;
+    const names = [findWords(folded, known), findChinese(folded, known)];
+    const own = [...names.flatMap((found) => found.own), ...people.findMailboxes(folded), ...people.findNumbers(folded)];
+    const uncovered = findPhrases(folded, uncover).filter(
+      ([from, to]) => !own.some(([start, end]) => start < to && end > from),
+    );
+    const doubtful = [
+      ...names.flatMap((found) => found.doubtful),
+      ...neighbours.findMailboxes(folded),
+      ...findAddresses(folded),
+      ...findNumbers(folded),
+    ].filter(([start, end]) => !uncovered.some(([from, to]) => from <= start && end <= to));
+    return cut(text, [
+      ...own.map((span) => [...folded.sourceOf(span), true]),
+      ...[...doubtful, ...findPhrases(folded, hide)].map(folded.sourceOf),
+    ]);
   }
 
   /**
-   * Replaces emails, phone numbers, links, chat handles, titled names and the owners' names with
-   * "[hidden]".
+   * The text with "[hidden]" in place of whatever may identify a person.
    * @param {string | null} text
    * @returns {string | null}
    */
   mask(text) {
     if (!text) return text;
-    const folded = foldText(text);
-    const words = splitWords(folded);
-    const spans = [
-      ...findAddresses(folded),
-      ...findPhones(folded),
-      ...findTitledNames(folded, words),
-      ...this.#people.flatMap((finder) => finder.findIn(folded, words)),
-    ];
-    return hide(text, spans.map(folded.sourceOf));
+    const { labels } = this.#known;
+    const isShared = !this.#choices && labels.has(text);
+    if (isShared && labels.get(text)) return labels.get(text);
+    const masked = this.pieces(text).map((piece) => (piece.hidden ? HIDDEN : piece.text)).join("");
+    if (isShared) labels.set(text, masked);
+    return masked;
   }
 }
 

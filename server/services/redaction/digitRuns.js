@@ -19,18 +19,20 @@ const SPELLED_DIGIT = new RegExp(`(?:(double|triple) ?)?(${DIGIT_WORD}|[${DIGIT_
 const { raw } = String;
 const DAY = raw`(?:0?[1-9]|[12]\d|3[01])`;
 const MONTH = raw`(?:0?[1-9]|1[0-2])`;
+const CLOCK = raw`(?:[01]\d|2[0-3])(?:00|15|30|45)`;
 const LENGTH_UNIT = raw` ?(?:mm|cm|m|meters?|metres?|ft|inch(?:es)?|sqm|sqft|毫米|厘米|米)(?![a-z])`;
 const OTHER_UNIT = raw` ?(?:%|(?:kg|kw|btu|psi|deg|pcs|hrs?|mins?|days?|weeks?|st|nd|rd|th)(?![a-z]))`;
 
 const NOT_DIALLED = [
-  raw`(?<!\d[-./])(?:${DAY}(?<a>[-./])${MONTH}\k<a>(?:20)?\d\d|20\d\d(?<b>[-./])${MONTH}\k<b>${DAY})(?!\d|\.\d|-\d{1,2}(?![\d./]))`,
+  raw`(?:(?<!\d[-./])|(?<=/20\d\d-))(?:${DAY}(?<a>[-./])${MONTH}\k<a>(?:20)?\d\d|20\d\d(?<b>[-./])${MONTH}\k<b>${DAY})(?!\d|\.\d|-\d{1,2}(?![\d./]))`,
   raw`31(?:0[13578]|1[02])20\d\d(?!\d)`,
   raw`(?<!\d/)${DAY}/${MONTH}(?!/?\d)`,
   raw`(?<!\d:)[012]?\d:[0-5]\d(?!:?\d)`,
   raw`(?<!\b\d \d )${MONTH}(?:\.?[0-5]\d)? ?[ap]m(?![a-z])`,
   raw`# ?b?\d\d? ?- ?\d{1,4}(?!\d)`,
   raw`\$ ?\d[\d,]{0,6}(?!\d)`,
-  raw`\d{1,5}(?:\.\d+)?(?: ?x ?\d{1,5}(?:\.\d+)?){1,3}(?!\d)`,
+  raw`(?<!\d[ -])${CLOCK} ?- ?${CLOCK}(?![ -]?\d)`,
+  raw`\d{1,5}(?:\.\d+)?(?: ?[x*] ?\d{1,5}(?:\.\d+)?){1,3}(?!\d)`,
   raw`(?<!\d\.)\d{1,4}\.\d{1,2}(?!\.?\d)`,
   raw`\d{1,3}(?=${OTHER_UNIT})`,
 ].join("|");
@@ -51,7 +53,7 @@ function digitsOf(group) {
 /**
  * @param {string} text Folded, in lower case.
  * @returns {{ digits: string, start: number, end: number, gap: string, isLength: boolean }[][]}
- *   Groups that only spaces and punctuation separate. A unit of length ends its run.
+ *   Groups that only spaces and punctuation separate.
  */
 function digitRuns(text) {
   const runs = [];

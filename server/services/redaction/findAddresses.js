@@ -1,7 +1,8 @@
 // Finds the ways to reach or identify someone that are not phone numbers: emails, links, chat
 // handles and identity card numbers. Every repeat is bounded, which keeps the search linear.
 
-const { isOrdinary } = require("./words/ordinary");
+const { GRAMMAR } = require("./grammar");
+const { isRepairWord } = require("./vocabulary");
 
 const pattern = (...parts) => new RegExp(parts.join(""), "g");
 const { raw } = String;
@@ -46,7 +47,10 @@ const AT_HANDLE = /(?<![\w@])@([a-z][\w.]{2,30}\w)/g;
 const IDENTITY_CARD = /(?<![a-z0-9-])[stfgm]\d{7}[a-z](?![a-z0-9])/g;
 
 /** "kitchen" and "bedroom2" are places; "weiming" and "tile_king" are not. */
-const isPlainWord = (word) => isOrdinary(word.replace(/\d?(?:\..*)?$/, ""));
+function isPlainWord(handle) {
+  const word = handle.replace(/\d?(?:\..*)?$/, "");
+  return GRAMMAR.has(word) || isRepairWord(word);
+}
 
 function findAddresses({ lower }) {
   const spans = [];

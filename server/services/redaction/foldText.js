@@ -1,7 +1,7 @@
 // Reduces text to the one spelling that the finders match, and remembers where each character
 // came from, so that what is not hidden goes back exactly as typed.
 
-const { SIMPLIFIED } = require("./words/chinese");
+const { SIMPLIFIED } = require("./vocabulary");
 
 const ASCII = /^[\t-~]*$/;
 const INVISIBLE = /[\p{Cf}\p{Variation_Selector}\u20e3]/u;
@@ -36,11 +36,17 @@ function foldChar(char) {
 
 /**
  * @param {string} text
- * @returns {{ cased: string, lower: string, sourceOf: (span: number[]) => number[] }} The folded
- *   text with and without capitals, and the way back from a `[start, end]` in it to one in `text`.
+ * @returns {{ cased: string, lower: string, sourceOf: Function, typed: Function }} The folded text
+ *   with and without capitals; and for a `[start, end]` in it, the span and the characters in `text`.
  */
 function foldText(text) {
-  if (ASCII.test(text)) return { cased: text, lower: text.toLowerCase(), sourceOf: (span) => span };
+  const foldedAs = (cased, sourceOf) => ({
+    cased,
+    lower: cased.toLowerCase(),
+    sourceOf,
+    typed: (span) => text.slice(...sourceOf(span)),
+  });
+  if (ASCII.test(text)) return foldedAs(text, (span) => span);
 
   let cased = "";
   let at = 0;
@@ -56,11 +62,7 @@ function foldText(text) {
     at += char.length;
     if (!folded && ends.length) ends[ends.length - 1] = at;
   }
-  return {
-    cased,
-    lower: cased.toLowerCase(),
-    sourceOf: ([start, end]) => [starts[start], ends[end - 1]],
-  };
+  return foldedAs(cased, ([start, end]) => [starts[start], ends[end - 1]]);
 }
 
 module.exports = foldText;

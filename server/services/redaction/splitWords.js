@@ -1,30 +1,43 @@
-// Splits folded text into the words that the name and title finders walk.
+// Splits folded text into words that know their neighbours. Chinese is left to findChinese.
 
-const UNSPACED = String.raw`\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}`;
-const WORD = new RegExp(String.raw`[a-z]+|(?:(?![a-z${UNSPACED}])[\p{L}\p{M}])+`, "gu");
+const LETTER = String.raw`(?:(?!\p{sc=Han})[\p{L}\p{M}])`;
+const CONTRACTION = String.raw`(?:n't|'(?:s|m|d|ll|re|ve))(?!${LETTER})`;
+const WORD = new RegExp(`((?:[od]'(?=${LETTER}{3}))?${LETTER}+?)(?:(${CONTRACTION})|(?!${LETTER}))`, "gu");
+const SAME_CLAUSE = /^(?:[ \t]+|[-/_]| \d[\d.]* ?)$/;
+const MODEL_NUMBER = /[a-z\d]+(?:-[a-z\d]+)*/g;
 
 /**
- * Words of the scripts that put spaces between them.
- * @returns {{ text: string, typed: string, start: number, end: number, gap: string }[]} `text` is
- *   in lower case, `typed` keeps its capitals, and `gap` is what lies since the word before.
+ * @param {ReturnType<import("./foldText")>} folded
+ * @returns {object[]} Each word's `text`, `start`, `end`, the `gap` before it and the text
+ *   `following`; `before` and `after`, its neighbours within the clause; `standsOut`, for a capital that the sentence does not explain;
+ *   and `inCode`, for the letters of something like "MSY-GE10VA".
  */
-function splitWords({ cased, lower }) {
+module.exports = function splitWords({ cased, lower, typed }) {
+  const coded = lower.replace(MODEL_NUMBER, (run) => (/\d/.test(run) ? "0".repeat(run.length) : run));
   const words = [];
-  let end = 0;
-  for (const { 0: text, index: start } of lower.matchAll(WORD)) {
-    const gap = lower.slice(end, start);
-    end = start + text.length;
-    words.push({ text, typed: cased.slice(start, end), start, end, gap });
+  let from = 0;
+  for (const { 0: whole, 1: stem, 2: ending, index: start } of lower.matchAll(WORD)) {
+    const end = start + (ending === "n't" ? whole : stem).length;
+    const gap = lower.slice(from, start);
+    const last = words.at(-1);
+    const capitalised = /^\p{Lu}.*\p{Ll}/u.test(cased.slice(start, end));
+    const word = {
+      text: lower.slice(start, end).replaceAll("'", ""),
+      start,
+      end,
+      gap,
+      following: lower.slice(end, end + 16),
+      capitalised,
+      upperCase: !capitalised && cased[start] !== lower[start],
+      standsOut: capitalised && Boolean(last) && !/[.!?\n]/.test(gap),
+      accented: /[\u00c0-\u00d6\u00d8-\u036f\u1e00-\u1eff]/.test(typed([start, end])),
+      possessive: ending === "'s",
+      inCode: coded[start] === "0",
+      before: SAME_CLAUSE.test(gap) ? last : undefined,
+    };
+    if (word.before) last.after = word;
+    words.push(word);
+    from = start + whole.length;
   }
   return words;
-}
-
-const isUpperCase = ({ text, typed }) => typed !== text && typed === text.toUpperCase();
-
-/** "Lim" and "McKay", but neither "lim" nor "LIM", whose case says nothing. */
-const isCapitalised = (word) => word.typed[0] !== word.text[0] && !isUpperCase(word);
-
-/** Whether only spaces, a hyphen or an apostrophe lie between `word` and the one before. */
-const runsOn = (word) => word !== undefined && /^(?: {1,3}|[-'_])$/.test(word.gap);
-
-module.exports = { UNSPACED, splitWords, isUpperCase, isCapitalised, runsOn };
+};

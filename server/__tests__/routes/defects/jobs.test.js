@@ -59,23 +59,23 @@ test("the view and the job hold exactly the agreed fields, and no table of peopl
 test("a name learnt later is masked in all that was written before, and cannot be searched", async () => {
   const wording = {
     catalogueItemId: null,
-    room: "Aminah's study",
-    locationNote: "Gap, see Aminah",
+    room: "lemon's study",
+    locationNote: "Gap, see lemon",
   };
   const defect = await defectIn(site, "done", wording);
-  await move(owner, defect, "reject", { note: "Aminah says it still leaks" }).expect(200);
-  expect(await search({ q: "aminah" })).toEqual([defect.id]);
+  await move(owner, defect, "reject", { note: "lemon says it still leaks" }).expect(200);
+  expect(await search({ q: "lemon" })).toEqual([defect.id]);
 
-  await OwnerNameService.remember([site.unit.id], "Siti Aminah binte Yusof");
+  await OwnerNameService.remember([site.unit.id], "Lemon Yusof");
   const reply = await jobOf(defect);
-  expect(JSON.stringify([reply, await messagesOf(contractor)])).not.toMatch(/aminah/i);
+  expect(JSON.stringify([reply, await messagesOf(contractor)])).not.toMatch(/lemon/i);
   expect(reply.notes).toMatchObject([{ kind: "reject", text: "[hidden] says it still leaks" }]);
-  expect([await search({ q: "aminah" }), await search({ q: "GAP" })]).toEqual([[], [defect.id]]);
-  expect(await reread(site, defect)).toMatchObject({ locationNote: "Gap, see Aminah" });
+  expect([await search({ q: "lemon" }), await search({ q: "GAP" })]).toEqual([[], [defect.id]]);
+  expect(await reread(site, defect)).toMatchObject({ locationNote: "Gap, see lemon" });
 });
 
 test("a defect lodged while its owner's name changes is masked too", async () => {
-  for (const name of ["Zubaidah", "Kumaresan", "Xiuying", "Bartholomew"]) {
+  for (const name of ["apple", "tiger", "happy", "winter"]) {
     const [defect] = await Promise.all([
       defectIn(site, "assigned", { locationNote: `Key is with ${name}` }),
       OwnerNameService.remember([site.unit.id], name),
@@ -113,7 +113,7 @@ test("staff can reword the note and withhold a photo, on the record", async () =
   await move(staff, defect, "reword", { note: "" }).expect(200);
   await move(staff, defect, "withholdPhoto", { storageKey, withheld: false }).expect(200);
   expect((await jobOf(defect)).job).toMatchObject({
-    locationNote: original.locationNote,
+    locationNote: "My helper [hidden] is home",
     photos: [{}],
   });
 });

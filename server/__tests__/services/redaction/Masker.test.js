@@ -1,5 +1,6 @@
 const { STARTER_CATALOGUE } = require("../../../config/starterCatalogue");
 const Masker = require("../../../services/redaction/Masker");
+const siteOf = require("../../../services/redaction/siteOf");
 const kinds = require("./fixtures/kinds");
 const { cases } = require("./fixtures/redaction.json");
 
@@ -41,7 +42,7 @@ test.each([
   ["黄秀玲", "有污渍，黄太下午在家", "有污渍，[hidden]下午在家"],
   ["黄秀玲", "墙壁发黄太难看", "墙壁发黄太难看"],
   ["சுப்பிரமணியம்", "சுப்பிரமணியத்திடம் கேளுங்கள்", "[hidden] கேளுங்கள்"],
-  ["Tan", "Parts on PO 4500123456", "Parts on PO 4500123456"],
+  ["Tan", "Parts on PO 4500123456", "Parts on PO [hidden]"],
   ["Lim Ah Kow @ John", "John is in", "[hidden] is in"],
 ])("for %s, %s", (owner, note, masked) => {
   expect(new Masker([owner]).mask(note)).toBe(masked);
@@ -60,7 +61,7 @@ test("the starter catalogue survives owners who are named after its words", () =
   const labels = new Set(STARTER_CATALOGUE.flatMap((row) => [row.room, row.category, row.item]));
   const words = new Set([...labels].flatMap((label) => label.match(/[a-z]{2,}/gi)));
   const changed = [...words].flatMap((word) => {
-    const masker = new Masker([`Zubin ${word}`]);
+    const masker = new Masker([`Zubin ${word}`], siteOf(STARTER_CATALOGUE));
     return [...labels]
       .filter((label) => label.includes(word) && masker.mask(label) !== label)
       .map(() => word);

@@ -44,8 +44,7 @@ const phone = fc
     oneOf("", "+65 ", "+65", "(+65) ", "65-"),
     joined(oneOf(..."689"), between(100, 999)),
     oneOf("", " ", "-", ".", " - ", "\u200b", "\u00a0"),
-    // "9000 1200" with nothing to announce it is a pair of dimensions.
-    between(1000, 9999).filter((half) => half % 50 !== 0),
+    between(1000, 9999),
     oneOf(0x30, 0x30, 0xff10, 0x660, 0xbe6),
   )
   .map(([code, head, gap, tail, zero]) => inScript(zero)(`${code}${head}${gap}${tail}`));
@@ -106,6 +105,37 @@ test("whatever the text and the name, what is not hidden is the text's own, in o
         at = text.indexOf(kept, at);
         expect(at).toBeGreaterThanOrEqual(0);
       }
+    }),
+    RUNS,
+  );
+});
+
+test("a stranger's name is hidden like the owner's", () => {
+  const named = name.map((parts) => parts.join(" ")).chain(recased);
+  fc.assert(
+    fc.property(named, surroundings, (mention, around) =>
+      expectOnlySecretHidden(["Tan Wei Long"], mention, around),
+    ),
+    RUNS,
+  );
+});
+
+test("no word before a phone number excuses it", () => {
+  const excuse = oneOf("item", "lot", "model", "serial", "size", "no.", "ref", "tile", "PO");
+  fc.assert(
+    fc.property(excuse, phone, (word, number) => {
+      expect(new Masker().mask(`${word} ${number}`)).toBe(`${word} [hidden]`);
+    }),
+    RUNS,
+  );
+});
+
+test("uncovering everything never shows one of the unit's people", () => {
+  fc.assert(
+    fc.property(name, surroundings, (parts, [before, gapBefore, gapAfter, after]) => {
+      const text = before + gapBefore + parts.join(" ") + gapAfter + after;
+      const masker = new Masker([parts.join(" ")], undefined, { uncover: [text, ...parts] });
+      expect(masker.mask(text)).toBe(`${before}${gapBefore}[hidden]${gapAfter}${after}`);
     }),
     RUNS,
   );

@@ -15,6 +15,7 @@ module.exports = [
   require("./defectRouter"),
   require("./transitionRouter"),
   require("./jobRouter"),
+  require("./privacyRouter"),
   require("./messageRouter"),
   require("./changesRouter"),
   require("./dashboardRouter"),

@@ -1,6 +1,7 @@
 // What the holder of an invite link can do. The code goes in the body, so that no log holds it.
 
 const { z } = require("zod");
+const { MOST_UNIT_PEOPLE } = require("../../../../rules/unitPeople");
 const PeopleSerializer = require("../../../serializers/PeopleSerializer");
 const JoinService = require("../../../services/access/JoinService");
 const { email, passkey, phone, secret, useCookie } = require("../../accessFields");
@@ -46,6 +47,7 @@ router.post(
     body: invite.extend({
       displayName: label.optional(),
       phone: phone.optional(),
+      people: z.array(label).max(MOST_UNIT_PEOPLE).optional(),
       credential,
       useCookie,
     }),

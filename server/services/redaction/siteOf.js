@@ -1,0 +1,19 @@
+// What masking knows of a whole development.
+
+const People = require("./People");
+
+/**
+ * @param {{ room: string, category: string, item: string }[]} [items] Its catalogue.
+ * @param {People} [neighbours] The owners of all its units.
+ * @returns `catalogue`, the catalogue's words; and `labels`, from each of its wordings to the masked
+ *   copy, which is filled in when first needed.
+ */
+module.exports = function siteOf(items = [], neighbours = new People()) {
+  const labels = items.flatMap(({ room, category, item }) => [room, category, item]);
+  const words = labels.join(" ").toLowerCase();
+  return {
+    neighbours,
+    catalogue: new Set(words.match(/[a-z]+/g)),
+    labels: new Map(labels.map((label) => [label, null])),
+  };
+};
