@@ -21,7 +21,9 @@ const FORMER_OWNER = "Ignatius Marchbanks";
 
 /** Only the unit's owners and the development's staff may ever receive these. */
 const IDENTITY = [
-  ...[OWNER.name, NAME_ON_INVITE, FORMER_NAME, FORMER_OWNER, TENANT].flatMap((name) => name.split(" ")),
+  ...[OWNER.name, NAME_ON_INVITE, FORMER_NAME, FORMER_OWNER, TENANT].flatMap((name) =>
+    name.split(" "),
+  ),
   "zq.marker",
   "walls.example",
   OWNER.phone,

@@ -37,7 +37,9 @@ class UnitPeopleService {
   static add(caller, unitId, entries) {
     return db.transaction(async () => {
       caller.inScope(await lockUnit(unitId), "unit");
-      const listed = new Set((await listedAt(caller, unitId)).map(({ entry }) => entry.toLowerCase()));
+      const listed = new Set(
+        (await listedAt(caller, unitId)).map(({ entry }) => entry.toLowerCase()),
+      );
       const added = entries.filter(
         (entry) => !listed.has(entry.toLowerCase()) && listed.add(entry.toLowerCase()),
       );

@@ -69,7 +69,10 @@ class WordingService {
       { defectId },
     );
     if (count > MOST_CHOICES) {
-      throw conflict("tooManyWords", "Too many words were chosen on this case. Staff can reword it.");
+      throw conflict(
+        "tooManyWords",
+        "Too many words were chosen on this case. Staff can reword it.",
+      );
     }
     await MaskedCopyService.remakeCases([defectId]);
   }

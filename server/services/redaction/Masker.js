@@ -19,7 +19,8 @@ function cut(text, spans) {
   let end = 0;
   for (const [from, to, own = false] of spans.toSorted(([a], [b]) => a - b)) {
     const kept = text.slice(end, Math.max(end, from));
-    if (pieces.length > 0 && /^(?: *|[-_.'])$/.test(kept)) pieces.at(-1).text += text.slice(end, Math.max(end, to));
+    if (pieces.length > 0 && /^(?: *|[-_.'])$/.test(kept))
+      pieces.at(-1).text += text.slice(end, Math.max(end, to));
     else pieces.push({ text: kept, hidden: false }, { text: text.slice(from, to), hidden: true });
     pieces.at(-1).own ||= own;
     end = Math.max(end, to);
@@ -68,7 +69,11 @@ class Masker {
     const known = this.#known.labels.has(text) ? { ...this.#known, ...NOBODY } : this.#known;
     const { people, neighbours } = known;
     const names = [findWords(folded, known), findChinese(folded, known)];
-    const own = [...names.flatMap((found) => found.own), ...people.findMailboxes(folded), ...people.findNumbers(folded)];
+    const own = [
+      ...names.flatMap((found) => found.own),
+      ...people.findMailboxes(folded),
+      ...people.findNumbers(folded),
+    ];
     const uncovered = findPhrases(folded, uncover).filter(
       ([from, to]) => !own.some(([start, end]) => start < to && end > from),
     );
@@ -94,7 +99,9 @@ class Masker {
     const { labels } = this.#known;
     const isShared = !this.#choices && labels.has(text);
     if (isShared && labels.get(text)) return labels.get(text);
-    const masked = this.pieces(text).map((piece) => (piece.hidden ? HIDDEN : piece.text)).join("");
+    const masked = this.pieces(text)
+      .map((piece) => (piece.hidden ? HIDDEN : piece.text))
+      .join("");
     if (isShared) labels.set(text, masked);
     return masked;
   }

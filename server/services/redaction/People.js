@@ -40,7 +40,8 @@ class People {
   }
 
   #learnMailbox(mailbox) {
-    if (/[a-z]/.test(mailbox) && mailbox.length > 3 && !isCommon(mailbox)) this.#mailboxes.add(mailbox);
+    if (/[a-z]/.test(mailbox) && mailbox.length > 3 && !isCommon(mailbox))
+      this.#mailboxes.add(mailbox);
   }
 
   #learnName(name) {
@@ -66,7 +67,9 @@ class People {
   /** `[start, end]` of each email without its domain, with any ending such as "_sg". */
   findMailboxes({ lower }) {
     return [...lower.matchAll(HANDLE)]
-      .filter(([handle]) => [handle, handle.replace(HANDLE_ENDING, "")].some((form) => this.#mailboxes.has(form)))
+      .filter(([handle]) =>
+        [handle, handle.replace(HANDLE_ENDING, "")].some((form) => this.#mailboxes.has(form)),
+      )
       .map(({ 0: handle, index }) => [index, index + handle.length]);
   }
 
@@ -75,7 +78,10 @@ class People {
     const digits = lower.replace(/\D/g, "");
     if (digits.length < 7) return [];
     return this.#numbers
-      .map((phone) => parsePhoneNumberFromString(phone, "SG")?.nationalNumber ?? phone.replace(/\D/g, ""))
+      .map(
+        (phone) =>
+          parsePhoneNumberFromString(phone, "SG")?.nationalNumber ?? phone.replace(/\D/g, ""),
+      )
       .filter((number) => number.length >= 7 && digits.includes(number))
       .flatMap((number) => [...lower.matchAll(new RegExp([...number].join("\\D{0,6}"), "g"))])
       .map(({ 0: found, index }) => [index, index + found.length]);

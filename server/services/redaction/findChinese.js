@@ -4,7 +4,8 @@
 const { isChineseSurname, isHarmlessChinese, isInChineseNames } = require("./vocabulary");
 
 const RUN = /\p{sc=Han}+/gu;
-const TITLE = /^(?:先生|太太|小姐|女士|夫人|医生|老师|阿姨|叔叔|老板|经理|师傅|[太姐哥总生](?![多少大小高低深浅]))/;
+const TITLE =
+  /^(?:先生|太太|小姐|女士|夫人|医生|老师|阿姨|叔叔|老板|经理|师傅|[太姐哥总生](?![多少大小高低深浅]))/;
 const BEFORE_A_PERSON = /(?:^|找|联系|联络|通知|打给|问|姓|我是|我叫|[老小阿])$/;
 /** These end a name: "is", "at", "and", "says". */
 const NEVER_IN_A_NAME = /[的了是在有没不很也都还就和跟或把给说请要会我你他她这那下]/;
@@ -46,17 +47,23 @@ function findInRun(run, { people, neighbours }) {
   const own = stretches(run, (text, start, end) => {
     if (!people.chineseNames.has(text) && !people.chineseSurnames.has(text)) return false;
     if (text.length > 1) return text.length > 2 || !isRepair(start, end);
-    return !inRepairWord[start] && (!isKnown(start) || run === text || isAddressed(start) || titleAt(end) > 0);
+    return (
+      !inRepairWord[start] &&
+      (!isKnown(start) || run === text || isAddressed(start) || titleAt(end) > 0)
+    );
   });
 
   const doubtful = stretches(run, (text, start, end) =>
     text.length === 1
       ? !isKnown(start)
-      : neighbours.chineseNames.has(text) && !isRepair(start, end) && ![...text].every(isHarmlessChinese),
+      : neighbours.chineseNames.has(text) &&
+        !isRepair(start, end) &&
+        ![...text].every(isHarmlessChinese),
   );
   for (let start = 0; start < run.length; start += 1) {
     if (inWord[start] || (isKnown(start) && !isChineseSurname(run[start]))) continue;
-    const mayBeInName = (at) => at in inWord && !inRepairWord[at] && !NEVER_IN_A_NAME.test(run[at]) && !titleAt(at);
+    const mayBeInName = (at) =>
+      at in inWord && !inRepairWord[at] && !NEVER_IN_A_NAME.test(run[at]) && !titleAt(at);
     if (isChineseSurname(run[start])) {
       let end = start + 1;
       while (end < start + 3 && mayBeInName(end)) end += 1;
@@ -65,7 +72,8 @@ function findInRun(run, { people, neighbours }) {
     } else {
       // Half of a given name may be a harmless character: 小明, 志平.
       for (const at of [start - 1, start + 1]) {
-        if (mayBeInName(at) && !inWord[at] && !/[找问家]/.test(run[at])) doubtful.push([at, at + 1]);
+        if (mayBeInName(at) && !inWord[at] && !/[找问家]/.test(run[at]))
+          doubtful.push([at, at + 1]);
       }
     }
   }

@@ -44,16 +44,20 @@ function readsAsSizes(run) {
   const dialled = run.slice(0, -1).some(({ digits }) => /^0\d/.test(digits));
   if (dialled || values.some((value) => value >= LARGEST_SIZE)) return false;
   const listed = run.slice(1).every(({ gap }) => /[,;/&] /.test(gap));
-  if (listed || values.every((value) => value % 5 === 0 && (value < 100 || value % 10 === 0))) return true;
+  if (listed || values.every((value) => value % 5 === 0 && (value < 100 || value % 10 === 0)))
+    return true;
   return !holdsLocalNumber(run) && !FOREIGN_GROUPING.test(run.map(({ digits }) => digits.length));
 }
 
 /** A short length beside a number is no part of it: "9123 4567 5mm gap". */
-const withoutLength = (run) => (run.at(-1).isLength && run.at(-1).digits.length < 3 ? run.slice(0, -1) : run);
+const withoutLength = (run) =>
+  run.at(-1).isLength && run.at(-1).digits.length < 3 ? run.slice(0, -1) : run;
 
 /** @returns {number[][]} `[start, end]` of each in the folded text. */
 module.exports = function findNumbers({ lower }) {
-  const spans = ALWAYS.flatMap((pattern) => [...lower.matchAll(pattern)].map(({ indices }) => indices[1]));
+  const spans = ALWAYS.flatMap((pattern) =>
+    [...lower.matchAll(pattern)].map(({ indices }) => indices[1]),
+  );
   for (const run of digitRuns(lower).map(withoutLength)) {
     if (digitsIn(run).length < SHORTEST) continue;
     const [{ start }, { end }] = [run[0], run.at(-1)];

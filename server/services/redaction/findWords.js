@@ -7,7 +7,8 @@ const { isCommon, isLikelyName, isMalay, isName, isRepairWord, isWord } = requir
 const { isAddressed, isPlacedAsName, isThing, isUsedAsWord, speaks } = require("./wordUse");
 
 const isRepairLanguage = (text) => isRepairWord(text) || GRAMMAR.has(text) || MONTHS.has(text);
-const isTitle = (word) => !word?.accented && (TITLES.has(word?.text) || DOUBTFUL_TITLES.has(word?.text));
+const isTitle = (word) =>
+  !word?.accented && (TITLES.has(word?.text) || DOUBTFUL_TITLES.has(word?.text));
 const isCounted = ({ gap, capitalised }) => !capitalised && /(?<!\d)\d\d? ?$/.test(gap);
 
 /** The neighbour with which a word makes up part of one of these people's names. */
@@ -47,7 +48,8 @@ class WordFinder {
   #isSlip(word) {
     const { text } = word;
     if ([text, text.replace(/s$/, "")].some(this.#isName)) return false;
-    if (this.catalogue.has(text) || (word.inCode && text.length < (word.upperCase ? 5 : 4))) return true;
+    if (this.catalogue.has(text) || (word.inCode && text.length < (word.upperCase ? 5 : 4)))
+      return true;
     return (!isPlacedAsName(word) || this.#isUsedAsWord(word)) && isTypo(text);
   }
 
@@ -63,8 +65,10 @@ class WordFinder {
     if (GRAMMAR.has(text) || BEFORE_A_PERSON.has(text)) return false;
     if (isMalay(text) && isAddressed(word) && !isMalay(word.before.text)) return true;
     const isPerson = speaks(word) || (word.possessive && word.before?.text !== "the");
-    if (!this.#isName(text)) return !isCommon(text) && (isPerson || word.standsOut || isAddressed(word));
-    if (isRepairWord(text)) return speaks(word) || (word.standsOut && (isAddressed(word) || word.possessive));
+    const isCalled = isAddressed(word) && !["with", "for", "by"].includes(word.before.text);
+    if (!this.#isName(text)) return !isCommon(text) && (isPerson || word.standsOut || isCalled);
+    if (isRepairWord(text))
+      return speaks(word) || (word.standsOut && (isAddressed(word) || word.possessive));
     return !isCommon(text) || word.standsOut || isPerson;
   }
 
@@ -76,13 +80,16 @@ class WordFinder {
       return isInitial && (word === first ? /^\.? ?$/ : /^ $/).test(second.gap);
     }
     if (first.after !== second) return false;
-    if (GRAMMAR.has(word.text)) return word === second && word.standsOut && name.capitalised && this.#isName(word.text);
+    if (GRAMMAR.has(word.text))
+      return word === second && word.standsOut && name.capitalised && this.#isName(word.text);
     if (second.gap === "-" && !isRepairWord(word.text)) return true;
     if (isTitle(word)) return word === first && (TITLES.has(word.text) || word.capitalised);
     // What was hidden may only be a bad typo, which says nothing about its neighbours.
-    if (!name.capitalised && !name.accented && !this.#isName(name.text)) return isLikelyName(word.text) && !isThing(word.after);
+    if (!name.capitalised && !name.accented && !this.#isName(name.text))
+      return isLikelyName(word.text) && !isThing(word.after);
     if (word.standsOut || isLikelyName(word.text)) return true;
-    if (!isCommon(word.text) || isMalay(word.text)) return !word.inCode && !this.#isUsedAsWord(word);
+    if (!isCommon(word.text) || isMalay(word.text))
+      return !word.inCode && !this.#isUsedAsWord(word);
     if (!this.#isName(word.text) || BEFORE_A_PERSON.has(word.text)) return false;
     if (word === first) return !isRepairWord(word.text) && (!word.before || isAddressed(word));
     return !name.possessive && !speaks(name) && !isThing(word.after);
@@ -95,7 +102,8 @@ class WordFinder {
     for (const [at, word] of words.entries()) {
       const isNeighbour = word.capitalised && partnerOf(word, this.neighbours)?.capitalised;
       if (this.isTitled(word, words[at - 1])) found.add(words[at - 1]).add(word);
-      else if (this.isOwn(word) || isNeighbour || (!isTitle(word) && this.#isDoubtful(word))) found.add(word);
+      else if (this.isOwn(word) || isNeighbour || (!isTitle(word) && this.#isDoubtful(word)))
+        found.add(word);
     }
     for (const order of [words, words.toReversed()]) {
       for (const [at, word] of order.entries()) {

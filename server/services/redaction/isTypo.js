@@ -7,7 +7,8 @@ const LETTERS = [..."abcdefghijklmnopqrstuvwxyz"];
 const MISTAKEN = ["qwertyuiop", "asdfghjkl", "zxcvbnm", "aeiaoeuay", "scksz"].join(" ");
 const JOINED_ON = ["up", "off", "out", "on", "in", "un", "re", "mis", "non", "not", "the", "touch"];
 
-const areConfused = (one, other) => MISTAKEN.includes(one + other) || MISTAKEN.includes(other + one);
+const areConfused = (one, other) =>
+  MISTAKEN.includes(one + other) || MISTAKEN.includes(other + one);
 
 /** What was meant, if one letter after the first was dropped, swapped, doubled, added or mistaken. */
 function* corrections(word) {

@@ -2,7 +2,10 @@
 
 const LETTER = String.raw`(?:(?!\p{sc=Han})[\p{L}\p{M}])`;
 const CONTRACTION = String.raw`(?:n't|'(?:s|m|d|ll|re|ve))(?!${LETTER})`;
-const WORD = new RegExp(`((?:[od]'(?=${LETTER}{3}))?${LETTER}+?)(?:(${CONTRACTION})|(?!${LETTER}))`, "gu");
+const WORD = new RegExp(
+  `((?:[od]'(?=${LETTER}{3}))?${LETTER}+?)(?:(${CONTRACTION})|(?!${LETTER}))`,
+  "gu",
+);
 const SAME_CLAUSE = /^(?:[ \t]+|[-/_]| \d[\d.]* ?)$/;
 const MODEL_NUMBER = /[a-z\d]+(?:-[a-z\d]+)*/g;
 
@@ -13,7 +16,9 @@ const MODEL_NUMBER = /[a-z\d]+(?:-[a-z\d]+)*/g;
  *   and `inCode`, for the letters of something like "MSY-GE10VA".
  */
 module.exports = function splitWords({ cased, lower, typed }) {
-  const coded = lower.replace(MODEL_NUMBER, (run) => (/\d/.test(run) ? "0".repeat(run.length) : run));
+  const coded = lower.replace(MODEL_NUMBER, (run) =>
+    /\d/.test(run) ? "0".repeat(run.length) : run,
+  );
   const words = [];
   let from = 0;
   for (const { 0: whole, 1: stem, 2: ending, index: start } of lower.matchAll(WORD)) {
@@ -38,6 +43,10 @@ module.exports = function splitWords({ cased, lower, typed }) {
     if (word.before) last.after = word;
     words.push(word);
     from = start + whole.length;
+  }
+  // In A Note That Is Typed Like This, a capital says nothing.
+  if (words.length >= 6 && words.every((word) => word.capitalised || word.upperCase)) {
+    for (const word of words) word.standsOut = false;
   }
   return words;
 };

@@ -27,13 +27,17 @@ function leadsToRepair(word, side, links) {
 const isDate = (word, lower) =>
   grammar.MONTHS.has(word.text) &&
   (grammar.BEFORE_A_MONTH.has(word.before?.text) ||
-    /(?<!\d)\d\d?(?:st|nd|rd|th)?[ -]?$/.test(lower.slice(Math.max(0, word.start - 6), word.start)) ||
+    /(?<!\d)\d\d?(?:st|nd|rd|th)?[ -]?$/.test(
+      lower.slice(Math.max(0, word.start - 6), word.start),
+    ) ||
     /^ (?:20)?\d\d?(?!\d| ?[ap]m)/.test(lower.slice(word.end, word.end + 8)));
 
 function isUsedAsGrammar(word) {
   const { before, after } = word;
   if (word.standsOut || !after) return false;
-  const leadsVerb = grammar.AUXILIARIES.has(after.text) ? after.text !== "not" : /...(?:ed|[^s]s)$/.test(after.text);
+  const leadsVerb = grammar.AUXILIARIES.has(after.text)
+    ? after.text !== "not"
+    : /...(?:ed|[^s]s)$/.test(after.text);
   const leadsPlace = grammar.PLACE_LINKS.has(after.text) && after.after;
   return !leadsVerb && !leadsPlace && after.text !== "and" && !(before && isAddressed(word));
 }
@@ -59,6 +63,11 @@ function isUsedAsWord(word, { lower }) {
 
 /** Whether a word stands where a name would. */
 const isPlacedAsName = (word) =>
-  word.standsOut || word.possessive || isAddressed(word) || speaks(word) || standsAlone(word) || ["will", "can"].includes(word.after?.text);
+  word.standsOut ||
+  word.possessive ||
+  isAddressed(word) ||
+  speaks(word) ||
+  standsAlone(word) ||
+  ["will", "can"].includes(word.after?.text);
 
 module.exports = { isAddressed, isPlacedAsName, isThing, isUsedAsWord, speaks };

@@ -111,7 +111,10 @@ test("whatever the text and the name, what is not hidden is the text's own, in o
 });
 
 test("a stranger's name is hidden like the owner's", () => {
-  const named = name.map((parts) => parts.join(" ")).chain(recased);
+  // One syllable can be a word: "vex".
+  const named = name
+    .map((parts) => parts.map((part) => part + part.toLowerCase()).join(" "))
+    .chain(recased);
   fc.assert(
     fc.property(named, surroundings, (mention, around) =>
       expectOnlySecretHidden(["Tan Wei Long"], mention, around),

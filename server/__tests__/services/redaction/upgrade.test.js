@@ -39,7 +39,9 @@ test("the first release's copies are made again, by servers that start together"
   expect(await leaks()).toBe(3);
   await Promise.all([MaskedCopyService.upgrade(), MaskedCopyService.upgrade()]);
   expect(await leaks()).toBe(0);
-  expect(await db.rows("SELECT id FROM defects WHERE notes_hidden")).toEqual([{ id: defects[0].id }]);
+  expect(await db.rows("SELECT id FROM defects WHERE notes_hidden")).toEqual([
+    { id: defects[0].id },
+  ]);
   expect(await db.rows("SELECT version, finished FROM masking_rules")).toEqual([
     { version: Masker.VERSION, finished: true },
   ]);
