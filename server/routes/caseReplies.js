@@ -8,9 +8,12 @@ const JobService = require("../services/defects/JobService");
 
 const notesOf = async (jobs) => (await JobService.notesOf(jobs)).map(JobSerializer.note);
 
+/** What is sent beside a job, or a list of them. */
+const besideJobs = async (jobs) => ({ facts: jobs.map(JobSerializer.facts), notes: await notesOf(jobs) });
+
 async function jobReply(job, caller) {
   if (!job) return { job: null, notes: [] };
-  return { job: JobSerializer.job(job, caller), notes: await notesOf([job]) };
+  return { job: JobSerializer.job(job, caller), ...(await besideJobs([job])) };
 }
 
 async function caseReply(caller, id) {
@@ -26,4 +29,4 @@ async function requireCase(caller, id) {
   throw notFound("job" in reply ? "job" : "case");
 }
 
-module.exports = { notesOf, jobReply, caseReply, requireCase };
+module.exports = { besideJobs, jobReply, caseReply, requireCase };

@@ -1,9 +1,8 @@
 // What owners and staff receive of a defect.
 
+const { derivedFrom } = require("../../rules/caseModel");
 const { todayIn } = require("../../rules/dates");
 const { keyPhotos } = require("../../rules/photos");
-const { waitingOn } = require("../../rules/statusFlow");
-const { daysRemaining, isOverdue } = require("../../rules/targets");
 const PhotoSerializer = require("./PhotoSerializer");
 const pick = require("./pick");
 
@@ -37,7 +36,7 @@ const OWNER_FIELDS = [
 ];
 const FIELDS = {
   owner: OWNER_FIELDS,
-  staff: [...OWNER_FIELDS, "contractorName", "contractorNote"],
+  staff: [...OWNER_FIELDS, "chasedAt", "contractorName", "contractorNote"],
 };
 
 const ENTRY_FIELDS = ["id", "action", "fromStatus", "toStatus", "round", "actorRole"];
@@ -72,9 +71,7 @@ function summariser(caller) {
     const today = days.get(timezone);
     return Object.assign(pick(defect, FIELDS[caller.role]), {
       timezone,
-      daysRemaining: daysRemaining(defect.targetDate, today),
-      overdue: isOverdue(defect, today),
-      waitingOn: waitingOn(defect),
+      ...derivedFrom(defect, today),
       photos: photos.map((photo) => ({
         ...PhotoSerializer.forReader(photo, caller),
         ...pick(photo, ["withheld", "unreadable", "covers"]),

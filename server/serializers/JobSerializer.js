@@ -23,6 +23,7 @@ const JOB_FIELDS = [
   "targetDate",
   "visitAt",
 ];
+const FACT_FIELDS = ["blockedReason", "chasedAt"];
 const NOTE_FIELDS = ["id", "defectId", "round", "kind", "at"];
 
 class JobSerializer {
@@ -31,6 +32,11 @@ class JobSerializer {
   static job(job, caller) {
     const photos = job.photos.map((photo) => PhotoSerializer.forReader(photo, caller));
     return { ...pick(job, JOB_FIELDS), photos };
+  }
+
+  /** How the job stands, beyond its status. */
+  static facts(job) {
+    return { defectId: job.id, ...pick(job, FACT_FIELDS) };
   }
 
   static note(note) {

@@ -6,13 +6,14 @@ import { createContext, use, useEffect, useState } from "react";
 import accountDataFor from "../services/offline/accountData";
 import { watchConnection } from "../services/offline/connection";
 import { unfinishedIn } from "../services/offline/DraftStore";
+import { changesIn } from "../services/offline/entries";
 import { releasePhotos, unsentPhotos } from "../services/offline/storedPhotos";
 import { useSignOutStep, useUser } from "./SessionContext";
 
 const AccountData = createContext(null);
 
 function unsentWarning(outbox) {
-  const count = [...outbox.getSnapshot().queues.values()].flat().length;
+  const count = changesIn(outbox.getSnapshot().queues).length;
   if (count === 0) return null;
   return `${countOf(count, "change has", "changes have")} not been sent. Unsent work stays on this device, and goes only when you sign in here again.`;
 }

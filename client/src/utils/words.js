@@ -6,3 +6,6 @@ export const PHASE_LABELS = { before: "Before", after: "After" };
 
 /** "Kitchen · Floor", leaving out the details that are absent. */
 export const joinDetails = (...details) => details.filter(Boolean).join(" · ");
+
+/** What is said of a change until the server has accepted it. */
+export const WAITING_TO_SEND = "Saved, waiting to send";

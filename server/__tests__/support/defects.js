@@ -9,9 +9,18 @@ const picture = (width = 64, height = 48) =>
 const sendPhoto = (person, bytes, name = "photo.jpg") =>
   person.post("/media").attach("file", bytes, name);
 
+let made = 0;
+
+/** Each is of another colour, as no two photos taken are the same. */
+function newPhoto() {
+  made += 1;
+  const [r, g, b] = [1, 16, 256].map((step) => (Math.floor(made / step) % 16) * 16);
+  return sharp({ create: { width: 64, height: 48, channels: 3, background: { r, g, b } } }).jpeg().toBuffer();
+}
+
 /** Uploads a photo and gives its key. */
 async function upload(person, bytes) {
-  const { body } = await sendPhoto(person, bytes ?? (await picture().jpeg().toBuffer())).expect(
+  const { body } = await sendPhoto(person, bytes ?? (await newPhoto())).expect(
     201,
   );
   return body.storageKey;
@@ -74,6 +83,7 @@ const messagesOf = async (person) =>
 
 module.exports = {
   picture,
+  newPhoto,
   sendPhoto,
   upload,
   lodgement,

@@ -6,6 +6,7 @@ const { UNDER_REPAIR, isSoAlready, refusalFor } = require("../../../rules/status
 const db = require("../../database");
 const { Refusal, conflict, forbidden, notFound } = require("../../errors");
 const CaseBatch = require("./CaseBatch");
+const EFFECTS = require("./effects");
 const once = require("../../database/once");
 
 const OUTSTANDING = "Still outstanding at the joint inspection.";
@@ -74,9 +75,10 @@ function inspectionRequest({ status }, { accepted, note }) {
 
 class DefectChangeService {
   /** Applies `{ action, requestId?, round?, … }` to one defect. */
-  static move(caller, id, request) {
+  static async move(caller, id, request) {
+    const prepared = await EFFECTS[request.action]?.prepare?.(caller, id, request);
     return once(caller, request.requestId, `${request.action} ${id}`, () =>
-      moveOne(caller, id, request),
+      moveOne(caller, id, { ...request, ...prepared }),
     );
   }
 

@@ -79,7 +79,7 @@ class JobService {
   static notesOf(jobs) {
     return db.rows(
       `SELECT id, defect_id, round, kind, masked_text, at FROM job_notes
-       WHERE defect_id = ANY($ids::uuid[]) ORDER BY at`,
+       WHERE defect_id = ANY($ids::uuid[]) AND NOT left_behind ORDER BY at`,
       { ids: jobs.map(({ id }) => id) },
     );
   }

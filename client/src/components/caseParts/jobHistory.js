@@ -1,7 +1,5 @@
 // Reads a job's photos and notes, which span every round, as "now" and "earlier".
 
-import { dayOf, todayIn } from "handover-rules/dates";
-
 const RETURNS = ["reject", "reopen"];
 
 export const photosOf = (job, phase, round = job.round) =>
@@ -21,18 +19,6 @@ export const returnNoteOf = (notes, round) =>
 export const remarksOf = (job, notes) =>
   notes.filter((note) => note.round === job.round && !RETURNS.includes(note.kind)).reverse();
 
-/**
- * "cantDo", "chase" or undefined. A "Can't do" stands for that day, unless a later visit is set.
- * `blockedReason` is one that is still in the outbox.
- */
-export function standingRemarkOf(job, notes = []) {
-  if (job.blockedReason) return "cantDo";
-  const [last] = remarksOf(job, notes);
-  if (last?.kind !== "cantDo") return last?.kind;
-  const lapsed = job.visitAt > last.at || dayOf(last.at, job.timezone) !== todayIn(job.timezone);
-  return lapsed ? undefined : "cantDo";
-}
-
 /** Each round before the present one, newest first, with the note that ended it. */
 export function earlierAttemptsOf(job, notes) {
   return Array.from({ length: job.round - 1 }, (_, i) => job.round - 1 - i).map((round) => ({
@@ -41,10 +27,4 @@ export function earlierAttemptsOf(job, notes) {
     after: photosOf(job, "after", round),
     returnNote: returnNoteOf(notes, round + 1),
   }));
-}
-
-export function notesByJob(notes) {
-  const byJob = new Map();
-  for (const note of notes) byJob.set(note.defectId, [...(byJob.get(note.defectId) ?? []), note]);
-  return byJob;
 }

@@ -1,6 +1,7 @@
 // The dialog of a move that comes with a note and, given a `photosLabel`, with photos.
 
 import { noteProblem } from "handover-rules/inputs";
+import useAnnouncement from "../outbox/useAnnouncement";
 import useForm from "../../hooks/useForm";
 import useOutbox from "../../hooks/useOutbox";
 import caseDraft from "../caseParts/caseDraft";
@@ -8,7 +9,7 @@ import PhotoPicker from "../photos/PhotoPicker";
 import usePreparingPhotos from "../photos/usePreparingPhotos";
 import { Button, FormDialog, Text, TextField } from "../shared";
 
-/** `submit` is `{ action, danger }` for the dialog's button. */
+/** `submit` is `{ action, danger }` for the dialog's button. `success` is said once it is accepted. */
 export default function NoteModal({
   defect,
   action,
@@ -17,10 +18,12 @@ export default function NoteModal({
   field: { initial = "", required, ...field },
   photosLabel,
   submit,
+  success,
   onQueued,
   onDismiss,
 }) {
-  const { move } = useOutbox();
+  const { moveAll } = useOutbox();
+  const announce = useAnnouncement();
   const preparing = usePreparingPhotos();
   const form = useForm({
     draft: {
@@ -30,8 +33,11 @@ export default function NoteModal({
     initial: { note: initial, photos: [] },
     check: ({ note }) => ({ note: noteProblem(note, { required }) }),
     save: ({ note, photos }) =>
-      move(defect, action, { note: note.trim(), ...(photos.length > 0 && { photos }) }),
-    onSaved: onQueued,
+      moveAll([defect], action, { note: note.trim(), ...(photos.length > 0 && { photos }) }),
+    onSaved(entries) {
+ announce(entries, success);
+ onQueued();
+ },
   });
 
   return (

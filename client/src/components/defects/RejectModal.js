@@ -1,11 +1,9 @@
 // Sends a repair back, with a reason and any photos of what is still wrong.
 
 import { titleOf } from "../caseParts/jobWords";
-import { useToast } from "../shared";
 import NoteModal from "./NoteModal";
 
 export default function RejectModal({ defect, onClose }) {
-  const toast = useToast();
   return (
     <NoteModal
       defect={defect}
@@ -19,10 +17,8 @@ export default function RejectModal({ defect, onClose }) {
       }}
       photosLabel="Photos (optional)"
       submit={{ action: "Reject repair", danger: true }}
-      onQueued={() => {
-        toast("Repair rejected");
-        onClose();
-      }}
+      success="Repair rejected"
+      onQueued={onClose}
       onDismiss={onClose}
     />
   );

@@ -1,10 +1,8 @@
 // Takes back a defect that nobody has been given yet.
 
-import { useToast } from "../shared";
 import NoteModal from "./NoteModal";
 
 export default function WithdrawModal({ defect, onDismiss, onWithdrawn }) {
-  const toast = useToast();
   return (
     <NoteModal
       defect={defect}
@@ -17,10 +15,8 @@ export default function WithdrawModal({ defect, onDismiss, onWithdrawn }) {
       }
       field={{ label: "Reason (optional)" }}
       submit={{ action: "Withdraw defect", danger: true }}
-      onQueued={() => {
-        toast("Defect withdrawn");
-        onWithdrawn();
-      }}
+      success="Defect withdrawn"
+      onQueued={onWithdrawn}
       onDismiss={onDismiss}
     />
   );

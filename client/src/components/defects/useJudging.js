@@ -5,17 +5,20 @@ import { useMutation } from "@tanstack/react-query";
 import { countOf } from "handover-rules/wording";
 import { useCallback } from "react";
 import { useToast } from "../shared";
+import useAnnouncement from "../outbox/useAnnouncement";
 import useOutbox from "../../hooks/useOutbox";
 
 export default function useJudging() {
   const navigation = useNavigation();
   const { moveAll } = useOutbox();
   const toast = useToast();
+  const announce = useAnnouncement();
 
   const { mutate: confirmAll, isPending: confirming } = useMutation({
     async mutationFn(defects) {
-      await moveAll(defects, "confirm");
-      toast(`${countOf(defects.length, "repair")} confirmed`);
+      // Several are confirmed only after a question. One takes a single tap, so it can be undone.
+      const entries = await moveAll(defects, "confirm", {}, { undoable: defects.length === 1 });
+      announce(entries, `${countOf(defects.length, "repair")} confirmed`);
     },
     onError: (error) => toast(error.message, { tone: "danger" }),
   });

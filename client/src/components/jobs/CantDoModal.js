@@ -13,7 +13,7 @@ import { Button, Checkbox, Field, FilterPills, FormDialog, Text, TextField } fro
 const REASONS = optionsOf(CANT_DO_LABELS);
 
 export default function CantDoModal({ job, others, onDismiss, onReported }) {
-  const { move } = useOutbox();
+  const { moveAll } = useOutbox();
   const coversOthers = (reason) => reason === "noAccess" && others.length > 0;
   const form = useForm({
     draft: caseDraft("cantDo", job, "Can’t do"),
@@ -22,11 +22,9 @@ export default function CantDoModal({ job, others, onDismiss, onReported }) {
       reason: reason ? null : "Choose a reason.",
       note: noteProblem(note),
     }),
-    async save({ reason, note, wholeStop }) {
+    save({ reason, note, wholeStop }) {
       const jobs = coversOthers(reason) && wholeStop ? [job, ...others] : [job];
-      for (const each of jobs)
-        await move(each, "cantDo", { reason, note: note.trim() || undefined });
-      return jobs;
+      return moveAll(jobs, "cantDo", { reason, note: note.trim() || undefined });
     },
     onSaved: onReported,
   });

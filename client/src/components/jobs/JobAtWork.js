@@ -6,9 +6,9 @@ import { placeOf } from "handover-rules/unitRefs";
 import { countOf } from "handover-rules/wording";
 import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import useOpenJobs from "./useOpenJobs";
+import useAnnouncement from "../outbox/useAnnouncement";
 import useOutbox from "../../hooks/useOutbox";
 import useRepairProof from "./useRepairProof";
-import { standingRemarkOf } from "../caseParts/jobHistory";
 import { othersAtStop } from "./jobOrder";
 import RefusalNotice from "../outbox/RefusalNotice";
 import { PhotoTiles } from "../photos/PhotoPicker";
@@ -33,14 +33,13 @@ function usePhotosInView(count) {
 export default function JobAtWork({ job, notes, onRefresh }) {
   const navigation = useNavigation();
   const toast = useToast();
+  const announce = useAnnouncement();
   const { move } = useOutbox();
   const open = useOpenJobs();
   const [reporting, setReporting] = useState(false);
 
   const others = othersAtStop(job, open.jobs);
-  const doable = others.filter(
-    (other) => standingRemarkOf(other, open.notes.get(other.id)) !== "cantDo",
-  );
+  const doable = others.filter((other) => !other.blockedReason);
   const show = ({ id }) => navigation.setParams({ id });
   const showFailure = (error) => toast(error.message, { tone: "danger" });
 
@@ -53,26 +52,24 @@ export default function JobAtWork({ job, notes, onRefresh }) {
     return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation]);
 
-  function goOn(news, left) {
+  function goOn(entries, success) {
+    const left = doable.filter(({ id }) => !entries.some(({ defectId }) => defectId === id));
     if (left.length > 0) {
-      toast(`${news} ${countOf(left.length, "more job")} here.`);
+      announce(entries, success, `${countOf(left.length, "more job")} here.`);
       show(left[0]);
     } else {
-      toast(`${news} That is all for now at ${placeOf(job)}.`);
+      announce(entries, success, `That is all for now at ${placeOf(job)}.`);
       navigation.goBack();
     }
   }
 
-  const proof = useRepairProof(job, () => goOn("Marked done.", doable));
+  const proof = useRepairProof(job, (entries) => goOn(entries, `Case ${job.caseNumber} marked done`));
   const { photos, note } = proof.values;
   const { scroller, onPhotosLayout } = usePhotosInView(photos.length);
 
-  function onReported(jobs) {
+  function onReported(entries) {
     setReporting(false);
-    goOn(
-      "Staff will be told.",
-      doable.filter((other) => !jobs.includes(other)),
-    );
+    goOn(entries, "Staff have been told");
   }
 
   const start = () => move(job, "start").catch(showFailure);

@@ -14,10 +14,8 @@ import { Card, Row, Stack, Text } from "../shared";
 import JobChips, { marksOf } from "./JobChips";
 import { areaOf, isNamedByNote, titleLinesOf, titleOf } from "../caseParts/jobWords";
 
-const NO_NOTES = [];
-
-function JobCard({ job, notes = NO_NOTES, onOpen }) {
-  const marks = marksOf(job, notes);
+function JobCard({ job, onOpen }) {
+  const marks = marksOf(job);
   const started = job.status === "inProgress";
 
   return (
@@ -50,7 +48,7 @@ function JobCard({ job, notes = NO_NOTES, onOpen }) {
       {started || marks.length > 0 || job.pending || job.refused ? (
         <Row wrap>
           {started && <StatusChip status={job.status} />}
-          <JobChips job={job} notes={notes} />
+          <JobChips job={job} />
           <PendingBadge row={job} />
         </Row>
       ) : null}

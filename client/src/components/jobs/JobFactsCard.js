@@ -10,7 +10,7 @@ import { Card, Chip, Row, Stack, Text } from "../shared";
 import JobChips from "./JobChips";
 import { areaOf, isNamedByNote, titleOf, visitOf } from "../caseParts/jobWords";
 
-export default function JobFactsCard({ job, notes, showPlace }) {
+export default function JobFactsCard({ job, showPlace }) {
   const about = [showPlace && placeOf(job), job.developmentName, `Case ${job.caseNumber}`];
   return (
     <Card>
@@ -34,7 +34,7 @@ export default function JobFactsCard({ job, notes, showPlace }) {
       </Row>
       <Row wrap>
         <StatusChip status={job.status} />
-        <JobChips job={job} notes={notes} />
+        <JobChips job={job} />
         <PendingBadge row={job} />
         {job.visitAt ? <Chip label={visitOf(job)} tone="primary" icon="calendar" /> : null}
       </Row>

@@ -24,20 +24,22 @@ export function ReturnNotice({ job, notes }) {
   );
 }
 
-export function RemarkNotices({ job, notes }) {
+export function HeldUpNotice({ job }) {
+  if (!job.blockedReason) return null;
   return (
-    <>
-      {job.blockedReason ? (
-        <Notice {...REMARKS.cantDo}>{CANT_DO_LABELS[job.blockedReason]}</Notice>
-      ) : null}
-      {remarksOf(job, notes).map((note) => {
-        const { title, ...look } = REMARKS[note.kind];
-        return (
-          <Notice key={note.id} {...look} title={`${title}, ${whenOf(note, job)}`}>
-            {note.text}
-          </Notice>
-        );
-      })}
-    </>
+    <Notice tone="neutral" icon="clock" title={`Held up: ${CANT_DO_LABELS[job.blockedReason].toLowerCase()}`}>
+      It waits for an answer from staff. You can still do the job.
+    </Notice>
   );
+}
+
+export function RemarkNotices({ job, notes }) {
+  return remarksOf(job, notes).map((note) => {
+    const { title, ...look } = REMARKS[note.kind];
+    return (
+      <Notice key={note.id} {...look} title={`${title}, ${whenOf(note, job)}`}>
+        {note.text}
+      </Notice>
+    );
+  });
 }

@@ -6,7 +6,7 @@ import { Card, Stack, Text } from "../shared";
 import DefectPhotos from "../caseParts/DefectPhotos";
 import EarlierAttempts from "./EarlierAttempts";
 import JobFactsCard from "./JobFactsCard";
-import { RemarkNotices, ReturnNotice } from "./JobNotices";
+import { HeldUpNotice, RemarkNotices, ReturnNotice } from "./JobNotices";
 
 /**
  * @param {boolean} [props.showPlace] false where the screen's title already names the unit
@@ -18,7 +18,8 @@ export default function JobSummary({ job, notes, showPlace = true, onPhotosLayou
   return (
     <Stack gap="md">
       <ReturnNotice job={job} notes={notes} />
-      <JobFactsCard job={job} notes={notes} showPlace={showPlace} />
+      <HeldUpNotice job={job} />
+      <JobFactsCard job={job} showPlace={showPlace} />
       <Card onLayout={onPhotosLayout}>
         {after.length > 0 ? (
           <BeforeAfter before={before} after={after} />

@@ -47,7 +47,7 @@ const exportControl = () => (
 export default function JobsScreen({ navigation }) {
   const [view, setView] = useState("toDo");
   const [filters, setFilters] = useState(NO_FILTERS);
-  const { query, stops, partial, notes, sites, blocks, countOf } = useJobList(view, filters);
+  const { query, stops, partial, sites, blocks, countOf } = useJobList(view, filters);
   useJobsAtHand();
   useLayoutEffect(() => navigation.setOptions({ headerRight: exportControl }), [navigation]);
 
@@ -78,7 +78,7 @@ export default function JobsScreen({ navigation }) {
           item.jobs ? (
             <StopHeading jobs={item.jobs} showSite={sites.length > 1} showCount={!partial} />
           ) : (
-            <JobCard job={item} notes={notes.get(item.id)} onOpen={open} />
+            <JobCard job={item} onOpen={open} />
           )
         }
         header={

@@ -47,7 +47,6 @@ export default function useJobList(view, filters) {
 
   return {
     ...(view === "closed" ? closed : { query: open.query, stops, partial: open.partial }),
-    notes: open.notes,
     blocks,
     sites: [...new Set(memberships.map((each) => each.developmentName))],
     countOf: (name) =>

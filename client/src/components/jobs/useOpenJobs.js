@@ -2,11 +2,9 @@
 // work with no signal.
 
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useMemo } from "react";
 import { fetchOpenJobs } from "../../services/api/jobs";
 import { queryKeys } from "../../services/api/queryKeys";
 import { OPEN_JOBS } from "../../services/offline/cachedJobs";
-import { notesByJob } from "../caseParts/jobHistory";
 import useWithOutbox from "../../hooks/useWithOutbox";
 
 // It has a key of its own, so that nothing counts it, saves it or takes it for the whole list.
@@ -39,11 +37,10 @@ export default function useOpenJobs({ firstPage = false } = {}) {
     meta: { follows: [], persist: false },
   });
   const partial = firstPage && !query.data && Boolean(first.data);
-  const { jobs, notes } = (partial ? first.data : query.data) ?? {};
+  const { jobs } = (partial ? first.data : query.data) ?? {};
   return {
     query,
     partial,
     jobs: useWithOutbox(jobs),
-    notes: useMemo(() => notesByJob(notes ?? []), [notes]),
   };
 }

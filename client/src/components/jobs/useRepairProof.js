@@ -8,7 +8,7 @@ import usePhotoPicking from "../photos/usePhotoPicking";
 
 /** Gives a `useForm` form, with the `picking` of its photos. */
 export default function useRepairProof(job, onDone) {
-  const { move } = useOutbox();
+  const { moveAll } = useOutbox();
   const form = useForm({
     draft: caseDraft("done", job, "Proof of a repair"),
     initial: { photos: [], note: "" },
@@ -16,7 +16,7 @@ export default function useRepairProof(job, onDone) {
       photos: photosProblem(photos.length, "after"),
       note: noteProblem(note),
     }),
-    save: ({ photos, note }) => move(job, "markDone", { photos, note: note.trim() || undefined }),
+    save: ({ photos, note }) => moveAll([job], "markDone", { photos, note: note.trim() || undefined }),
     onSaved: onDone,
   });
   return { ...form, picking: usePhotoPicking(form.photos("photos")) };

@@ -7,6 +7,7 @@ import { useUser } from "../../context/SessionContext";
 import useDefect from "../../hooks/useDefect";
 import useForm from "../../hooks/useForm";
 import useOutbox from "../../hooks/useOutbox";
+import { WAITING_TO_SEND } from "../../utils/words";
 import caseDraft from "../caseParts/caseDraft";
 import DraftCard from "../outbox/DraftCard";
 import { Button, EmptyState, Notice, QueryState, Row, Screen, Text, useToast } from "../shared";
@@ -30,7 +31,7 @@ function Correction({ defect, navigation }) {
       // Saving a refused lodge offers it to the server again, even unchanged.
       if (Object.keys(request).length === 0 && !defect.unsent) return;
       const sent = await move(defect, "correct", request, { shown, wait: !defect.unsent });
-      toast(sent ? "Correction saved" : "Correction saved on this device");
+      toast(sent ? "Correction saved" : WAITING_TO_SEND);
     },
     onSaved: () => navigation.isFocused() && navigation.goBack(),
   });

@@ -1,10 +1,8 @@
 // Staff put the note that the contractor reads in their own words.
 
-import { useToast } from "../shared";
 import NoteModal from "../defects/NoteModal";
 
 export default function RewordModal({ defect, shownNote, onClose }) {
-  const toast = useToast();
   return (
     <NoteModal
       defect={defect}
@@ -13,10 +11,8 @@ export default function RewordModal({ defect, shownNote, onClose }) {
       intro="The contractor reads this in place of the note as lodged, which stays on the case."
       field={{ label: "Note for the contractor", initial: shownNote, required: true }}
       submit={{ action: "Save note" }}
-      onQueued={() => {
-        toast("Note reworded");
-        onClose();
-      }}
+      success="Note reworded"
+      onQueued={onClose}
       onDismiss={onClose}
     />
   );

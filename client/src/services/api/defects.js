@@ -2,6 +2,7 @@
 
 import allPages from "./allPages";
 import { api } from "./http";
+import withFacts from "./withFacts";
 
 /** One page, as `{ defects, nextCursor }`. */
 export const fetchDefects = (params, signal) => api.get("/defects", { params, signal });
@@ -17,4 +18,4 @@ export async function fetchDefect(id, signal) {
 
 /** The `{ job, notes }` that this defect's contractor receives. */
 export const fetchContractorView = (id, signal) =>
-  api.get(`/defects/${id}/contractor-view`, { signal });
+  api.get(`/defects/${id}/contractor-view`, { signal }).then(withFacts);

@@ -1,6 +1,7 @@
 // One account's outbox. Every lodge, and every move on one defect, is saved here first and
 // leaves only when the server has acknowledged it or the user has given it up.
 
+import { focusManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { joinOtherTabs } from "../device/tabs";
 import { keepReply, refreshReads } from "./cachedReplies";
@@ -53,8 +54,15 @@ export default class Outbox {
   start() {
     this.tabs = joinOtherTabs(this.store.prefix, (message) => this.hear(message));
     const stopListening = onChanceToSend(this.sender.wake);
+    // An app that is being left may not be opened again for days.
+    const stopWatchingFocus = focusManager.subscribe((inFront) => {
+      if (inFront) return;
+      this.sender.endPauses();
+      this.sender.wake();
+    });
     this.sender.start();
     return () => {
+      stopWatchingFocus();
       this.sender.stop();
       stopListening();
       this.tabs.leave();
@@ -85,24 +93,57 @@ export default class Outbox {
    * @returns {Promise<boolean>} whether the server is known to have it
    */
   move = async (subject, action, request = {}, { shown, wait = false } = {}) => {
-    const needsStart = action === "markDone" && subject.status === "assigned";
-    const entry = await this.add(
-      newEntry(randomUUID(), subject, action, request, shown),
-      needsStart && newEntry(randomUUID(), subject, "start", {}),
-    );
+    const entry = await this.addMove(subject, action, request, { shown });
     return wait && entry ? this.answerTo(entry) : false;
   };
 
-  /** Queues one move on each of several. Screens and the sender learn of them once, at the end. */
-  moveAll = async (subjects, action) => {
+  /**
+   * Queues one move on each subject. Screens and the sender learn of them once, at the end.
+   * @param {boolean} [options.undoable] keep them back for a few seconds, for `undo`
+   * @returns {Promise<object[]>} their entries. One that only changed an unsent lodge has none.
+   */
+  moveAll = async (subjects, action, request = {}, options = {}) => {
     this.batches += 1;
     try {
-      for (const subject of subjects) await this.move(subject, action);
+      const entries = [];
+      for (const each of subjects) entries.push(await this.addMove(each, action, request, options));
+      return entries.filter(Boolean);
     } finally {
       this.batches -= 1;
       this.publish();
       this.sender.wake();
     }
+  };
+
+  /** Takes entries back, and says whether it could: the server may have one that was posted. */
+  undo = async (entries) => {
+    let undone = true;
+    for (const { id, defectId } of entries) {
+      await this.edit(defectId, (queue) => {
+        if (queue.some((entry) => entry.id === id && !entry.posted)) return withoutEntry(queue, id);
+        undone = false;
+        return queue;
+      });
+    }
+    return undone;
+  };
+
+  /**
+   * Calls `listener` once, when the server has answered all these entries, with the first refusal
+   * if there was one. Gives the function that stops waiting.
+   */
+  whenAnswered = (entries, listener) => {
+    const stored = ({ id, defectId }) =>
+      this.store.queues.get(defectId)?.find((entry) => entry.id === id);
+    const check = () => {
+      const left = entries.map(stored).filter(Boolean);
+      if (left.some((entry) => !entry.refusal)) return;
+      stop();
+      if (this.sender.active) listener(left[0]?.refusal);
+    };
+    const stop = this.subscribe(check);
+    check();
+    return stop;
   };
 
   /** Gives up a refused entry, and deletes its photos. */
@@ -114,7 +155,18 @@ export default class Outbox {
     await this.sendNow();
   };
 
-  sendNow = () => this.sender.run();
+  sendNow = () => {
+    this.sender.endPauses();
+    return this.sender.run();
+  };
+
+  addMove(subject, action, request, { shown, undoable }) {
+    const needsStart = action === "markDone" && subject.status === "assigned";
+    return this.add(
+      { ...newEntry(randomUUID(), subject, action, request, shown), undoable },
+      needsStart && newEntry(randomUUID(), subject, "start", {}),
+    );
+  }
 
   async add(entry, start) {
     const { after } = await this.edit(entry.defectId, (queue) => {

@@ -3,7 +3,7 @@
 
 import { withLock } from "../device/tabs";
 import { isOnline } from "./connection";
-import { nextToSend } from "./entries";
+import { isLeadIn, nextToSend, UNDO_MS } from "./entries";
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 60_000;
@@ -26,6 +26,8 @@ export default class OutboxSender {
   failedRuns = 0;
   running = null;
   timer = null;
+  /** Entries made up to this time wait for no Undo. */
+  hurriedAt = 0;
 
   /**
    * @param {(entry: object) => Promise<void>} handlers.send rejects if it should be tried again
@@ -58,13 +60,26 @@ export default class OutboxSender {
     if (!this.running && this.active && this.nextEntry()) {
       clearTimeout(this.timer);
       this.running = this.runOnce();
-    }
+    } else if (!this.running) this.runAfter(0);
     return this.running;
   };
 
   runAfter(wait) {
     clearTimeout(this.timer);
-    if (this.active && this.nextEntry()) this.timer = setTimeout(this.run, wait);
+    if (!this.active) return;
+    const pauses = [...this.store.queues.values()].flat().map(this.pauseOf).filter(Boolean);
+    if (this.nextEntry()) this.timer = setTimeout(this.run, wait);
+    else if (pauses.length > 0) this.timer = setTimeout(this.wake, Math.min(...pauses));
+  }
+
+  /** How much longer an entry is kept back for Undo. A clock that was put back keeps none. */
+  pauseOf = ({ undoable, order }) => {
+    const left = undoable && order > this.hurriedAt ? order + UNDO_MS - Date.now() : 0;
+    return left > 0 && left < 2 * UNDO_MS ? left : 0;
+  };
+
+  endPauses() {
+    this.hurriedAt = Date.now();
   }
 
   nextEntry(passedOver = new Set()) {
@@ -72,6 +87,7 @@ export default class OutboxSender {
     return [...this.store.queues.values()]
       .map(nextToSend)
       .filter((entry) => entry && !passedOver.has(entry.id))
+      .filter((entry) => this.pauseOf(entry) === 0)
       .sort((a, b) => failuresOf(a) - failuresOf(b) || a.order - b.order)[0];
   }
 
@@ -98,11 +114,12 @@ export default class OutboxSender {
     while (this.active && inARow < FAILURES_THAT_END_A_RUN) {
       const entry = this.nextEntry(failed);
       if (!entry) break;
+      const counts = !isLeadIn(entry, this.store.queues.get(entry.defectId));
       try {
         await this.handlers.send(entry);
         inARow = 0;
         this.failures.delete(entry.id);
-        this.report({ done: this.progress.done + 1 });
+        this.report({ done: this.progress.done + Number(counts) });
       } catch (error) {
         inARow += 1;
         failure = error.message;

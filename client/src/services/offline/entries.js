@@ -4,6 +4,9 @@ import { placeOf } from "handover-rules/unitRefs";
 
 export const ENTRY_VERSION = 1;
 
+/** How long an `undoable` entry is kept back. */
+export const UNDO_MS = 5000;
+
 const photoRecord = ({ localName, storageKey }) => ({ localName, storageKey });
 
 /**
@@ -87,6 +90,16 @@ export function withRefusal(queue, id, refusal) {
   if (queue[index]?.action === "start" && queue[index + 1]) return withoutEntry(queue, id);
   return withChange(queue, id, (entry) => ({ ...entry, posted: false, refusal }));
 }
+
+/** Whether an entry is only the first half of marking a job done, which the user counts as one. */
+export const isLeadIn = ({ action, round, refusal }, queue) =>
+  action === "start" &&
+  !refusal &&
+  queue.some((next) => next.action === "markDone" && next.round === round && !next.refusal);
+
+/** The entries of all queues, one for each thing that the user did. */
+export const changesIn = (queues) =>
+  [...queues.values()].flatMap((queue) => queue.filter((entry) => !isLeadIn(entry, queue)));
 
 /** The entry of this queue to send next, if any. */
 export function nextToSend(queue) {

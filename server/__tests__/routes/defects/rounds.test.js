@@ -2,7 +2,7 @@
 
 const { randomUUID } = require("node:crypto");
 const db = require("../../../database");
-const { defectIn, move, repair, reread, upload } = require("../../support/defects");
+const { defectIn, move, newPhoto, repair, reread, upload } = require("../../support/defects");
 const { useServer } = require("../../support/server");
 const { addPerson, makeSite } = require("../../support/site");
 
@@ -61,6 +61,25 @@ test("no earlier or borrowed photo counts as proof", async () => {
   }
   const six = await Promise.all(Array.from({ length: 6 }, () => upload(contractor)));
   await move(contractor, defect, "markDone", { photoKeys: six }).expect(200);
+});
+
+test("the picture that was rejected is refused when it is uploaded again", async () => {
+  const defect = await defectIn(site, "inProgress");
+  const bytes = await newPhoto();
+  const first = { requestId: randomUUID(), photoKeys: [await upload(contractor, bytes)] };
+  await move(contractor, defect, "markDone", first).expect(200);
+  await move(owner, defect, "reject", { note: "No" }).expect(200);
+  await move(contractor, defect, "start").expect(200);
+  await move(contractor, defect, "markDone", first).expect(200);
+
+  const [fresh, again] = [await upload(contractor), await upload(contractor, bytes)];
+  const refused = await move(contractor, defect, "markDone", { photoKeys: [fresh, again] }).expect(422);
+  expect(refused.body).toMatchObject({ code: "photoRepeated", photoKeys: [again] });
+  await move(contractor, defect, "markDone", { photoKeys: [fresh] }).expect(200);
+
+  // One picture may well show the repair of two defects.
+  const neighbour = await defectIn(site, "inProgress");
+  await move(contractor, neighbour, "markDone", { photoKeys: [again] }).expect(200);
 });
 
 test("a move from an earlier round is refused, and a repeat changes nothing", async () => {

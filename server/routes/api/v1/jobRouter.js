@@ -3,7 +3,7 @@
 const { z } = require("zod");
 const JobSerializer = require("../../../serializers/JobSerializer");
 const JobService = require("../../../services/defects/JobService");
-const { notesOf, requireCase } = require("../../caseReplies");
+const { besideJobs, requireCase } = require("../../caseReplies");
 const { filters } = require("../../defectSchemas");
 const { byId, id, paging } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
@@ -27,7 +27,7 @@ router.get(
   async ({ caller, query }) => {
     const { rows, nextCursor } = await JobService.page(caller, query);
     const jobs = rows.map((job) => JobSerializer.job(job, caller));
-    return { jobs, notes: await notesOf(rows), nextCursor };
+    return { jobs, ...(await besideJobs(rows)), nextCursor };
   },
 );
 

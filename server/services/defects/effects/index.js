@@ -1,5 +1,8 @@
 // What the server does around each action of rules/actions/, which alone say what becomes of the
-// defect. An effect has either or both of these, which also get `{ caller, lookups }` and write nothing.
+// defect. An effect has any of these steps, none of which writes. The last two also get
+// `{ caller, lookups }`.
+//
+// prepare(caller, defectId, request) gives facts that are too slow to find inside the transaction.
 //
 // lookUp(defect, facts) gives further facts, or throws a refusal.
 //

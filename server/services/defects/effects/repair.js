@@ -1,10 +1,18 @@
-// Who hears of the contractor's moves, and of a chase.
+// The check on a repair's proof, and who hears of the contractor's moves and of a chase.
 
 const { CANT_DO_LABELS } = require("../../../../rules/defectTerms");
 const { judgeOf } = require("../../../../rules/actions/terms");
+const { invalid } = require("../../../errors");
+const repeatedProof = require("../repeatedProof");
+
+const REPEATED = "A photo here was already sent for an earlier attempt. Take a new one of the repair.";
 
 module.exports = {
   markDone: {
+    prepare: async (caller, id, { photoKeys }) => ({ repeatedKeys: await repeatedProof(caller, id, photoKeys) }),
+    lookUp(defect, { repeatedKeys: photoKeys = [] }) {
+      if (photoKeys.length > 0) throw invalid(REPEATED, { code: "photoRepeated", photoKeys });
+    },
     follow: ({ after }) => ({ tell: [{ to: judgeOf(after), kind: "done" }] }),
   },
 
