@@ -15,9 +15,11 @@ const world = withServer();
 /** The server takes these by itself, so no outbox holds one. */
 const NEVER_REQUESTED = ["release"];
 
+const hideable = ({ photos }) => photos.filter(({ phase }) => phase === "before");
+
 /**
- * A request for each action, as a screen would queue it. `pick` chooses among values, `photos`
- * uploads some, and `shown` stands for what the server looks up.
+ * A request for each action, as a screen would queue it, or none if there is nothing to act on.
+ * `pick` chooses among values, `photos` uploads some, and `shown` stands for the server's lookups.
  */
 const REQUESTS = {
   assign({ pick, contractors }) {
@@ -45,9 +47,20 @@ const REQUESTS = {
     photos: pick([true, false]) ? [row.photos[0], ...(await photos(1))].slice(pick([0, 1])) : undefined,
   }),
   reword: ({ pick }) => ({ note: pick(["", "Left of the hob"]) }),
-  withholdPhoto: ({ pick, row }) => ({
-    storageKey: pick(row.photos).storageKey,
-    withheld: pick([true, false]),
+  hideWords: () => ({ words: ["hob"] }),
+  uncoverWords: () => ({ words: ["hob"] }),
+  rewordText: ({ notes }) => notes.length > 0 && { textId: notes[0].id, note: "Look again" },
+  coverPhoto: ({ pick, row }) => ({
+    storageKey: pick(hideable(row)).storageKey,
+    boxes: [{ x: 0.25, y: 0.25, width: 0.5, height: 0.125 }],
+  }),
+  uncoverPhoto({ row }) {
+    const photo = row.photos.find(({ covers }) => covers?.length > 0);
+    return photo && { storageKey: photo.storageKey, coverIds: [photo.covers[0].id] };
+  },
+  withholdPhoto: ({ pick, row, role }) => ({
+    storageKey: pick(hideable(row)).storageKey,
+    withheld: role === "owner" || pick([true, false]),
   }),
 };
 
@@ -59,19 +72,23 @@ function comparable(row, before, sent) {
   for (const key of CLOCK_FIELDS.filter((each) => fields[each])) {
     fields[key] = fields[key] === before[key] ? "kept" : "new";
   }
-  const photos = row.photos.map(({ storageKey, phase, round, withheld }) =>
-    [storageKey, phase, round, Boolean(withheld)].join(),
+  const photos = row.photos.map(({ storageKey, phase, round, withheld, covers = [] }) =>
+    [storageKey, phase, round, Boolean(withheld), ...covers.map(({ id }) => id)].join(),
   );
   return { ...fields, photos };
 }
 
 const rowOf = (reply) => reply.defect ?? withFacts(reply).job;
 
+/** Takes one move, and says whether there was one to take. */
 async function expectAgreement(site, { id }, { role, person, action }, helpers) {
   const row = rowOf(await person.get(`/${role === "contractor" ? "jobs" : "defects"}/${id}`));
   const photos = async (count) =>
     (await site.uploadPhotos(person, count)).map((storageKey) => ({ storageKey }));
-  const { shown, ...request } = await REQUESTS[action]({ ...helpers, row, photos });
+  const { notes } = await site.staff.get(`/defects/${id}/contractor-view`);
+  const asked = await REQUESTS[action]({ ...helpers, row, role, notes, photos });
+  if (!asked) return false;
+  const { shown, ...request } = asked;
   const queue = withEntry([], newEntry(randomUUID(), row, action, request, shown));
   const overlaid = overlayOne(row, queue, role);
 
@@ -87,6 +104,7 @@ async function expectAgreement(site, { id }, { role, person, action }, helpers) 
   );
   const step = `${role} ${action} from ${row.status}`;
   expect({ step, ...comparable(overlaid, row, sent) }).toEqual({ step, ...comparable(sent, row, sent) });
+  return true;
 }
 
 test("every action has a request here", () => {
@@ -100,6 +118,7 @@ test("the overlay equals the server's reply", async () => {
     { id: site.contractor.id, person: site.contractor, name: "Ace Tiling" },
     { id: other.id, person: other, name: "Bright Paint" },
   ];
+  const compared = new Set();
   const timesTaken = new Map();
   const timesOf = ({ action }) => timesTaken.get(action) ?? 0;
 
@@ -125,11 +144,11 @@ test("the overlay equals the server's reply", async () => {
       // The least taken come first, or the actions that are always allowed would crowd out the rest.
       const moves = movesOn(await reread(site, defect)).sort((a, b) => timesOf(a) - timesOf(b));
       const move = pick(moves.slice(0, 4));
-      await expectAgreement(site, defect, move, { pick, contractors });
+      if (await expectAgreement(site, defect, move, { pick, contractors })) compared.add(move.action);
       timesTaken.set(move.action, timesOf(move) + 1);
     }
   });
   await fc.assert(walk, { seed: 13, numRuns: 20, endOnFailure: true });
 
-  expect(Object.keys(REQUESTS).filter((action) => !timesTaken.has(action))).toEqual([]);
+  expect(Object.keys(REQUESTS).filter((action) => !compared.has(action))).toEqual([]);
 }, 240_000);
