@@ -9,7 +9,10 @@ const JobService = require("../services/defects/JobService");
 const notesOf = async (jobs) => (await JobService.notesOf(jobs)).map(JobSerializer.note);
 
 /** What is sent beside a job, or a list of them. */
-const besideJobs = async (jobs) => ({ facts: jobs.map(JobSerializer.facts), notes: await notesOf(jobs) });
+const besideJobs = async (jobs) => ({
+  facts: jobs.map(JobSerializer.facts),
+  notes: await notesOf(jobs),
+});
 
 async function jobReply(job, caller) {
   if (!job) return { job: null, notes: [] };

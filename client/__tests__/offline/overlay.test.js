@@ -44,7 +44,9 @@ const REQUESTS = {
   correct: async ({ pick, photos, row }) => ({
     locationNote: pick(["By the hob", "Under the window"]),
     ...(row.isCommon ? { level: pick([1, 2]) } : { severity: pick([null, "high"]) }),
-    photos: pick([true, false]) ? [row.photos[0], ...(await photos(1))].slice(pick([0, 1])) : undefined,
+    photos: pick([true, false])
+      ? [row.photos[0], ...(await photos(1))].slice(pick([0, 1]))
+      : undefined,
   }),
   reword: ({ pick }) => ({ note: pick(["", "Left of the hob"]) }),
   hideWords: () => ({ words: ["hob"] }),
@@ -68,7 +70,9 @@ const CLOCK_FIELDS = ["closedAt", "chasedAt", "waitingSince"];
 
 /** The fields that the server sends. Two clocks differ, so a time need only be kept, new or absent. */
 function comparable(row, before, sent) {
-  const { timeline, ...fields } = Object.fromEntries(Object.keys(sent).map((key) => [key, row[key]]));
+  const { timeline, ...fields } = Object.fromEntries(
+    Object.keys(sent).map((key) => [key, row[key]]),
+  );
   for (const key of CLOCK_FIELDS.filter((each) => fields[each])) {
     fields[key] = fields[key] === before[key] ? "kept" : "new";
   }
@@ -103,12 +107,17 @@ async function expectAgreement(site, { id }, { role, person, action }, helpers) 
     }),
   );
   const step = `${role} ${action} from ${row.status}`;
-  expect({ step, ...comparable(overlaid, row, sent) }).toEqual({ step, ...comparable(sent, row, sent) });
+  expect({ step, ...comparable(overlaid, row, sent) }).toEqual({
+    step,
+    ...comparable(sent, row, sent),
+  });
   return true;
 }
 
 test("every action has a request here", () => {
-  expect([...Object.keys(REQUESTS), ...NEVER_REQUESTED].sort()).toEqual(Object.keys(ACTIONS).sort());
+  expect([...Object.keys(REQUESTS), ...NEVER_REQUESTED].sort()).toEqual(
+    Object.keys(ACTIONS).sort(),
+  );
 });
 
 test("the overlay equals the server's reply", async () => {
@@ -144,7 +153,8 @@ test("the overlay equals the server's reply", async () => {
       // The least taken come first, or the actions that are always allowed would crowd out the rest.
       const moves = movesOn(await reread(site, defect)).sort((a, b) => timesOf(a) - timesOf(b));
       const move = pick(moves.slice(0, 4));
-      if (await expectAgreement(site, defect, move, { pick, contractors })) compared.add(move.action);
+      if (await expectAgreement(site, defect, move, { pick, contractors }))
+        compared.add(move.action);
       timesTaken.set(move.action, timesOf(move) + 1);
     }
   });

@@ -7,7 +7,12 @@ useServer();
 
 test("one batch is given each item's own description", async () => {
   const { developmentId, item } = await makeSite();
-  const other = await db.models.CatalogueItem.create({ developmentId, room: "Yard", category: "Tap", item: "Drips" });
+  const other = await db.models.CatalogueItem.create({
+    developmentId,
+    room: "Yard",
+    category: "Tap",
+    item: "Drips",
+  });
   const lookups = new CaseLookups([]);
   const describe = (choice) => lookups.description(developmentId, choice);
 

@@ -15,14 +15,14 @@ let made = 0;
 function newPhoto() {
   made += 1;
   const [r, g, b] = [1, 16, 256].map((step) => (Math.floor(made / step) % 16) * 16);
-  return sharp({ create: { width: 64, height: 48, channels: 3, background: { r, g, b } } }).jpeg().toBuffer();
+  return sharp({ create: { width: 64, height: 48, channels: 3, background: { r, g, b } } })
+    .jpeg()
+    .toBuffer();
 }
 
 /** Uploads a photo and gives its key. */
 async function upload(person, bytes) {
-  const { body } = await sendPhoto(person, bytes ?? (await newPhoto())).expect(
-    201,
-  );
+  const { body } = await sendPhoto(person, bytes ?? (await newPhoto())).expect(201);
   return body.storageKey;
 }
 

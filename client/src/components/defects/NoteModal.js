@@ -35,9 +35,9 @@ export default function NoteModal({
     save: ({ note, photos }) =>
       moveAll([defect], action, { note: note.trim(), ...(photos.length > 0 && { photos }) }),
     onSaved(entries) {
- announce(entries, success);
- onQueued();
- },
+      announce(entries, success);
+      onQueued();
+    },
   });
 
   return (

@@ -63,7 +63,9 @@ export default function JobAtWork({ job, notes, onRefresh }) {
     }
   }
 
-  const proof = useRepairProof(job, (entries) => goOn(entries, `Case ${job.caseNumber} marked done`));
+  const proof = useRepairProof(job, (entries) =>
+    goOn(entries, `Case ${job.caseNumber} marked done`),
+  );
   const { photos, note } = proof.values;
   const { scroller, onPhotosLayout } = usePhotosInView(photos.length);
 

@@ -27,7 +27,11 @@ export function ReturnNotice({ job, notes }) {
 export function HeldUpNotice({ job }) {
   if (!job.blockedReason) return null;
   return (
-    <Notice tone="neutral" icon="clock" title={`Held up: ${CANT_DO_LABELS[job.blockedReason].toLowerCase()}`}>
+    <Notice
+      tone="neutral"
+      icon="clock"
+      title={`Held up: ${CANT_DO_LABELS[job.blockedReason].toLowerCase()}`}
+    >
       It waits for an answer from staff. You can still do the job.
     </Notice>
   );

@@ -16,7 +16,8 @@ export default function useRepairProof(job, onDone) {
       photos: photosProblem(photos.length, "after"),
       note: noteProblem(note),
     }),
-    save: ({ photos, note }) => moveAll([job], "markDone", { photos, note: note.trim() || undefined }),
+    save: ({ photos, note }) =>
+      moveAll([job], "markDone", { photos, note: note.trim() || undefined }),
     onSaved: onDone,
   });
   return { ...form, picking: usePhotoPicking(form.photos("photos")) };

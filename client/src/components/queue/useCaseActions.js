@@ -9,12 +9,11 @@ import { useContractorOptions, useUsualContractors } from "./useContractors";
 import useDebounced from "../../hooks/useDebounced";
 import useHolidays from "../../hooks/useHolidays";
 import useOutbox from "../../hooks/useOutbox";
+import { WAITING_TO_SEND } from "../../utils/words";
 import { STAFF_ACTIONS } from "./staffActions";
 import { Notice, useToast } from "../shared";
 import ActionModal from "./ActionModal";
 import BulkRunModal from "./BulkRunModal";
-
-const QUEUED = "Saved on this device. It is sent when there is a connection.";
 
 /**
  * @param {object} site `{ developmentId, timezone }`
@@ -60,7 +59,7 @@ export default function useCaseActions(site, { resumes, onTaken } = {}) {
       );
     }
     const sent = await move(cases.defect, action, fields, { shown, wait: true });
-    toast(sent ? STAFF_ACTIONS[action].result(`case ${cases.defect.caseNumber}`) : QUEUED);
+    toast(sent ? STAFF_ACTIONS[action].result(`case ${cases.defect.caseNumber}`) : WAITING_TO_SEND);
   }
 
   function onSent() {

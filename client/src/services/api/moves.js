@@ -6,4 +6,5 @@ import withFacts from "./withFacts";
 export const postLodge = (body) => api.post("/defects", body, { repeatable: true });
 
 /** Gives `{ defect }`, or `{ job, notes }` to a contractor. */
-export const postMove = (defectId, body) => api.post(`/defects/${defectId}/transition`, body).then(withFacts);
+export const postMove = (defectId, body) =>
+  api.post(`/defects/${defectId}/transition`, body).then(withFacts);

@@ -5,5 +5,7 @@ export default function withFacts({ facts, ...reply }) {
   if (!facts) return reply;
   const factsOf = new Map(facts.map(({ defectId, ...own }) => [defectId, own]));
   const joined = (job) => ({ ...job, ...factsOf.get(job.id) });
-  return reply.jobs ? { ...reply, jobs: reply.jobs.map(joined) } : { ...reply, job: joined(reply.job) };
+  return reply.jobs
+    ? { ...reply, jobs: reply.jobs.map(joined) }
+    : { ...reply, job: joined(reply.job) };
 }

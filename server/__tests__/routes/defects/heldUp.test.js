@@ -54,7 +54,9 @@ test("a visit answers it, and so does the contractor's own next move", async () 
   const [visited, started, finished] = [await heldUp(), await heldUp(), await heldUp("inProgress")];
   await move(staff, visited, "setVisit", { visitAt: COMING }).expect(200);
   await move(contractor, started, "start").expect(200);
-  await move(contractor, finished, "markDone", { photoKeys: [await upload(contractor)] }).expect(200);
+  await move(contractor, finished, "markDone", { photoKeys: [await upload(contractor)] }).expect(
+    200,
+  );
   for (const defect of [visited, started, finished]) {
     expect((await factsOf(defect)).blockedReason).toBeNull();
   }
@@ -73,7 +75,9 @@ test("a chase with no note marks the job until it is done, and the owner is not 
   const defect = await defectIn(site, "inProgress");
   await move(staff, defect, "chase").expect(200);
   expect((await factsOf(defect)).chasedAt).toEqual(expect.any(String));
-  expect((await site.owner.get(`/defects/${defect.id}`)).body.defect).not.toHaveProperty("chasedAt");
+  expect((await site.owner.get(`/defects/${defect.id}`)).body.defect).not.toHaveProperty(
+    "chasedAt",
+  );
   await move(contractor, defect, "markDone", { photoKeys: [await upload(contractor)] }).expect(200);
   await move(staff, defect, "chase").expect(200);
   expect((await factsOf(defect)).chasedAt).toBeNull();
@@ -92,7 +96,10 @@ test("assigning a started job to its own contractor changes only the target that
 });
 
 test("a bulk severity claims no change to common property", async () => {
-  const [inUnit, shared] = [await defectIn(site, "lodged"), await defectIn(site, "lodged", common(site))];
+  const [inUnit, shared] = [
+    await defectIn(site, "lodged"),
+    await defectIn(site, "lodged", common(site)),
+  ];
   const request = { action: "correct", requestId: randomUUID(), severity: "high" };
   const { body } = await staff.post("/defects/bulk", { ...request, ids: [inUnit.id, shared.id] });
   expect(body).toMatchObject({ moved: 1, refused: [{ id: shared.id, code: "commonProperty" }] });

@@ -73,7 +73,9 @@ test("the picture that was rejected is refused when it is uploaded again", async
   await move(contractor, defect, "markDone", first).expect(200);
 
   const [fresh, again] = [await upload(contractor), await upload(contractor, bytes)];
-  const refused = await move(contractor, defect, "markDone", { photoKeys: [fresh, again] }).expect(422);
+  const refused = await move(contractor, defect, "markDone", { photoKeys: [fresh, again] }).expect(
+    422,
+  );
   expect(refused.body).toMatchObject({ code: "photoRepeated", photoKeys: [again] });
   await move(contractor, defect, "markDone", { photoKeys: [fresh] }).expect(200);
 

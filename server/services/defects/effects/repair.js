@@ -5,11 +5,14 @@ const { judgeOf } = require("../../../../rules/actions/terms");
 const { invalid } = require("../../../errors");
 const repeatedProof = require("../repeatedProof");
 
-const REPEATED = "A photo here was already sent for an earlier attempt. Take a new one of the repair.";
+const REPEATED =
+  "A photo here was already sent for an earlier attempt. Take a new one of the repair.";
 
 module.exports = {
   markDone: {
-    prepare: async (caller, id, { photoKeys }) => ({ repeatedKeys: await repeatedProof(caller, id, photoKeys) }),
+    prepare: async (caller, id, { photoKeys }) => ({
+      repeatedKeys: await repeatedProof(caller, id, photoKeys),
+    }),
     lookUp(defect, { repeatedKeys: photoKeys = [] }) {
       if (photoKeys.length > 0) throw invalid(REPEATED, { code: "photoRepeated", photoKeys });
     },

@@ -22,7 +22,9 @@ export function ToastProvider({ children }) {
   const show = useCallback(
     (text, { tone = "primary", action, ends } = {}) =>
       setToast((shown) =>
-        shown.action && shown.action !== ends && !action && tone !== "danger" ? shown : { id: shown.id + 1, text, tone, action },
+        shown.action && shown.action !== ends && !action && tone !== "danger"
+          ? shown
+          : { id: shown.id + 1, text, tone, action },
       ),
     [],
   );
@@ -34,8 +36,16 @@ export function ToastProvider({ children }) {
           key={toast.id}
           visible
           duration={SHOWN_MS}
-          action={toast.action && { ...toast.action, textColor: inverseOnSurface, contentStyle: styles.action }}
-          onDismiss={() => setToast((shown) => (shown === toast ? { id: toast.id, text: null } : shown))}
+          action={
+            toast.action && {
+              ...toast.action,
+              textColor: inverseOnSurface,
+              contentStyle: styles.action,
+            }
+          }
+          onDismiss={() =>
+            setToast((shown) => (shown === toast ? { id: toast.id, text: null } : shown))
+          }
           wrapperStyle={[styles.wrapper, { top: toast.action ? top + HEADER_HEIGHT : top }]}
           style={[styles.toast, { backgroundColor: tones[toast.tone].text }]}
           pointerEvents={toast.action ? "auto" : "none"}
