@@ -48,8 +48,8 @@ test("a unit is worked through with no signal: three taps for the first job, two
   const jobs = [];
   for (const locationNote of notes)
     jobs.push(await site.lodge({ status: "assigned", locationNote }));
-  const fetchedAhead = jobs.map(({ photos }) =>
-    page.waitForResponse(new RegExp(`${photos[0].storageKey}/full`)),
+  const fetchedAhead = (await Promise.all(jobs.map(site.copyKeyOf))).map((key) =>
+    page.waitForResponse((reply) => reply.ok() && reply.url().includes(`${key}/full`)),
   );
   await signIn(page, site.contractor);
   for (const reply of await Promise.all(fetchedAhead)) await reply.finished();

@@ -98,10 +98,12 @@ test("acceptance check 6: contractor redaction", async ({ page, site }) => {
   ]);
 
   await expect.poll(() => storedBy(page)).toContain(masked);
-  expect(await storedBy(page)).toContain(`thumbnail-${photoKeys[0]}`);
+  const copyKey = await site.copyKeyOf(job);
+  await expect.poll(() => storedBy(page)).toContain(`thumbnail-${copyKey}`);
+  expect(await storedBy(page)).not.toContain(photoKeys[0]);
   expect(await storedBy(page)).not.toMatch(IDENTITY);
   const received = await replies();
-  expect(received.some(({ url, text }) => url.includes(photoKeys[0]) && text.length > 2000)).toBe(
+  expect(received.some(({ url, text }) => url.includes(copyKey) && text.length > 2000)).toBe(
     true,
   );
   expect(received.some(({ text }) => text.includes(masked))).toBe(true);
@@ -114,16 +116,17 @@ test("a job that goes to another contractor leaves nothing in the browser", asyn
 }) => {
   const gone = await site.lodge({ status: "assigned", locationNote: "Behind the fridge" });
   const kept = await site.lodge({ status: "assigned", locationNote: "Beside the hob" });
+  const [goneKey, keptKey] = await Promise.all([gone, kept].map(site.copyKeyOf));
   await signIn(page, site.contractor, `/jobs/${gone.id}`);
   await expect(shown(page, "Behind the fridge")).toBeVisible();
   await expect.poll(() => storedBy(page)).toContain("Behind the fridge");
-  await expect.poll(() => storedBy(page)).toContain(`full-${gone.photos[0].storageKey}`);
+  await expect.poll(() => storedBy(page)).toContain(`full-${goneKey}`);
 
   const other = await site.addPerson("contractor", { companyName: "Bright Paint" });
   await site.move(site.staff, gone, "assign", { contractorId: other.id });
   await page.goto("/jobs");
 
-  const traces = new RegExp(`Behind the fridge|${gone.photos[0].storageKey}`);
+  const traces = new RegExp(`Behind the fridge|${goneKey}`);
   await expect.poll(async () => traces.test(await storedBy(page))).toBe(false);
-  expect(await storedBy(page)).toContain(`thumbnail-${kept.photos[0].storageKey}`);
+  await expect.poll(() => storedBy(page)).toContain(`thumbnail-${keptKey}`);
 });

@@ -83,7 +83,11 @@ function defectsOf({ unit, item, staff, owner, contractor }) {
     return defect;
   }
 
-  return { uploadPhotos, move, lodge };
+  /** The key under which a contractor gets a defect's first photo. */
+  const copyKeyOf = async ({ id }) =>
+    (await staff.get(`/defects/${id}/contractor-view`)).job.photos[0].storageKey;
+
+  return { uploadPhotos, move, lodge, copyKeyOf };
 }
 
 /** Two units, the starter catalogue with a 14-day kitchen tile, and one person in each role. */

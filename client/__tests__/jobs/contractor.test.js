@@ -125,7 +125,8 @@ test("a job reassigned while it was open says so, and keeps the photos taken for
   const job = await assigned("Behind the fridge");
   await world.openApp(site.contractor, `/jobs/${job.id}`);
   await takeAfterPhoto();
-  await waitFor(() => expect(onDevice(job.photos[0].storageKey)).toBe(true));
+  const copyKey = await site.copyKeyOf(job);
+  await waitFor(() => expect(onDevice(copyKey)).toBe(true));
   await goOffline();
   const other = await site.addPerson("contractor", { companyName: "Bright Paint" });
   await site.move(site.staff, job, "assign", { contractorId: other.id });
@@ -134,7 +135,7 @@ test("a job reassigned while it was open says so, and keeps the photos taken for
 
   expect(await screen.findByText("This job is not yours now")).toBeOnTheScreen();
   expect(await screen.findByRole("button", { name: "Open after photo 1" })).toBeOnTheScreen();
-  await waitFor(() => expect(onDevice(job.photos[0].storageKey)).toBe(false));
+  await waitFor(() => expect(onDevice(copyKey)).toBe(false));
   await waitFor(() => expect(onDevice("Behind the fridge")).toBe(false));
 });
 

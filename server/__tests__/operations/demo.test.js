@@ -3,6 +3,7 @@
 const { SINGAPORE, todayIn } = require("../../../rules/dates");
 const { OPEN } = require("../../../rules/statusFlow");
 const db = require("../../database");
+const ReadingService = require("../../services/covers/ReadingService");
 const { DEVELOPMENT_ID: developmentId } = require("../../seeders/demoSite");
 const { DEMO_EMAILS } = require("../../seeders/people");
 const seedDemo = require("../../seeders/seedDemo");
@@ -81,6 +82,12 @@ test("the contractor sees masked notes and real photos", async () => {
     await request().get(thumbnailUrl).expect(200);
   }
 });
+
+test("the owner's details in two photos are left for the reader, which covers them", async () => {
+  expect(await db.rows("SELECT FROM unread_photos")).toHaveLength(3);
+  await ReadingService.run();
+  expect(await db.rows("SELECT FROM media WHERE covers <> '[]'")).toHaveLength(2);
+}, 120_000);
 
 test("work carries on from where the demo leaves it", async () => {
   const [done] = (await people.owner.get("/defects", { status: "done" })).body.defects;
