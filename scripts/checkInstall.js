@@ -9,9 +9,10 @@ const path = require("node:path");
 const { pathToFileURL } = require("node:url");
 const supertest = require("supertest");
 
-const { lodge } = require("../server/__tests__/support/defects");
+const { lodge, upload } = require("../server/__tests__/support/defects");
 const { openSite } = require("../server/__tests__/support/openSite");
 const { startHandover, killAll } = require("../server/__tests__/support/processes");
+const { countPixels, download, photoSaying } = require("../server/__tests__/support/writing");
 
 const ROOT = path.join(__dirname, "..");
 // Version managers install under a folder such as .nvm, whose dot static file servers dislike.
@@ -43,10 +44,14 @@ async function checkInstall(name, source) {
   const page = await web.get("/invite/any").expect(200);
   const [, script] = /<script src="([^"]+)"/.exec(page.text);
   await web.get(script).set("Accept-Encoding", "br").expect(200).expect("Content-Encoding", "br");
-  const defect = await lodge(await openSite(server));
+  const site = await openSite(server);
+  const photoKeys = [await upload(site.owner, await photoSaying(["Devi 9123 4567"]))];
+  const defect = await lodge(site, { photoKeys });
+  const { job } = (await site.owner.get(`/defects/${defect.id}/contractor-view`)).body;
+  assert.equal((await countPixels(await download(job.photos[0].url, () => web))).ink, 0);
   await web.get(defect.photos[0].url).expect(200).expect("Content-Type", "image/jpeg");
   assert.equal(await server.stop(), 0);
-  console.log(`Installed from a ${name}, it serves the app and takes a defect.`);
+  console.log(`Installed from a ${name}, it serves the app, takes a defect and reads its photo.`);
 }
 
 async function main() {

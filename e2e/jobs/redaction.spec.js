@@ -103,9 +103,7 @@ test("acceptance check 6: contractor redaction", async ({ page, site }) => {
   expect(await storedBy(page)).not.toContain(photoKeys[0]);
   expect(await storedBy(page)).not.toMatch(IDENTITY);
   const received = await replies();
-  expect(received.some(({ url, text }) => url.includes(copyKey) && text.length > 2000)).toBe(
-    true,
-  );
+  expect(received.some(({ url, text }) => url.includes(copyKey) && text.length > 2000)).toBe(true);
   expect(received.some(({ text }) => text.includes(masked))).toBe(true);
   expect(received.filter(({ text }) => IDENTITY.test(text)).map(({ url }) => url)).toEqual([]);
 });

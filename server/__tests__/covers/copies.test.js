@@ -20,6 +20,9 @@ const jobWith = async (bytes, status = "assigned") =>
   defectIn(site, status, { photoKeys: [await upload(owner, bytes)] });
 const copiesOf = async ({ id }) => (await contractor.get(`/jobs/${id}`)).body.job.photos;
 
+const isFlagged = async ({ id }) =>
+  (await staff.get("/defects", { hidden: true })).body.defects.some((each) => each.id === id);
+
 test("writing is covered in the copy and its thumbnail, and the original is out of reach", async () => {
   const lines = ["Rosalind Pillai", "9123 4567", "ros@example.com"];
   const defect = await jobWith(await photoSaying(lines, { angle: 200 }));
@@ -33,6 +36,7 @@ test("writing is covered in the copy and its thumbnail, and the original is out 
   expect((await countPixels(await download(original.thumbnailUrl))).ink).toBeGreaterThan(200);
   expect((await countPixels(await download(copy.thumbnailUrl))).ink).toBe(0);
 
+  expect(await isFlagged(defect)).toBe(true);
   await contractor.get(`/media/${original.storageKey}`).expect(404);
   await request().get(copy.url.replace(copy.storageKey, original.storageKey)).expect(404);
   const preview = (await owner.get(`/defects/${defect.id}/contractor-view`)).body.job.photos[0];
@@ -62,12 +66,14 @@ test("an owner covers part of a closed case's photo, and only staff uncover it",
   const { covers } = (await move(owner, defect, "coverPhoto", cover)).body.defect.photos[0];
   expect(covers).toMatchObject([{ by: "owner" }]);
   expect(await crackShown()).toBe(0);
+  expect(await isFlagged(defect)).toBe(true);
   await request().get(earlier.url).expect(404);
   await request().get(earlier.thumbnailUrl).expect(404);
 
   const uncover = { storageKey, coverIds: [covers[0].id] };
   await move(owner, defect, "uncoverPhoto", uncover).expect(403);
   await move(staff, defect, "uncoverPhoto", uncover).expect(200);
+  expect(await isFlagged(defect)).toBe(false);
   expect(await crackShown()).toBeGreaterThan(1000);
   expect((await reread(site, defect)).timeline.slice(-2)).toMatchObject([
     { action: "coverPhoto", actorId: owner.id, detail: { storageKey, covers } },

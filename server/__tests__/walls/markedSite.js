@@ -3,11 +3,13 @@
 
 const { randomUUID } = require("node:crypto");
 const db = require("../../database");
+const ReadingService = require("../../services/covers/ReadingService");
 const { accept, invite, PASSWORD } = require("../support/access");
 const { book, dayAhead, openSlot } = require("../support/bookings");
-const { lodge, move, picture, repair, reread, sendPhoto } = require("../support/defects");
+const { lodge, move, picture, repair, reread, sendPhoto, upload } = require("../support/defects");
 const { api } = require("../support/server");
 const { makeSite } = require("../support/site");
+const { photoSaying } = require("../support/writing");
 
 const OWNER = {
   name: "Zhivago Quillfeather",
@@ -57,7 +59,8 @@ async function joinAs(site, inviteFields, fields) {
 /** A job that has been through every action that takes text or a photo. */
 async function markedJob(site) {
   const { staff, owner, contractor } = site;
-  const photoKeys = [await uploadMarked(owner), await uploadMarked(owner)];
+  const label = await photoSaying([OWNER.name, OWNER.phone]);
+  const photoKeys = [await upload(owner, label), await uploadMarked(owner)];
   const fields = { catalogueItemId: undefined, room: `${OWNER.name}'s room`, locationNote: TEXT };
   const defect = await lodge(site, { ...fields, photoKeys });
   const act = (person, action, more) =>
@@ -71,7 +74,8 @@ async function markedJob(site) {
   await act(staff, "reopen");
   await act(staff, "setTarget", { targetDate: dayAhead(20) });
   await act(staff, "chase");
-  const boxes = [{ x: 0, y: 0, width: 0.5, height: 1 }];
+  const boxes = [{ x: 0, y: 0, width: 0.2, height: 1 }];
+  await ReadingService.run();
   await act(owner, "coverPhoto", { storageKey: photoKeys[0], boxes });
   await act(staff, "withholdPhoto", { storageKey: photoKeys[1], withheld: true });
   const copyKeyOf = async (key) =>

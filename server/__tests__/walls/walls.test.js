@@ -8,6 +8,7 @@ const { invite } = require("../support/access");
 const { lodge, move } = require("../support/defects");
 const { api, request, useServer } = require("../support/server");
 const { makeSite } = require("../support/site");
+const { countPixels } = require("../support/writing");
 const { IDENTITY, OWNER, REPAIR_WORDS, makeMarkedSite, markedPhoto } = require("./markedSite");
 const requestsFor = require("./requestsFor");
 
@@ -28,12 +29,14 @@ const found = (markers, text) =>
 const wholeReply = ({ headers, text, body }) =>
   JSON.stringify(headers) + (text ?? body.toString("latin1"));
 
-/** Makes a request, and fetches every image that its reply points to. */
+/** Makes a request, and fetches every image that its reply points to. Red ink is the owner's name. */
 async function everythingFrom(person, { method, path, query = {}, body }) {
   const reply = await person[method](path).query(query).send(body);
   const urls = reply.text?.match(/\/api\/v1\/media\/[^"]+/g) ?? [];
   const images = await Promise.all(urls.map((url) => request().get(url).expect(200)));
-  return { status: reply.status, images, text: [reply, ...images].map(wholeReply).join() };
+  const inks = await Promise.all(images.map(async ({ body }) => (await countPixels(body)).ink));
+  const written = inks.some(Boolean) ? OWNER.name : "";
+  return { status: reply.status, images, text: [reply, ...images].map(wholeReply) + written };
 }
 
 /** What `person` could learn of `markers`, and any server error, on every route. */

@@ -6,17 +6,26 @@ const { LIMITS } = require("../../../rules/limits");
 const db = require("../../database");
 const { invalid, notFound } = require("../../errors");
 const announce = require("../messages/announce");
+const flagHidden = require("./flagHidden");
 const ReadingQueue = require("./ReadingQueue");
-
-const lock = (key) =>
-  db.row("SELECT covers, reading FROM media WHERE storage_key = $key FOR NO KEY UPDATE", { key });
 
 /** Ends a photo's wait with `record`, unless another process has ended it. */
 const settle = (key, record) =>
   db.transaction(async () => {
-    const photo = await lock(key);
+    // The defect is locked first, as it is when a person changes the photo.
+    const defect = await db.row(
+      `SELECT * FROM defects WHERE id = (SELECT defect_id FROM photos WHERE storage_key = $key)
+       FOR NO KEY UPDATE`,
+      { key },
+    );
+    const photo = await db.row(
+      "SELECT covers, reading FROM media WHERE storage_key = $key FOR NO KEY UPDATE",
+      { key },
+    );
     await ReadingQueue.remove(key);
-    if (photo?.reading === "waiting") await record(photo);
+    if (photo?.reading !== "waiting") return;
+    await record(photo, defect);
+    if (defect) await flagHidden(defect.id);
   });
 
 class CoverService {
@@ -34,16 +43,12 @@ class CoverService {
 
   /** Withholds a photo that cannot be read, and tells staff. */
   static recordUnreadable(key) {
-    return settle(key, async () => {
+    return settle(key, async (photo, defect) => {
       await db.rows(
         "UPDATE media SET reading = 'failed', withheld = true WHERE storage_key = $key",
         { key },
       );
-      const defects = await db.rows(
-        "SELECT d.* FROM photos p JOIN defects d ON d.id = p.defect_id WHERE p.storage_key = $key",
-        { key },
-      );
-      await announce(defects.map((defect) => ({ to: "staff", kind: "photoUnread", defect })));
+      if (defect) await announce([{ to: "staff", kind: "photoUnread", defect }]);
     });
   }
 

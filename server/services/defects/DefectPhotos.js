@@ -2,6 +2,7 @@
 
 const db = require("../../database");
 const { insertRecords } = require("../../database/records");
+const flagHidden = require("../covers/flagHidden");
 const ReadingQueue = require("../covers/ReadingQueue");
 const MediaService = require("../media/MediaService");
 
@@ -47,6 +48,7 @@ class DefectPhotos {
        WHERE ${LODGED}`,
       { defectId, keys },
     );
+    await flagHidden(defectId);
   }
 }
 

@@ -16,12 +16,14 @@ export default function Photo({
   onLoad,
   style,
 }) {
-  const uri = usePhotoUri(photo, full ? "full" : "thumbnail");
+  const { uri, checking } = usePhotoUri(photo, full ? "full" : "thumbnail");
+  const awaited = checking ? "Checking photo" : isUndecoded(photo) && "Shows once sent";
+  const state = checking ? "being checked" : photo && uri === null && "not available";
   return (
     <View
       accessible
       role="img"
-      aria-label={photo && uri === null ? `${label}, not available` : label}
+      aria-label={state ? `${label}, ${state}` : label}
       style={[styles.frame, size && { width: size, height: size }, style]}
     >
       {uri ? (
@@ -35,9 +37,9 @@ export default function Photo({
           onLoad={onLoad}
           style={StyleSheet.absoluteFill}
         />
-      ) : isUndecoded(photo) ? (
+      ) : awaited ? (
         <Text variant="caption" tone="muted" center>
-          Shows once sent
+          {awaited}
         </Text>
       ) : (
         <Icon name={photo && uri === null ? "cloud-off" : "image"} color={colors.slate[400]} />

@@ -28,7 +28,12 @@ const namesOf = (storageKeys) =>
 
 async function fetchInto(name, photo, size) {
   const download = async (links) => folder.download(name, absoluteUrl(links[LINKS[size]]));
-  const renewAndDownload = async () => download(await fetchPhotoLinks(photo.storageKey));
+  async function renewAndDownload() {
+    // A phone's failed download gives no status, so this is also how it learns of a 503.
+    const links = await fetchPhotoLinks(photo.storageKey);
+    if (!links.checking) return download(links);
+    throw Object.assign(new Error("The photo is being checked."), { status: 503, checking: true });
+  }
   try {
     await (photo[LINKS[size]] ? download(photo).catch(renewAndDownload) : renewAndDownload());
   } catch (error) {
@@ -55,6 +60,7 @@ function downloadOnce(photo, size) {
  * @param {"thumbnail"|"full"} size
  * @param {function} [isWanted] asked before a download starts
  * @returns {Promise<string|null>} null when there is nothing to show
+ * @throws an error with `checking` while the server is still looking for writing in the photo
  */
 export async function photoUri(photo, size, isWanted = () => true) {
   const stored =
@@ -65,7 +71,10 @@ export async function photoUri(photo, size, isWanted = () => true) {
   const atHand = (await cached(size)) ?? (await cached("full"));
   if (atHand) return atHand;
   const download = () => isWanted() && downloadOnce(photo, size);
-  await Promise.allSettled([size === "thumbnail" ? limitThumbnails(download) : download()]);
+  const [{ reason }] = await Promise.allSettled([
+    size === "thumbnail" ? limitThumbnails(download) : download(),
+  ]);
+  if (reason?.checking) throw reason;
   return (await cached(size)) ?? cached("thumbnail");
 }
 

@@ -4,19 +4,22 @@ const { randomUUID } = require("node:crypto");
 const { coversAfter } = require("../../../../rules/covers");
 const { forbidden } = require("../../../errors");
 const CoverService = require("../../covers/CoverService");
+const flagHidden = require("../../covers/flagHidden");
 
 const lookUp = async (defect, { storageKey, requestId = randomUUID() }) => ({
   requestId,
   photo: await CoverService.lockPhotoOf(defect.id, storageKey),
 });
 
-function follow({ facts }) {
+const thenFlag = (defect, write) => () => write().then(() => flagHidden(defect.id));
+
+function follow({ after, facts }) {
   const { storageKey, covers: before } = facts.photo;
   const covers = coversAfter(facts.photo, facts);
   const without = (these, those) => these.filter((cover) => !those.includes(cover));
   return {
     detail: { storageKey, covers: [...without(covers, before), ...without(before, covers)] },
-    write: () => CoverService.setCovers(storageKey, covers),
+    write: thenFlag(after, () => CoverService.setCovers(storageKey, covers)),
   };
 }
 
@@ -29,9 +32,9 @@ module.exports = {
       if (facts.withheld || facts.role === "staff") return lookUp(defect, facts);
       throw forbidden("Only staff can release a photo to the contractor.");
     },
-    follow: ({ facts: { photo, withheld } }) => ({
+    follow: ({ after, facts: { photo, withheld } }) => ({
       detail: { storageKey: photo.storageKey, withheld },
-      write: () => CoverService.setWithheld(photo.storageKey, withheld),
+      write: thenFlag(after, () => CoverService.setWithheld(photo.storageKey, withheld)),
     }),
   },
 };
