@@ -56,3 +56,41 @@ test("a message about several cases opens their list, and all can be marked read
   await button(page, /^2 /).click();
   await expect(page.getByRole("tab", { name: "Cases" })).toHaveAttribute("aria-selected", "true");
 });
+
+test("new jobs open alone, whatever was searched for before", async ({ page, site }) => {
+  await site.lodge({ status: "assigned", locationNote: "By the door" });
+  await site.contractor.post("/messages/read", {});
+  await signIn(page, site.contractor);
+  await page.getByLabel("Search unit, room or case").fill("door");
+  await openTab(page, "Messages");
+
+  for (const locationNote of ["By the hob", "By the window"]) {
+    await site.lodge({ status: "assigned", locationNote });
+  }
+  await button(page, /^2 new jobs at Blk 12 #05-34/).click();
+  await expect(button(page, /^Rocking tile/)).toHaveText([/By the (hob|window)/, /By the [hw]/]);
+  await expectAccessible(page);
+});
+
+test("new defects open in the queue without the others", async ({ page, site }) => {
+  await site.lodge();
+  await site.staff.post("/messages/read", {});
+  await Promise.all([site.lodge(), site.lodge()]);
+  await signIn(page, site.staff, "/cases?q=nothing");
+  await openTab(page, "Messages");
+
+  await button(page, /^2 new defects lodged at Blk 12 #05-34/).click();
+  await expect(shown(page, /^2 cases match/)).toBeVisible();
+  await button(page, "Remove filter: From a message").click();
+  await expect(shown(page, /^3 open cases/)).toBeVisible();
+});
+
+test("an owner of two flats is taken to the one that the message names", async ({ page, site }) => {
+  const second = { unitId: site.otherUnit.id };
+  await site.addPerson("owner", { ...second, email: site.owner.email });
+  await Promise.all([1, 2].map(() => site.lodge({ status: "done", ...second })));
+  await signIn(page, site.owner, "/messages");
+
+  await button(page, /^2 repairs at Blk 14 #11-01 are ready/).click();
+  await expect(button(page, /^Confirm fixed/)).toHaveCount(2);
+});

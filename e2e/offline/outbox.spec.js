@@ -10,6 +10,7 @@ const {
   test,
 } = require("../support/fixtures");
 const { lodgeRockingTile, submitWithPhotos } = require("../support/lodging");
+const { namesIn, savedReads } = require("../support/storedFiles");
 
 const countOf = async ({ staff, developmentId }) =>
   (await staff.get("/defects/count", { developmentId })).count;
@@ -18,26 +19,6 @@ async function openWizard(page, site) {
   await signIn(page, site.owner, "/lodge");
   await expect(button(page, "Kitchen")).toBeVisible();
 }
-
-/** The text of each file in one of the app's folders, by name. */
-const filesIn = (page, folder) =>
-  page.evaluate(async (name) => {
-    const answer = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    if (!(await indexedDB.databases()).some((each) => each.name === name)) return {};
-    const store = (await answer(indexedDB.open(name))).transaction("files").objectStore("files");
-    const [names, files] = await Promise.all([answer(store.getAllKeys()), answer(store.getAll())]);
-    const records = files.map(({ bytes }, index) => [names[index], bytes]);
-    return Object.fromEntries(
-      records
-        .filter(([key]) => typeof key === "string")
-        .map(([key, bytes]) => [key, new TextDecoder().decode(bytes)]),
-    );
-  }, folder);
-
-const namesIn = async (page, folder) => Object.keys(await filesIn(page, folder));
-
-const savedReads = async (page) => (await filesIn(page, "cached-reads"))["reads.json"] ?? "";
 
 test("acceptance check 11: offline lodging", async ({ page, context, site }) => {
   await openWizard(page, site);

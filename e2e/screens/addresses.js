@@ -33,7 +33,7 @@ async function signedUnitOf(server, owner, staff) {
 }
 
 /** By screen name, the params of each state worth opening. Any other screen opens once, bare. */
-async function statesOf(server) {
+async function statesOf(server, viewer) {
   const [owner, staff, contractor] = await Promise.all(
     ["owner", "staff", "contractor"].map((role) => apiAs(server, role)),
   );
@@ -44,6 +44,7 @@ async function statesOf(server) {
   const { inspections } = await owner.get("/inspections", { unitId: signedUnit });
   const email = `${randomUUID()}@example.com`;
   const { invite } = await staff.post("/invites", { developmentId, role: "owner", unitId, email });
+  const { messages } = await (viewer === "owner" ? owner : contractor).get("/messages");
   const first = (rows, status) => ({ id: rows.find((row) => row.status === status).id });
 
   return {
@@ -53,6 +54,7 @@ async function statesOf(server) {
     Correct: [first(defects, "lodged")],
     ContractorView: [first(defects, "assigned")],
     Job: ["assigned", "inProgress", "done"].map((status) => first(jobs, status)),
+    MessageCases: [{ id: messages.find(({ hasCases }) => hasCases)?.id ?? randomUUID() }],
     Lodge: [{ unitId }],
     BookSlot: [{ unitId: signedUnit, kind: "jointInspection" }],
     Bookings: [{}, { flagged: true }],
@@ -77,7 +79,7 @@ function addressOf({ name, path }, params) {
 
 /** Each `{ name, address }` to open as `role`. */
 async function visitsOf(server, role) {
-  const states = await statesOf(server);
+  const states = await statesOf(server, role);
   return screensOf(role).flatMap((screen) =>
     (states[screen.name] ?? [{}]).map((params) => ({
       name: screen.name,

@@ -89,13 +89,10 @@ test("the units tile and a booking bar open what they count", async ({ page, sit
 
 test("the figures refresh by themselves", async ({ page, site }) => {
   const defect = await site.lodge();
-  await page.clock.install();
   await signIn(page, site.staff);
   await expect(button(page, "Overdue: 0")).toBeVisible();
 
-  // No message tells staff of this change, so only the dashboard's own timer can bring it.
   await site.move(site.staff, defect, "setTarget", { targetDate: inDays(-1) });
-  await page.clock.fastForward(20_000);
   await expect(button(page, "Overdue: 1")).toBeVisible();
 });
 

@@ -47,6 +47,7 @@ const filters = z
     contractorId: id,
     waitingOn: z.enum(["staff", "contractor", "owner"]),
     age: oneOf(terms.AGE_BANDS),
+    messageId: id,
     q: search,
     ...Object.fromEntries(FLAG_FILTERS.map((name) => [name, flag])),
   })

@@ -10,7 +10,6 @@ const bookingMessage = require("./bookingMessage");
 const visitOf = ({ detail, timezone }) =>
   detail.visitAt ? `is set for ${formatInstant(detail.visitAt, timezone)}` : "is cancelled";
 
-// Kinds that can happen twice to one case give no figure, since it would count events, not cases.
 const WORDING = {
   lodged: {
     one: (m) => `New defect: ${m.subject}.`,
@@ -89,9 +88,28 @@ const WORDING = {
   },
 };
 
+const JUDGED = {
+  one: (m) => `${m.subject} was marked done, and no longer waits for you.`,
+  many: (m) => `Repairs at ${m.scope} were marked done, and no longer wait for you.`,
+};
+
+/** For a message whose cases have all moved on from what it asked for. */
+const ONCE_SETTLED = {
+  done: JUDGED,
+  reminder: JUDGED,
+  unassigned: {
+    one: (m) => `${m.subject} no longer needs a contractor.`,
+    many: (m) => `Cases at ${m.scope} that needed a contractor no longer do.`,
+  },
+  cantDo: {
+    one: (m) => `${m.subject} was held up, and no longer is.`,
+    many: (m) => `Jobs at ${m.scope} that were held up no longer are.`,
+  },
+};
+
 function textOf(message, timezone) {
   const { kind, defectId, item, caseNumber, unitRef, developmentName, note } = message;
-  const { one, many } = WORDING[kind];
+  const { one, many } = (message.settled && ONCE_SETTLED[kind]) || WORDING[kind];
   if (!defectId) return many({ ...message, timezone, scope: unitRef ?? developmentName });
   const subject = `${item} at ${placeOf(message)} (case ${caseNumber})`;
   return one({ ...message, timezone, subject }) + (note ? ` “${note}”` : "");
@@ -99,9 +117,9 @@ function textOf(message, timezone) {
 
 class MessageSerializer {
   static forRecipient(message, caller) {
-    const { id, kind, defectId, developmentId, at, readAt } = message;
+    const { id, kind, defectId, developmentId, unitId, hasCases, settled, at, readAt } = message;
     const text = textOf(message, caller.siteOf(developmentId).timezone);
-    return { id, kind, text, defectId, developmentId, at, readAt };
+    return { id, kind, text, defectId, developmentId, unitId, hasCases, settled, at, readAt };
   }
 }
 

@@ -75,6 +75,8 @@ export class File {
     return files.get(this.uri).bytes;
   }
 
+  bytes = async () => this.bytesSync();
+
   text = async () => this.bytesSync().toString();
 
   base64 = async () => this.bytesSync().toString("base64");

@@ -8,6 +8,7 @@ import CommonFeedbackScreen from "../components/lodging/CommonFeedbackScreen";
 import CorrectScreen from "../components/lodging/CorrectScreen";
 import LodgeScreen from "../components/lodging/LodgeScreen";
 import UnsentScreen from "../components/outbox/UnsentScreen";
+import MessageCasesScreen from "../components/messages/MessageCasesScreen";
 import MessagesScreen from "../components/messages/MessagesScreen";
 import { useUnreadCount } from "../components/messages/useMessages";
 import { BOOKING_SCREENS } from "./bookingScreens";
@@ -28,6 +29,12 @@ export const SCREENS = {
     path: "messages",
     roles: EVERYONE,
     useBadge: useUnreadCount,
+  },
+  MessageCases: {
+    component: MessageCasesScreen,
+    title: "Message",
+    path: "messages/:id",
+    roles: ["owner", "contractor"],
   },
   Jobs: { component: JobsScreen, title: "Jobs", path: "jobs", roles: ["contractor"] },
   Job: { component: JobScreen, title: "Job", path: "jobs/:id", roles: ["contractor"] },

@@ -5,6 +5,8 @@ const sharp = require("sharp");
 const db = require("../../database");
 const routes = require("../../routes/api/v1");
 const { invite } = require("../support/access");
+const { dayAhead } = require("../support/bookings");
+const { follow, kindsOf } = require("../support/changes");
 const { lodge, move } = require("../support/defects");
 const { api, request, useServer } = require("../support/server");
 const { makeSite } = require("../support/site");
@@ -119,6 +121,30 @@ test("the job's own contractor reads the repair, and nothing of the owners, on a
   expect(body.notes.map(({ kind }) => kind)).toEqual(["reject", "reopen", "chase"]);
 
   expect(await walk(site.contractor, [...IDENTITY, ...privateIds()])).toEqual([]);
+});
+
+test("the changes feed tells outsiders nothing of the unit, and the contractor only of their job", async () => {
+  const outsiders = [site.otherContractor, site.otherOwner, elsewhere.owner, elsewhere.staff];
+  const [contractor, ...others] = await Promise.all(
+    [site.contractor, ...outsiders].map((person) => follow(person, { slots: true })),
+  );
+  await move(site.owner, site.unassigned, "correct", { severity: "high" }).expect(200);
+  await move(site.staff, site.job, "setTarget", { targetDate: dayAhead(25) }).expect(200);
+  await site.owner.post("/messages/read").expect(200);
+  await invite(site);
+
+  const heard = await contractor.news();
+  expect(kindsOf(heard)).toEqual(["defect", "message"]);
+  expect(heard.filter(({ id }) => id)).toEqual([{ kind: "defect", id: site.job.id }]);
+  for (const feed of others) expect(await feed.news()).toEqual([]);
+});
+
+test("a message's id opens its cases to nobody who could not see them", async () => {
+  const { messages } = (await site.staff.get("/messages").expect(200)).body;
+  const query = { messageId: messages.find(({ kind }) => kind === "lodged").id };
+  expect((await site.staff.get("/defects", query)).body.defects).not.toEqual([]);
+  expect((await site.otherOwner.get("/defects", query)).body.defects).toEqual([]);
+  expect((await site.otherContractor.get("/jobs", query)).body.jobs).toEqual([]);
 });
 
 test("a contractor's search cannot be used to guess at what is hidden", async () => {

@@ -57,6 +57,9 @@ const WATCHED = {
   masking_rules: [],
   media: [ofPhoto],
   memberships: [tell("access", to.user("r.user_id")), tell("member", staff)],
+  message_cases: [
+    tell("message", through("messages m WHERE m.id = r.message_id", to.user("m.user_id"))),
+  ],
   messages: [tell("message", to.user("r.user_id"))],
   migrations: [],
   owner_names: [],

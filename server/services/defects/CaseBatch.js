@@ -9,6 +9,7 @@ const db = require("../../database");
 const { insertRecords, updateRecords } = require("../../database/records");
 const ReadingQueue = require("../covers/ReadingQueue");
 const announce = require("../messages/announce");
+const MessageCases = require("../messages/MessageCases");
 const auditEntry = require("./auditEntry");
 const CaseLookups = require("./CaseLookups");
 const DefectPhotos = require("./DefectPhotos");
@@ -133,6 +134,8 @@ class CaseBatch {
     await insertRecords("audit_entries", this.#entries);
     await this.#leaveNotesBehind();
     await insertRecords("job_notes", this.#jobNotes);
+    await MessageCases.settle(this.#changed.map(({ id }) => id));
+    await MessageCases.takeFromContractors(this.#handedOn);
     await announce(this.#notices, { actorId: this.#caller.id });
   }
 }

@@ -5,6 +5,7 @@ const { UNDER_REPAIR } = require("../../../rules/statusFlow");
 const db = require("../../database");
 const Conditions = require("../../database/Conditions");
 const { readCursor, pageOf } = require("../../database/cursors");
+const MessageCases = require("../messages/MessageCases");
 const searchClause = require("./searchClause");
 
 // The jobs_… indexes hold these same expressions.
@@ -43,10 +44,11 @@ class JobService {
    * One page of the contractor's jobs: open ones first, by visit and then target. Closed ones, asked
    * for alone, come latest target first.
    */
-  static async page(caller, { ids, status, developmentId, block, q, limit, cursor }) {
+  static async page(caller, { ids, messageId, status, developmentId, block, q, limit, cursor }) {
     const [beyond, direction] = status === "closed" ? ["<", "DESC"] : [">", "ASC"];
     const where = heldBy(caller);
     if (ids) where.oneOf("j.id", ids);
+    if (messageId) where.add(`j.id IN (${MessageCases.openedBy(where.value(messageId))})`);
     if (status) where.equals(IS_CLOSED, status === "closed");
     if (developmentId) where.equals("j.development_id", developmentId);
     if (block) where.equals(BLOCK, block);

@@ -5,6 +5,7 @@ const { addDays, todayIn } = require("../../../rules/dates");
 const { AGE_BANDS } = require("../../../rules/defectTerms");
 const { DUE_SOON_DAYS } = require("../../../rules/targets");
 const Conditions = require("../../database/Conditions");
+const MessageCases = require("../messages/MessageCases");
 const searchClause = require("./searchClause");
 
 // Openness is said through due_on, because that is what the indexes are ordered by.
@@ -77,6 +78,9 @@ function filterClause(where, sites, filters) {
     const [youngest, oldest] = AGE_BANDS[age];
     clauses.push(`d.lodged_on <= ${day(-youngest)}`);
     if (oldest) clauses.push(`d.lodged_on >= ${day(-oldest)}`);
+  }
+  if (filters.messageId) {
+    clauses.push(`d.id IN (${MessageCases.openedBy(where.value(filters.messageId))})`);
   }
   if (q) clauses.push(searchClause(where, q, SEARCHED));
   return clauses.map((clause) => `(${clause})`).join(" AND ") || "true";

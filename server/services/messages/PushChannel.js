@@ -2,6 +2,7 @@
 // collects it. A push vendor would be called from here.
 
 const { insertRecords } = require("../../database/records");
+const MessageCases = require("./MessageCases");
 
 // While a message is unread, later ones of its kind join it instead of piling up.
 const JOIN_UNREAD = `
@@ -9,10 +10,37 @@ const JOIN_UNREAD = `
   DO UPDATE SET at = excluded.at, detail = excluded.detail,
     count = CASE WHEN messages.defect_id = excluded.defect_id THEN 1
       ELSE messages.count + excluded.count END,
-    defect_id = CASE WHEN messages.defect_id = excluded.defect_id THEN excluded.defect_id END`;
+    defect_id = CASE WHEN messages.defect_id = excluded.defect_id THEN excluded.defect_id END,
+    only_unit_id = CASE WHEN messages.only_unit_id = excluded.only_unit_id
+      THEN excluded.only_unit_id END
+  RETURNING id, user_id, development_id, unit_id, kind, note_id`;
+
+const keyOf = ({ userId, developmentId, unitId, kind, noteId }) =>
+  [userId, developmentId, unitId, kind, noteId].join();
+
+const sharedBy = (messages, field) =>
+  messages.every((each) => each[field] === messages[0][field]) ? messages[0][field] : null;
+
+function rowOf(messages, at) {
+  const { userId, developmentId, unitId, kind, noteId, detail } = messages.at(-1);
+  return {
+    ...{ userId, developmentId, unitId, kind, noteId, detail, at },
+    count: messages.length,
+    defectId: sharedBy(messages, "defectId"),
+    onlyUnitId: sharedBy(messages, "defectUnitId"),
+    hasCases: messages.every(({ defectId }) => defectId),
+  };
+}
+
+function casesOf(messageId, messages) {
+  const details = new Map(messages.map(({ defectId, detail }) => [defectId, detail]));
+  return [...details].flatMap(([defectId, detail]) =>
+    defectId ? [{ messageId, defectId, detail }] : [],
+  );
+}
 
 class PushChannel {
-  /** `message` is `{ kind, developmentId, unitId?, defectId?, noteId?, detail? }`. */
+  /** `message` is `{ kind, developmentId, unitId?, defectId?, defectUnitId?, noteId?, detail? }`. */
   static send(userId, message) {
     return PushChannel.sendAll([[userId, message]]);
   }
@@ -21,15 +49,15 @@ class PushChannel {
   static async sendAll(deliveries) {
     const at = new Date();
     const groups = new Map();
-    for (const [userId, { kind, developmentId, unitId, noteId, defectId, detail }] of deliveries) {
-      const key = [userId, developmentId, unitId, kind, noteId].join();
-      const count = (groups.get(key)?.count ?? 0) + 1;
-      const group = { userId, developmentId, unitId, kind, noteId, detail, at, count };
-      groups.set(key, { ...group, defectId: count === 1 ? defectId : null });
+    for (const [userId, message] of deliveries) {
+      const key = keyOf({ ...message, userId });
+      if (!groups.has(key)) groups.set(key, []);
+      groups.get(key).push({ ...message, userId });
     }
     // One order for every sender, so that two transactions cannot deadlock on these rows.
-    const rows = [...groups.keys()].sort().map((key) => groups.get(key));
-    await insertRecords("messages", rows, JOIN_UNREAD);
+    const rows = [...groups.keys()].sort().map((key) => rowOf(groups.get(key), at));
+    const written = await insertRecords("messages", rows, JOIN_UNREAD);
+    await MessageCases.add(written.flatMap((row) => casesOf(row.id, groups.get(keyOf(row)))));
   }
 }
 

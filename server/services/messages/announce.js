@@ -46,6 +46,7 @@ module.exports = async function announce(notices, { actorId } = {}) {
       developmentId,
       detail,
       defectId: defect.id,
+      defectUnitId: defect.id && unitId,
       unitId: to === "owner" ? unitId : null,
       noteId: notesFor.get(contractorId) > NOTES_AS_MESSAGES ? null : noteId,
     };

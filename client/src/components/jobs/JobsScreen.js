@@ -44,7 +44,7 @@ const exportControl = () => (
   />
 );
 
-export default function JobsScreen({ navigation }) {
+function JobList({ navigation }) {
   const [view, setView] = useState("toDo");
   const [filters, setFilters] = useState(NO_FILTERS);
   const { query, stops, partial, sites, blocks, countOf } = useJobList(view, filters);
@@ -106,4 +106,9 @@ export default function JobsScreen({ navigation }) {
       />
     </Screen>
   );
+}
+
+/** Another screen opens the list with no search or filter by passing a new `opened`. */
+export default function JobsScreen(props) {
+  return <JobList key={props.route.params?.opened} {...props} />;
 }

@@ -6,26 +6,33 @@ import useOpenTab from "../../hooks/useOpenTab";
 import { Button, EmptyState, ErrorNotice, PagedList, Row, Screen, Text } from "../shared";
 import MessageCard from "./MessageCard";
 
+/** `afresh` gives the params that open the list with no search or filter left from before. */
 const ROLES = {
   owner: {
     detail: "Case",
     list: "Defects",
+    afresh: () => ({ view: "all" }),
     hint: "You will hear here when a repair is done or a visit is set.",
   },
   staff: {
     detail: "Case",
     list: "Cases",
+    afresh: () => ({}),
     hint: "You will hear here when a defect is lodged or comes back.",
   },
   contractor: {
     detail: "Job",
     list: "Jobs",
+    afresh: () => ({ opened: String(Date.now()) }),
     hint: "You will hear here when a job is assigned, returned or chased.",
   },
 };
 
+const isToJudge = ({ kind, settled }) => ["done", "reminder"].includes(kind) && !settled;
+
 export default function MessagesScreen({ navigation }) {
-  const { detail, list, hint } = ROLES[useUser().role];
+  const { role } = useUser();
+  const { detail, list, afresh, hint } = ROLES[role];
   const { membership, memberships, select } = useMembership();
   const openTab = useOpenTab();
   const inbox = useInbox();
@@ -33,15 +40,21 @@ export default function MessagesScreen({ navigation }) {
   const markAll = useMarkRead();
   const unread = inbox.data?.unread;
 
-  function open({ id, kind, readAt, defectId, developmentId }) {
+  function open(message) {
+    const { id, kind, readAt, defectId, developmentId, unitId, hasCases } = message;
     if (!readAt) markOne.mutate([id]);
-    if (defectId) return navigation.navigate(detail, { id: defectId });
-
     const about = [membership, ...memberships].find(
-      (each) => each?.developmentId === developmentId,
+      (each) => each?.developmentId === developmentId && (!unitId || each.unitId === unitId),
     );
     if (about) select(about.id);
-    return openTab(kind === "booking" ? "Appointments" : list);
+
+    if (defectId) return navigation.navigate(detail, { id: defectId });
+    if (kind === "booking") return openTab("Appointments");
+    if (role === "owner" && isToJudge(message)) return navigation.navigate("ToConfirm");
+    if (!hasCases) return openTab(list, afresh());
+    return role === "staff"
+      ? openTab(list, { messageId: id })
+      : navigation.navigate("MessageCases", { id });
   }
 
   return (

@@ -58,6 +58,7 @@ const ACCEPTS = {
   ...Object.fromEntries(Object.keys(FLAGS).map((name) => [name, (value) => value === "true"])),
   ...Object.fromEntries(LOCAL_FILTERS.map((name) => [name, Boolean])),
   age: listed(optionsOf(AGE_LABELS)),
+  messageId: Boolean,
   q: Boolean,
 };
 
@@ -69,8 +70,8 @@ export const chosenIn = (params) =>
       .filter(([name, value]) => ACCEPTS[name](value)),
   );
 
-/** Unless a status is chosen the queue holds open cases, but a search finds closed ones too. */
-export const statusOf = ({ status, q }) => status ?? (q ? ANY_STATUS : "open");
+/** Unless a status is chosen the queue holds open cases, but a search or a message finds any. */
+export const statusOf = ({ status, q, messageId }) => status ?? (q || messageId ? ANY_STATUS : "open");
 
 /** The chosen filters as the server takes them. */
 export function serverFilters(developmentId, chosen) {
@@ -92,6 +93,7 @@ export const kindsMatching = (chosen) =>
  */
 export function labelOfFilter(name, value, choices) {
   if (FLAGS[name]) return FLAGS[name];
+  if (name === "messageId") return "From a message";
   if (name === "age") return `Age: ${AGE_LABELS[value].toLowerCase()}`;
   const unnamed = { contractorId: "One contractor", unitId: "One unit", block: `Blk ${value}` };
   return choices[name].find((option) => option.value === value)?.label ?? unnamed[name] ?? value;

@@ -3,6 +3,9 @@
 
 import { Directory, File, Paths } from "expo-file-system";
 
+const JPEG_START = 0xff;
+const PNG_START = 0x89;
+
 /** For work that exists nowhere else. iOS copies it to iCloud. */
 export const openFolder = (folderName) => folderAt(() => new Directory(Paths.document, folderName));
 
@@ -16,6 +19,9 @@ export function openCacheFolder(folderName) {
     return folder;
   });
 }
+
+/** A download's headers cannot be read, and a Wi-Fi sign-in page must not be kept as a photo. */
+const isImage = ([first]) => first === JPEG_START || first === PNG_START;
 
 function folderAt(locate) {
   const directory = () => {
@@ -46,6 +52,10 @@ function folderAt(locate) {
       const whole = await File.downloadFileAsync(url, new File(Paths.cache, name), {
         idempotent: true,
       });
+      if (!isImage(await whole.bytes())) {
+        whole.delete();
+        throw new Error("Something other than the server answered.");
+      }
       await whole.move(fileAt(name), { overwrite: true });
     },
 

@@ -3,6 +3,7 @@
 // A file is `{ bytes, type }` under its name, since Safari's private mode refuses a Blob. Its size
 // and time are under `[name]`, so that listing reads no file. Release 1 stored `{ blob, savedAt }`.
 
+import { REPLY_MARK } from "handover-rules/replyMark";
 import { clear, createStore, delMany, get, getMany, keys, setMany } from "idb-keyval";
 
 export function openCacheFolder(folderName) {
@@ -19,9 +20,12 @@ export function openCacheFolder(folderName) {
     await setMany([file, [[name], { bytes: blob.size, savedAt: Date.now() }]], store);
   }
 
-  async function fetchIn(name, url) {
+  async function fetchIn(name, url, { isFromServer } = {}) {
     const response = await fetch(url);
     if (!response.ok) throw new Error(`The download failed with status ${response.status}.`);
+    if (isFromServer && !response.headers.has(REPLY_MARK)) {
+      throw new Error("Something other than the server answered.");
+    }
     await write(name, await response.blob());
   }
 
@@ -60,7 +64,7 @@ export function openCacheFolder(folderName) {
 
     copyIn: fetchIn,
 
-    download: fetchIn,
+    download: (name, url) => fetchIn(name, url, { isFromServer: true }),
 
     readText: async (name) => (await read(name))?.text() ?? null,
 

@@ -8,6 +8,7 @@ const contractorDigest = require("../../../services/cron/contractorDigest");
 const DefectChangeService = require("../../../services/defects/DefectChangeService");
 const Caller = require("../../../services/Caller");
 const { common, defectIn, lodge, messagesOf, move, reread } = require("../../support/defects");
+const { follow } = require("../../support/changes");
 const { useServer } = require("../../support/server");
 const { makeSite } = require("../../support/site");
 
@@ -59,14 +60,58 @@ test("many assignments and chases make one message each, until it is read", asyn
   await defectIn(site, "assigned");
   await bulk("chase", { note: "This week please" });
   expect(await unreadOf(contractor)).toEqual([
-    "Staff are chasing several of your jobs at Tembusu Rise.",
-    "8 new jobs at Tembusu Rise.",
+    "Staff are chasing several of your jobs at Blk 12 #05-34.",
+    "8 new jobs at Blk 12 #05-34.",
   ]);
   expect((await contractor.get("/jobs")).body.notes).toHaveLength(7);
 
   await readAll(contractor);
   await defectIn(site, "assigned");
   expect(await unreadOf(contractor)).toEqual([expect.stringMatching(/^New job/)]);
+});
+
+test("a message counts the repairs that still wait, and is read once none does", async () => {
+  const repairs = [];
+  for (let i = 0; i < 5; i++) repairs.unshift(await defectIn(site, "done"));
+  const judge = (defect) => move(staff, defect, "close", { note: "Checked" }).expect(200);
+  const ready = async () => (await unreadOf(owner)).filter((text) => !/closed by/.test(text));
+  expect(await ready()).toEqual(["5 repairs at Blk 12 #05-34 are ready for you to check."]);
+
+  for (const defect of repairs.splice(0, 3)) await judge(defect);
+  expect(await ready()).toEqual(["2 repairs at Blk 12 #05-34 are ready for you to check."]);
+  const feed = await follow(owner);
+  await move(owner, repairs[0], "reject", { note: "Still hollow" }).expect(200);
+  expect(await feed.news()).toContainEqual({ kind: "message" });
+  expect(await ready()).toEqual([`${CASE_1} is marked done. Check it, then confirm or reject.`]);
+
+  await move(owner, repairs[1], "confirm").expect(200);
+  expect(await ready()).toEqual([]);
+  expect(await messagesOf(owner)).toContain(
+    "Repairs at Blk 12 #05-34 were marked done, and no longer wait for you.",
+  );
+});
+
+test("a message opens exactly its cases, and none that has gone to someone else", async () => {
+  await defectIn(site, "assigned");
+  await readAll(staff, contractor);
+  const here = [await defectIn(site, "assigned"), await defectIn(site, "assigned")];
+  const there = await defectIn(site, "assigned", { by: site.otherOwner, unitId: site.otherUnit.id });
+  async function opened(person, list, kind) {
+    const { messages } = (await person.get("/messages")).body;
+    const { id: messageId, text } = messages.find((each) => each.kind === kind);
+    const { body } = await person.get(`/${list}`, { messageId }).expect(200);
+    return [text, ...body[list].map(({ caseNumber }) => caseNumber).sort()];
+  }
+  expect(await opened(staff, "defects", "lodged")).toEqual([
+    "3 new defects lodged at Tembusu Rise.",
+    ...[...here, there].map(({ caseNumber }) => caseNumber),
+  ]);
+
+  await move(staff, here[0], "assign", { contractorId: site.otherContractor.id }).expect(200);
+  expect(await opened(contractor, "jobs", "assigned")).toEqual([
+    "2 new jobs at Tembusu Rise.",
+    ...[here[1], there].map(({ caseNumber }) => caseNumber),
+  ]);
 });
 
 test("chasing a done defect reminds the owner, without the note", async () => {

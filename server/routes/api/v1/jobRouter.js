@@ -18,7 +18,7 @@ const ids = z
   .pipe(z.array(id).max(100));
 
 const jobFilters = filters
-  .pick({ developmentId: true, block: true, q: true })
+  .pick({ developmentId: true, block: true, messageId: true, q: true })
   .extend({ ids: ids.optional(), status: z.enum(["open", "closed"]).optional(), ...paging });
 
 router.get(
