@@ -3,7 +3,10 @@
 
 const { STATUS_LABELS } = require("../../rules/defectTerms");
 const { UNDER_REPAIR } = require("../../rules/statusFlow");
-const { POSTGRES_URL, createPostgresDatabase } = require("../../server/__tests__/support/databases");
+const {
+  POSTGRES_URL,
+  createPostgresDatabase,
+} = require("../../server/__tests__/support/databases");
 const { Chance } = require("../../server/seeders/Chance");
 const { test, expect, button, shown } = require("../support/fixtures");
 const { startServer } = require("../support/server");

@@ -24,7 +24,7 @@ test("a Wi-Fi sign-in page is neither shown nor saved, and the app opens behind 
   await site.lodge({ status: "done" });
   await signIn(page, site.owner);
   await expect(button(page, /^1 repair to confirm/)).toBeVisible();
-  await expect.poll(() => savedReads(page)).toContain("Under the sink");
+  await expect.poll(() => savedReads(page)).toContain('["defects","list","unit"');
 
   const answered = await behindPortal(context, 200);
   await openTab(page, "Appointments");

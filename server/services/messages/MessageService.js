@@ -24,8 +24,8 @@ function sourceFor(caller) {
   where.oneOf("m.development_id", caller.developmentIds);
   if (caller.role === "owner") where.oneOf("m.unit_id", caller.unitIds);
   // A message about a job goes out of sight with the job.
-  if (caller.role === "contractor") where.add("m.defect_id IS NULL OR d.contractor_id = m.user_id");
   if (caller.role === "contractor") {
+    where.add("m.defect_id IS NULL OR d.contractor_id = m.user_id");
     where.add("NOT m.has_cases OR EXISTS (SELECT FROM message_cases WHERE message_id = m.id)");
   }
   const defects = caller.role === "contractor" ? "contractor_jobs" : "defects";

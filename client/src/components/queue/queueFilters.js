@@ -71,7 +71,8 @@ export const chosenIn = (params) =>
   );
 
 /** Unless a status is chosen the queue holds open cases, but a search or a message finds any. */
-export const statusOf = ({ status, q, messageId }) => status ?? (q || messageId ? ANY_STATUS : "open");
+export const statusOf = ({ status, q, messageId }) =>
+  status ?? (q || messageId ? ANY_STATUS : "open");
 
 /** The chosen filters as the server takes them. */
 export function serverFilters(developmentId, chosen) {

@@ -95,7 +95,10 @@ test("a message opens exactly its cases, and none that has gone to someone else"
   await defectIn(site, "assigned");
   await readAll(staff, contractor);
   const here = [await defectIn(site, "assigned"), await defectIn(site, "assigned")];
-  const there = await defectIn(site, "assigned", { by: site.otherOwner, unitId: site.otherUnit.id });
+  const there = await defectIn(site, "assigned", {
+    by: site.otherOwner,
+    unitId: site.otherUnit.id,
+  });
   async function opened(person, list, kind) {
     const { messages } = (await person.get("/messages")).body;
     const { id: messageId, text } = messages.find((each) => each.kind === kind);
