@@ -10,7 +10,7 @@ import { useInbox, useMessageCases } from "./useMessages";
 export default function MessageCasesScreen({ route: { params }, navigation }) {
   const isContractor = useUser().role === "contractor";
   const message = useInbox().data?.messages.find(({ id }) => id === params.id);
-  const { query, rows, notes } = useMessageCases(params.id, isContractor);
+  const { query, rows } = useMessageCases(params.id, isContractor);
   const open = useCallback(
     (id) => navigation.navigate(isContractor ? "Job" : "Case", { id }),
     [navigation, isContractor],
@@ -24,7 +24,7 @@ export default function MessageCasesScreen({ route: { params }, navigation }) {
         header={message && <Text variant="strong">{message.text}</Text>}
         renderItem={({ item }) =>
           isContractor ? (
-            <JobCard job={item} notes={notes.get(item.id)} onOpen={open} />
+            <JobCard job={item} onOpen={open} />
           ) : (
             <DefectCard defect={item} onOpen={open} />
           )

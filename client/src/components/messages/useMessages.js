@@ -7,7 +7,6 @@ import { rowsOf } from "../../services/api/allPages";
 import { fetchDefects } from "../../services/api/defects";
 import { fetchJobs } from "../../services/api/jobs";
 import { fetchInbox, markRead } from "../../services/api/messages";
-import { notesByJob } from "../caseParts/jobHistory";
 
 const INBOX = ["messages"];
 
@@ -16,7 +15,7 @@ export const useInbox = () =>
 
 export const useUnreadCount = () => useInbox().data?.unread ?? 0;
 
-/** The defects, or the jobs and their notes, that a message is about. */
+/** The defects or jobs that a message is about. */
 export function useMessageCases(messageId, asJobs) {
   const query = useInfiniteQuery({
     queryKey: ["messageCases", messageId],
@@ -27,12 +26,11 @@ export function useMessageCases(messageId, asJobs) {
     gcTime: 0,
     meta: { follows: ["defect", "message"], persist: false },
   });
-  const [rows, notes] = useMemo(() => {
-    const pages = query.data?.pages ?? [];
-    if (!asJobs) return [rowsOf(pages, "defects")];
-    return [rowsOf(pages, "jobs"), notesByJob(rowsOf(pages, "notes"))];
-  }, [query.data, asJobs]);
-  return { query, notes, rows: useWithOutbox(rows) };
+  const rows = useMemo(
+    () => query.data && rowsOf(query.data.pages, asJobs ? "jobs" : "defects"),
+    [query.data, asJobs],
+  );
+  return { query, rows: useWithOutbox(rows) };
 }
 
 /** Takes the ids to mark, or nothing for all. */
