@@ -7,6 +7,8 @@ const { countOf } = require("./wording");
 
 const SEPARATORS = ["\t", ";", "|", ","];
 const TOTAL_ROW = /^(grand |sub-?)?totals?( units)?:?( \d+)?$/i;
+/** A NUL, or half of a surrogate pair. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const NOT_UTF8 =
   "This is not UTF-8 text. Save the sheet as CSV UTF-8, or copy its cells and paste.";
 
@@ -85,7 +87,8 @@ const refused = (line, error) => ({ records: [], problems: [{ line, error }] });
  * @returns {{ records: object[], problems: { line: number, error: string }[] }}
  */
 function readTable(text, format) {
-  if (text.includes("\0")) return refused(1, NOT_UTF8);
+  const brokenAt = text.search(UNSTORABLE);
+  if (brokenAt >= 0) return refused(text.slice(0, brokenAt).split(/\r\n?|\n/).length, NOT_UTF8);
   const tooMany = `The limit is ${countOf(format.limit, format.noun)} at a time. Split the list here.`;
   const maxRows = format.limit * 2;
   const rows = splitRows(text, maxRows);
@@ -127,6 +130,6 @@ function readTable(text, format) {
 }
 
 /** A cell as a message quotes it. */
-const quoted = (cell) => `"${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}"`;
+const quoted = (cell) => `"${cell.length > 40 ? `${cell.match(/^.{0,40}/su)[0]}…` : cell}"`;
 
 module.exports = { readTable, quoted, NOT_UTF8 };

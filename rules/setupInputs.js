@@ -3,7 +3,7 @@
 const { LIMITS } = require("./limits");
 
 const wholeNumberProblem = (most, units) => (value) =>
-  /^\d+$/.test(value) && Number(value) <= most
+  /^\s*\d+\s*$/.test(value) && Number(value) <= most
     ? null
     : `Enter a whole number of ${units} from 0 to ${most}.`;
 

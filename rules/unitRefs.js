@@ -4,11 +4,13 @@ const twoDigits = (number) => String(Number(number)).padStart(2, "0");
 
 /** For each part of a unit, why it is not valid, or null when it is. */
 function unitPartProblems({ block, level, unitNo }) {
-  const isLevel = /^\d+$/.test(level) && Number(level) >= 1 && Number(level) <= 99;
+  const isLevel = /^\s*\d+\s*$/.test(level) && Number(level) >= 1 && Number(level) <= 99;
   return {
-    block: /^[a-z0-9]{1,4}$/i.test(block) ? null : "The block must be 1 to 4 letters or digits.",
+    block: /^\s*[a-z0-9]{1,4}\s*$/i.test(block)
+      ? null
+      : "The block must be 1 to 4 letters or digits.",
     level: isLevel ? null : "The level must be a number from 1 to 99.",
-    unitNo: /^\d{1,4}$/.test(unitNo) ? null : "The unit number must be 1 to 4 digits.",
+    unitNo: /^\s*\d{1,4}\s*$/.test(unitNo) ? null : "The unit number must be 1 to 4 digits.",
   };
 }
 
@@ -17,7 +19,7 @@ const unitProblem = (parts) => Object.values(unitPartProblems(parts)).find(Boole
 
 /** The stored form of valid parts. Spreadsheets drop zeros, so `5,1` and `05,001` are one unit. */
 function normaliseUnit(parts) {
-  const block = parts.block.toUpperCase();
+  const block = parts.block.trim().toUpperCase();
   const level = Number(parts.level);
   const unitNo = twoDigits(parts.unitNo);
   return { block, level, unitNo, ref: `Blk ${block} #${twoDigits(level)}-${unitNo}` };

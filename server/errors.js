@@ -21,6 +21,8 @@ module.exports = {
       "accessEnded",
       "Your access has ended. Ask your managing agent for an invite.",
     ),
+  unstorableText: () =>
+    new Refusal(422, "invalid", "The text holds a character that cannot be stored."),
   /** Also for a row outside the caller's scope, so that the two cannot be told apart. */
   notFound: (thing) => new Refusal(404, "notFound", `That ${thing} was not found.`),
   conflict: withStatus(409),

@@ -45,11 +45,14 @@ async function statesOf(server, viewer) {
   const email = `${randomUUID()}@example.com`;
   const { invite } = await staff.post("/invites", { developmentId, role: "owner", unitId, email });
   const { messages } = await (viewer === "owner" ? owner : contractor).get("/messages");
+  const { memberships } = await staff.get("/memberships", { developmentId });
+  const { id: membershipId } = memberships.find(({ userId }) => userId === owner.id);
+  const { reset } = await staff.post(`/memberships/${membershipId}/reset-link`);
   const first = (rows, status) => ({ id: rows.find((row) => row.status === status).id });
 
   return {
     Invite: [{}, { code: invite.code }, { code: "used" }],
-    ResetPassword: [{ code: "unchecked-until-sent" }],
+    ResetPassword: [{ code: reset.link.split("/").at(-1) }, { code: "used" }],
     Case: ["lodged", "done", "closed"].map((status) => first(defects, status)),
     Correct: [first(defects, "lodged")],
     ContractorView: [first(defects, "assigned")],

@@ -1,7 +1,7 @@
 const fc = require("fast-check");
 const Papa = require("papaparse");
 const { parseUnitList } = require("../unitList");
-const { normaliseUnit } = require("../unitRefs");
+const { normaliseUnit, unitProblem } = require("../unitRefs");
 const { cases } = require("./fixtures/unit-lists.json");
 
 const SEEDED = { seed: 20270106, numRuns: 300 };
@@ -34,6 +34,11 @@ test.each([
   expect(refsOf(text)).toEqual(["Blk 12 #05-04"]);
 });
 
+test("spaces typed around a unit's parts do not count", () => {
+  const parts = { block: "7 ", level: " 5", unitNo: "4 " };
+  expect([unitProblem(parts), normaliseUnit(parts).ref]).toEqual([null, "Blk 7 #05-04"]);
+});
+
 test("follows a header that comes again, and keeps units above the first one", () => {
   const text = "1,2,3\nBlock,Level,Unit\n4,5,6\nUnit,Level,Block\n9,8,7";
   expect(refsOf(text)).toEqual(["Blk 1 #02-03", "Blk 4 #05-06", "Blk 7 #08-09"]);
@@ -53,6 +58,7 @@ test.each([
   ['Block,Level,Unit,Note\n1,1,1,"two\nlines"\n1,100,1,', 4, /"1, 100, 1": The level/],
   ['Block,Level,Unit,Note\n1,1,1,"open\n1,1,2,', 2, /quotation mark/],
   ["1\0,\x002\0", 1, /not UTF-8/],
+  ["Block,Level,Unit,Note\r\n1,1,1,😀\r\n1,1,2,\ud83d", 3, /not UTF-8/],
 ])("refuses %j, naming the line and cause", (text, line, cause) => {
   expect(parseUnitList(text).problems).toEqual([{ line, error: expect.stringMatching(cause) }]);
 });

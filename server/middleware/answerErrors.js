@@ -2,7 +2,7 @@
 
 const { ConnectionError } = require("sequelize");
 const logger = require("../config/logger");
-const { Refusal, invalid, tooLarge } = require("../errors");
+const { Refusal, invalid, tooLarge, unstorableText } = require("../errors");
 
 // A full or failing disk, a lost connection, or PostgreSQL's classes for "try again": connection,
 // rolled-back transaction, resources, shutdown and I/O.
@@ -15,6 +15,11 @@ function isPassingFault(error) {
   return PASSING_FAULT.test(error.parent?.code ?? error.code);
 }
 
+/** Text that came by some way that validate.js does not see, such as a cursor or an uploaded file. */
+const heldUnstorableText = ({ parent }) =>
+  ["22021", "22P05"].includes(parent?.code) ||
+  (parent?.code === "22P02" && /surrogate/.test(parent.detail));
+
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error.type === "entity.too.large") return tooLarge("The request is over the limit of 1 MB.");
@@ -23,6 +28,7 @@ function asRefusal(error) {
     return new Refusal(error.status, "badRequest", "The request could not be read.");
   }
   logger.error({ err: error }, "request failed");
+  if (heldUnstorableText(error)) return unstorableText();
   return isPassingFault(error)
     ? new Refusal(503, "unavailable", "The server cannot do that just now. Try again shortly.")
     : new Refusal(500, "serverError", "Something went wrong on our side. Try again.");

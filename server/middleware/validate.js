@@ -1,6 +1,6 @@
 // Checks one part of a request against its schema, and words the first problem for the user.
 
-const { invalid } = require("../errors");
+const { invalid, unstorableText } = require("../errors");
 
 const LONGEST_LIST = 5000;
 const KINDS = { string: "text", int: "a whole number", array: "a list", object: "a JSON object" };
@@ -69,6 +69,6 @@ module.exports = function validate(schema, input) {
   if (Object.values(data).some(isTooLong)) {
     throw invalid(`A list can have at most ${LONGEST_LIST.toLocaleString("en-SG")} entries.`);
   }
-  if (!isStorable(data)) throw invalid("The text holds a character that cannot be stored.");
+  if (!isStorable(data)) throw unstorableText();
   return data;
 };

@@ -3,6 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { Share } from "react-native";
 import { goOffline, goOnline, restartApp, withServer } from "../support/app";
+import { press, type } from "../support/steps";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
@@ -12,8 +13,6 @@ let site;
 beforeAll(async () => {
   site = await world.newSite();
 });
-
-const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 test("a unit list is read from a file on the phone", async () => {
   const file = new File(Paths.cache, "units.csv");
@@ -46,4 +45,23 @@ test("an invite typed offline survives a restart, and its link goes to the share
   await press("Create invite");
   await press("Share link");
   expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/\/invite\/\w+$/) });
+});
+
+test("a block typed with a space after it is added", async () => {
+  await world.openApp(site.staff, "/setup/units/add?way=one");
+  await type("Block", "7 ");
+  await type("Level", "3");
+  await type("Unit number", "9");
+  await press("Add unit");
+  expect(await screen.findByText("Blk 7 #03-09 added")).toBeOnTheScreen();
+});
+
+test("a twin of a catalogue item is refused, whatever its case", async () => {
+  await world.openApp(site.staff, "/setup/catalogue");
+  await press(/room$/);
+  await type("Room", "kitchen");
+  await type("Category", "floor ");
+  await type("First item", "rocking  tile");
+  await press("Save");
+  expect(await screen.findByText(/^Kitchen already has “Rocking tile”/)).toBeOnTheScreen();
 });

@@ -42,11 +42,11 @@ async function overNetwork(config) {
 }
 
 /** Call once at the top of a test file. Gives `{ server, newSite }`. */
-export function withServer() {
+export function withServer(settingsOf = () => ({})) {
   const world = { newSite: (options) => makeSite(world.server, options) };
 
   beforeAll(async () => {
-    world.server = await startServer();
+    world.server = await startServer(settingsOf());
     Object.assign(http.defaults, {
       baseURL: `${world.server.url}/api/v1`,
       adapter: overNetwork,

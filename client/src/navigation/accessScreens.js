@@ -1,4 +1,4 @@
-// The screens before sign-in. Those that a link opens also work while signed in.
+// The screens before sign-in. Those that a link leads to also work while signed in.
 
 import ForgotPasswordScreen from "../components/access/ForgotPasswordScreen";
 import InviteScreen from "../components/access/InviteScreen";
@@ -11,6 +11,7 @@ export const ACCESS_SCREENS = {
     component: ForgotPasswordScreen,
     title: "Reset your password",
     path: "forgot-password",
+    fromLink: true,
   },
   Invite: { component: InviteScreen, title: "Your invite", path: "invite/:code?", fromLink: true },
   ResetPassword: {

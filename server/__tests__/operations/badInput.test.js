@@ -167,6 +167,10 @@ const RAW_BODIES = [
   ["text/csv", "\0,\0,\0\n12,5,3\0"],
   ["text/csv", '"12,5\n__proto__,constructor,1e999'],
   ["text/csv", "block,level,unit,email,name\n12,5,34,a\0@example.com,\0"],
+  [
+    "text/csv; charset=utf-16le",
+    Buffer.from("block,level,unit,email,name\n12,5,34,a@example.com,Tan \ud83d", "utf16le"),
+  ],
   ["multipart/form-data", "--"],
   [
     "multipart/form-data; boundary=b",

@@ -8,6 +8,7 @@ const { invite, join, paste, signIn } = require("../support/access");
 const { lodge, move, reread } = require("../support/defects");
 const { api, useServer } = require("../support/server");
 const { makeSite } = require("../support/site");
+const KEPT_TABLES = require("./keptTables");
 
 useServer();
 
@@ -19,6 +20,30 @@ beforeEach(async () => {
 const age = (table, column, days) =>
   db.rows(`UPDATE ${table} SET ${column} = ${column} - interval '${days} days'`);
 const rowsIn = async (table) => (await db.rows(`SELECT FROM ${table}`)).length;
+
+test("every table has a rule in pruning.js, or its reason in keptTables.js", async () => {
+  const tables = await db.rows(
+    `SELECT format('%I.%I', schemaname, tablename)::regclass::text AS name FROM pg_tables
+     WHERE schemaname NOT IN ('pg_catalog', 'information_schema')`,
+  );
+  const pruned = pruning.RULES.filter(({ set }) => !set).map(({ table }) => table);
+  const accountedFor = new Set([...pruned, ...KEPT_TABLES]);
+  expect(tables.map(({ name }) => name).sort()).toEqual([...accountedFor].sort());
+});
+
+test("old slots go, unless they were ever booked", async () => {
+  const { developmentId, unit } = site;
+  const template = { developmentId, kind: "keyCollection", weekday: 3, capacity: 1 };
+  await site.staff.post("/slot-templates", { ...template, start: "09:00", end: "10:00" });
+  const slotId = (await site.staff.get("/slots", { developmentId })).body.slots.at(-1).id;
+  await site.owner.post("/bookings", { slotId, unitId: unit.id }).expect(201);
+  await db.rows(
+    `UPDATE slots SET starts_at = starts_at - interval '500 days',
+       ends_at = ends_at - interval '500 days'`,
+  );
+  await pruning.run();
+  expect(await db.rows("SELECT id FROM slots")).toEqual([{ id: slotId }]);
+});
 
 test("what has long expired is deleted, and nothing else", async () => {
   const owner = await join(site);

@@ -74,14 +74,16 @@ async function createAccount(details, { passwordHash, passkey }) {
 }
 
 async function addMembership(user, { developmentId, unitId }, people) {
-  await db.rows(
+  const added = await db.row(
     `INSERT INTO memberships (user_id, development_id, unit_id)
-     VALUES ($userId, $developmentId, $unitId) ON CONFLICT DO NOTHING`,
+     VALUES ($userId, $developmentId, $unitId) ON CONFLICT DO NOTHING RETURNING id`,
     { userId: user.id, developmentId, unitId },
   );
-  if (!unitId) return;
-  await OwnerNameService.remember([unitId], user.displayName, user.email, user.phone);
-  if (people) await UnitPeopleService.add(await Caller.ofUser(user.id), unitId, people);
+  if (unitId) {
+    await OwnerNameService.remember([unitId], user.displayName, user.email, user.phone);
+    if (people) await UnitPeopleService.add(await Caller.ofUser(user.id), unitId, people);
+  }
+  return added?.id;
 }
 
 /** Uses up the invite, and admits the user that `userOf` gives, all in one transaction. */
@@ -91,8 +93,8 @@ function join({ code, people }, { id, developmentId }, userOf) {
     if (!invite) throw deadLink();
     await db.rows("UPDATE invites SET used_at = now() WHERE id = $id", { id });
     const user = await userOf();
-    if (developmentId) await addMembership(user, invite, people);
-    return SignInService.admit(user);
+    const membershipId = developmentId && (await addMembership(user, invite, people));
+    return { ...(await SignInService.admit(user)), membershipId };
   });
 }
 
@@ -114,7 +116,7 @@ class JoinService {
 
   /**
    * Makes the account, or proves the existing one, and adds the membership.
-   * @returns {Promise<{ userId, accessToken, refreshToken }>}
+   * @returns {Promise<{ userId, accessToken, refreshToken, membershipId }>}
    */
   static async accept(request, address) {
     const { credential, displayName, phone } = request;

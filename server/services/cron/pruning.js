@@ -1,5 +1,5 @@
-// Bounds every table that grows with use. What is not named here is either the permanent record of
-// a development, or is bounded by its people and units.
+// Bounds every table that grows with use. A table that is not named here must be listed, with its
+// reason, in __tests__/operations/keptTables.js.
 
 const db = require("../../database");
 
@@ -23,6 +23,10 @@ const RULES = [
   { table: "mails", where: olderThan(30, "queued_at") },
   { table: "messages", where: `${olderThan(90, "at")} AND ${olderThan(30, "read_at")}` },
   { table: "messages", where: olderThan(400, "at") },
+  {
+    table: "slots",
+    where: `${olderThan(400, "starts_at")} AND id NOT IN (SELECT slot_id FROM bookings)`,
+  },
   // A phone may repeat a request at any time, so its id lasts as long as the record that it made.
   {
     table: "receipts",
@@ -44,4 +48,4 @@ async function run() {
   for (const rule of RULES) await apply(rule);
 }
 
-module.exports = { name: "pruning", schedule: "7 * * * *", run };
+module.exports = { name: "pruning", schedule: "7 * * * *", run, RULES };

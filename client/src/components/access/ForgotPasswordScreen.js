@@ -1,6 +1,6 @@
 // Asks for a reset link. The answer is the same whether or not the email has an account.
 
-import { useAskForReset } from "./useAccess";
+import { useAskForReset, useInvite } from "./useAccess";
 import useForm from "../../hooks/useForm";
 import { Button, ErrorNotice, Notice, Text, TextField } from "../shared";
 import AccessFrame from "./AccessFrame";
@@ -10,25 +10,35 @@ import LeaveButton from "./LeaveButton";
 function Outcome({ mailEnabled, email }) {
   return mailEnabled ? (
     <Notice tone="success" title="Check your email">
-      {`If ${email} has an account, a link to choose a new password is on its way.`}
+      {`If ${email} has an account, a link to choose a new password will be sent to it. If none comes, your managing agent can make you one.`}
     </Notice>
   ) : (
     <Notice tone="warning" title="Ask your managing agent">
-      This server sends no email. Your managing agent can get you a link to choose a new password.
+      This server sends no email. Your managing agent can make you a link to choose a new password.
+      If you are staff, ask whoever runs this server.
     </Notice>
   );
 }
 
-export default function ForgotPasswordScreen() {
+export default function ForgotPasswordScreen({ navigation, route }) {
+  const inviteCode = route.params?.invite;
+  const invite = useInvite(inviteCode).data;
   const ask = useAskForReset();
   const form = useForm({
-    initial: { email: "" },
+    initial: { email: invite?.email ?? "" },
     check: ({ email }) => ({ email: CHECKS.email(email) }),
     save: ({ email }) => ask.mutateAsync(email.trim()),
   });
 
+  const backToInvite = () => navigation.popTo("Invite", { code: inviteCode });
+  const leave = inviteCode ? (
+    <Button variant="text" title="Back to your invite" onPress={backToInvite} />
+  ) : (
+    <LeaveButton />
+  );
+
   return (
-    <AccessFrame title="Reset your password" below={<LeaveButton />}>
+    <AccessFrame title="Reset your password" below={leave}>
       {ask.isSuccess ? (
         <Outcome mailEnabled={ask.data.mailEnabled} email={ask.variables} />
       ) : (
@@ -39,6 +49,9 @@ export default function ForgotPasswordScreen() {
           <Button title="Send reset link" loading={form.saving} onPress={form.submit} />
         </>
       )}
+      {inviteCode ? (
+        <Text tone="muted">Once you have a new password, open your invite again.</Text>
+      ) : null}
     </AccessFrame>
   );
 }

@@ -9,7 +9,7 @@ import LeaveButton from "./LeaveButton";
 
 const GONE = 410;
 
-function Invite({ code, onOtherCode }) {
+function Invite({ code, onOtherCode, onForgot }) {
   const query = useInvite(code);
   const join = useJoin(code);
   const refusal = [query.error, join.error].find((error) => error?.status === GONE);
@@ -22,7 +22,9 @@ function Invite({ code, onOtherCode }) {
     );
   }
   return (
-    <QueryState query={query}>{(invite) => <JoinForm invite={invite} join={join} />}</QueryState>
+    <QueryState query={query}>
+      {(invite) => <JoinForm invite={invite} join={join} onForgot={onForgot} />}
+    </QueryState>
   );
 }
 
@@ -32,7 +34,12 @@ export default function InviteScreen({ navigation, route }) {
   return (
     <AccessFrame title="Your invite" below={<LeaveButton />}>
       {code ? (
-        <Invite key={code} code={code} onOtherCode={() => setCode(undefined)} />
+        <Invite
+          key={code}
+          code={code}
+          onOtherCode={() => setCode(undefined)}
+          onForgot={() => navigation.navigate("ForgotPassword", { invite: code })}
+        />
       ) : (
         <InviteCodeForm onCode={setCode} />
       )}

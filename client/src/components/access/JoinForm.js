@@ -6,6 +6,7 @@ import useForm from "../../hooks/useForm";
 import { passkeysAvailable } from "../../services/device/passkeys";
 import { Button, ErrorNotice, Fact, Notice, Stack, TextField } from "../shared";
 import { CHECKS, EMAIL, KNOWN_PASSWORD, NAME, NEW_PASSWORD, PHONE } from "./fields";
+import { WaitingNotice } from "./passwordLine";
 
 function describe({ role, developmentName, unitRef }) {
   if (role === "owner")
@@ -19,7 +20,7 @@ function describe({ role, developmentName, unitRef }) {
   };
 }
 
-export default function JoinForm({ invite, join }) {
+export default function JoinForm({ invite, join, onForgot }) {
   const navigation = useNavigation();
   const user = useUser();
   const { hasAccount } = invite;
@@ -69,6 +70,7 @@ export default function JoinForm({ invite, join }) {
         {...form.text("password")}
         enterKeyHint="go"
       />
+      <WaitingNotice mutation={join} />
       <ErrorNotice error={form.error} />
       <Stack gap="sm">
         <Button title="Accept invite" loading={form.saving && !byPasskey} onPress={form.submit} />
@@ -80,6 +82,9 @@ export default function JoinForm({ invite, join }) {
             loading={form.saving && byPasskey}
             onPress={() => form.submit("passkey")}
           />
+        )}
+        {hasAccount && (
+          <Button compact variant="text" title="Forgot password?" onPress={onForgot} />
         )}
       </Stack>
     </>

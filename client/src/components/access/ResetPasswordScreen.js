@@ -1,26 +1,56 @@
-// Where a reset link leads: a new password, and then straight in.
+// Where a reset link leads: a new password, and then straight in. A dead link says so at once.
 
-import { useResetPassword } from "./useAccess";
+import { useResetLink, useResetPassword } from "./useAccess";
 import useForm from "../../hooks/useForm";
-import { Button, ErrorNotice, Text, TextField } from "../shared";
+import { Button, ErrorNotice, Fact, Notice, QueryState, Text, TextField } from "../shared";
 import AccessFrame from "./AccessFrame";
 import { CHECKS, NEW_PASSWORD } from "./fields";
 import LeaveButton from "./LeaveButton";
+import { WaitingNotice } from "./passwordLine";
 
-export default function ResetPasswordScreen({ navigation, route }) {
-  const reset = useResetPassword(route.params.code);
+function NewPasswordForm({ email, reset, onReset }) {
   const form = useForm({
     initial: { password: "" },
     check: ({ password }) => ({ password: CHECKS.newPassword(password) }),
-    save: ({ password }) => reset.mutateAsync(password, { onSuccess: () => navigation.popToTop() }),
+    save: ({ password }) => reset.mutateAsync(password, { onSuccess: onReset }),
   });
-
   return (
-    <AccessFrame title="Choose a new password" below={<LeaveButton />}>
+    <>
+      <Fact label="You sign in as">{email}</Fact>
       <Text tone="muted">This signs you out on other devices and removes your passkeys.</Text>
       <TextField {...NEW_PASSWORD} {...form.text("password")} enterKeyHint="go" />
+      <WaitingNotice mutation={reset} />
       <ErrorNotice error={form.error} />
       <Button title="Save password" loading={form.saving} onPress={form.submit} />
+    </>
+  );
+}
+
+function ResetLink({ code, navigation }) {
+  const query = useResetLink(code);
+  const reset = useResetPassword(code);
+  const refusal = [query.error, reset.error].find((error) => error?.code === "resetInvalid");
+  if (refusal) {
+    return (
+      <>
+        <Notice tone="danger">{refusal.message}</Notice>
+        <Button title="Ask for a new link" onPress={() => navigation.replace("ForgotPassword")} />
+      </>
+    );
+  }
+  return (
+    <QueryState query={query}>
+      {({ email }) => (
+        <NewPasswordForm email={email} reset={reset} onReset={() => navigation.popToTop()} />
+      )}
+    </QueryState>
+  );
+}
+
+export default function ResetPasswordScreen({ navigation, route: { params } }) {
+  return (
+    <AccessFrame title="Choose a new password" below={<LeaveButton />}>
+      <ResetLink key={params.code} code={params.code} navigation={navigation} />
     </AccessFrame>
   );
 }

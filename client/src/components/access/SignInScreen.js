@@ -8,6 +8,7 @@ import { passkeysAvailable } from "../../services/device/passkeys";
 import { Button, ErrorNotice, Notice, Stack, Text, TextField } from "../shared";
 import AccessFrame from "./AccessFrame";
 import { CHECKS, EMAIL, KNOWN_PASSWORD } from "./fields";
+import { WaitingNotice } from "./passwordLine";
 
 export default function SignInScreen({ navigation }) {
   const { expiredEmail } = useSession();
@@ -57,6 +58,7 @@ export default function SignInScreen({ navigation }) {
         ref={passwordField}
         enterKeyHint="go"
       />
+      <WaitingNotice mutation={signIn} />
       <ErrorNotice
         error={form.error}
         onRetry={form.error?.offline && !byPasskey ? form.submit : undefined}

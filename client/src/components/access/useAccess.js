@@ -3,10 +3,19 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import * as auth from "../../services/api/auth";
 import { answerWithPasskey } from "../../services/device/passkeys";
-import { adoptSession } from "../../services/session/sessionStore";
+import { adoptSession, selectMembership } from "../../services/session/sessionStore";
+import { IN_PASSWORD_LINE } from "./passwordLine";
 
+/** An accepted invite names the membership that it added, which is then the one in view. */
 function useSessionOpener(open) {
-  return useMutation({ mutationFn: async (input) => adoptSession(await open(input)) });
+  return useMutation({
+    ...IN_PASSWORD_LINE,
+    async mutationFn(input) {
+      const reply = await open(input);
+      await adoptSession(reply);
+      if (reply.membershipId) await selectMembership(reply.membershipId);
+    },
+  });
 }
 
 /** Takes `{ email, password }`, or `{ byPasskey: true }`. */
@@ -19,14 +28,18 @@ export const useSignIn = () =>
     ),
   );
 
-export const useInvite = (code) =>
-  useQuery({
-    queryKey: ["invite", code],
-    queryFn: () => auth.previewInvite(code),
-    gcTime: 0,
-    staleTime: Infinity,
-    meta: { persist: false, follows: [] },
-  });
+const linkQuery = (name, preview, code) => ({
+  queryKey: [name, code],
+  queryFn: () => preview(code),
+  enabled: Boolean(code),
+  gcTime: 0,
+  staleTime: Infinity,
+  meta: { persist: false, follows: [] },
+});
+
+export const useInvite = (code) => useQuery(linkQuery("invite", auth.previewInvite, code));
+
+export const useResetLink = (code) => useQuery(linkQuery("reset", auth.previewReset, code));
 
 /** Takes the person's details, with a `password` or `byPasskey: true`. */
 export const useJoin = (code) =>

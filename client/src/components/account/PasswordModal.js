@@ -3,6 +3,7 @@
 import { useChangePassword } from "./useAccount";
 import useForm from "../../hooks/useForm";
 import { CHECKS, KNOWN_PASSWORD, NEW_PASSWORD } from "../access/fields";
+import { WaitingNotice } from "../access/passwordLine";
 import { FormDialog, TextField, useToast } from "../shared";
 
 export default function PasswordModal({ user, onClose }) {
@@ -33,6 +34,7 @@ export default function PasswordModal({ user, onClose }) {
         <TextField {...KNOWN_PASSWORD} {...form.text("currentPassword")} label="Current password" />
       )}
       <TextField {...NEW_PASSWORD} {...form.text("password")} />
+      <WaitingNotice mutation={change} />
     </FormDialog>
   );
 }

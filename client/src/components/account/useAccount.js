@@ -4,6 +4,7 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import * as account from "../../services/api/account";
 import { answerWithPasskey } from "../../services/device/passkeys";
 import { updateUser } from "../../services/session/sessionStore";
+import { IN_PASSWORD_LINE } from "../access/passwordLine";
 
 const PASSKEYS = ["passkeys"];
 
@@ -11,7 +12,10 @@ export const useSaveDetails = () =>
   useMutation({ mutationFn: async (fields) => updateUser(await account.updateAccount(fields)) });
 
 export const useChangePassword = () =>
-  useMutation({ mutationFn: async (fields) => updateUser(await account.changePassword(fields)) });
+  useMutation({
+    ...IN_PASSWORD_LINE,
+    mutationFn: async (fields) => updateUser(await account.changePassword(fields)),
+  });
 
 export function usePasskeys() {
   const queryClient = useQueryClient();

@@ -51,7 +51,7 @@ function AddUnitsScreen({ site: { developmentId, developmentName }, navigation, 
       noun="unit"
       parse={parse}
       rowOf={({ ref }) => ({ title: ref })}
-      change={importing}
+      save={importing.mutateAsync}
       onSaved={(reply) => {
         toast(`${countOf(reply.units.length, "unit")} added`);
         navigation.goBack();

@@ -1,5 +1,6 @@
 // Edits a catalogue item, adds one to a room, or starts a new room with its first item.
 
+import { sameItem, twinProblem } from "handover-rules/catalogue";
 import { repairDaysProblem } from "handover-rules/setupInputs";
 import { countOf } from "handover-rules/wording";
 import useForm from "../../hooks/useForm";
@@ -8,9 +9,6 @@ import { useSaveCatalogueItem } from "./useSetup";
 import { categoriesOf } from "../../utils/catalogueChoices";
 import { Button, FilterPills, FormDialog, Stack, TextField, useToast } from "../shared";
 import { missing, NAME_FIELD, NUMBER_FIELD } from "./setupWords";
-
-const WORDED = ["room", "category", "item"];
-const sameWords = (a, b) => a.trim().toLowerCase() === b.trim().toLowerCase();
 
 function titleOf({ id, room }) {
   if (id) return "Edit item";
@@ -21,15 +19,12 @@ export default function CatalogueItemModal({ site, item = {}, onDismiss }) {
   const { developmentId, defaultRepairDays } = site;
   const toast = useToast();
   const catalogue = useCatalogue(developmentId).data ?? [];
-  const others = catalogue.filter(({ id }) => id !== item.id);
   const categories = categoriesOf(catalogue);
   const archiving = useSaveCatalogueItem();
 
-  const isListed = (values) =>
-    others.some((other) => WORDED.every((field) => sameWords(other[field], values[field])));
-  // "floor" joins "Floor" and does not start a second category.
-  const asListed = (field, values) =>
-    others.find((other) => sameWords(other[field], values[field]))?.[field] ?? values[field];
+  // A twin that is there already can still have its repair days changed.
+  const twinOf = (values) =>
+    item.id && sameItem(item, values) ? null : twinProblem({ ...values, id: item.id }, catalogue);
 
   const saveItem = useSaveCatalogueItem().mutateAsync;
   const form = useForm({
@@ -47,17 +42,15 @@ export default function CatalogueItemModal({ site, item = {}, onDismiss }) {
     check: (values) => ({
       room: missing(values.room, "Enter the room's name."),
       category: missing(values.category, "Choose or type a category."),
-      item: isListed(values)
-        ? "This item is already listed."
-        : missing(values.item, "Say what is wrong, such as Hollow tile."),
+      item: twinOf(values) ?? missing(values.item, "Say what is wrong, such as Hollow tile."),
       repairDays: values.repairDays && repairDaysProblem(values.repairDays),
     }),
     save: (values) =>
       saveItem({
         id: item.id,
         developmentId,
-        room: asListed("room", values),
-        category: asListed("category", values),
+        room: values.room,
+        category: values.category,
         item: values.item,
         repairDays: values.repairDays ? Number(values.repairDays) : null,
       }),

@@ -1,11 +1,10 @@
 // One invite: its state and link, and sharing, reissuing or revoking it.
 
 import { useState } from "react";
-import { Platform } from "react-native";
-import { useChangeInvite } from "./useSetup";
-import { shareLink } from "../../services/device/share";
-import { Button, Dialog, ErrorNotice, Stack, Text, TextField, useConfirm } from "../shared";
+import { useChangeInvite, useInvites } from "./useSetup";
+import { Button, Dialog, ErrorNotice, Stack, Text, useConfirm } from "../shared";
 import { describeInvite } from "./inviteWords";
+import LinkToPassOn from "./LinkToPassOn";
 import { placeOfPerson } from "./setupWords";
 
 const QUESTIONS = {
@@ -22,37 +21,26 @@ const QUESTIONS = {
   },
 };
 
-function InviteLink({ link }) {
-  const [outcome, setOutcome] = useState(null);
-  const share = () => shareLink(link).then(setOutcome, () => setOutcome("failed"));
-  const browserTitle = outcome === "copied" ? "Link copied" : "Copy link";
-  return (
-    <Stack>
-      <TextField
-        label="Invite link"
-        value={link}
-        readOnly
-        selectTextOnFocus
-        error={outcome === "failed" ? "That did not work. Select the link and copy it." : null}
-      />
-      <Button
-        icon="share"
-        title={Platform.OS === "web" ? browserTitle : "Share link"}
-        onPress={share}
-      />
-    </Stack>
-  );
-}
-
-export default function InviteModal({ invite: first, timezone, onDismiss }) {
-  const [invite, setInvite] = useState(first);
+export default function InviteModal({
+  invite: first,
+  site: { developmentId, timezone },
+  onDismiss,
+}) {
+  const [held, setHeld] = useState(first);
   const [confirm, confirmDialog] = useConfirm();
-  const change = useChangeInvite(invite.id);
+  const change = useChangeInvite(held.id);
+  // The list has no link, but it follows the email, and the invite being accepted.
+  const list = useInvites(developmentId);
+  const isListNewer = list.dataUpdatedAt > change.submittedAt;
+  const invite = {
+    ...held,
+    ...(isListNewer && list.data.invites.find(({ id }) => id === held.id)),
+  };
   const isWaiting = invite.state === "waiting";
 
   async function act(action) {
     if (isWaiting && QUESTIONS[action] && !(await confirm(QUESTIONS[action]))) return;
-    change.mutate(action, { onSuccess: setInvite });
+    change.mutate(action, { onSuccess: setHeld });
   }
 
   const button = (action, title, variant = "text") => (
@@ -84,8 +72,8 @@ export default function InviteModal({ invite: first, timezone, onDismiss }) {
           {describeInvite(invite, timezone)}
         </Text>
       </Stack>
-      {invite.link ? (
-        <InviteLink key={invite.link} link={invite.link} />
+      {isWaiting && invite.link ? (
+        <LinkToPassOn key={invite.link} label="Invite link" link={invite.link} />
       ) : (
         isWaiting && button("share", "Get link", "primary")
       )}

@@ -19,27 +19,30 @@ import {
 } from "../shared";
 import inDevelopment from "./inDevelopment";
 import InviteModal from "./InviteModal";
-import { INVITE_STATES, wasNotDelivered } from "./inviteWords";
+import { LostLinksNotice, UnsentMailNotice } from "./InviteNotices";
+import { chipOf, INVITE_STATES, TROUBLES } from "./inviteWords";
 import NoMatches from "./NoMatches";
 import RowCard from "./RowCard";
 import { placeOfPerson } from "./setupWords";
 
 const FILTERS = [
   { value: "all", label: "All", test: () => true },
+  ...Object.entries(TROUBLES).map(([value, { label, test }]) => ({ value, label, test })),
   ...Object.entries(INVITE_STATES).map(([value, { label }]) => ({
     value,
     label,
     test: ({ state }) => state === value,
   })),
-  { value: "undelivered", label: "Email failed", test: wasNotDelivered },
 ];
 
 const textOf = (invite) => joinDetails(invite.name, invite.email, placeOfPerson(invite));
 
-function InvitesScreen({ site: { developmentId, timezone }, navigation }) {
+function InvitesScreen({ site, navigation, route }) {
+  const { developmentId } = site;
   const query = useInvites(developmentId);
   const [search, setSearch] = useState("");
-  const [filter, setFilter] = useState("all");
+  const { value: filter, test } =
+    FILTERS.find(({ value }) => value === route.params?.show) ?? FILTERS[0];
   const [opened, setOpened] = useState(null);
   const { invites = [], mailEnabled } = query.data ?? {};
   const found = matching(invites, search, textOf);
@@ -47,12 +50,14 @@ function InvitesScreen({ site: { developmentId, timezone }, navigation }) {
 
   const header = invites.length > 0 && (
     <>
+      <LostLinksNotice developmentId={developmentId} />
+      <UnsentMailNotice developmentId={developmentId} />
       <SearchField label="Search invites" value={search} onChangeText={setSearch} />
       <FilterPills
         label="State"
         options={filters.filter(({ value, count }) => count > 0 || value === filter)}
         value={filter}
-        onChange={setFilter}
+        onChange={(show) => navigation.setParams({ show })}
       />
       {!mailEnabled && invites.some(({ state }) => state === "waiting") && (
         <Text variant="small" tone="muted">
@@ -88,18 +93,12 @@ function InvitesScreen({ site: { developmentId, timezone }, navigation }) {
     >
       <PagedList
         query={query}
-        items={found.filter(FILTERS.find(({ value }) => value === filter).test)}
+        items={found.filter(test)}
         renderItem={({ item }) => (
           <RowCard
             title={item.name ?? item.email}
             detail={[placeOfPerson(item), item.name && item.email].filter(Boolean).join("\n")}
-            right={
-              <Chip
-                {...(wasNotDelivered(item)
-                  ? { label: "Email failed", tone: "danger" }
-                  : INVITE_STATES[item.state])}
-              />
-            }
+            right={<Chip {...chipOf(item)} />}
             chevron={false}
             onPress={() => setOpened(item)}
           />
@@ -117,9 +116,7 @@ function InvitesScreen({ site: { developmentId, timezone }, navigation }) {
           )
         }
       />
-      {opened && (
-        <InviteModal invite={opened} timezone={timezone} onDismiss={() => setOpened(null)} />
-      )}
+      {opened && <InviteModal invite={opened} site={site} onDismiss={() => setOpened(null)} />}
     </Screen>
   );
 }

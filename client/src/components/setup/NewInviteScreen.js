@@ -1,16 +1,11 @@
 // Invites owners, contractors or staff, singly or from a list.
 
-import { parseInviteList } from "handover-rules/inviteList";
-import { countOf } from "handover-rules/wording";
-import { useCallback } from "react";
 import useDraft from "../../hooks/useDraft";
-import { useImportInvites } from "./useSetup";
 import useUnits from "../../hooks/useUnits";
-import { joinDetails } from "../../utils/words";
-import { EmptyState, FilterPills, QueryState, Screen, Text, useToast } from "../shared";
+import { EmptyState, FilterPills, QueryState, Screen, Text } from "../shared";
 import inDevelopment from "./inDevelopment";
+import InviteListForm from "./InviteListForm";
 import OneInviteForm from "./OneInviteForm";
-import PastedListForm from "./PastedListForm";
 import { ROLE_OPTIONS } from "./setupWords";
 
 const WAYS = [
@@ -18,44 +13,23 @@ const WAYS = [
   { value: "list", label: "Paste a list" },
 ];
 
-const LISTS = {
-  owner: {
-    columns: "unit, name and email",
-    example: "Unit, Name, Email\nBlk 12 #05-34, Tan Mei Ling, mei@example.com",
-  },
-  contractor: {
-    columns: "name, email and company",
-    example: "Name, Email, Company\nRavi Kumar, ravi@example.com, Ace Tiling",
-  },
-  staff: { columns: "name and email", example: "Name, Email\nNur Aisyah, aisyah@example.com" },
-};
-
 const ACCESS = {
   owner: (site) => `An owner sees only their own unit at ${site}.`,
   contractor: (site) => `A contractor sees only their jobs at ${site}, and never who owns a unit.`,
   staff: (site) => `Staff see and manage everything at ${site}.`,
 };
 
-const summaryOf = ({ invites, skipped }) =>
-  joinDetails(
-    `${countOf(invites.length, "invite")} created`,
-    skipped > 0 && `${skipped.toLocaleString("en-SG")} already invited`,
-  );
-
 function NewInviteScreen({ site, navigation, route: { params = {} } }) {
   const { developmentId, developmentName } = site;
-  const toast = useToast();
   // The screen comes back as it was left, so that what was typed is in view again.
   const { draft: last, setDraft: setLast } = useDraft("inviteChoices", {
     role: "owner",
     way: "one",
   });
-  const role = LISTS[params.role] ? params.role : last.role;
+  const role = ACCESS[params.role] ? params.role : last.role;
   const way = params.way ?? (params.unitId ? "one" : last.way);
   const unitsQuery = useUnits(developmentId);
   const units = unitsQuery.data;
-  const parse = useCallback((text) => parseInviteList(text, role, units), [role, units]);
-  const importing = useImportInvites(developmentId, role);
 
   function choose(choice) {
     setLast({ role, way, ...choice });
@@ -106,26 +80,12 @@ function NewInviteScreen({ site, navigation, route: { params = {} } }) {
     );
   }
   return (
-    <PastedListForm
-      draftName={`inviteList:${developmentId}:${role}`}
+    <InviteListForm
+      developmentId={developmentId}
+      role={role}
+      units={units}
       intro={intro}
-      field={{
-        label: "Invite list",
-        hint: `One person on each line, with their ${LISTS[role].columns}. Anyone already invited is skipped.`,
-        placeholder: LISTS[role].example,
-      }}
-      verb="Create"
-      noun="invite"
-      parse={parse}
-      rowOf={({ name, email, unitRef, companyName }) => ({
-        title: name ?? "No name",
-        detail: joinDetails(unitRef ?? companyName, email),
-      })}
-      change={importing}
-      onSaved={(reply) => {
-        toast(summaryOf(reply));
-        navigation.popTo("Invites");
-      }}
+      onDone={() => navigation.popTo("Invites")}
     />
   );
 }

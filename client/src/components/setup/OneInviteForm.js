@@ -9,13 +9,8 @@ import FormScreen from "./FormScreen";
 import InviteModal from "./InviteModal";
 import { NAME_FIELD } from "./setupWords";
 
-export default function OneInviteForm({
-  site: { developmentId, timezone },
-  role,
-  units = [],
-  unitId,
-  intro,
-}) {
+export default function OneInviteForm({ site, role, units = [], unitId, intro }) {
+  const { developmentId } = site;
   const [made, setMade] = useState(null);
   const isOwner = role === "owner";
   const isContractor = role === "contractor";
@@ -71,7 +66,7 @@ export default function OneInviteForm({
       {isContractor && (
         <TextField label="Company (optional)" {...NAME_FIELD} {...form.text("companyName")} />
       )}
-      {made && <InviteModal invite={made} timezone={timezone} onDismiss={() => setMade(null)} />}
+      {made && <InviteModal invite={made} site={site} onDismiss={() => setMade(null)} />}
     </FormScreen>
   );
 }

@@ -4,10 +4,12 @@ import { countOf } from "handover-rules/wording";
 import { useDeferredValue, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import useForm from "../../hooks/useForm";
+import { joinDetails } from "../../utils/words";
 import useListFile from "./useListFile";
 import {
   Button,
   Card,
+  Chip,
   DraftNotice,
   ErrorNotice,
   Notice,
@@ -20,7 +22,10 @@ import RowCard from "./RowCard";
 
 const NOTHING = { records: [], problems: [] };
 
-/** `parse` must keep its identity between renders. `rowOf` gives a record's title and detail. */
+/**
+ * `parse` must keep its identity between renders. `rowOf` gives a record's title and detail. A
+ * record that has a `skipReasonOf` is not counted, and if all have, only `actionIfNoneNew` can be taken.
+ */
 export default function PastedListForm({
   draftName,
   intro,
@@ -29,13 +34,15 @@ export default function PastedListForm({
   verb,
   parse,
   rowOf,
-  change,
+  skipReasonOf = () => null,
+  actionIfNoneNew,
+  save,
   onSaved,
 }) {
   const form = useForm({
     draft: { name: draftName, title: field.label },
     initial: { text: "" },
-    save: ({ text }) => change.mutateAsync(text),
+    save: ({ text }) => save(text),
     onSaved,
   });
   const { text } = form.values;
@@ -50,7 +57,14 @@ export default function PastedListForm({
   const refusedLines = form.error?.data?.problems;
   const problems = refusedLines ?? parsed.problems;
   const isClean = problems.length === 0;
-  const count = isClean ? parsed.records.length : 0;
+  const records = isClean ? parsed.records : [];
+  const count = records.filter((record) => !skipReasonOf(record)).length;
+  const skipped = records.length - count;
+  const action = count > 0 ? `${verb} ${countOf(count, noun)}` : skipped > 0 && actionIfNoneNew;
+  const preview = joinDetails(
+    `Preview: ${countOf(count, noun)}`,
+    skipped > 0 && `${skipped.toLocaleString("en-SG")} skipped`,
+  );
 
   return (
     <Screen
@@ -59,8 +73,8 @@ export default function PastedListForm({
         <>
           {!refusedLines && <ErrorNotice error={form.error} />}
           <Button
-            title={count > 0 ? `${verb} ${countOf(count, noun)}` : `${verb} ${noun}s`}
-            disabled={count === 0}
+            title={action || `${verb} ${noun}s`}
+            disabled={!action}
             disabledReason={isClean ? undefined : `Fix ${countOf(problems.length, "line")} first.`}
             loading={form.saving}
             onPress={form.submit}
@@ -69,15 +83,18 @@ export default function PastedListForm({
       }
     >
       <PagedList
-        items={isClean ? parsed.records : problems}
-        keyExtractor={({ line }) => String(line)}
+        items={isClean ? records : problems}
+        keyExtractor={({ line }, index) => `${line} ${index}`}
         renderItem={({ item }) =>
           item.error ? (
             <Notice tone="warning" title={`Line ${item.line}`}>
               {item.error}
             </Notice>
           ) : (
-            <RowCard {...rowOf(item)} />
+            <RowCard
+              {...rowOf(item)}
+              right={skipReasonOf(item) && <Chip label={skipReasonOf(item)} tone="neutral" />}
+            />
           )
         }
         header={
@@ -108,11 +125,9 @@ export default function PastedListForm({
               />
               <ErrorNotice error={file.error} />
             </Card>
-            {(count > 0 || !isClean) && (
+            {(records.length > 0 || !isClean) && (
               <Text variant="heading" aria-live="polite">
-                {isClean
-                  ? `Preview: ${countOf(count, noun)}`
-                  : `${countOf(problems.length, "line")} to fix`}
+                {isClean ? preview : `${countOf(problems.length, "line")} to fix`}
               </Text>
             )}
           </>

@@ -6,6 +6,7 @@ import { matching } from "../../utils/matching";
 import { joinDetails } from "../../utils/words";
 import { FilterPills, PagedList, Screen, SearchField } from "../shared";
 import inDevelopment from "./inDevelopment";
+import { LostLinksNotice } from "./InviteNotices";
 import NoMatches from "./NoMatches";
 import PersonModal from "./PersonModal";
 import RowCard from "./RowCard";
@@ -16,11 +17,12 @@ const FILTERS = [{ value: "all", label: "All" }, ...ROLE_OPTIONS];
 const textOf = (person) =>
   joinDetails(person.displayName, person.email, person.phone, placeOfPerson(person));
 
-function PeopleScreen({ site }) {
+function PeopleScreen({ site, navigation }) {
   const query = useMembers(site.developmentId);
   const [search, setSearch] = useState("");
   const [filter, setFilter] = useState("all");
   const [opened, setOpened] = useState(null);
+  const latest = opened && (query.data?.find(({ id }) => id === opened.id) ?? opened);
   const found = matching(query.data ?? [], search, textOf);
   const inFilter = (value) => found.filter(({ role }) => value === "all" || role === value);
 
@@ -38,6 +40,10 @@ function PeopleScreen({ site }) {
         )}
         header={
           <>
+            <LostLinksNotice
+              developmentId={site.developmentId}
+              onShow={() => navigation.navigate("Invites", { show: "needsLink" })}
+            />
             <SearchField label="Search people" value={search} onChangeText={setSearch} />
             <FilterPills
               label="Role"
@@ -52,7 +58,9 @@ function PeopleScreen({ site }) {
         }
         empty={<NoMatches />}
       />
-      {opened && <PersonModal person={opened} onDismiss={() => setOpened(null)} />}
+      {latest && (
+        <PersonModal person={latest} timezone={site.timezone} onDismiss={() => setOpened(null)} />
+      )}
     </Screen>
   );
 }

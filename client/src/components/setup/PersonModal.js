@@ -1,16 +1,18 @@
-// One member's contact details, and ending their access.
+// One member's contact details, resetting their password, and ending their access.
 
 import { useEndMembership } from "./useSetup";
 import { Button, Dialog, ErrorNotice, Fact, Text, useConfirm, useToast } from "../shared";
+import ResetLinkMaker from "./ResetLinkMaker";
 import { placeOfPerson } from "./setupWords";
 
 const CONSEQUENCES = {
   owner: "They lose access to this unit at once. Its defects and bookings stay.",
   contractor: "They lose access at once, and their unfinished jobs come back to you to assign.",
-  staff: "They lose access to this development at once. What they did stays on record.",
+  staff:
+    "They lose access to this development at once, and every invite or reset link that they were shown stops working. What they did stays on record.",
 };
 
-export default function PersonModal({ person, onDismiss }) {
+export default function PersonModal({ person, timezone, onDismiss }) {
   const toast = useToast();
   const [confirm, confirmDialog] = useConfirm();
   const ending = useEndMembership();
@@ -53,6 +55,7 @@ export default function PersonModal({ person, onDismiss }) {
       <Fact label="Phone">
         <Text selectable>{person.phone ?? "Not given"}</Text>
       </Fact>
+      {person.role !== "staff" && <ResetLinkMaker person={person} timezone={timezone} />}
       <ErrorNotice error={ending.error} />
       {confirmDialog}
     </Dialog>

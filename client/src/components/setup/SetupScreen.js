@@ -4,6 +4,7 @@ import { Fragment } from "react";
 import { Card, Divider, ListRow, Screen } from "../shared";
 import FirstStepsCard from "./FirstStepsCard";
 import inDevelopment from "./inDevelopment";
+import { LostLinksNotice, UnsentMailNotice } from "./InviteNotices";
 
 const MENU = {
   Development: [
@@ -60,6 +61,11 @@ const MENU = {
 function SetupScreen({ site, navigation }) {
   return (
     <Screen>
+      <LostLinksNotice
+        developmentId={site.developmentId}
+        onShow={() => navigation.navigate("Invites", { show: "needsLink" })}
+      />
+      <UnsentMailNotice developmentId={site.developmentId} />
       <FirstStepsCard developmentId={site.developmentId} />
       {Object.entries(MENU).map(([heading, rows]) => (
         <Card key={heading} flush title={heading}>

@@ -1,4 +1,4 @@
-// How an invite's state reads.
+// How an invite's state reads, and what has kept it from reaching its person.
 
 import { formatInstant } from "handover-rules/dates";
 
@@ -9,20 +9,55 @@ export const INVITE_STATES = {
   revoked: { label: "Revoked", tone: "neutral" },
 };
 
-const MAIL_WORDS = {
-  queued: "An email is on its way.",
-  sent: "It has been emailed.",
-  failed: "The email could not be delivered, so check the address or share the link yourself.",
+const withMail = (wanted) => (invite) => invite.state === "waiting" && invite.mailState === wanted;
+
+/** The most pressing first. */
+export const TROUBLES = {
+  needsLink: { label: "Needs a link", tone: "danger", test: ({ needsLink }) => needsLink },
+  failed: { label: "Email failed", tone: "danger", test: withMail("failed") },
+  delayed: { label: "Email delayed", tone: "warning", test: withMail("delayed") },
 };
 
-export const wasNotDelivered = ({ state, mailState }) =>
-  state === "waiting" && mailState === "failed";
+export function chipOf(invite) {
+  const trouble = Object.values(TROUBLES).find(({ test }) => test(invite));
+  const { label, tone } = trouble ?? INVITE_STATES[invite.state];
+  return { label, tone };
+}
 
-export function describeInvite({ state, mailState, expiresAt, usedAt }, timezone) {
+const MAIL_PROBLEMS = {
+  address: "The mail server says that there is no such address.",
+  refused: "The mail server refused it.",
+  quota: "The mail server's sending limit has been reached.",
+  settings: "The mail server rejects our sign-in or sender. Tell whoever runs this server.",
+  outage: "The mail server cannot be reached.",
+};
+
+export const mailProblemOf = ({ mailProblem }) =>
+  MAIL_PROBLEMS[mailProblem] ?? "The cause was not recorded.";
+
+function describeMail(invite) {
+  switch (invite.mailState) {
+    case "queued":
+      return "Its email is in line to be sent.";
+    case "sent":
+      return "It has been emailed.";
+    case "delayed":
+      return `Its email is delayed, and will be tried again. ${mailProblemOf(invite)}`;
+    case "failed":
+      return `Its email failed. ${mailProblemOf(invite)} You can share the link yourself.`;
+    default:
+      return "No email is sent, so share the link yourself.";
+  }
+}
+
+export const LOST_LINK = "Links end when the staff member who was shown them leaves.";
+
+export function describeInvite(invite, timezone) {
+  const { state, needsLink, expiresAt, usedAt } = invite;
   const day = (instant) => formatInstant(instant, timezone, "D MMM YYYY");
   if (state === "accepted") return `Accepted on ${day(usedAt)}.`;
   if (state === "expired") return `Expired on ${day(expiresAt)}. Reissue it for a new link.`;
   if (state === "revoked") return "Its links no longer work. Reissue it for a new one.";
-  const delivery = MAIL_WORDS[mailState] ?? "No email is sent, so share the link yourself.";
+  const delivery = needsLink ? `It needs a new link. ${LOST_LINK}` : describeMail(invite);
   return `Valid until ${day(expiresAt)}. ${delivery}`;
 }

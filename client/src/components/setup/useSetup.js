@@ -17,6 +17,8 @@ import {
   fetchInvites,
   fetchMembers,
   importInvites,
+  issueResetLink,
+  retryInviteMail,
 } from "../../services/api/people";
 import { addUnit, changeUnit, importUnits, removeUnit } from "../../services/api/units";
 
@@ -65,6 +67,8 @@ export const useChangeRoom = (action) => useChange((fields) => changeRoom(action
 
 export const useCreateInvite = () => useChange(createInvite);
 export const useImportInvites = (developmentId, role) =>
-  useChange((text) => importInvites(developmentId, role, text));
+  useChange((list) => importInvites({ developmentId, role, ...list }));
+export const useRetryMail = (developmentId) => useChange(() => retryInviteMail(developmentId));
+export const useIssueResetLink = (id) => useChange(() => issueResetLink(id));
 export const useChangeInvite = (id) => useChange((action) => changeInvite(id, action));
 export const useEndMembership = () => useChange(endMembership);

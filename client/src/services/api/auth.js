@@ -28,4 +28,6 @@ export const joinByInvite = (fields) => openSession("/invites/accept", fields);
 export const askForReset = (email) =>
   post("/auth/forgot-password", { email }, { repeatable: false });
 
+export const previewReset = async (code) => (await post("/auth/reset-preview", { code })).reset;
+
 export const resetPassword = (fields) => openSession("/auth/reset-password", fields);

@@ -53,9 +53,10 @@ router.post(
     }),
     status: 201,
   },
-  inPasswordLine(async ({ body, req }, res) =>
-    sessionReply(await JoinService.accept(body, req.ip), body, res),
-  ),
+  inPasswordLine(async ({ body, req }, res) => {
+    const { membershipId = null, ...session } = await JoinService.accept(body, req.ip);
+    return { ...(await sessionReply(session, body, res)), membershipId };
+  }),
 );
 
 module.exports = router;
