@@ -27,6 +27,7 @@ module.exports = {
   notFound: (thing) => new Refusal(404, "notFound", `That ${thing} was not found.`),
   conflict: withStatus(409),
   gone: withStatus(410),
+  uploadCut: () => new Refusal(408, "uploadCut", "The upload was cut short. Send it again."),
   tooLarge: (message) => new Refusal(413, "tooLarge", message),
   unusableImage: (message) => new Refusal(415, "unusableImage", message),
   invalid: (message, { code = "invalid", ...extra } = {}) => new Refusal(422, code, message, extra),

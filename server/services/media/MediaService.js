@@ -12,7 +12,7 @@ const reencode = require("./reencode");
 
 class MediaService {
   /** Stores an image under a random key. The files are stored before the row names them. */
-  static async upload(caller, bytes) {
+  static async upload(caller, image) {
     const { waiting } = await db.row(
       "SELECT count(*)::int AS waiting FROM media WHERE uploaded_by = $id AND NOT attached",
       { id: caller.id },
@@ -24,7 +24,7 @@ class MediaService {
       });
     }
     const key = randomUUID();
-    await MediaStore.put(key, await reencode(bytes));
+    await MediaStore.put(key, await reencode(image));
     const row = { storageKey: key, uploadedBy: caller.id, ...firstCopy(key, caller.role) };
     await insertRecords("media", [row]);
     return key;

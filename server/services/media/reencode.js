@@ -1,40 +1,97 @@
 // Turns an upload into the only copies that are kept: upright JPEGs that hold pixels and nothing else.
+// A small file can unpack to hundreds of megabytes, so those that do take turns, apart from the rest.
 
+const pLimit = require("p-limit");
 const sharp = require("sharp");
 const { LIMITS } = require("../../../rules/limits");
+const { countOf } = require("../../../rules/wording");
 const { tooLarge, unusableImage } = require("../../errors");
+const decodeHeic = require("./decodeHeic");
+const formatOf = require("./formatOf");
 
-const FORMATS = ["jpeg", "png", "webp"];
 const THUMBNAIL_EDGE = 320;
+const MB = 1024 * 1024;
+const MOST_LIGHT_BYTES = 16 * MB;
+
+// Together these leave one of Node's four pool threads free for files and compression.
+const inLightTurn = pLimit(2);
+const inHeavyTurn = pLimit(1);
+const spareBuffers = [];
 
 // No image is read twice, so the cache would only hold memory.
 sharp.cache(false);
 
 function refuse() {
-  throw unusableImage("That file is not a usable image. Use a JPEG, PNG or WebP photo.");
+  throw unusableImage("That file is not a usable image. Use a JPEG, PNG, WebP or HEIC photo.");
 }
 
-const shrink = (bytes, edge, quality) =>
-  sharp(bytes, { autoOrient: true, failOn: "error" })
+function requireAtMost(most, { width, height }) {
+  if (width * height > most) {
+    throw tooLarge(`That image is over the limit of ${most / 1e6} megapixels.`);
+  }
+  if (Math.max(width, height) > LIMITS.imageEdge) {
+    throw tooLarge(`That image is over the limit of ${countOf(LIMITS.imageEdge, "pixel")} a side.`);
+  }
+}
+
+/** About how much memory an image takes to decode. One that is past a limit is refused. */
+async function weigh(bytes) {
+  const format = formatOf(bytes) ?? refuse();
+  if (format === "heic") return Infinity;
+  const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(refuse);
+  requireAtMost(LIMITS.imagePixels, header);
+  const { width, height, channels, depth, isProgressive } = header;
+  // A camera's JPEG is shrunk as it is read.
+  if (format === "jpeg" && !isProgressive) return 0;
+  // A progressive JPEG is held whole at two bytes a sample, and an interlaced PNG as it is.
+  const weight = width * height * channels * (format === "jpeg" || depth === "ushort" ? 2 : 1);
+  if (isProgressive && weight > LIMITS.unpackedImageBytes) {
+    const most = LIMITS.unpackedImageBytes / MB;
+    throw tooLarge(`That image unpacks to over the limit of ${most} MB. Save it as a plain JPEG.`);
+  }
+  return weight;
+}
+
+const shrink = (image, edge, quality) =>
+  image
     .resize(edge, edge, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .jpeg({ quality })
     .toBuffer()
     .catch(refuse);
 
-const thumbnailOf = (full) => shrink(full, THUMBNAIL_EDGE, 70);
+const thumbnailOf = (full) => shrink(sharp(full), THUMBNAIL_EDGE, 70);
 
-module.exports = async function reencode(bytes) {
-  if (bytes.length === 0) refuse();
-  const { format, width, height } = await sharp(bytes, { limitInputPixels: false })
-    .metadata()
-    .catch(refuse);
-  if (!FORMATS.includes(format)) refuse();
-  if (width * height > LIMITS.imagePixels) {
-    throw tooLarge(`That image is over the limit of ${LIMITS.imagePixels / 1e6} megapixels.`);
-  }
-  const full = await shrink(bytes, LIMITS.photoEdge, 82);
+async function open(bytes) {
+  if (formatOf(bytes) !== "heic") return sharp(bytes, { autoOrient: true, failOn: "error" });
+  const { data, width, height } = (await decodeHeic(bytes)) ?? refuse();
+  requireAtMost(LIMITS.heicPixels, { width, height });
+  return sharp(Buffer.from(data), { raw: { width, height, channels: 4 } });
+}
+
+async function copiesOf(bytes) {
+  const full = await shrink(await open(bytes), LIMITS.photoEdge, 82);
   return { full, thumbnail: await thumbnailOf(full) };
+}
+
+/** Each turn reads into a buffer that is used again: new ones pile up faster than they are freed. */
+async function withBytes(image, use) {
+  if (Buffer.isBuffer(image)) return use(image);
+  const buffer = spareBuffers.pop() ?? Buffer.allocUnsafe(LIMITS.imageBytes);
+  try {
+    return await use(await image.read(buffer));
+  } finally {
+    spareBuffers.push(buffer);
+  }
+}
+
+const copiesIfLight = async (bytes) =>
+  (await weigh(bytes)) <= MOST_LIGHT_BYTES ? copiesOf(bytes) : null;
+
+/** @param {Buffer | object} image its bytes, or a `req.file`, which is read when its turn comes */
+module.exports = async function reencode(image) {
+  const copies = await inLightTurn(withBytes, image, copiesIfLight);
+  return copies ?? inHeavyTurn(withBytes, image, copiesOf);
 };
 
 module.exports.thumbnailOf = thumbnailOf;

@@ -1,9 +1,11 @@
 // Images: what is kept of an upload, what is refused, and who can fetch it.
 
+const fs = require("node:fs");
 const sharp = require("sharp");
 const db = require("../../../database");
 const unattachedPhotos = require("../../../services/cron/unattachedPhotos");
 const MediaStore = require("../../../services/media/MediaStore");
+const { emptyStore } = require("../../support/buckets");
 const {
   common,
   defectIn,
@@ -17,7 +19,7 @@ const {
 const { useServer, request } = require("../../support/server");
 const { makeSite } = require("../../support/site");
 
-useServer();
+useServer(emptyStore());
 let site, owner;
 beforeAll(async () => {
   site = await makeSite();
@@ -102,6 +104,43 @@ test.each(["jpeg", "png", "webp"])(
     ]);
   },
 );
+
+const colourAt = async (copy, left, top) => [
+  ...(await sharp(copy).extract({ left, top, width: 1, height: 1 }).raw().toBuffer()),
+];
+
+describe("a HEIC photo", () => {
+  const heic = fs.readFileSync(require.resolve("../../fixtures/redCorner.heic"));
+
+  test("is kept as a JPEG", async () => {
+    for (const copy of await copiesOf(await linksOf(await upload(owner, heic)))) {
+      expect(await sharp(copy).metadata()).toMatchObject({ format: "jpeg", width: 128 });
+      const [[red, green], [grey]] = [await colourAt(copy, 9, 9), await colourAt(copy, 99, 49)];
+      expect([red > 200, green < 60, grey < 170]).toEqual([true, true, true]);
+    }
+  });
+
+  test("is refused if it is cut short, or past its limit", async () => {
+    await sendPhoto(owner, heic.subarray(0, 200)).expect(415);
+    await sendPhoto(owner, heic.subarray(0, -40)).expect(415);
+    const vast = Buffer.from(heic);
+    for (const offset of [8, 12]) vast.writeUInt32BE(6000, vast.indexOf("ispe") + offset);
+    expect((await sendPhoto(owner, vast).expect(413)).body.error).toMatch("25 megapixels");
+  });
+});
+
+test.each([
+  ["a PNG", (image) => image.png()],
+  ["a PNG with a palette", (image) => image.png({ palette: true })],
+  ["a 16-bit PNG", (image) => image.toColourspace("rgb16").png()],
+  ["a WebP", (image) => image.webp()],
+])("what is transparent in %s turns white", async (_, save) => {
+  const clear = sharp({ create: { width: 32, height: 32, channels: 4, background: "#0000" } });
+  const key = await upload(owner, await save(clear).toBuffer());
+  for (const copy of await copiesOf(await linksOf(key))) {
+    expect(await colourAt(copy, 9, 9)).toEqual([255, 255, 255]);
+  }
+});
 
 test("what is not a usable image is refused, with the reason", async () => {
   const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');

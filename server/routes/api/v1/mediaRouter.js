@@ -26,7 +26,7 @@ router.post(
     before: [requireAccess, readImage],
     status: 201,
   },
-  async ({ caller, req }) => ({ storageKey: await MediaService.upload(caller, req.file.buffer) }),
+  async ({ caller, req }) => ({ storageKey: await MediaService.upload(caller, req.file) }),
 );
 
 router.get(

@@ -1,0 +1,31 @@
+// Where multer keeps an upload until its turn comes: a temporary file, so that any number can arrive
+// at once. The file has no name, so not even a kill leaves an original, with its metadata, on disk.
+
+const { randomUUID } = require("node:crypto");
+const fs = require("node:fs/promises");
+const os = require("node:os");
+const path = require("node:path");
+const { finished } = require("node:stream");
+const { callbackify } = require("node:util");
+const { uploadCut } = require("../errors");
+
+async function spool({ res }, { stream }) {
+  const name = path.join(os.tmpdir(), `handover-upload-${randomUUID()}`);
+  const file = await fs.open(name, "wx+", 0o600);
+  finished(res, () => file.close());
+  await fs.unlink(name);
+  // Destroying the stream would make multer report that, and not the full disk behind it.
+  await file.writeFile(stream.iterator({ destroyOnReturn: false }));
+  const { size } = await file.stat();
+
+  async function read(into = Buffer.allocUnsafe(size)) {
+    // Its sender has left.
+    if (res.closed) throw uploadCut();
+    const { bytesRead } = await file.read(into, 0, size, 0);
+    return into.subarray(0, bytesRead);
+  }
+  return { size, read };
+}
+
+/** Gives `req.file` a `size`, and `read(into?)`, which works until the reply is sent. */
+module.exports = { _handleFile: callbackify(spool), _removeFile: (req, file, done) => done() };
