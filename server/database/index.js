@@ -12,11 +12,12 @@ Sequelize.useCLS(transactionScope);
 
 const SHARED_OPTIONS = { logging: false, define: { underscored: true, timestamps: false } };
 const POSTGRES_OPTIONS = {
-  pool: { max: 10, acquire: 15_000 },
+  pool: { max: 10, acquire: 10_000 },
   dialectOptions: {
     connectionTimeoutMillis: 5000,
     keepAlive: true,
-    options: plannerSettings.join(" "),
+    // Under the query deadline, so that a cut connection leaves no session waiting for a lock.
+    options: [...plannerSettings, "-c lock_timeout=8s"].join(" "),
   },
 };
 

@@ -22,6 +22,7 @@ function migrate(db, { to } = {}) {
     (await db.rows("SELECT name FROM migrations ORDER BY name")).map(({ name }) => name);
 
   return db.transaction(async () => {
+    await run("SET LOCAL lock_timeout = 0");
     await run(`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
     await run("CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)");
     const unknown = (await executed()).find((name) => !known.includes(name));

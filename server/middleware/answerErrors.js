@@ -5,8 +5,8 @@ const logger = require("../config/logger");
 const { Refusal, invalid, tooLarge, unstorableText } = require("../errors");
 
 // A full or failing disk, a lost connection, or PostgreSQL's classes for "try again": connection,
-// rolled-back transaction, resources, shutdown and I/O.
-const PASSING_FAULT = /^(ENOSPC|EDQUOT|EIO|EMFILE|ECONNRESET|EPIPE|(08|40|53|57|58)\w{3})$/;
+// rolled-back transaction, resources, shutdown and I/O; or a lock that was not let go.
+const PASSING_FAULT = /^(ENOSPC|EDQUOT|EIO|EMFILE|ECONNRESET|EPIPE|55P03|(08|40|53|57|58)\w{3})$/;
 
 function isPassingFault(error) {
   if (error instanceof ConnectionError || error.code === "PHOTO_STORE_FAILED") return true;

@@ -5,6 +5,7 @@ const { setTimeout: sleep } = require("node:timers/promises");
 const logger = require("../config/logger");
 const { settings, loadSettings, publicOrigin } = require("../config/settings");
 const db = require("../database");
+const queryDeadline = require("../database/queryDeadline");
 const serve = require("../serve");
 const OperatorInviteService = require("../services/access/OperatorInviteService");
 const { listenForCommands, askServer } = require("./controlSocket");
@@ -15,6 +16,7 @@ const BUSY_WAIT_MS = 30_000;
 
 async function serveUntilStopped() {
   const stopped = Promise.race(["SIGTERM", "SIGINT"].map((signal) => once(process, signal)));
+  if (!db.embedded) queryDeadline.enforceOn(db.sequelize);
   const stops = [await serve()];
   if (db.embedded && !settings.inMemory) {
     stops.push(await listenForCommands((name, input) => tasks[name](input)));

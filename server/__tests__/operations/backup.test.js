@@ -15,7 +15,9 @@ const BackupService = require("../../services/backup/BackupService");
 const RestoreService = require("../../services/backup/RestoreService");
 const { withSnapshot } = require("../../services/backup/snapshot");
 const MediaStore = require("../../services/media/MediaStore");
+const { HAS_BUCKET, emptyStore } = require("../support/buckets");
 const { POSTGRES_URL, scratchFolder, createPostgresDatabase } = require("../support/databases");
+const { placeEmptyDatabase } = require("../support/emptyDatabase");
 const everyRow = require("../support/everyRow");
 
 // Making a database and drawing the demo's pictures take minutes on a busy machine.
@@ -31,10 +33,16 @@ async function disconnect() {
   postgres = null;
 }
 
-async function connectToEmpty(onPostgres = POSTGRES_URL) {
+/** An empty PostgreSQL and bucket, of those that the run has. `plain` is neither, whatever it has. */
+async function connectToEmpty({ plain } = {}) {
   await disconnect();
-  postgres = onPostgres ? await createPostgresDatabase() : null;
-  loadSettings({ DATA_DIR: scratchFolder(), DATABASE_URL: postgres?.url ?? "memory://" });
+  postgres = POSTGRES_URL && !plain ? await createPostgresDatabase() : null;
+  loadSettings({
+    DATA_DIR: scratchFolder(),
+    DATABASE_URL: postgres?.url,
+    ...(!plain && emptyStore()),
+  });
+  if (!postgres) placeEmptyDatabase(settings.dataDir);
   await db.connect();
 }
 
@@ -63,9 +71,9 @@ async function rewritten(change) {
 }
 
 beforeAll(async () => {
-  await connectToEmpty(false);
+  await connectToEmpty({ plain: true });
   await db.upgrade();
-  await seedDemo({ units: 16, defects: 700 });
+  await seedDemo({ units: 16, defects: HAS_BUCKET ? 100 : 700 });
   await db.rows("UPDATE users SET display_name = $name WHERE role = 'staff'", {
     name: '陈伟明 "$1" \\n\n\u2028 😀',
   });
@@ -87,7 +95,8 @@ test("the signing key is not in it", async () => {
   expect([text.includes("陈伟明"), text.includes(value)]).toEqual([true, false]);
 });
 
-// With TEST_DATABASE_URL this is embedded to PostgreSQL, and then back again.
+// With TEST_DATABASE_URL this is embedded to PostgreSQL, and with TEST_MEDIA_URL a folder to a
+// bucket, and then back again.
 describe("restored into an empty database", () => {
   beforeAll(async () => {
     await connectToEmpty();
@@ -112,7 +121,7 @@ describe("restored into an empty database", () => {
   test("a backup of it restores into the embedded database, row for row", async () => {
     const file = scratchFile();
     await BackupService.write(file);
-    await connectToEmpty(false);
+    await connectToEmpty({ plain: true });
     await db.upgrade();
     await RestoreService.fillFrom(file);
     expect(await everything()).toEqual(original);

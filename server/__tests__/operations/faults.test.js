@@ -4,6 +4,7 @@ const { once } = require("node:events");
 const fs = require("node:fs");
 const net = require("node:net");
 const path = require("node:path");
+const { Client } = require("pg");
 const { POSTGRES_URL, scratchFolder, createPostgresDatabase } = require("../support/databases");
 const { lodge, lodgement, picture, reread, sendPhoto } = require("../support/defects");
 const { placeEmptyDatabase } = require("../support/emptyDatabase");
@@ -90,17 +91,20 @@ test("a server that was killed on a full disk can be backed up to another", asyn
   expect(await reread({ staff }, defect)).toMatchObject({ status: "lodged", photos: [{}] });
 });
 
-/** A loopback relay to PostgreSQL. It drops any connection over which `cutsAt` is sent. */
+/**
+ * A loopback relay to PostgreSQL. It drops any connection over which `cutsAt` is sent, and passes
+ * nothing on while it `isFrozen`.
+ */
 async function relayTo(url) {
   const target = new URL(url);
-  const relay = { cutsAt: null };
+  const relay = { cutsAt: null, isFrozen: false };
   const server = net.createServer((near) => {
     const far = net.connect(target.port || 5432, target.hostname);
     const cut = () => [near, far].forEach((socket) => socket.destroy());
     [near, far].forEach((socket) => socket.on("error", cut).on("close", cut));
     near.on("data", (bytes) => {
       if (relay.cutsAt !== null && bytes.includes(relay.cutsAt)) cut();
-      else far.write(bytes);
+      else if (!relay.isFrozen) far.write(bytes);
     });
     far.pipe(near);
   });
@@ -109,25 +113,57 @@ async function relayTo(url) {
   return Object.assign(relay, { url: relayed.href, close: () => server.close() });
 }
 
-(POSTGRES_URL ? test : test.skip)("a connection to PostgreSQL lost at any point", async () => {
-  const postgres = await createPostgresDatabase();
-  const relay = await relayTo(postgres.url);
-  try {
-    const site = await openSite(
-      await startHandover({ DATA_DIR: scratchFolder(), DATABASE_URL: relay.url }),
-    );
-    const earlier = [await lodge(site)];
-    for (const cutsAt of ["", "START TRANSACTION", "INSERT INTO audit_entries", "COMMIT"]) {
-      const waiting = await lodgement(site, site.owner);
-      relay.cutsAt = cutsAt;
-      expect(await site.owner.post("/defects", waiting)).toMatchObject(UNAVAILABLE);
-      expect(await site.owner.post("/defects", waiting)).toMatchObject(UNAVAILABLE);
-      relay.cutsAt = null;
-      await expectResumes(site, waiting, earlier);
+function onPostgres(name, check) {
+  (POSTGRES_URL ? test : test.skip)(name, async () => {
+    const postgres = await createPostgresDatabase();
+    const relay = await relayTo(postgres.url);
+    try {
+      const server = await startHandover({ DATA_DIR: scratchFolder(), DATABASE_URL: relay.url });
+      await check(await openSite(server), relay);
+    } finally {
+      await killAll();
+      relay.close();
+      await postgres.drop();
     }
-  } finally {
-    await killAll();
-    relay.close();
-    await postgres.drop();
+  });
+}
+
+onPostgres("a PostgreSQL that has frozen", async (site, relay) => {
+  const earlier = [await lodge(site)];
+  const waiting = await lodgement(site, site.owner);
+  relay.isFrozen = true;
+  // More requests than there are connections.
+  const [plain, deep, ...others] = await Promise.all([
+    site.owner.get("/health"),
+    site.owner.get("/health", { deep: true }),
+    site.owner.post("/defects", waiting),
+    ...Array.from({ length: 25 }, () => site.owner.get("/me")),
+  ]);
+  expect([plain.status, deep.body.error]).toEqual([200, "The server cannot use the database."]);
+  expect([deep, ...others]).toMatchObject(Array(27).fill(UNAVAILABLE));
+  relay.isFrozen = false;
+  await expectResumes(site, waiting, earlier);
+  await site.owner.get("/health", { deep: true }).expect(200);
+});
+
+onPostgres("a lock that another program never lets go", async (site, relay) => {
+  const waiting = await lodgement(site, site.owner);
+  const other = new Client(relay.url);
+  await other.connect();
+  await other.query("BEGIN; LOCK TABLE audit_entries");
+  expect(await site.owner.post("/defects", waiting)).toMatchObject(UNAVAILABLE);
+  await other.end();
+  await expectResumes(site, waiting, []);
+});
+
+onPostgres("a connection to PostgreSQL lost at any point", async (site, relay) => {
+  const earlier = [await lodge(site)];
+  for (const cutsAt of ["", "START TRANSACTION", "INSERT INTO audit_entries", "COMMIT"]) {
+    const waiting = await lodgement(site, site.owner);
+    relay.cutsAt = cutsAt;
+    expect(await site.owner.post("/defects", waiting)).toMatchObject(UNAVAILABLE);
+    expect(await site.owner.post("/defects", waiting)).toMatchObject(UNAVAILABLE);
+    relay.cutsAt = null;
+    await expectResumes(site, waiting, earlier);
   }
 });

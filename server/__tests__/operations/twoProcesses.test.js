@@ -1,8 +1,9 @@
-// Two servers on one PostgreSQL and one media folder behave as one.
+// Two servers on one PostgreSQL and one photo store behave as one.
 
 const { Client } = require("pg");
 const supertest = require("supertest");
 const scheduledJobs = require("../../services/cron");
+const { HAS_BUCKET, emptyStore } = require("../support/buckets");
 const { POSTGRES_URL, scratchFolder, createPostgresDatabase } = require("../support/databases");
 const { defectIn, lodge, lodgement, move, reread } = require("../support/defects");
 const { OWNER, PASSWORD, openSite, openSlot, signIn } = require("../support/openSite");
@@ -12,7 +13,9 @@ const { api } = require("../support/server");
 (POSTGRES_URL ? describe : describe.skip)("two processes", () => {
   let postgres, env, servers, site;
 
-  const startBoth = () => Promise.all([startHandover(env), startHandover(env)]);
+  // With a bucket they share no disk.
+  const startOne = () => startHandover(HAS_BUCKET ? { ...env, DATA_DIR: scratchFolder() } : env);
+  const startBoth = () => Promise.all([startOne(), startOne()]);
   /** A person's calls through the first server or the second, by the parity of `turn`. */
   const via = (turn, person) => api(person?.accessToken, servers[turn % 2].origin);
   const atOnce = (count, send) =>
@@ -21,7 +24,7 @@ const { api } = require("../support/server");
 
   beforeAll(async () => {
     postgres = await createPostgresDatabase();
-    env = { DATA_DIR: scratchFolder(), DATABASE_URL: postgres.url };
+    env = { DATA_DIR: scratchFolder(), DATABASE_URL: postgres.url, ...emptyStore() };
     servers = await startBoth();
     site = await openSite(servers[0]);
   });

@@ -5,6 +5,7 @@ const cron = require("node-cron");
 const { SINGAPORE } = require("../../../rules/dates");
 const logger = require("../../config/logger");
 const db = require("../../database");
+const { patiently } = require("../../database/queryDeadline");
 
 /** A run that fails, or whose process dies, is tried again after this long. */
 const CLAIM = "15 minutes";
@@ -24,7 +25,7 @@ async function runIfDue(job) {
     { name: job.name, now: new Date(), claim: CLAIM },
   );
   if (!claimed) return;
-  await job.run();
+  await patiently(() => job.run());
   await db.rows(
     "UPDATE scheduled_work SET due_at = $next, claimed_until = NULL WHERE name = $name",
     { name: job.name, next: nextRunOf(job) },
