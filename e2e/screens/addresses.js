@@ -58,6 +58,7 @@ async function statesOf(server, viewer) {
     ContractorView: [first(defects, "assigned")],
     Job: ["assigned", "inProgress", "done"].map((status) => first(jobs, status)),
     MessageCases: [{ id: messages.find(({ hasCases }) => hasCases)?.id ?? randomUUID() }],
+    UnitPeople: [{ unitId }],
     Lodge: [{ unitId }],
     BookSlot: [{ unitId: signedUnit, kind: "jointInspection" }],
     Bookings: [{}, { flagged: true }],

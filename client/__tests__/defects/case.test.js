@@ -153,11 +153,11 @@ describe("what the contractor sees", () => {
   const locationNote = "By the hob, call 9123 4567";
   const jobOf = async ({ id }) => (await site.contractor.get(`/jobs/${id}`)).job;
 
-  test("an owner reads the masked note and can change nothing", async () => {
+  test("an owner reads the masked note, and cannot reword or uncover it", async () => {
     await openCase(site.owner, await site.lodge({ locationNote }));
     await press(/What the contractor sees/);
     expect(await screen.findByText("By the hob, call [hidden]")).toBeOnTheScreen();
-    expect(queryButton(/Reword|Withhold/)).toBeNull();
+    expect(queryButton(/Reword|Uncover/)).toBeNull();
   });
 
   test("staff reword the note and withhold a photo, and undo both", async () => {
@@ -174,7 +174,7 @@ describe("what the contractor sees", () => {
       photos: [{ storageKey: defect.photos[1].storageKey }],
     });
 
-    await press("Undo rewording");
+    await press("Undo rewording of note");
     await press("Release before photo 1");
     await screen.findByText("By the hob, call [hidden]");
     await findButton("Open before photo 2");

@@ -5,6 +5,7 @@ import ContractorViewScreen from "../components/privacy/ContractorViewScreen";
 import DefectsScreen from "../components/defects/DefectsScreen";
 import ToConfirmScreen from "../components/defects/ToConfirmScreen";
 import HomeScreen from "../components/home/HomeScreen";
+import UnitPeopleScreen from "../components/privacy/UnitPeopleScreen";
 import useToConfirmCount from "../components/defects/useToConfirmCount";
 
 export const DEFECT_SCREENS = {
@@ -27,6 +28,12 @@ export const DEFECT_SCREENS = {
     component: ContractorViewScreen,
     title: "What the contractor sees",
     path: "cases/:id/contractor-view",
+    roles: ["owner", "staff"],
+  },
+  UnitPeople: {
+    component: UnitPeopleScreen,
+    title: "People at the unit",
+    path: "unit-people/:unitId",
     roles: ["owner", "staff"],
   },
 };

@@ -1,9 +1,10 @@
 // Requests that choose the words that the contractor reads.
 
 const { z } = require("zod");
+const { LONGEST_CHOICE, MOST_CHOICES } = require("../../services/defects/WordingService");
 const { id, note } = require("../fields");
 
-const words = z.array(z.string().trim().min(1).max(200)).min(1).max(500);
+const words = z.array(z.string().trim().min(1).max(LONGEST_CHOICE)).min(1).max(MOST_CHOICES);
 
 module.exports = {
   hideWords: { fields: { words } },

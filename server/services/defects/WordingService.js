@@ -10,6 +10,7 @@ const MaskedCopyService = require("./MaskedCopyService");
 const maskersFor = require("./maskersFor");
 
 const MOST_CHOICES = 500;
+const LONGEST_CHOICE = 200;
 
 // Chinese has no spaces, so each character is a word to tap.
 const WORD = /(\p{sc=Han}|(?:(?!\p{sc=Han})[\p{L}\p{M}\p{N}])+)/u;
@@ -19,7 +20,7 @@ const folded = (words) => foldText(words).lower;
 /** Only staff are sent what was hidden: an owner may not be the one who wrote it. */
 function partsOf({ text, hidden, own }, role) {
   if (hidden && role !== "staff") return [{ text: Masker.HIDDEN, state: "locked" }];
-  if (hidden) return [{ text, state: own ? "locked" : "hidden" }];
+  if (hidden) return [{ text, state: own || text.length > LONGEST_CHOICE ? "locked" : "hidden" }];
   return text
     .split(WORD)
     .map((part, at) => ({ text: part, state: at % 2 ? "shown" : "gap" }))
@@ -27,6 +28,9 @@ function partsOf({ text, hidden, own }, role) {
 }
 
 class WordingService {
+  static MOST_CHOICES = MOST_CHOICES;
+  static LONGEST_CHOICE = LONGEST_CHOICE;
+
   /**
    * Every text that a defect's contractor gets, as `{ id, kind, reworded, original, parts }`. The
    * caller must already reach the defect.

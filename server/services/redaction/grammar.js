@@ -13,10 +13,10 @@ const BEFORE_A_PERSON =
   setOf(`call contact ask tell text msg whatsapp email inform meet find for with
   by attn thanks thx tq regards rgds cheers sincerely dear hi hello am im name named husband wife son
   daughter father mother mum dad brother sister tenant owner helper maid agent friend neighbour neighbor
-  give let jumpa hubungi cari dengan kepada`);
+  give let cc showed jumpa hubungi cari dengan kepada`);
 
 const SPEECH = setOf(
-  "says said say told tells wants asked lives saw noticed reported called thinks spoke",
+  "says said say told tells wants asked lives saw noticed reported called thinks spoke mentioned",
 );
 /** After the first word of a clause, these say that it is a person. */
 const AFTER_A_PERSON =

@@ -33,13 +33,13 @@ const isDate = (word, lower) =>
     /^ (?:20)?\d\d?(?!\d| ?[ap]m)/.test(lower.slice(word.end, word.end + 8)));
 
 function isUsedAsGrammar(word) {
-  const { before, after } = word;
+  const { after } = word;
   if (word.standsOut || !after) return false;
   const leadsVerb = grammar.AUXILIARIES.has(after.text)
     ? after.text !== "not"
     : /...(?:ed|[^s]s)$/.test(after.text);
   const leadsPlace = grammar.PLACE_LINKS.has(after.text) && after.after;
-  return !leadsVerb && !leadsPlace && after.text !== "and" && !(before && isAddressed(word));
+  return !leadsVerb && !leadsPlace && !["and", "or"].includes(after.text);
 }
 
 /** Whether the words around it show that a word is not a person. With no sign either way, it is one. */

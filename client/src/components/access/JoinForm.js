@@ -1,6 +1,7 @@
 // Accepts an invite: a new account sets its credential, and an existing one proves its own.
 
 import { useNavigation } from "@react-navigation/native";
+import { entriesIn, entriesProblem } from "handover-rules/unitPeople";
 import { useUser } from "../../context/SessionContext";
 import useForm from "../../hooks/useForm";
 import { passkeysAvailable } from "../../services/device/passkeys";
@@ -26,18 +27,19 @@ export default function JoinForm({ invite, join, onForgot }) {
   const { hasAccount } = invite;
   const checkPassword = hasAccount ? CHECKS.knownPassword : CHECKS.newPassword;
   const form = useForm({
-    initial: { email: "", displayName: invite.name ?? "", phone: "", password: "" },
-    check: ({ email, displayName, password }, way) => ({
+    initial: { email: "", displayName: invite.name ?? "", phone: "", people: "", password: "" },
+    check: ({ email, displayName, people, password }, way) => ({
       email: !invite.email && CHECKS.email(email),
       displayName: !hasAccount && CHECKS.displayName(displayName),
+      people: entriesProblem(entriesIn(people)),
       password: way !== "passkey" && checkPassword(password),
     }),
-    save({ password, ...typed }, way) {
+    save({ password, people, ...typed }, way) {
       const details = Object.entries(typed)
         .map(([name, text]) => [name, text.trim()])
         .filter(([, text]) => text);
       return join.mutateAsync(
-        { ...Object.fromEntries(details), password, byPasskey: way === "passkey" },
+        { ...Object.fromEntries(details), people: entriesIn(people), password, byPasskey: way === "passkey" },
         { onSuccess: () => navigation.popToTop() },
       );
     },
@@ -61,6 +63,15 @@ export default function JoinForm({ invite, join, onForgot }) {
           {...PHONE}
           {...form.text("phone")}
           hint={invite.role === "owner" ? "Contractors never see your name, email or phone." : null}
+        />
+      )}
+      {invite.role === "owner" && (
+        <TextField
+          label="Others at your unit (optional)"
+          hint="Family, tenants, nicknames or their numbers, with commas between. These are kept from contractors too."
+          autoCapitalize="words"
+          autoCorrect={false}
+          {...form.text("people")}
         />
       )}
       <TextField

@@ -6,6 +6,7 @@ import { useUser } from "../../context/SessionContext";
 import { colors } from "../../services/styles/tokens";
 import { joinDetails, ROLE_LABELS } from "../../utils/words";
 import UnsentRow from "../outbox/UnsentRow";
+import UnitPeopleRow from "../privacy/UnitPeopleRow";
 import { Card, Divider, IconTile, ListRow, Row, Screen, Text } from "../shared";
 import DetailsModal from "./DetailsModal";
 import PasskeysCard from "./PasskeysCard";
@@ -16,6 +17,7 @@ export default function AccountScreen() {
   const user = useUser();
   const [editing, setEditing] = useState(null);
   const close = () => setEditing(null);
+  const units = user.memberships.filter(({ unitId }) => unitId);
   return (
     <Screen>
       <Card>
@@ -46,6 +48,13 @@ export default function AccountScreen() {
           onPress={() => setEditing("password")}
         />
       </Card>
+      {units.length > 0 && (
+        <Card flush>
+          {units.map(({ unitId, unitRef }) => (
+            <UnitPeopleRow key={unitId} unitId={unitId} unitRef={units.length > 1 ? unitRef : undefined} />
+          ))}
+        </Card>
+      )}
       <PasskeysCard />
       <UnsentRow />
       <EndSessionButton />

@@ -6,8 +6,10 @@ import { useUnitBookings } from "../../hooks/bookingQueries";
 import useRefreshBookings from "./useRefreshBookings";
 import { isLive } from "./appointments";
 import SignOffsCard from "../inspections/SignOffsCard";
+import UnitPeopleRow from "../privacy/UnitPeopleRow";
 import {
   Button,
+  Card,
   Chip,
   ErrorNotice,
   QueryState,
@@ -78,6 +80,9 @@ export default function UnitHandoverScreen({ route, navigation }) {
               />
             </AppointmentCard>
             <SignOffsCard unit={unit} />
+            <Card flush>
+              <UnitPeopleRow unitId={unit.id} />
+            </Card>
             <HandoverHistoryCard unit={unit} />
           </>
         )}

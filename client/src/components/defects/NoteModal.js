@@ -9,10 +9,14 @@ import PhotoPicker from "../photos/PhotoPicker";
 import usePreparingPhotos from "../photos/usePreparingPhotos";
 import { Button, FormDialog, Text, TextField } from "../shared";
 
-/** `submit` is `{ action, danger }` for the dialog's button. `success` is said once it is accepted. */
+/**
+ * `submit` is `{ action, danger }` for the dialog's button. `fields` go with the note, and `success`
+ * is said once it is accepted.
+ */
 export default function NoteModal({
   defect,
   action,
+  fields = {},
   title,
   intro,
   field: { initial = "", required, ...field },
@@ -28,12 +32,12 @@ export default function NoteModal({
   const form = useForm({
     draft: {
       ...caseDraft(action, defect, submit.action),
-      name: `${action}:${defect.id}:${defect.round}`,
+      name: [action, defect.id, defect.round, ...Object.values(fields)].join(":"),
     },
     initial: { note: initial, photos: [] },
     check: ({ note }) => ({ note: noteProblem(note, { required }) }),
     save: ({ note, photos }) =>
-      moveAll([defect], action, { note: note.trim(), ...(photos.length > 0 && { photos }) }),
+      moveAll([defect], action, { ...fields, note: note.trim(), ...(photos.length > 0 && { photos }) }),
     onSaved(entries) {
       announce(entries, success);
       onQueued();

@@ -66,6 +66,9 @@ const LOOKS = {
     ),
   correct: correction,
   reword: () => look("message-square", "neutral", "Note for the contractor changed"),
+  rewordText: () => look("message-square", "neutral", "Words for the contractor changed"),
+  hideWords: () => look("eye-off", "neutral", "Words hidden from the contractor"),
+  uncoverWords: () => look("eye", "neutral", "Words uncovered for the contractor"),
   withholdPhoto: ({ detail: { withheld } }) =>
     withheld
       ? look("eye-off", "neutral", "A photo was withheld from the contractor")

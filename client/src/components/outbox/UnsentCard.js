@@ -26,6 +26,9 @@ const ACTION_LABELS = {
   setVisit: "Set visit",
   correct: "Correction",
   reword: "Reword the note",
+  rewordText: "Reword for the contractor",
+  hideWords: "Hide words",
+  uncoverWords: "Uncover words",
   withholdPhoto: "Change a photo’s visibility",
 };
 

@@ -1,46 +1,60 @@
-// A case exactly as its contractor receives it. Staff can change that from here.
+// A case exactly as its contractor receives it. Its owner and staff change that from here.
 
 import { StyleSheet, View } from "react-native";
 import { useUser } from "../../context/SessionContext";
-import useContractorView from "./useContractorView";
 import useDefect from "../../hooks/useDefect";
 import useWide from "../../hooks/useWide";
 import { spacing } from "../../services/styles/tokens";
 import JobSummary from "../jobs/JobSummary";
 import RefusalNotice from "../outbox/RefusalNotice";
-import { Notice, QueryState, Screen } from "../shared";
-import RedactionCard from "./RedactionCard";
+import { Card, Notice, QueryState, Screen } from "../shared";
+import PhotosCard from "./PhotosCard";
+import UnitPeopleRow from "./UnitPeopleRow";
+import useContractorView from "./useContractorView";
+import useWordChoices from "./useWordChoices";
+import WordsBar from "./WordsBar";
+import WordsCard from "./WordsCard";
 
 const PROMISES = {
   owner:
-    "Your name, email and phone number are not sent, and show as [hidden] in a note. If a photo shows something personal, ask your managing agent to withhold it.",
+    "Your name, email and phone number are not sent. Names and numbers in a note show as [hidden], and writing in a photo is covered. If anything personal is left, hide it here.",
   staff:
-    "The owner's name, email and phone number are not sent, and show as [hidden] in a note. Photos go as they were taken, unless you withhold them.",
+    "The owner's name, email and phone number are not sent. Names and numbers in a note show as [hidden], and writing in a photo is covered.",
 };
 
 export default function ContractorViewScreen({ route }) {
   const { id } = route.params;
   const { role } = useUser();
-  const view = useContractorView(id);
+  const { view, words } = useContractorView(id);
   const { defect } = useDefect(id);
-  const editable = role === "staff" && defect;
-  const beside = useWide() && Boolean(editable);
+  const choices = useWordChoices(defect);
+  const beside = useWide() && Boolean(defect);
 
   return (
-    <Screen wide={beside} onRefresh={view.refetch}>
+    <Screen
+      wide={beside}
+      onRefresh={() => Promise.all([view.refetch(), words.refetch()])}
+      footer={defect && choices.count > 0 ? <WordsBar choices={choices} /> : null}
+    >
       <RefusalNotice id={id} />
       <Notice icon="shield" title="This is all that the contractor gets">
         {PROMISES[role]}
       </Notice>
       <View style={[styles.parts, beside && styles.beside]}>
-        <View style={beside && styles.preview}>
+        <View style={beside && styles.half}>
           <QueryState query={view}>
             {({ job, notes }) => <JobSummary job={job} notes={notes} />}
           </QueryState>
         </View>
-        {editable && (
-          <View style={beside && styles.controls}>
-            <RedactionCard defect={defect} shownNote={view.data?.job.locationNote ?? ""} />
+        {defect && (
+          <View style={[styles.parts, beside && styles.half]}>
+            <WordsCard defect={defect} query={words} choices={choices} />
+            <PhotosCard defect={defect} />
+            {defect.unitId && (
+              <Card flush>
+                <UnitPeopleRow unitId={defect.unitId} />
+              </Card>
+            )}
           </View>
         )}
       </View>
@@ -51,6 +65,5 @@ export default function ContractorViewScreen({ route }) {
 const styles = StyleSheet.create({
   parts: { gap: spacing.lg },
   beside: { flexDirection: "row" },
-  preview: { flex: 3 },
-  controls: { flex: 2 },
+  half: { flex: 1 },
 });

@@ -37,6 +37,7 @@ export const SWITCHES = {
   rework: "Rework",
   afterLiability: "After liability",
   isCommon: "Common property",
+  hidden: "Something hidden",
 };
 
 /** Those that only the contractors' table links to. */

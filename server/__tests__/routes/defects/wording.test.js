@@ -110,3 +110,12 @@ test("the queue can be narrowed to cases in which something is hidden", async ()
   await move(staff, inChase, "uncoverWords", { words: ["91234567"] }).expect(200);
   expect(await found(true)).toEqual([inNote.id, byHand.id]);
 });
+
+test("correcting the note drops its rewording, and correcting anything else keeps it", async () => {
+  const defect = await defectIn(site, "assigned");
+  await move(staff, defect, "reword", { note: "Left of the tap" }).expect(200);
+  await move(staff, defect, "correct", { severity: "high" }).expect(200);
+  expect(await readByContractor(defect)).toEqual(["Left of the tap"]);
+  await move(staff, defect, "correct", { locationNote: "By the hob" }).expect(200);
+  expect(await readByContractor(defect)).toEqual(["By the hob"]);
+});

@@ -43,6 +43,8 @@ test.each([
   ["黄秀玲", "墙壁发黄太难看", "墙壁发黄太难看"],
   ["சுப்பிரமணியம்", "சுப்பிரமணியத்திடம் கேளுங்கள்", "[hidden] கேளுங்கள்"],
   ["Tan", "Parts on PO 4500123456", "Parts on PO [hidden]"],
+  ["Tan", "My mother will open the door", "My mother will open the door"],
+  ["Damon So", "So at home. Floor is so dirty", "[hidden] at home. Floor is so dirty"],
   ["Lim Ah Kow @ John", "John is in", "[hidden] is in"],
 ])("for %s, %s", (owner, note, masked) => {
   expect(new Masker([owner]).mask(note)).toBe(masked);
