@@ -1,5 +1,8 @@
 const { test, expect, button, shown, signIn } = require("../support/fixtures");
-const shot = async (page, name) => { await page.waitForTimeout(500); await page.screenshot({ path: `/tmp/w1/${name}.png` }); }; // TMP
+const shot = async (page, name) => {
+  await page.waitForTimeout(500);
+  await page.screenshot({ path: `/tmp/w1/${name}.png` });
+}; // TMP
 
 const NOTE = "Tap drips at night, tiger has the key. Serial 4500123456, ask Farouk. 水龙头漏水";
 const word = (page, name) => page.getByRole("checkbox", { name, exact: true }).first();

@@ -28,8 +28,13 @@ module.exports = {
     by: only("owner", "staff"),
     from: STATUSES,
     fromFor: { owner: ["lodged"] },
-    change: (defect, facts) =>
-      Object.fromEntries(correctedFields(defect, facts).map((field) => [field, facts[field]])),
+    change(defect, facts) {
+      const fields = correctedFields(defect, facts);
+      const corrected = Object.fromEntries(fields.map((field) => [field, facts[field]]));
+      // Staff's rewording was of the old note.
+      const isOutdated = defect.contractorNote && fields.includes("locationNote");
+      return isOutdated ? { ...corrected, contractorNote: null } : corrected;
+    },
     related: (defect, { photos, seenPhotoKeys }) => ({
       photos: photos && withLodged(defect.photos, photos, seenPhotoKeys),
     }),

@@ -39,7 +39,12 @@ export default function JoinForm({ invite, join, onForgot }) {
         .map(([name, text]) => [name, text.trim()])
         .filter(([, text]) => text);
       return join.mutateAsync(
-        { ...Object.fromEntries(details), people: entriesIn(people), password, byPasskey: way === "passkey" },
+        {
+          ...Object.fromEntries(details),
+          people: entriesIn(people),
+          password,
+          byPasskey: way === "passkey",
+        },
         { onSuccess: () => navigation.popToTop() },
       );
     },

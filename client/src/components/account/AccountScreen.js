@@ -51,7 +51,11 @@ export default function AccountScreen() {
       {units.length > 0 && (
         <Card flush>
           {units.map(({ unitId, unitRef }) => (
-            <UnitPeopleRow key={unitId} unitId={unitId} unitRef={units.length > 1 ? unitRef : undefined} />
+            <UnitPeopleRow
+              key={unitId}
+              unitId={unitId}
+              unitRef={units.length > 1 ? unitRef : undefined}
+            />
           ))}
         </Card>
       )}

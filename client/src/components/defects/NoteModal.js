@@ -37,7 +37,11 @@ export default function NoteModal({
     initial: { note: initial, photos: [] },
     check: ({ note }) => ({ note: noteProblem(note, { required }) }),
     save: ({ note, photos }) =>
-      moveAll([defect], action, { ...fields, note: note.trim(), ...(photos.length > 0 && { photos }) }),
+      moveAll([defect], action, {
+        ...fields,
+        note: note.trim(),
+        ...(photos.length > 0 && { photos }),
+      }),
     onSaved(entries) {
       announce(entries, success);
       onQueued();

@@ -12,7 +12,9 @@ function Word({ part, chosen, onPress }) {
   const style = [styles.word, willBeHidden && styles.hidden, chosen && styles.chosen];
   const content = (
     <>
-      {willBeHidden && <Icon name={state === "locked" ? "lock" : "eye-off"} size={14} color={color} />}
+      {willBeHidden && (
+        <Icon name={state === "locked" ? "lock" : "eye-off"} size={14} color={color} />
+      )}
       <Text style={[styles.letters, { color }]}>{text}</Text>
     </>
   );

@@ -70,7 +70,13 @@ function PeopleCard({ people, remove }) {
             {at > 0 && <Divider />}
             <ListRow
               title={person.entry}
-              right={<IconButton icon="trash-2" label={`Remove ${person.entry}`} onPress={() => ask(person)} />}
+              right={
+                <IconButton
+                  icon="trash-2"
+                  label={`Remove ${person.entry}`}
+                  onPress={() => ask(person)}
+                />
+              }
             />
           </Fragment>
         ))}

@@ -27,9 +27,22 @@ function RewordButtons({ defect, text, onReword }) {
   return (
     <Row wrap>
       {text.reworded && (
-        <Button compact variant="text" title="Undo" label={`Undo rewording of ${name}`} onPress={undo} />
+        <Button
+          compact
+          variant="text"
+          title="Undo"
+          label={`Undo rewording of ${name}`}
+          onPress={undo}
+        />
       )}
-      <Button compact variant="text" icon="edit-2" title="Reword" label={`Reword ${name}`} onPress={onReword} />
+      <Button
+        compact
+        variant="text"
+        icon="edit-2"
+        title="Reword"
+        label={`Reword ${name}`}
+        onPress={onReword}
+      />
     </Row>
   );
 }
@@ -55,16 +68,24 @@ export default function WordsCard({ defect, query, choices }) {
                     {text.reworded ? `${text.label}, reworded by staff` : text.label}
                   </Text>
                   {mayReword(text) && (
-                    <RewordButtons defect={defect} text={text} onReword={() => setRewording(text)} />
+                    <RewordButtons
+                      defect={defect}
+                      text={text}
+                      onReword={() => setRewording(text)}
+                    />
                   )}
                 </Row>
                 <TappableText parts={text.parts} choices={choices} />
-                {text.reworded && text.original ? <Fact label="As written">{text.original}</Fact> : null}
+                {text.reworded && text.original ? (
+                  <Fact label="As written">{text.original}</Fact>
+                ) : null}
               </Stack>
             ))
         }
       </QueryState>
-      {rewording && <RewordModal defect={defect} text={rewording} onClose={() => setRewording(null)} />}
+      {rewording && (
+        <RewordModal defect={defect} text={rewording} onClose={() => setRewording(null)} />
+      )}
     </Card>
   );
 }

@@ -119,7 +119,8 @@ export function readersOfNote(action, defect) {
   if (action === "setTarget") return `${owner} The contractor is told only the new date.`;
   if (action === "close") return `${owner} The contractor does not see it.`;
   if (defect?.status === "done" && action === "chase") return "Only staff read this note.";
-  if (action === "chase") return `The contractor reads this note, ${MASKED}. The owner sees it only in What the contractor sees.`;
+  if (action === "chase")
+    return `The contractor reads this note, ${MASKED}. The owner sees it only in What the contractor sees.`;
   return defect?.isCommon
     ? `The contractor reads this note, ${MASKED}.`
     : `${owner} So does the contractor, ${MASKED}.`;
