@@ -9,7 +9,7 @@ const db = require("../../database");
  */
 const SOURCES = {
   // One table a line.
-  job_notes: { kind: "kind", sent: "true" },
+  job_notes: { kind: "kind", sent: "NOT left_behind" },
 };
 
 const ALL = Object.entries(SOURCES)

@@ -69,6 +69,8 @@ const LOOKS = {
   rewordText: () => look("message-square", "neutral", "Words for the contractor changed"),
   hideWords: () => look("eye-off", "neutral", "Words hidden from the contractor"),
   uncoverWords: () => look("eye", "neutral", "Words uncovered for the contractor"),
+  coverPhoto: () => look("eye-off", "neutral", "Part of a photo was covered for the contractor"),
+  uncoverPhoto: () => look("eye", "neutral", "Part of a photo was uncovered for the contractor"),
   withholdPhoto: ({ detail: { withheld } }) =>
     withheld
       ? look("eye-off", "neutral", "A photo was withheld from the contractor")

@@ -29,6 +29,8 @@ const ACTION_LABELS = {
   rewordText: "Reword for the contractor",
   hideWords: "Hide words",
   uncoverWords: "Uncover words",
+  coverPhoto: "Cover part of a photo",
+  uncoverPhoto: "Uncover part of a photo",
   withholdPhoto: "Change a photo’s visibility",
 };
 
