@@ -112,6 +112,14 @@ describe("on a site", () => {
     ]);
   });
 
+  test("the reply names the membership that was added", async () => {
+    const { email } = await join(site);
+    const elsewhere = await makeSite();
+    const { body } = await accept((await invite(elsewhere, { email })).code).expect(201);
+    const added = body.user.memberships.find(({ id }) => id === body.membershipId);
+    expect(added.developmentId).toBe(elsewhere.developmentId);
+  });
+
   test("an account has one role, whichever invite came first", async () => {
     const email = newEmail();
     const asStaff = await invite(site, { email, role: "staff" });

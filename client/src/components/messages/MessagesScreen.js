@@ -49,6 +49,7 @@ export default function MessagesScreen({ navigation }) {
     if (about) select(about.id);
 
     if (defectId) return navigation.navigate(detail, { id: defectId });
+    if (kind === "resetLink") return openTab("Account");
     if (kind === "booking") return openTab("Appointments");
     if (role === "owner" && isToJudge(message)) return navigation.navigate("ToConfirm");
     if (!hasCases) return openTab(list, afresh());
