@@ -24,8 +24,6 @@ class WordFinder {
 
   #isName = (text) => isName(text) || this.neighbours.words.has(text);
 
-  #isUsedAsWord = (word) => isUsedAsWord(word, this.folded);
-
   /** A word of one of the unit's people, unless it is a repair word used as one. */
   isOwn(word) {
     if (!this.people.words.has(word.text)) return false;
@@ -33,14 +31,14 @@ class WordFinder {
     // A room or a category can be a single word: "Hall", "Wall".
     if (this.folded.lower === word.text) return isLikelyName(word.text);
     const isObject = isAddressed(word) || ["and", "to"].includes(word.before?.text);
-    return !this.#isUsedAsWord(word) || (GRAMMAR.has(word.text) && isObject);
+    return !isUsedAsWord(word) || (GRAMMAR.has(word.text) && isObject);
   }
 
   isTitled(word, title) {
     if (!isTitle(title) || !/^[. ]{1,3}$/.test(word.gap)) return false;
     if (!isWord(word.text)) return this.#isDoubtful(word) || TITLES.has(title.text);
     if (word.capitalised && title.capitalised) return true;
-    const plain = GRAMMAR.has(word.text) || this.#isUsedAsWord(word);
+    const plain = GRAMMAR.has(word.text) || isUsedAsWord(word);
     return !plain && (TITLES.has(title.text) ? this.#isName(word.text) : isLikelyName(word.text));
   }
 
@@ -50,7 +48,7 @@ class WordFinder {
     if ([text, text.replace(/s$/, "")].some(this.#isName)) return false;
     if (this.catalogue.has(text) || (word.inCode && text.length < (word.upperCase ? 5 : 4)))
       return true;
-    return (!isPlacedAsName(word) || this.#isUsedAsWord(word)) && isTypo(text);
+    return (!isPlacedAsName(word) || isUsedAsWord(word)) && isTypo(text);
   }
 
   /** The commoner a word is, and the less common as a name, the more it takes to hide it. */
@@ -60,7 +58,7 @@ class WordFinder {
     if (word.accented && !(isRepairWord(text) && text.length > 4)) return true;
     if (/^[a-z]$/.test(text)) return false;
     if (!isWord(text)) return !this.#isSlip(word);
-    if (this.#isUsedAsWord(word) || (isCommon(text) && isCounted(word))) return false;
+    if (isUsedAsWord(word) || (isCommon(text) && isCounted(word))) return false;
     if (isLikelyName(text)) return !isRepairWord(text) || word.capitalised || isPlacedAsName(word);
     if (GRAMMAR.has(text) || BEFORE_A_PERSON.has(text)) return false;
     if (isMalay(text) && isAddressed(word) && !isMalay(word.before.text)) return true;
@@ -88,8 +86,7 @@ class WordFinder {
     if (!name.capitalised && !name.accented && !this.#isName(name.text))
       return isLikelyName(word.text) && !isThing(word.after);
     if (word.standsOut || isLikelyName(word.text)) return true;
-    if (!isCommon(word.text) || isMalay(word.text))
-      return !word.inCode && !this.#isUsedAsWord(word);
+    if (!isCommon(word.text) || isMalay(word.text)) return !word.inCode && !isUsedAsWord(word);
     if (!this.#isName(word.text) || BEFORE_A_PERSON.has(word.text)) return false;
     if (word === first) return !isRepairWord(word.text) && (!word.before || isAddressed(word));
     return !name.possessive && !speaks(name) && !isThing(word.after);
@@ -121,10 +118,8 @@ class WordFinder {
 module.exports = function findWords(folded, known) {
   const finder = new WordFinder(folded, known);
   // The digits of "weiming88" go with it, and so does the dot of a title or an initial.
-  const spanOf = (word) => {
-    const tail = isTitle(word) || word.text.length === 1 ? /^\.?/ : /^\d*/;
-    return [word.start, word.end + tail.exec(folded.lower.slice(word.end, word.end + 6))[0].length];
-  };
+  const tailOf = (word) => (isTitle(word) || word.text.length === 1 ? /^\.?/ : /^\d{0,6}/);
+  const spanOf = (word) => [word.start, word.end + tailOf(word).exec(word.following)[0].length];
   return {
     own: finder.words.filter((word) => finder.isOwn(word)).map(spanOf),
     doubtful: finder.doubtful().map(spanOf),

@@ -12,7 +12,7 @@ const MODEL_NUMBER = /[a-z\d]+(?:-[a-z\d]+)*/g;
 /**
  * @param {ReturnType<import("./foldText")>} folded
  * @returns {object[]} Each word's `text`, `start`, `end`, the `gap` before it and the text
- *   `following`; `before` and `after`, its neighbours within the clause; `standsOut`, for a capital that the sentence does not explain;
+ *   `preceding` and `following`; `before` and `after`, its neighbours within the clause; `standsOut`, for a capital that the sentence does not explain;
  *   and `inCode`, for the letters of something like "MSY-GE10VA".
  */
 module.exports = function splitWords({ cased, lower, typed }) {
@@ -31,7 +31,8 @@ module.exports = function splitWords({ cased, lower, typed }) {
       start,
       end,
       gap,
-      following: lower.slice(end, end + 16),
+      preceding: lower.slice(Math.max(0, start - 6), start),
+      following: lower.slice(end, end + 20),
       capitalised,
       upperCase: !capitalised && cased[start] !== lower[start],
       standsOut: capitalised && Boolean(last) && !/[.!?\n]/.test(gap),

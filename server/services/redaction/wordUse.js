@@ -3,15 +3,17 @@
 const grammar = require("./grammar");
 const { isMalay, isRepairWord } = require("./vocabulary");
 
+/** After the first word of a clause, these say that it is a person. */
+const AFTER_A_PERSON =
+  /^ (?:and (?:i|me)|is (?:my|our) (?:wife|husband|son|daughter|helper|maid|tenant|agent)|is (?:home|away)|(?:is |not )?at home|works (?:nights?|shifts?|from home))\b/;
+
 /** Whether it does what only people do. */
 const speaks = ({ before, after, following }) =>
-  grammar.SPEECH.has(after?.text) || (!before && grammar.AFTER_A_PERSON.test(following));
+  grammar.SPEECH.has(after?.text) || (!before && AFTER_A_PERSON.test(following));
 
 const isAddressed = ({ before }) =>
   grammar.BEFORE_A_PERSON.has(before?.text) ||
   (["to", "from"].includes(before?.text) && grammar.BEFORE_TO_A_PERSON.has(before.before?.text));
-
-const standsAlone = ({ before, after }) => !before && !after;
 
 /** A verb in the past is no sign of a thing: "door scratched mark", "Mark painted it". */
 const isThing = (word) => Boolean(word) && isRepairWord(word.text) && !/...ed$/.test(word.text);
@@ -24,13 +26,11 @@ function leadsToRepair(word, side, links) {
   return Boolean(next) && next !== word[side] && isRepairWord(next.text);
 }
 
-const isDate = (word, lower) =>
-  grammar.MONTHS.has(word.text) &&
-  (grammar.BEFORE_A_MONTH.has(word.before?.text) ||
-    /(?<!\d)\d\d?(?:st|nd|rd|th)?[ -]?$/.test(
-      lower.slice(Math.max(0, word.start - 6), word.start),
-    ) ||
-    /^ (?:20)?\d\d?(?!\d| ?[ap]m)/.test(lower.slice(word.end, word.end + 8)));
+const isDate = ({ text, before, preceding, following }) =>
+  grammar.MONTHS.has(text) &&
+  (grammar.BEFORE_A_MONTH.has(before?.text) ||
+    /(?<!\d)\d\d?(?:st|nd|rd|th)?[ -]?$/.test(preceding) ||
+    /^ (?:20)?\d\d?(?!\d| ?[ap]m)/.test(following));
 
 function isUsedAsGrammar(word) {
   const { after } = word;
@@ -43,10 +43,10 @@ function isUsedAsGrammar(word) {
 }
 
 /** Whether the words around it show that a word is not a person. With no sign either way, it is one. */
-function isUsedAsWord(word, { lower }) {
+function isUsedAsWord(word) {
   const { before, after } = word;
   if (speaks(word) || (word.possessive && before?.text !== "the")) return false;
-  if (isDate(word, lower)) return true;
+  if (isDate(word)) return true;
   if (grammar.GRAMMAR.has(word.text)) return isUsedAsGrammar(word);
   if (isThing(after)) return true;
   if (isAddressed(word)) return false;
@@ -67,7 +67,7 @@ const isPlacedAsName = (word) =>
   word.possessive ||
   isAddressed(word) ||
   speaks(word) ||
-  standsAlone(word) ||
+  (!word.before && !word.after) ||
   ["will", "can"].includes(word.after?.text);
 
 module.exports = { isAddressed, isPlacedAsName, isThing, isUsedAsWord, speaks };
