@@ -69,11 +69,8 @@ class Masker {
     const known = this.#known.labels.has(text) ? { ...this.#known, ...NOBODY } : this.#known;
     const { people, neighbours } = known;
     const names = [findWords(folded, known), findChinese(folded, known)];
-    const own = [
-      ...names.flatMap((found) => found.own),
-      ...people.findMailboxes(folded),
-      ...people.findNumbers(folded),
-    ];
+    const contacts = [...people.findMailboxes(folded), ...people.findNumbers(folded)];
+    const own = [...names.flatMap((found) => found.own), ...contacts];
     const uncovered = findPhrases(folded, uncover).filter(
       ([from, to]) => !own.some(([start, end]) => start < to && end > from),
     );
@@ -89,11 +86,7 @@ class Masker {
     ]);
   }
 
-  /**
-   * The text with "[hidden]" in place of whatever may identify a person.
-   * @param {string | null} text
-   * @returns {string | null}
-   */
+  /** The text, which may be null, with "[hidden]" in place of whatever may identify a person. */
   mask(text) {
     if (!text) return text;
     const { labels } = this.#known;

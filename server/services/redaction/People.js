@@ -12,6 +12,7 @@ const PHONE = /[+(\d][\d ()+.-]{5,}\d/g;
 const HANDLE = /[a-z0-9]+(?:[._-][a-z0-9]+)*/g;
 const HANDLE_ENDING = /[._-][a-z0-9]+$|(?<=[a-z])\d+$/;
 const NOBODY = new Set([...DOUBTFUL_TITLES, "and", "or", "of"]);
+const digitsOf = (text) => text.replace(/\D/g, "");
 
 class People {
   #learnt = new Set();
@@ -66,22 +67,18 @@ class People {
 
   /** `[start, end]` of each email without its domain, with any ending such as "_sg". */
   findMailboxes({ lower }) {
+    const isKnown = (form) => this.#mailboxes.has(form);
     return [...lower.matchAll(HANDLE)]
-      .filter(([handle]) =>
-        [handle, handle.replace(HANDLE_ENDING, "")].some((form) => this.#mailboxes.has(form)),
-      )
+      .filter(([handle]) => isKnown(handle) || isKnown(handle.replace(HANDLE_ENDING, "")))
       .map(({ 0: handle, index }) => [index, index + handle.length]);
   }
 
   /** `[start, end]` of each phone number, even where it reads as sizes. */
   findNumbers({ lower }) {
-    const digits = lower.replace(/\D/g, "");
+    const digits = digitsOf(lower);
     if (digits.length < 7) return [];
     return this.#numbers
-      .map(
-        (phone) =>
-          parsePhoneNumberFromString(phone, "SG")?.nationalNumber ?? phone.replace(/\D/g, ""),
-      )
+      .map((phone) => parsePhoneNumberFromString(phone, "SG")?.nationalNumber ?? digitsOf(phone))
       .filter((number) => number.length >= 7 && digits.includes(number))
       .flatMap((number) => [...lower.matchAll(new RegExp([...number].join("\\D{0,6}"), "g"))])
       .map(({ 0: found, index }) => [index, index + found.length]);

@@ -12,6 +12,7 @@ const NEVER_IN_A_NAME = /[的了是在有没不很也都还就和跟或把给说
 const LONGEST_NAME = 4;
 
 const segmenter = new Intl.Segmenter("zh", { granularity: "word" });
+const areHarmless = (text) => [...text].every(isHarmlessChinese);
 
 /** `[start, end]` of each stretch of up to four characters that passes `test`. */
 function stretches(run, test) {
@@ -47,18 +48,13 @@ function findInRun(run, { people, neighbours }) {
   const own = stretches(run, (text, start, end) => {
     if (!people.chineseNames.has(text) && !people.chineseSurnames.has(text)) return false;
     if (text.length > 1) return text.length > 2 || !isRepair(start, end);
-    return (
-      !inRepairWord[start] &&
-      (!isKnown(start) || run === text || isAddressed(start) || titleAt(end) > 0)
-    );
+    const isPerson = run === text || isAddressed(start) || titleAt(end) > 0;
+    return !inRepairWord[start] && (isPerson || !isKnown(start));
   });
 
+  const isNeighbour = (text) => neighbours.chineseNames.has(text) && !areHarmless(text);
   const doubtful = stretches(run, (text, start, end) =>
-    text.length === 1
-      ? !isKnown(start)
-      : neighbours.chineseNames.has(text) &&
-        !isRepair(start, end) &&
-        ![...text].every(isHarmlessChinese),
+    text.length === 1 ? !isKnown(start) : isNeighbour(text) && !isRepair(start, end),
   );
   for (let start = 0; start < run.length; start += 1) {
     if (inWord[start] || (isKnown(start) && !isChineseSurname(run[start]))) continue;
@@ -67,14 +63,12 @@ function findInRun(run, { people, neighbours }) {
     if (isChineseSurname(run[start])) {
       let end = start + 1;
       while (end < start + 3 && mayBeInName(end)) end += 1;
-      const isName = titleAt(end) > 0 || ![...run.slice(start, end)].every(isHarmlessChinese);
+      const isName = titleAt(end) > 0 || !areHarmless(run.slice(start, end));
       if (isName) doubtful.push([start, end + titleAt(end)]);
     } else {
       // Half of a given name may be a harmless character: 小明, 志平.
-      for (const at of [start - 1, start + 1]) {
-        if (mayBeInName(at) && !inWord[at] && !/[找问家]/.test(run[at]))
-          doubtful.push([at, at + 1]);
-      }
+      const isHalf = (at) => mayBeInName(at) && !inWord[at] && !/[找问家]/.test(run[at]);
+      for (const at of [start - 1, start + 1].filter(isHalf)) doubtful.push([at, at + 1]);
     }
   }
   return { own, doubtful };

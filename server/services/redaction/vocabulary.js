@@ -11,8 +11,7 @@ const MALAY_AFFIXES = /^(?:ber|ter|di|me[mn]?|meng|pe[mn]?|se|ke)?(.{3,}?)(?:kan
 
 const readList = (file) =>
   fs.readFileSync(file, "utf8").replace(/^#.*/gm, "").toLowerCase().match(/\S+/g);
-const ours = (...names) =>
-  names.flatMap((name) => readList(path.join(__dirname, "words", `${name}.txt`)));
+const ours = (...names) => names.flatMap((name) => readList(`${__dirname}/words/${name}.txt`));
 
 /** SCOWL's words at these levels of rarity. */
 const english = (...levels) =>
@@ -32,12 +31,8 @@ function listed(read) {
 const isRepairStem = listed(() => ours("repair"));
 const isMalayStem = listed(() => ours("malay"));
 const isTamilStem = listed(() => ours("tamil").map((stem) => stem.normalize("NFKD")));
-const isEveryday = listed(() => [
-  ...GRAMMAR,
-  ...BEFORE_A_PERSON,
-  ...ours("everyday", "malay"),
-  ...english(10, 20),
-]);
+const smallWords = [...GRAMMAR, ...BEFORE_A_PERSON];
+const isEveryday = listed(() => [...smallWords, ...ours("everyday", "malay"), ...english(10, 20)]);
 const isRare = listed(() => [...ours("brands"), ...english(35, 40, 50)]);
 const isLikelyName = listed(() => ours("names"));
 const isName = listed(() => {
