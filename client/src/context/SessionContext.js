@@ -1,14 +1,14 @@
 // The session as screens see it: the user, their current development or unit, and signing out.
 
 import { createContext, use, useEffect, useState, useSyncExternalStore } from "react";
-import reloadUser from "../services/session/reloadUser";
+import reloadUser from "../services/access/reloadUser";
 import {
   getSession,
   restoreSession,
   selectMembership,
   watchSession,
 } from "../services/session/sessionStore";
-import { signOut, watchSignOuts } from "../services/session/signOut";
+import { signOut, watchSignOuts } from "../services/access/signOut";
 
 const NO_MEMBERSHIPS = [];
 

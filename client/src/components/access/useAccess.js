@@ -1,7 +1,7 @@
 // The ways in: a password, a passkey, an invite or a reset link. Each ends in a new session.
 
 import { useMutation, useQuery } from "@tanstack/react-query";
-import * as auth from "../../services/api/auth";
+import * as auth from "../../services/access/auth";
 import { answerWithPasskey } from "../../services/device/passkeys";
 import { adoptSession, selectMembership } from "../../services/session/sessionStore";
 import { IN_PASSWORD_LINE } from "./passwordLine";

@@ -11,7 +11,7 @@ import { hasData } from "../offline/cachedLists";
 import { onReplyKept } from "../offline/cachedReplies";
 import { follows, isBehind } from "../offline/queryClient";
 import pushChannel from "../push/pushChannel";
-import reloadUser from "../session/reloadUser";
+import reloadUser from "../access/reloadUser";
 import { getSession } from "../session/sessionStore";
 import CasePatcher, { isPatched } from "./CasePatcher";
 import Pacer from "./Pacer";

@@ -1,8 +1,8 @@
 // Getting in and out: sign-in, invites and password resets.
 
 import { TOKEN_DELIVERY } from "../device/session";
-import { settleSignOut } from "../session/signOut";
-import { api } from "./http";
+import { settleSignOut } from "./signOut";
+import { api } from "../api/http";
 
 function post(path, body, { repeatable = true } = {}) {
   return api.post(path, body, { anonymous: true, repeatable });

@@ -1,7 +1,7 @@
 // Reads the signed-in user and their memberships again.
 
 import { readAccount } from "../api/account";
-import { getSession, updateUser } from "./sessionStore";
+import { getSession, updateUser } from "../session/sessionStore";
 
 /** Gives whether it could. Without a connection the stored user stands. */
 export default async function reloadUser() {

@@ -5,7 +5,7 @@ import { api } from "../api/http";
 import { clearOwedSignOut, owedSignOut, oweSignOut } from "../device/session";
 import { joinOtherTabs, withLock } from "../device/tabs";
 import { noteFailure, onChanceToSend } from "../offline/connection";
-import { endSession } from "./sessionStore";
+import { endSession } from "../session/sessionStore";
 
 const TOPIC = "sign-out";
 
