@@ -1,8 +1,4 @@
 const { test, expect, button, shown, signIn } = require("../support/fixtures");
-const shot = async (page, name) => {
-  await page.waitForTimeout(500);
-  await page.screenshot({ path: `/tmp/w1/${name}.png` });
-}; // TMP
 
 const NOTE = "Tap drips at night, tiger has the key. Serial 4500123456, ask Farouk. 水龙头漏水";
 const word = (page, name) => page.getByRole("checkbox", { name, exact: true }).first();
@@ -14,25 +10,21 @@ test("an owner lists people when joining, and taps a word hidden", async ({ page
   const { invite } = await staff.post("/invites", { ...invited, name: "Goh Kok Leong" });
   const noteOf = async () => (await contractor.get(`/jobs/${job.id}`)).job.locationNote;
 
-  await page.setViewportSize({ width: 390, height: 900 }); // TMP
   await page.goto(`/invite/${invite.code}`);
   await page.getByLabel("Others at your unit").fill("Tiger, 8123 4567");
-  await page.getByLabel("Password", { exact: true }).fill("tembusu leaves 12");
-  await shot(page, "join"); // TMP
+  await page.getByLabel("Password", { exact: true }).last().fill("tembusu leaves 12");
   await button(page, "Accept invite").click();
   await expect(button(page, /Lodge a defect/)).toBeVisible();
   expect(await noteOf()).toContain("[hidden] has the key");
 
   await page.goto(`/cases/${job.id}/contractor-view`);
   await word(page, "Hide night").click();
-  await shot(page, "owner"); // TMP
   await button(page, "Hide 1 word").click();
   await expect(shown(page, /^Tap drips at \[hidden\]/)).toBeVisible();
   expect(await noteOf()).not.toContain("night");
 
   await button(page, /People at my unit/).click();
   await expect(button(page, "Remove Tiger")).toBeVisible();
-  await shot(page, "people"); // TMP
 });
 
 test("staff find the cases with something hidden, and uncover a number", async ({ page, site }) => {
@@ -40,13 +32,10 @@ test("staff find the cases with something hidden, and uncover a number", async (
   await site.move(site.owner, job, "reject", { note: "Still drips, my wife Aisha saw it" });
   await site.lodge({ locationNote: "Beside the hob" });
 
-  await page.setViewportSize({ width: 1280, height: 1000 }); // TMP
   await signIn(page, site.staff, "/cases?hidden=true");
   await expect(shown(page, /^1 (open )?case/)).toBeVisible();
-  await shot(page, "queue"); // TMP
   await page.goto(`/cases/${job.id}/contractor-view`);
   await word(page, "Uncover 4500123456").click();
-  await shot(page, "staff"); // TMP
   await button(page, "Uncover 1 part").click();
   await expect(shown(page, /Serial 4500123456, ask \[hidden\]/)).toBeVisible();
 });

@@ -48,7 +48,8 @@ function findInRun(run, { people, neighbours }) {
   const own = stretches(run, (text, start, end) => {
     if (!people.chineseNames.has(text) && !people.chineseSurnames.has(text)) return false;
     if (text.length > 1) return text.length > 2 || !isRepair(start, end);
-    const isPerson = run === text || isAddressed(start) || titleAt(end) > 0;
+    const isGiven = people.chineseNames.has(text) && !inWord[start];
+    const isPerson = isGiven || run === text || isAddressed(start) || titleAt(end) > 0;
     return !inRepairWord[start] && (isPerson || !isKnown(start));
   });
 

@@ -10,7 +10,7 @@ const { raw } = String;
 
 const CALL_CUE = new RegExp(
   raw`(?:\b(?:call|dial|tel|telephone|phone|handphone|hp|h/p|mobile|contact|reach|sms|text|msg|number|whatsapp|wa|wechat|telegram|hubungi|telefon)` +
-    raw`(?:[ .]{1,2}(?:me|us|him|her|is|at|on|no)){0,3}|(?:电话|手机|打|联系|联络|微信)[我是为]?)[^a-z0-9]{0,4}$`,
+    raw`(?:[ .]{1,2}(?:me|us|him|her|is|at|on|no)){0,3}|(?:电话|手机|打|拨|联系|联络|微信)[我是为]?)[^a-z0-9]{0,4}$`,
 );
 
 const NOT_A_LENGTH = raw`(?!\d| ?[cm]m\b)`;
@@ -42,7 +42,12 @@ function readsAsSizes(run) {
   if (run.at(-1).isLength && values.at(-1) >= Math.max(...values) / 10) return true;
   // No size starts with a zero, though a time after a date may.
   const dialled = run.slice(0, -1).some(({ digits }) => /^0\d/.test(digits));
-  if (dialled || values.some((value) => value >= LARGEST_SIZE)) return false;
+  if (
+    dialled ||
+    /^65[689]\d{7}$/.test(digitsIn(run)) ||
+    values.some((value) => value >= LARGEST_SIZE)
+  )
+    return false;
   const listed = run.slice(1).every(({ gap }) => /[,;/&] /.test(gap));
   if (listed || values.every((value) => value % 5 === 0 && (value < 100 || value % 10 === 0)))
     return true;

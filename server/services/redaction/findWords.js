@@ -31,7 +31,7 @@ class WordFinder {
     // A room or a category can be a single word: "Hall", "Wall".
     if (this.folded.lower === word.text) return isLikelyName(word.text);
     const isObject = isAddressed(word) || ["and", "to"].includes(word.before?.text);
-    return !isUsedAsWord(word) || (GRAMMAR.has(word.text) && isObject);
+    return !isUsedAsWord(word) || (GRAMMAR.has(word.text) && (isObject || word.text === "he"));
   }
 
   isTitled(word, title) {

@@ -10,10 +10,6 @@ const People = require("./People");
  */
 module.exports = function siteOf(items = [], neighbours = new People()) {
   const labels = items.flatMap(({ room, category, item }) => [room, category, item]);
-  const words = labels.join(" ").toLowerCase();
-  return {
-    neighbours,
-    catalogue: new Set(words.match(/[a-z]+/g)),
-    labels: new Map(labels.map((label) => [label, null])),
-  };
+  const catalogue = new Set(labels.flatMap((label) => label.toLowerCase().match(/[a-z]+/g) ?? []));
+  return { neighbours, catalogue, labels: new Map(labels.map((label) => [label, null])) };
 };

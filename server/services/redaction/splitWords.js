@@ -46,8 +46,8 @@ module.exports = function splitWords({ cased, lower, typed }) {
     from = start + whole.length;
   }
   // In A Note That Is Typed Like This, a capital says nothing.
-  if (words.length >= 6 && words.every((word) => word.capitalised || word.upperCase)) {
-    for (const word of words) word.standsOut = false;
-  }
+  const isTitleCase =
+    words.length >= 6 && words.every((word) => word.capitalised || word.upperCase);
+  if (isTitleCase) for (const word of words) word.standsOut = false;
   return words;
 };

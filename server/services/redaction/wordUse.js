@@ -47,6 +47,8 @@ function isUsedAsWord(word) {
   const { before, after } = word;
   if (speaks(word) || (word.possessive && before?.text !== "the")) return false;
   if (isDate(word)) return true;
+  // The next word is then a verb: "Tan cut a finger".
+  if (!before && isThing(after) && ["a", "the", "my"].includes(after.after?.text)) return false;
   if (grammar.GRAMMAR.has(word.text)) return isUsedAsGrammar(word);
   if (isThing(after)) return true;
   if (isAddressed(word)) return false;

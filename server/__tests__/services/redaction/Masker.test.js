@@ -45,6 +45,10 @@ test.each([
   ["Tan", "Parts on PO 4500123456", "Parts on PO [hidden]"],
   ["Tan", "My mother will open the door", "My mother will open the door"],
   ["Damon So", "So at home. Floor is so dirty", "[hidden] at home. Floor is so dirty"],
+  ["Josie He", "He found this", "[hidden] found this"],
+  ["Turner Tan", "TAN CUT A FINGER", "[hidden] CUT A FINGER"],
+  ["乐果", "果说效果不好", "[hidden]说效果不好"],
+  ["Tan", "Leak 65 950 45 620", "Leak [hidden]"],
   ["Lim Ah Kow @ John", "John is in", "[hidden] is in"],
 ])("for %s, %s", (owner, note, masked) => {
   expect(new Masker([owner]).mask(note)).toBe(masked);
