@@ -1,6 +1,8 @@
 // What a joint inspection's marks add up to, and when a mark no longer describes its defect.
 // A mark is `{ defectId, status, round, accepted, note }`, with the status and round that were shown.
 
+const { countOf } = require("./wording");
+
 const UNREPAIRED = ["lodged", "assigned", "inProgress"];
 
 const OUTCOME_LABELS = { allAccepted: "All accepted", outstanding: "Work outstanding" };
@@ -33,6 +35,16 @@ function defectsToAsk(defects, marks) {
 const outcomeOfMarks = (marks) =>
   marks.every((mark) => mark.accepted) ? "allAccepted" : "outstanding";
 
+function tallyOfMarks(marks) {
+  const accepted = marks.filter((mark) => mark.accepted).length;
+  return `${countOf(accepted, "defect")} accepted, ${marks.length - accepted} still outstanding`;
+}
+
+/** A defect that has not reached the server has no number yet. */
+const caseLabel = ({ caseNumber }) => (caseNumber ? `Case ${caseNumber}` : "New defect");
+
+const itemLabel = (item) => `${caseLabel(item)}, ${item.room}, ${item.item}`;
+
 module.exports = {
   UNREPAIRED,
   OUTCOME_LABELS,
@@ -42,4 +54,7 @@ module.exports = {
   markFits,
   defectsToAsk,
   outcomeOfMarks,
+  tallyOfMarks,
+  caseLabel,
+  itemLabel,
 };

@@ -27,6 +27,10 @@ test("the report lists only defects past lodged, by room, and a note's HTML prin
   const report = await openReport(page);
 
   await expect(report.locator("h2")).toHaveText(["Balcony", "Kitchen"]);
+  await expect(report.getByText(/^3 defects, 1 closed, 2 open/)).toBeVisible();
+  await expect(
+    report.getByText("The rows leave out 1 open defect not yet assigned."),
+  ).toBeVisible();
   await expect(report.locator(".row")).toHaveText([
     /Before\s*After\s*No photo\s*Sign-off\s*Date\s*$/,
     /Sign-off\s*Confirmed by the owner\s*Date\s*\d+ \w+ \d{4}/,

@@ -41,6 +41,24 @@ test("acceptance check 10: no severity on common property", async ({ page, site 
   ]);
 });
 
+test("common property takes a block, and refuses a level that it lacks", async ({ page, site }) => {
+  await signIn(page, site.staff, "/common-feedback");
+  await button(page, /^Block/).click();
+  await page.getByRole("radio", { name: "Blk 12" }).click();
+  await page.getByRole("textbox", { name: "Area" }).fill("Corridor");
+  await page.getByRole("textbox", { name: "Level" }).fill("55");
+  await page.getByLabel("Description").fill("Light out");
+  await pickPhotos(page, 1);
+  await expect(button(page, "Remove photo 1")).toBeVisible();
+  await button(page, "Submit").click();
+  await expect(shown(page, /^Blk 12 has no Level 55/)).toBeVisible();
+
+  await page.getByRole("textbox", { name: "Level" }).fill("5");
+  await button(page, "Submit").click();
+  await expect(shown(page, "Lodged as case 1")).toBeVisible();
+  await expect(shown(page, "Blk 12, Corridor, Level 5")).toBeVisible();
+});
+
 test("a draft comes back at its step with its photo, and every step is accessible", async ({
   page,
   site,

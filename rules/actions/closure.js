@@ -1,6 +1,6 @@
 // Closing a case, and sending it back.
 
-const { OPEN, STATUSES, judgeOf, only } = require("./terms");
+const { OPEN, STATUSES, UNDER_REPAIR, judgeOf, only } = require("./terms");
 
 const judge = (role, defect) => role === judgeOf(defect);
 
@@ -13,6 +13,9 @@ module.exports = {
   },
 
   reject: { by: judge, from: ["done"], to: "assigned", newRound: true, addsPhotos: "before" },
+
+  // A joint inspection found it outstanding before anyone had said that it was done.
+  stillToDo: { by: only("staff"), from: ["lodged", ...UNDER_REPAIR] },
 
   withdraw: {
     by: only("owner"),

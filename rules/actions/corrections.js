@@ -4,7 +4,7 @@ const { isAsLodged, mergedPhotos, photosIn } = require("../photos");
 const { STATUSES, only } = require("./terms");
 
 const IN_A_UNIT = ["locationNote", "severity", "catalogueItemId", "room", "category", "item"];
-const ON_COMMON_PROPERTY = ["locationNote", "commonArea", "level"];
+const ON_COMMON_PROPERTY = ["locationNote", "block", "commonArea", "level"];
 
 /** The names of the fields that a correction changes. */
 const correctedFields = (defect, facts) =>

@@ -19,7 +19,14 @@ const lodgement = z.discriminatedUnion("isCommon", [
     room: label.nullish(),
     severity,
   }),
-  z.object({ ...lodged, isCommon: z.literal(true), developmentId: id, commonArea: label, level }),
+  z.object({
+    ...lodged,
+    isCommon: z.literal(true),
+    developmentId: id,
+    block: label.toUpperCase().nullish(),
+    commonArea: label,
+    level,
+  }),
 ]);
 
 /** A request for any of the actions to which `fieldsOf` gives fields. */

@@ -41,7 +41,7 @@ const FIELDS = {
 
 const ENTRY_FIELDS = ["id", "action", "fromStatus", "toStatus", "round", "actorRole"];
 const OWNER_DETAIL = ["targetDate", "visitAt", "closedHow", "reason", "withheld"];
-const EXPLAINED_TO_OWNER = ["reject", "close", "withdraw", "reopen", "setTarget"];
+const EXPLAINED_TO_OWNER = ["reject", "close", "withdraw", "reopen", "setTarget", "stillToDo"];
 
 const ENTRY_EXTRAS = {
   staff: (entry) => ({

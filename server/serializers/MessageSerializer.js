@@ -41,6 +41,11 @@ const WORDING = {
     one: (m) => `${m.subject} came back for rework.`,
     many: (m) => `Several jobs at ${m.scope} came back for rework. Open each to see why.`,
   },
+  stillToDo: {
+    one: (m) => `${m.subject} is still outstanding after the joint inspection.`,
+    many: (m) =>
+      `Several jobs at ${m.scope} are still outstanding after joint inspection. Open each to see why.`,
+  },
   chase: {
     one: (m) => `Staff are chasing ${m.subject}.`,
     many: (m) => `Staff are chasing several of your jobs at ${m.scope}.`,

@@ -13,8 +13,10 @@ const level = (name) => screen.findByRole("checkbox", { name });
 
 async function inspectedLevels() {
   const { developmentId } = site;
-  const { commonProperty } = await site.staff.get("/common-property", { developmentId });
-  return commonProperty.levels.filter(({ inspectedAt }) => inspectedAt).map((each) => each.level);
+  const { blocks } = await site.staff.get("/common-property", { developmentId });
+  return blocks.flatMap(({ block, levels }) =>
+    levels.filter(({ inspectedAt }) => inspectedAt).map((each) => [block, each.level]),
+  );
 }
 
 test("a figure replaces the filters that the queue had", async () => {
@@ -51,20 +53,24 @@ test("a holiday is marked on its bar and named", async () => {
   }
 });
 
-test("levels and basements are marked inspected, and unmarking asks first", async () => {
+test("levels and basements are marked block by block, and unmarking asks first", async () => {
   await world.openApp(site.staff, "/dashboard?tab=common");
-  await press("Level 5", "checkbox");
+  await press("Blk 14, Level 5", "checkbox");
   await screen.findByText("1 of 11");
-  await press("Show basement B1");
-  await press("B1", "checkbox");
+  expect(await level("Blk 12, Level 5")).not.toBeChecked();
+  await press("Blk 14: show basement B1");
+  await press("Blk 14, B1", "checkbox");
   await screen.findByText("2 of 12");
-  expect(await inspectedLevels()).toEqual([-1, 5]);
+  expect(await inspectedLevels()).toEqual([
+    ["14", -1],
+    ["14", 5],
+  ]);
 
-  await waitFor(async () => expect(await level("Level 5")).toBeChecked());
-  await press("Level 5", "checkbox");
+  await waitFor(async () => expect(await level("Blk 14, Level 5")).toBeChecked());
+  await press("Blk 14, Level 5", "checkbox");
   await press("Mark not inspected");
   await screen.findByText("1 of 12");
-  expect(await inspectedLevels()).toEqual([-1]);
+  expect(await inspectedLevels()).toEqual([["14", -1]]);
 });
 
 test("offline, the figures stay and a level cannot be marked", async () => {
@@ -72,9 +78,11 @@ test("offline, the figures stay and a level cannot be marked", async () => {
   await world.openApp(site.staff, "/dashboard?tab=common");
   await screen.findByRole("button", { name: /^Outstanding: 1/ });
   await goOffline();
-  await press("Level 2", "checkbox");
+  await press("Blk 12, Level 2", "checkbox");
 
-  expect(await screen.findByText("Level 2 was not changed. Connection needed.")).toBeOnTheScreen();
-  expect(await level("Level 2")).not.toBeChecked();
+  expect(
+    await screen.findByText("Blk 12, Level 2 was not changed. Connection needed."),
+  ).toBeOnTheScreen();
+  expect(await level("Blk 12, Level 2")).not.toBeChecked();
   expect(screen.getByRole("button", { name: /^Outstanding: 1/ })).toBeOnTheScreen();
 });

@@ -13,18 +13,25 @@ import { fetchInspection, listInspections } from "../services/api/inspections";
 import { listSlots, listTemplates } from "../services/api/slots";
 
 // Slots and cutoffs pass with the hour, which is no change, so a screen asks again when it opens.
-const queryOf = (name, fetcher, ...follows) =>
+const optionsOf =
+  (name, fetcher, ...follows) =>
+  (subject) => ({
+    queryKey: ["bookings", name, subject],
+    queryFn: () => fetcher(subject),
+    staleTime: 0,
+    meta: { follows },
+  });
+
+const queryOf = (...read) =>
   function useNamedQuery(subject) {
-    return useQuery({
-      queryKey: ["bookings", name, subject],
-      queryFn: () => fetcher(subject),
-      staleTime: 0,
-      meta: { follows },
-    });
+    return useQuery(optionsOf(...read)(subject));
   };
 
-export const useUnitBookings = queryOf("unit", fetchUnitBookings, "booking", "unit", "holiday");
-export const useDayBookings = queryOf("day", listDayBookings, "booking", "unit", "holiday");
+export const unitBookingsQuery = optionsOf("unit", fetchUnitBookings, "booking", "unit", "holiday");
+export const dayBookingsQuery = optionsOf("day", listDayBookings, "booking", "unit", "holiday");
+
+export const useUnitBookings = (unitId) => useQuery(unitBookingsQuery(unitId));
+export const useDayBookings = (day) => useQuery(dayBookingsQuery(day));
 export const useFlaggedBookings = queryOf(
   "flagged",
   listFlaggedBookings,

@@ -6,6 +6,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useMembership, useUser } from "../context/SessionContext";
 import useDefectsAtHand from "../components/defects/useDefectsAtHand";
+import useInspectionsAtHand from "../components/inspections/useInspectionsAtHand";
 import useReadyToLodge from "../components/lodging/useReadyToLodge";
 import useReturnToPicker from "../components/photos/useReturnToPicker";
 import useSoonAfter from "../hooks/useSoonAfter";
@@ -41,6 +42,7 @@ export default function RoleTabs({ tabs: allTabs }) {
   useFollowChanges();
   useReadyToLodge();
   useDefectsAtHand();
+  useInspectionsAtHand();
   useReturnToPicker();
   return (
     <Tab.Navigator

@@ -79,6 +79,25 @@ test("outstanding rejects a done defect, reopens a closed one and leaves the res
   expect((await handover()).unit.handoverStatus).toBe("inspected");
 });
 
+test("what is still to do on unfinished work reaches its timeline and, masked, its contractor", async () => {
+  const { contractor } = site;
+  const [started, lodged] = [await defectIn(site, "inProgress"), await defectIn(site, "lodged")];
+  const note = "Regrout the corner. Call 9876 5432";
+  await signed([started, lodged].map((defect) => markOf(defect, false, note)));
+  const toldAtOnce = JSON.stringify(await messagesOf(contractor));
+  await move(staff, lodged, "assign", { contractorId: contractor.id }).expect(200);
+
+  expect(toldAtOnce).toMatch(/still outstanding after the joint inspection.*Regrout the corner/);
+  for (const { id } of [started, lodged]) {
+    const { timeline } = (await owner.get(`/defects/${id}`)).body.defect;
+    expect(timeline).toContainEqual(expect.objectContaining({ action: "stillToDo", note }));
+    const { body } = await contractor.get(`/jobs/${id}`);
+    expect(JSON.stringify(body)).toContain("Regrout the corner");
+    expect(JSON.stringify(body)).not.toContain("9876 5432");
+  }
+  expect(JSON.stringify(await messagesOf(contractor))).not.toMatch(/rework|9876 5432/);
+});
+
 test("a unit with no defects can be signed off, and a unit without its keys cannot", async () => {
   expect((await signed([])).outcome).toBe("allAccepted");
   const { body } = await sign(await signing([], { unitId: site.otherUnit.id })).expect(409);

@@ -11,6 +11,7 @@ module.exports = {
       ...ofAnyCase,
       room: label.nullish(),
       locationNote: note.optional(),
+      block: label.toUpperCase().nullish(),
       commonArea: label.optional(),
       level: level.optional(),
       photoKeys: photos("before").optional(),

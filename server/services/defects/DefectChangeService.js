@@ -69,8 +69,8 @@ function inspectionRequest({ status }, { accepted, note }) {
   if (accepted) {
     return status !== "closed" && { action: "close", reason: "inspection", note: note || ACCEPTED };
   }
-  const action = { done: "reject", closed: "reopen" }[status];
-  return action && { action, note: note || OUTSTANDING };
+  const action = { done: "reject", closed: "reopen" }[status] ?? "stillToDo";
+  return { action, note: note || OUTSTANDING };
 }
 
 class DefectChangeService {

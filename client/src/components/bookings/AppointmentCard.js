@@ -7,8 +7,8 @@ import { Button, Card, Chip, Text } from "../shared";
 import BookingActions from "./BookingActions";
 import BookingTime from "./BookingTime";
 
-/** `children` are further actions, shown while the unit is at this stage. */
-export default function AppointmentCard({ kind, unit, bookings, children }) {
+/** `children` are further actions, shown while the unit is at this stage, and `otherwise` when not. */
+export default function AppointmentCard({ kind, unit, bookings, children, otherwise }) {
   const navigation = useNavigation();
   const booking = bookings.find((each) => each.kind === kind && isLive(each));
   const problem = stageProblem(kind, unit.handoverStatus);
@@ -18,6 +18,7 @@ export default function AppointmentCard({ kind, unit, bookings, children }) {
     return (
       <Card title={title}>
         <Text tone="muted">{problem}</Text>
+        {otherwise}
       </Card>
     );
   }

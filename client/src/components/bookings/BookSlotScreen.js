@@ -1,19 +1,26 @@
 // Books a slot for a unit or, given a booking, moves it. The server has the last word on places.
 
-import { KIND_LABELS, stageProblem } from "handover-rules/bookings";
+import {
+  KIND_LABELS,
+  MOVE_REASON_LABELS,
+  finalWarning,
+  stageProblem,
+} from "handover-rules/bookings";
 import { useEffect, useRef } from "react";
 import { useMembership, useUser } from "../../context/SessionContext";
-import { useTakeSlot } from "../../hooks/bookingChanges";
+import { mayHaveGoneThrough } from "../../hooks/bookingChanges";
 import { useSlots, useUnitBookings } from "../../hooks/bookingQueries";
-import useForm from "../../hooks/useForm";
 import useIsOnline from "../../hooks/useIsOnline";
 import { spacing } from "../../services/styles/tokens";
-import { appointmentTime, nextKind } from "./appointments";
+import { appointmentTime, isLive, nextKind } from "./appointments";
 import {
   Button,
+  Card,
   DraftNotice,
   EmptyState,
   ErrorNotice,
+  FilterPills,
+  Notice,
   QueryState,
   Screen,
   Stack,
@@ -21,43 +28,59 @@ import {
   useToast,
 } from "../shared";
 import SlotPicker from "./SlotPicker";
+import useSlotForm from "./useSlotForm";
 
-const NO_CHOICE = { day: null, slotId: null };
+const REASONS = Object.entries(MOVE_REASON_LABELS).map(([value, label]) => ({ value, label }));
 
 const NO_SLOTS_HINTS = {
   owner: "Your managing agent has not opened any dates yet. Check again later.",
   staff: "Add weekly slots under Setup.",
 };
 
-function BookSlot({ unit, kind, booking, navigation }) {
+function BookSlot({ unit, kind, booking, movingId, navigation }) {
   const { role } = useUser();
   const toast = useToast();
   const online = useIsOnline();
   const scroller = useRef(null);
   const query = useSlots({ developmentId: unit.developmentId, kind });
-  const takeSlot = useTakeSlot(unit, booking).mutateAsync;
-  const form = useForm({
-    draft: { name: `booking:${unit.id}:${kind}`, subject: booking?.id ?? "new" },
-    initial: NO_CHOICE,
-    save: ({ slotId }) => takeSlot({ id: slotId }),
-    onSaved() {
+  const form = useSlotForm({
+    unit,
+    kind,
+    booking,
+    movingId,
+    onBooked() {
       toast("Booking confirmed");
       if (navigation.isFocused()) navigation.goBack();
     },
   });
+  const moving = movingId && booking;
   const choice = form.values;
-  const slot = query.data?.find(({ id, placesLeft }) => id === choice.slotId && placesLeft > 0);
+  // A try that went through unanswered may itself have taken the last place.
+  const slot = query.data?.find(
+    ({ id, placesLeft }) => id === choice.slotId && (placesLeft > 0 || form.unsure),
+  );
+  const final = slot && role === "owner" && finalWarning(slot.startsAt, unit.rescheduleCutoffHours);
 
   const footer = query.data?.length > 0 && (
     <>
-      <ErrorNotice error={form.error} />
+      {form.unsure && (
+        <Notice tone="warning" icon="wifi-off" title="No answer came">
+          It may have gone through. Confirm again to find out: nothing is booked twice.
+        </Notice>
+      )}
+      {form.error && !mayHaveGoneThrough(form.error) && <ErrorNotice error={form.error} />}
+      {final ? (
+        <Notice tone="warning" icon="clock">
+          {final}
+        </Notice>
+      ) : null}
       {slot ? (
         <Text variant="label" center>
           {appointmentTime(slot, unit.timezone)}
         </Text>
       ) : null}
       <Button
-        title={booking ? "Confirm new time" : "Confirm booking"}
+        title={moving ? "Confirm new time" : "Confirm booking"}
         disabled={!slot}
         disabledReason={online ? null : "Connection needed"}
         loading={form.saving}
@@ -70,7 +93,7 @@ function BookSlot({ unit, kind, booking, navigation }) {
     <Screen scrollRef={scroller} footer={footer} onRefresh={query.refetch}>
       <Stack gap="xs">
         <Text variant="strong">{`${KIND_LABELS[kind]} for ${unit.ref}`}</Text>
-        {booking ? (
+        {moving && !form.unsure ? (
           <Text variant="small" tone="muted">
             {`Booked for ${appointmentTime(booking, unit.timezone)}. That stands until the new time is confirmed.`}
           </Text>
@@ -95,6 +118,14 @@ function BookSlot({ unit, kind, booking, navigation }) {
           )
         }
       </QueryState>
+      {role === "staff" && moving && slot && !booking.holidayName ? (
+        <Card title="Why is it moving?">
+          <Text variant="small" tone="muted">
+            Optional. The owners read this with the old and new times.
+          </Text>
+          <FilterPills wrap label="Reason" options={REASONS} {...form.choice("reason")} />
+        </Card>
+      ) : null}
     </Screen>
   );
 }
@@ -103,16 +134,24 @@ export default function BookSlotScreen({ route: { params = {} }, navigation }) {
   const { membership } = useMembership();
   const query = useUnitBookings(params.unitId ?? membership?.unitId);
   const { unit, bookings } = query.data ?? {};
-  const booking = bookings?.find(({ id }) => id === params.bookingId);
 
   useEffect(() => {
     if (params.bookingId) navigation.setOptions({ title: "Reschedule" });
   }, [navigation, params.bookingId]);
 
   const kind = unit && nextKind(unit);
+  const booking = bookings?.find((each) => each.kind === kind && isLive(each));
   const problem = unit && params.kind && stageProblem(params.kind, unit.handoverStatus);
   if (unit && !problem)
-    return <BookSlot unit={unit} kind={kind} booking={booking} navigation={navigation} />;
+    return (
+      <BookSlot
+        unit={unit}
+        kind={kind}
+        booking={booking}
+        movingId={params.bookingId}
+        navigation={navigation}
+      />
+    );
   return (
     <Screen>
       <QueryState query={query}>

@@ -3,37 +3,18 @@
 import { useNavigation } from "@react-navigation/native";
 import {
   BOOKING_STATUS_LABELS,
-  KIND_LABELS,
   cutoffOf,
   cutoffProblem,
   mayBecome,
+  mayUndo,
 } from "handover-rules/bookings";
 import { formatInstant } from "handover-rules/dates";
 import { StyleSheet } from "react-native";
 import { useUser } from "../../context/SessionContext";
-import { useSetBookingStatus } from "../../hooks/bookingChanges";
-import { appointmentTime, isLive } from "./appointments";
+import { useSetBookingStatus, useUndoMark } from "../../hooks/bookingChanges";
+import { isLive } from "./appointments";
+import { statusQuestion, undoQuestion } from "./bookingQuestions";
 import { Button, ErrorNotice, Notice, Row, Text, useConfirm, useToast } from "../shared";
-
-function questionFor(status, { kind, unitRef }, when) {
-  const booking = `${KIND_LABELS[kind]} for ${unitRef}, ${when}.`;
-  const handsOver = kind === "keyCollection" ? " This records that the keys were collected." : "";
-  return {
-    attended: {
-      title: "Mark as attended?",
-      message: booking + handsOver,
-      confirmTitle: "Mark attended",
-    },
-    noShow: { title: "Mark as a no-show?", message: booking, confirmTitle: "Mark no-show" },
-    cancelled: {
-      title: "Cancel this booking?",
-      message: `${booking} The place will be offered to others.`,
-      confirmTitle: "Yes, cancel it",
-      cancelTitle: "Keep booking",
-      danger: true,
-    },
-  }[status];
-}
 
 function CutoffNote({ booking, unit, problem }) {
   if (problem) return <Notice icon="clock">{problem}</Notice>;
@@ -51,13 +32,18 @@ export default function BookingActions({ booking, unit, onDone }) {
   const isStaff = useUser().role === "staff";
   const toast = useToast();
   const [confirm, confirmDialog] = useConfirm();
-  const change = useSetBookingStatus(booking.id, (reply, status) => {
+  const change = useSetBookingStatus((reply, { status }) => {
     toast(`Booking marked ${BOOKING_STATUS_LABELS[status].toLowerCase()}`);
     onDone?.();
   });
+  const undo = useUndoMark(() => {
+    toast("Undone");
+    onDone?.();
+  });
+  const bookingId = booking.id;
   const problem = isStaff ? null : cutoffProblem(booking.startsAt, unit.rescheduleCutoffHours);
   const shared = { compact: true, variant: "grey", style: styles.action };
-  const disabled = Boolean(problem) || change.isPending;
+  const disabled = Boolean(problem) || change.isPending || undo.isPending;
 
   const statusButton = (status, title, props) =>
     mayBecome(booking, status) && (
@@ -66,17 +52,17 @@ export default function BookingActions({ booking, unit, onDone }) {
         {...props}
         title={title}
         disabled={disabled}
-        loading={change.isPending && change.variables === status}
+        loading={change.isPending && change.variables.status === status}
         onPress={async () => {
-          const when = appointmentTime(booking, unit.timezone);
-          if (await confirm(questionFor(status, booking, when))) change.mutate(status);
+          const question = statusQuestion(status, booking, unit.timezone);
+          if (await confirm(question)) change.mutate({ bookingId, status });
         }}
       />
     );
 
   function reschedule() {
     onDone?.();
-    const { id: bookingId, kind, unitId } = booking;
+    const { kind, unitId } = booking;
     navigation.navigate("BookSlot", { kind, unitId, bookingId });
   }
 
@@ -94,9 +80,21 @@ export default function BookingActions({ booking, unit, onDone }) {
           />
         )}
         {statusButton("cancelled", "Cancel booking")}
+        {isStaff && mayUndo(booking) && (
+          <Button
+            {...shared}
+            icon="rotate-ccw"
+            title={`Undo ${BOOKING_STATUS_LABELS[booking.status]}`}
+            disabled={disabled}
+            loading={undo.isPending}
+            onPress={async () => {
+              if (await confirm(undoQuestion(booking, unit.timezone))) undo.mutate({ bookingId });
+            }}
+          />
+        )}
       </Row>
       {!isStaff && <CutoffNote booking={booking} unit={unit} problem={problem} />}
-      <ErrorNotice error={change.error} />
+      <ErrorNotice error={change.error ?? undo.error} />
       {confirmDialog}
     </>
   );

@@ -1,8 +1,14 @@
 // Who changed a unit's bookings and handover status, newest first.
 
-import { BOOKING_STATUS_LABELS, HANDOVER_LABELS, KIND_LABELS } from "handover-rules/bookings";
+import {
+  BOOKING_STATUS_LABELS,
+  CHANGE_REASON_LABELS,
+  HANDOVER_LABELS,
+  KIND_LABELS,
+} from "handover-rules/bookings";
 import { formatInstant } from "handover-rules/dates";
 import { useHandoverChanges } from "../../hooks/bookingQueries";
+import { joinDetails } from "../../utils/words";
 import { Card, ListRow } from "../shared";
 
 export default function HandoverHistoryCard({ unit }) {
@@ -21,7 +27,10 @@ export default function HandoverHistoryCard({ unit }) {
         <ListRow
           key={change.id}
           title={titleOf(change)}
-          detail={`${change.actorName} (${change.actorRole}), ${when(change.at)}`}
+          detail={joinDetails(
+            CHANGE_REASON_LABELS[change.reason],
+            `${change.actorName} (${change.actorRole}), ${when(change.at)}`,
+          )}
         />
       ))}
     </Card>

@@ -44,7 +44,8 @@ function AddHolidayCard({ developmentId, timezone, today }) {
   return (
     <Card title="Add a holiday">
       <Text variant="small" tone="muted">
-        Nobody can book that day. Bookings already on it are flagged for you to move.
+        Nobody can book that day. Bookings already on it are flagged for you to move, and their
+        owners are told.
       </Text>
       <DraftNotice form={form} />
       <DateField
@@ -56,7 +57,12 @@ function AddHolidayCard({ developmentId, timezone, today }) {
       />
       <TextField label="Name" maxLength={LIMITS.labelLength} {...form.text("name")} />
       <ErrorNotice error={form.error} />
-      <Button title="Add holiday" loading={form.saving} onPress={form.submit} />
+      <Button
+        title="Add holiday"
+        disabled={!form.edited}
+        loading={form.saving}
+        onPress={form.submit}
+      />
     </Card>
   );
 }

@@ -20,7 +20,9 @@ import {
   useToast,
 } from "../shared";
 import AppointmentCard from "./AppointmentCard";
+import { walkInQuestion } from "./bookingQuestions";
 import HandoverHistoryCard from "./HandoverHistoryCard";
+import UndoKeysButton from "./UndoKeysButton";
 
 const STATUS_TONES = { pending: "warning", signedOff: "success" };
 
@@ -30,11 +32,8 @@ function WalkInButton({ unit, bookings }) {
   const walkIn = useRecordWalkIn(() => toast("Keys recorded as collected"));
 
   async function ask() {
-    const freed = bookings.some(isLive) ? " Its booking will be cancelled." : "";
-    const message = `This records that the keys to ${unit.ref} were collected.${freed}`;
-    if (await confirm({ title: "Record a walk-in?", message, confirmTitle: "Keys collected" })) {
-      walkIn.mutate(unit.id);
-    }
+    if (await confirm(walkInQuestion(unit, bookings.find(isLive))))
+      walkIn.mutate({ unitId: unit.id });
   }
 
   return (
@@ -68,7 +67,12 @@ export default function UnitHandoverScreen({ route, navigation }) {
                 tone={STATUS_TONES[unit.handoverStatus] ?? "primary"}
               />
             </Row>
-            <AppointmentCard kind="keyCollection" unit={unit} bookings={bookings}>
+            <AppointmentCard
+              kind="keyCollection"
+              unit={unit}
+              bookings={bookings}
+              otherwise={<UndoKeysButton unit={unit} bookings={bookings} />}
+            >
               <WalkInButton unit={unit} bookings={bookings} />
             </AppointmentCard>
             <AppointmentCard kind="jointInspection" unit={unit} bookings={bookings}>

@@ -50,7 +50,7 @@ function Figures({ site, figures }) {
       <Card title="By days since lodging">
         <FigureTable columns={AGES} rows={rows} />
       </Card>
-      <LevelGridCard site={site} levels={figures.levels} />
+      <LevelGridCard site={site} levels={figures.levels} blocks={figures.blocks} />
     </>
   );
 }

@@ -1,11 +1,10 @@
 // The dashboard's figures. They follow every change while it is in view.
 
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import {
   fetchCommonProperty,
   fetchContractorFigures,
   fetchDashboard,
-  markLevel,
 } from "../../services/api/dashboard";
 import { countCases } from "../../services/api/queue";
 import useWhileInView from "../../hooks/useWhileInView";
@@ -51,12 +50,4 @@ export const useCommonProperty = (developmentId) =>
 export function useRefreshDashboard() {
   const queryClient = useQueryClient();
   return () => queryClient.invalidateQueries({ queryKey: [DASHBOARD] });
-}
-
-/** Its `mutate` takes whether the level is inspected. */
-export function useMarkLevel(developmentId, level) {
-  return useMutation({
-    mutationFn: (inspected) => markLevel({ developmentId, level, inspected }),
-    onSuccess: useRefreshDashboard(),
-  });
 }

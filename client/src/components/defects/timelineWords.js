@@ -9,6 +9,7 @@ const CORRECTED_FIELDS = {
   item: "item",
   locationNote: "note",
   severity: "severity",
+  block: "block",
   commonArea: "area",
   level: "level",
   photoKeys: "photos",
@@ -54,6 +55,7 @@ const LOOKS = {
   withdraw: () => look("corner-up-left", "neutral", CLOSED_HOW_LABELS.withdrawn),
   close: (entry) => closing(entry, CLOSED_HOW_LABELS.staff),
   reopen: ({ detail }) => look("rotate-ccw", "danger", withTarget("Reopened", detail)),
+  stillToDo: () => look("clipboard", "warning", "Still outstanding at the joint inspection"),
   chase: ({ fromStatus }) =>
     look("bell", "warning", fromStatus === "done" ? "Reminder sent to confirm" : "Chased"),
   setTarget: ({ detail }) =>

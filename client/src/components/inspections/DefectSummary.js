@@ -1,12 +1,13 @@
 // A defect in an inspection's list: what and where it is, beside a chip.
 
+import { caseLabel } from "handover-rules/inspections";
 import { Row, Stack, Text } from "../shared";
 
 export default function DefectSummary({ defect, chip }) {
   return (
     <Stack gap="xs">
       <Row between wrap>
-        <Text variant="small" tone="muted">{`Case ${defect.caseNumber} · ${defect.category}`}</Text>
+        <Text variant="small" tone="muted">{`${caseLabel(defect)} · ${defect.category}`}</Text>
         {chip}
       </Row>
       <Text variant="strong">{defect.item}</Text>

@@ -1,26 +1,34 @@
 // A joint inspection on site: staff mark each defect, and then the owner signs.
 
-import { stageProblem } from "handover-rules/bookings";
-import { useEffect } from "react";
+import { HOLDS_A_PLACE, stageProblem } from "handover-rules/bookings";
+import { useEffect, useState } from "react";
 import { useUnitBookings } from "../../hooks/bookingQueries";
 import useInspectionRun from "./useInspectionRun";
 import useUnitDefects from "../../hooks/useUnitDefects";
 import { EmptyState, Loading, QueryState, Screen, hasShowableData } from "../shared";
 import MarkStep from "./MarkStep";
+import SignedDraftStep from "./SignedDraftStep";
 import SignStep from "./SignStep";
+import useUnsentSignings from "./useUnsentSignings";
 
-function Run({ unit, bookingId, query, navigation }) {
-  const run = useInspectionRun({ unitId: unit.id, bookingId, defects: query.data.defects });
-  const { signedId, clearDraft } = run;
+const isVisit = ({ kind, status }) => kind === "jointInspection" && HOLDS_A_PLACE.includes(status);
+
+function Run({ unit, bookings, bookingId, query, navigation }) {
+  const [subject] = useState(bookingId ?? bookings.findLast(isVisit)?.id ?? "unbooked");
+  const run = useInspectionRun({ unit, bookingId, subject, query });
+  // One that is signed and waiting has yet to change the defects, so a second must wait for it.
+  const [waiting] = useState(
+    useUnsentSignings().find(({ unitId, refused }) => unitId === unit.id && !refused),
+  );
+  const signedId = run.signedId ?? waiting?.id;
 
   useEffect(() => {
-    if (!signedId) return;
-    navigation.replace("SignOff", { id: signedId });
-    clearDraft();
-  }, [signedId, navigation, clearDraft]);
+    if (signedId) navigation.replace("SignOff", { id: signedId });
+  }, [signedId, navigation]);
 
-  if (!run.ready || signedId) return <Loading />;
-  return run.signing ? (
+  if (signedId) return <Loading />;
+  if (run.signedDraft) return <SignedDraftStep unit={unit} run={run} />;
+  return run.toSign ? (
     <SignStep unit={unit} run={run} />
   ) : (
     <MarkStep unit={unit} run={run} query={query} />
@@ -46,5 +54,7 @@ export default function InspectionRunScreen({ route, navigation }) {
       </Screen>
     );
   }
-  return <Run unit={unit} bookingId={bookingId} query={defectsQuery} navigation={navigation} />;
+  return (
+    <Run {...unitQuery.data} bookingId={bookingId} query={defectsQuery} navigation={navigation} />
+  );
 }

@@ -1,6 +1,6 @@
 // One defect at a joint inspection, to be accepted or marked as still outstanding.
 
-import { markLabel } from "handover-rules/inspections";
+import { caseLabel, markLabel } from "handover-rules/inspections";
 import { LIMITS } from "handover-rules/limits";
 import { PHASE_LABELS } from "../../utils/words";
 import PhotoStrip from "../photos/PhotoStrip";
@@ -33,7 +33,7 @@ export default function MarkCard({ defect, mark, changed, onMark }) {
       {changed && <Notice tone="warning">This changed after you marked it. Mark it again.</Notice>}
       <FilterPills
         wrap
-        label={`Case ${defect.caseNumber}`}
+        label={caseLabel(defect)}
         options={CHOICES}
         value={mark?.accepted}
         onChange={(accepted) => onMark({ accepted })}
@@ -42,6 +42,7 @@ export default function MarkCard({ defect, mark, changed, onMark }) {
         <TextField
           multiline
           label="What is still to do (optional)"
+          hint="The owner and the contractor will read this."
           value={mark.note}
           maxLength={LIMITS.noteLength}
           onChangeText={(note) => onMark({ note })}

@@ -3,19 +3,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import { useRef } from "react";
-import { Button, EmptyState, Notice, PagedList, Row, Screen, Text } from "../shared";
+import { Button, DraftNotice, EmptyState, Notice, PagedList, Row, Screen, Text } from "../shared";
 import { areaRows, rowType } from "./areaRows";
 import MarkCard from "./MarkCard";
 
 export default function MarkStep({ unit, run, query }) {
   const navigation = useNavigation();
   const list = useRef(null);
-  const { defects, unmarked, askedAgain } = run;
+  const { defects, unmarked, listChanged, changed } = run;
   const closed = unmarked.filter((defect) => defect.status === "closed");
 
-  const header = askedAgain ? (
+  const header = listChanged ? (
     <Notice tone="warning" title="The list has changed">
-      Mark what is shown here. Your other marks and the signature are kept.
+      Check what is shown here, and then ask the owner to sign again. Your other marks are kept.
     </Notice>
   ) : (
     <>
@@ -29,6 +29,7 @@ export default function MarkStep({ unit, run, query }) {
           onPress={() => navigation.navigate("Lodge", { unitId: unit.id })}
         />
       </Row>
+      <DraftNotice form={run} />
       {closed.length > 0 && (
         <Button
           variant="grey"
@@ -40,7 +41,7 @@ export default function MarkStep({ unit, run, query }) {
     </>
   );
 
-  const rows = areaRows(askedAgain ?? defects);
+  const rows = areaRows(changed.length > 0 ? changed : defects);
   function showUnmarked() {
     const index = rows.findIndex((row) => unmarked.includes(row));
     list.current.scrollToIndex({ index, animated: true });

@@ -1,45 +1,12 @@
-// A signed inspection, exactly as it was signed.
+// A signed inspection, exactly as it was signed, whether or not it has left this device.
 
-import { formatInstant } from "handover-rules/dates";
 import { markLabel } from "handover-rules/inspections";
-import { StyleSheet } from "react-native";
 import { useInspection } from "../../hooks/bookingQueries";
-import { colors } from "../../services/styles/tokens";
-import Photo from "../photos/Photo";
-import {
-  Button,
-  Card,
-  Chip,
-  EmptyState,
-  Fact,
-  PagedList,
-  Screen,
-  Text,
-  hasShowableData,
-} from "../shared";
+import { Card, Chip, EmptyState, Fact, PagedList, Screen, Text, hasShowableData } from "../shared";
 import { areaRows, rowType } from "./areaRows";
 import DefectSummary from "./DefectSummary";
-import OutcomeChip from "./OutcomeChip";
-
-function Signing({ inspection, onReport }) {
-  return (
-    <Card title={inspection.unitRef} action={<OutcomeChip outcome={inspection.outcome} />}>
-      <Photo
-        full
-        contentFit="contain"
-        photo={inspection.signature}
-        label={`Signature of ${inspection.signerName}`}
-        style={styles.signature}
-      />
-      <Fact label="Signed by">{inspection.signerName}</Fact>
-      <Fact label="Signed on">{formatInstant(inspection.signedAt, inspection.timezone)}</Fact>
-      {inspection.conductedByName ? (
-        <Fact label="Inspected with">{inspection.conductedByName}</Fact>
-      ) : null}
-      <Button variant="grey" icon="file-text" title="Sign-off report" onPress={onReport} />
-    </Card>
-  );
-}
+import SigningCard from "./SigningCard";
+import useUnsentSignings from "./useUnsentSignings";
 
 function SignedItem({ item }) {
   return (
@@ -53,9 +20,7 @@ function SignedItem({ item }) {
   );
 }
 
-export default function SignOffScreen({ route, navigation }) {
-  const query = useInspection(route.params.id);
-  const inspection = hasShowableData(query) && query.data;
+function Record({ inspection, query }) {
   const items = inspection ? inspection.items.map((item) => ({ ...item, id: item.defectId })) : [];
   return (
     <Screen scroll={false}>
@@ -63,14 +28,7 @@ export default function SignOffScreen({ route, navigation }) {
         query={query}
         items={areaRows(items)}
         getItemType={rowType}
-        header={
-          inspection && (
-            <Signing
-              inspection={inspection}
-              onReport={() => navigation.navigate("Report", { unitId: inspection.unitId })}
-            />
-          )
-        }
+        header={inspection && <SigningCard inspection={inspection} />}
         empty={<EmptyState icon="check-circle" title="No defects had been lodged" />}
         renderItem={({ item }) =>
           item.heading ? <Text variant="heading">{item.heading}</Text> : <SignedItem item={item} />
@@ -80,6 +38,12 @@ export default function SignOffScreen({ route, navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  signature: { width: "100%", height: 140, backgroundColor: colors.white },
-});
+function SentRecord({ id }) {
+  const query = useInspection(id);
+  return <Record query={query} inspection={hasShowableData(query) && query.data} />;
+}
+
+export default function SignOffScreen({ route }) {
+  const unsent = useUnsentSignings().find(({ id }) => id === route.params.id);
+  return unsent ? <Record inspection={unsent} /> : <SentRecord id={route.params.id} />;
+}

@@ -1,50 +1,68 @@
 // The second step of a joint inspection: what was agreed, and the owner's name and signature.
 
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { LIMITS } from "handover-rules/limits";
-import { countOf } from "handover-rules/wording";
-import { useState } from "react";
-import useIsOnline from "../../hooks/useIsOnline";
-import { Button, Card, ErrorNotice, Screen, Text, TextField } from "../shared";
+import { useEffect, useRef, useState } from "react";
+import useForm from "../../hooks/useForm";
+import { Button, Card, ErrorNotice, Screen, Text, TextField, useConfirm } from "../shared";
+import MarksSummary from "./MarksSummary";
 import SignatureField from "./SignatureField";
+import signatureProblem from "./signatureProblem";
+
+const DISCARD = {
+  title: "Discard the signature?",
+  message:
+    "The sign-off has not been submitted. The marks are kept, but the owner will have to sign again.",
+  confirmTitle: "Discard signature",
+  cancelTitle: "Stay",
+  danger: true,
+};
 
 export default function SignStep({ unit, run }) {
-  const online = useIsOnline();
-  const [tried, setTried] = useState(false);
+  const navigation = useNavigation();
+  const scroller = useRef(null);
   const [drawing, setDrawing] = useState(false);
-  const { defects, signerName, signature, submission } = run;
-  const outstanding = defects.filter((defect) => !run.markOf(defect).mark.accepted);
+  const [confirm, confirmDialog] = useConfirm();
+  const form = useForm({
+    initial: { signerName: run.signerName, signature: null },
+    check: ({ signerName, signature }) => ({
+      signerName: signerName.trim() ? null : "Enter the name of the person signing.",
+      signature: signatureProblem(signature),
+    }),
+    save: ({ signerName, signature: { picture } }) =>
+      run.send({ signerName: signerName.trim(), picture, marks: run.toSign, wait: true }),
+  });
+
+  const isSigned = Boolean(form.values.signature);
+  async function leave(go) {
+    if (!isSigned || (await confirm(DISCARD))) go();
+  }
+  usePreventRemove(isSigned && !form.saving, ({ data }) =>
+    leave(() => navigation.dispatch(data.action)),
+  );
+
+  // Under a long list the fields, and so their errors, are out of sight of the button.
+  const [tries, setTries] = useState(0);
+  useEffect(() => {
+    if (tries > 0) scroller.current.scrollToEnd();
+  }, [tries]);
 
   function submit() {
-    setTried(true);
-    if (signerName.trim() && signature) submission.mutate();
+    setTries(tries + 1);
+    form.submit();
   }
 
   const footer = (
     <>
-      <ErrorNotice error={submission.error} />
-      <Button
-        title="Submit sign-off"
-        loading={submission.isPending}
-        disabledReason={
-          online ? null : "Connection needed. The marks and signature are kept on this device."
-        }
-        onPress={submit}
-      />
+      <ErrorNotice error={form.error} />
+      <Button title="Submit sign-off" loading={form.saving} onPress={submit} />
     </>
   );
 
   return (
-    <Screen scrollEnabled={!drawing} footer={footer}>
+    <Screen scrollRef={scroller} scrollEnabled={!drawing} footer={footer}>
       <Card title={unit.ref}>
-        <Text variant="strong">
-          {`${countOf(defects.length - outstanding.length, "defect")} accepted, ${outstanding.length} still outstanding`}
-        </Text>
-        {outstanding.map(({ id, caseNumber, room, item }) => (
-          <Text
-            key={id}
-            variant="small"
-          >{`Outstanding: case ${caseNumber}, ${room}, ${item}`}</Text>
-        ))}
+        <MarksSummary marks={run.toSign} />
         <Text variant="small" tone="muted">
           Signing closes the accepted defects and keeps the rest open for repair. The record cannot
           be changed afterwards.
@@ -53,8 +71,8 @@ export default function SignStep({ unit, run }) {
           compact
           variant="grey"
           title="Back to the list"
-          disabled={submission.isPending}
-          onPress={run.stopSigning}
+          disabled={form.saving}
+          onPress={() => leave(run.stopSigning)}
         />
       </Card>
       <TextField
@@ -62,16 +80,12 @@ export default function SignStep({ unit, run }) {
         autoCapitalize="words"
         autoComplete="off"
         maxLength={LIMITS.labelLength}
-        value={signerName}
+        value={run.signerName}
         onChangeText={run.setSignerName}
-        error={tried && !signerName.trim() ? "Enter the name of the person signing." : null}
+        error={form.errors.signerName}
       />
-      <SignatureField
-        value={signature}
-        onChange={run.setSignature}
-        onDrawing={setDrawing}
-        error={tried && !signature ? "Ask the owner to sign in the box." : null}
-      />
+      <SignatureField {...form.choice("signature")} onDrawing={setDrawing} />
+      {confirmDialog}
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
-// A box to sign in. Its value is a PNG data URL, given after each stroke.
+// A box to sign in. After each stroke its value is `{ picture, strokes }`; the picture is a PNG data URL.
 
-import { Image } from "expo-image";
 import { useState } from "react";
 import { Dimensions, StyleSheet, View } from "react-native";
 import { colors, radius, spacing } from "../../services/styles/tokens";
@@ -21,8 +20,8 @@ function padSize() {
 
 export default function SignatureField({ value, onChange, onDrawing, error }) {
   const [size] = useState(padSize);
-  // A signature from before a restart is shown as a picture. Each later attempt is a new pad.
-  const [attempt, setAttempt] = useState(value ? 0 : 1);
+  // Each attempt is a new pad.
+  const [attempt, setAttempt] = useState(0);
 
   function clear() {
     onChange(null);
@@ -32,18 +31,7 @@ export default function SignatureField({ value, onChange, onDrawing, error }) {
   return (
     <Field label="Owner's signature" error={error}>
       <View style={styles.box}>
-        {attempt === 0 ? (
-          <Image
-            source={{ uri: value }}
-            accessible
-            accessibilityLabel="The owner's signature"
-            contentFit="contain"
-            cachePolicy="none"
-            style={size}
-          />
-        ) : (
-          <SignaturePad key={attempt} size={size} onChange={onChange} onDrawing={onDrawing} />
-        )}
+        <SignaturePad key={attempt} size={size} onChange={onChange} onDrawing={onDrawing} />
       </View>
       <Button
         compact

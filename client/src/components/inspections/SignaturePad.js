@@ -11,9 +11,12 @@ const BARE_PAD = `.m-signature-pad--footer { display: none; }
 /** `onDrawing` lets the screen stop scrolling during a stroke, which iOS would otherwise take. */
 export default function SignaturePad({ size, onChange, onDrawing }) {
   const canvas = useRef(null);
+  const strokes = useRef([]);
 
+  // The web view answers in the order that it is asked.
   function endStroke() {
     onDrawing(false);
+    canvas.current.getData();
     canvas.current.readSignature();
   }
 
@@ -28,7 +31,8 @@ export default function SignaturePad({ size, onChange, onDrawing }) {
         nestedScrollEnabled
         onBegin={() => onDrawing(true)}
         onEnd={endStroke}
-        onOK={onChange}
+        onGetData={(json) => (strokes.current = JSON.parse(json))}
+        onOK={(picture) => onChange({ picture, strokes: strokes.current })}
       />
     </View>
   );

@@ -13,7 +13,9 @@ export default function SignaturePad({ size, onChange }) {
   useEffect(() => {
     canvas.current.getContext("2d").setTransform(PIXELS_PER_POINT, 0, 0, PIXELS_PER_POINT, 0, 0);
     const pad = new Pad(canvas.current, { penColor: colors.text, backgroundColor: colors.white });
-    pad.addEventListener("endStroke", () => report(pad.toDataURL()));
+    pad.addEventListener("endStroke", () =>
+      report({ picture: pad.toDataURL(), strokes: structuredClone(pad.toData()) }),
+    );
     return () => pad.off();
   }, []);
 

@@ -1,84 +1,78 @@
-// A joint inspection under way. It is a draft until the server has it, so a restart loses nothing.
+// A joint inspection under way. Its marks are a draft, so a restart loses none. The signature is
+// never part of the draft: it lasts only as long as the marks that it was drawn under are on screen.
 
+import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { defectsToAsk, markStands } from "handover-rules/inspections";
-import { signInspection } from "../../services/api/inspections";
-import { uploadPhoto } from "../../services/api/media";
-import { compressPicture } from "../../services/device/camera";
-import { storePhoto, unsentPhotos } from "../../services/offline/storedPhotos";
-import { useBookingChange } from "../../hooks/bookingChanges";
-import { useInspections } from "../../hooks/bookingQueries";
+import { useState } from "react";
 import useDraft from "../../hooks/useDraft";
+import { changedSince, marksToSign } from "./signedMarks";
+import useQueueSigning from "./useQueueSigning";
 
-// `marks` is keyed by defect. `settled` is the list as it stood on reaching the signature step.
-const BLANK = { id: null, marks: {}, settled: null, signerName: "", signature: null };
-
-async function uploadSignature(dataUrl) {
-  const { localName } = await storePhoto(await compressPicture({ uri: dataUrl }));
-  return uploadPhoto(await unsentPhotos.formPart(localName)).finally(() =>
-    unsentPhotos.remove(localName),
-  );
-}
+// `marks` is keyed by defect.
+const BLANK = { marks: {}, signerName: "" };
 
 function withMarks(draft, defects, fields) {
   const marks = { ...draft.marks };
-  let { signature } = draft;
-  for (const defect of defects) {
-    const { id: defectId, status, round } = defect;
-    const earlier = marks[defectId];
-    marks[defectId] = { note: "", ...earlier, ...fields, defectId, status, round };
-    // The owner signed for the mark as it was, so reversing it needs a new signature.
-    if (markStands(earlier, defect) && earlier.accepted !== marks[defectId].accepted)
-      signature = null;
+  for (const { id: defectId, status, round } of defects) {
+    marks[defectId] = { note: "", ...marks[defectId], ...fields, defectId, status, round };
   }
-  return { ...draft, marks, signature };
+  return { ...draft, marks };
 }
 
-export default function useInspectionRun({ unitId, bookingId, defects }) {
-  const { draft, setDraft, clearDraft, ready } = useDraft(`inspection:${unitId}`, BLANK);
-  const { data: signed } = useInspections(unitId);
-  const update = (fields) => setDraft((current) => ({ ...current, ...fields }));
-  const unmarked = defectsToAsk(defects, Object.values(draft.marks));
+/**
+ * @param {string} run.subject the visit that the marks belong to
+ * @param {object} run.query the unit's defects, with the outbox laid over them
+ */
+export default function useInspectionRun({ unit, bookingId, subject, query }) {
+  const { defects } = query;
+  const { draft, setDraft, clearDraft, restored } = useDraft(`inspection:${unit.id}`, BLANK, {
+    subject,
+    title: "Joint inspection",
+    detail: unit.ref,
+    route: { name: "InspectionRun", params: { unitId: unit.id, bookingId } },
+  });
+  const [toSign, setToSign] = useState(null);
+  const queueSigning = useQueueSigning(unit);
 
-  const submission = useBookingChange(async () =>
-    signInspection({
-      id: draft.id,
-      unitId,
-      bookingId,
-      signerName: draft.signerName,
-      signatureKey: await uploadSignature(draft.signature),
-      marks: defects.map(({ id }) => draft.marks[id]),
-    }),
-  );
-  // The second test finds a sign-off that the server kept although its reply was lost.
-  const isSigned = submission.isSuccess || signed?.some(({ id }) => id === draft.id);
-  const toAskAgain = draft.settled ? defectsToAsk(defects, draft.settled) : [];
+  const sending = useMutation({
+    async mutationFn({ wait, ...signing }) {
+      await queueSigning({ bookingId, ...signing }, { wait });
+      await clearDraft();
+      return signing.id;
+    },
+    onError: () => void query.refetch(),
+  });
+
+  const changed = toSign ? changedSince(toSign, defects) : [];
+  const listChanged = Boolean(toSign) && (changed.length > 0 || toSign.length !== defects.length);
 
   return {
-    ready,
     defects,
-    unmarked,
-    submission,
-    clearDraft,
+    restored,
+    unmarked: defectsToAsk(defects, Object.values(draft.marks)),
     signerName: draft.signerName,
-    signature: draft.signature,
-    signedId: isSigned ? draft.id : null,
-    signing: Boolean(draft.settled) && toAskAgain.length === 0 && unmarked.length === 0,
-    /** The defects that arrived or changed after the signature step was reached, or null. */
-    askedAgain: toAskAgain.length > 0 ? toAskAgain : null,
+    signedId: sending.data,
+    /** The marks on the signature step, or null while marking. Sending them changes the list itself. */
+    toSign: sending.isPending || !listChanged ? toSign : null,
+    listChanged,
+    /** The defects that arrived or changed after the signature step was reached. */
+    changed,
+    /** The first release kept a signed inspection in its draft until it could be sent. */
+    signedDraft: draft.signature ? draft : null,
 
     markOf(defect) {
       const mark = draft.marks[defect.id];
       return markStands(mark, defect) ? { mark } : { changed: Boolean(mark) };
     },
     mark: (marked, fields) => setDraft((current) => withMarks(current, marked, fields)),
-    startSigning() {
-      submission.reset();
-      const settled = defects.map(({ id, status, round }) => ({ defectId: id, status, round }));
-      update({ id: draft.id ?? randomUUID(), settled });
+    startAgain() {
+      setToSign(null);
+      clearDraft();
     },
-    stopSigning: () => update({ settled: null }),
-    setSignerName: (signerName) => update({ signerName }),
-    setSignature: (signature) => update({ signature }),
+    startSigning: () => setToSign(marksToSign(defects, draft.marks)),
+    stopSigning: () => setToSign(null),
+    setSignerName: (signerName) => setDraft((current) => ({ ...current, signerName })),
+    send: (signing) => sending.mutateAsync({ id: randomUUID(), ...signing }),
   };
 }

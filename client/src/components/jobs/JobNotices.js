@@ -8,6 +8,11 @@ import { judgeOf, whenOf } from "../caseParts/jobWords";
 
 const REMARKS = {
   chase: { tone: "warning", icon: "bell", title: "Chased by staff" },
+  stillToDo: {
+    tone: "warning",
+    icon: "clipboard",
+    title: "Still to do, from the joint inspection",
+  },
   cantDo: { tone: "neutral", icon: "slash", title: "Can't do reported" },
 };
 

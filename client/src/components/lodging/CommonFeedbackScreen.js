@@ -11,9 +11,11 @@ import { placeFields } from "./commonPlace";
 import { Button, EmptyState, Screen, Stack } from "../shared";
 import DefectForm, { defectProblems } from "./DefectForm";
 import LodgedCard from "./LodgedCard";
+import useBlocks from "./useBlocks";
 
 const BLANK = {
   isCommon: true,
+  block: null,
   commonArea: "",
   basement: false,
   levelNumber: "",
@@ -25,6 +27,7 @@ function Feedback({ membership: { developmentId, developmentName, timezone }, na
   const { lodge } = useOutbox();
   const [lodged, setLodged] = useState(null);
   const [place, setPlace] = useState(null);
+  const blocks = useBlocks(developmentId);
 
   const form = useForm({
     draft: {
@@ -34,8 +37,8 @@ function Feedback({ membership: { developmentId, developmentName, timezone }, na
       route: { name: "CommonFeedback" },
       holdsWork,
     },
-    initial: { ...BLANK, ...place },
-    check: defectProblems,
+    initial: { ...BLANK, developmentId, ...place },
+    check: (values) => defectProblems(values, blocks),
     async save(values) {
       const { isCommon, locationNote, photos } = values;
       const id = randomUUID();
@@ -50,8 +53,8 @@ function Feedback({ membership: { developmentId, developmentName, timezone }, na
   });
 
   function addAnother() {
-    const { commonArea, basement, levelNumber } = lodged;
-    setPlace({ commonArea, basement, levelNumber });
+    const { block, commonArea, basement, levelNumber } = lodged;
+    setPlace({ block, commonArea, basement, levelNumber });
     setLodged(null);
   }
 

@@ -1,7 +1,8 @@
 // Where on common property a defect is, and what is wrong. There is no severity.
 
 import { LIMITS } from "handover-rules/limits";
-import { FilterPills, Stack, TextField } from "../shared";
+import { FilterPills, Select, Stack, TextField } from "../shared";
+import useBlocks from "./useBlocks";
 
 const AREAS = ["Lift lobby", "Corridor", "Staircase", "Car park", "Pool", "Garden"].map((area) => ({
   value: area,
@@ -15,12 +16,23 @@ const HEIGHTS = [
 
 export default function CommonFields({ form, errors, onChange }) {
   const setArea = (commonArea) => onChange({ commonArea });
+  const blocks = useBlocks(form.developmentId) ?? [];
   return (
     <>
+      {blocks.length > 0 && (
+        <Select
+          label="Block (optional)"
+          clearLabel="No block: a shared area"
+          options={blocks.map(({ block }) => ({ value: block, label: `Blk ${block}` }))}
+          value={form.block}
+          error={errors.block}
+          onChange={(block) => onChange({ block })}
+        />
+      )}
       <Stack gap="sm">
         <TextField
           label="Area"
-          placeholder="Blk 12 lift lobby"
+          placeholder="Bin centre"
           maxLength={LIMITS.labelLength}
           value={form.commonArea}
           error={errors.commonArea}

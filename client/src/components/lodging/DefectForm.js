@@ -11,8 +11,8 @@ import ItemFields from "./ItemFields";
 import NoteFields from "./NoteFields";
 import PrivacyLine from "./PrivacyLine";
 
-export const defectProblems = (form) => ({
-  ...(form.isCommon ? placeProblems(form) : { item: form.item ? null : "Choose an item." }),
+export const defectProblems = (form, blocks) => ({
+  ...(form.isCommon ? placeProblems(form, blocks) : { item: form.item ? null : "Choose an item." }),
   locationNote: locationNoteProblem(form),
   photos: photosProblem(form.photos.length, "before"),
 });

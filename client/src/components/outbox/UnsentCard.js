@@ -12,6 +12,7 @@ import SavePhotosButton from "./SavePhotosButton";
 
 const ACTION_LABELS = {
   lodge: "New defect",
+  signInspection: "Signed joint inspection",
   assign: "Assign",
   start: "Start work",
   markDone: "Mark done",

@@ -17,9 +17,15 @@ export const countBookings = async (developmentId) =>
 export const listHandoverChanges = async (unitId) =>
   (await api.get("/handover-changes", { params: { unitId } })).handoverChanges;
 
-export const bookSlot = (unitId, slotId) => api.post("/bookings", { unitId, slotId });
+export const bookSlot = (booking) => api.post("/bookings", booking);
 
-/** `change` is `{ slotId }` or `{ status }`. */
-export const changeBooking = (id, change) => api.patch(`/bookings/${id}`, change);
+/** `change` has a `slotId` or a `status`. */
+export const changeBooking = ({ bookingId, ...change }) =>
+  api.patch(`/bookings/${bookingId}`, change);
 
-export const recordWalkIn = (unitId) => api.post("/walk-ins", { unitId });
+export const undoMark = ({ bookingId, requestId }) =>
+  api.post(`/bookings/${bookingId}/undo`, { requestId });
+
+export const recordWalkIn = (walkIn) => api.post("/walk-ins", walkIn);
+
+export const undoWalkIn = (walkIn) => api.post("/walk-ins/undo", walkIn);

@@ -7,7 +7,13 @@ const figures = (path, name) => async (developmentId) =>
 
 export const fetchDashboard = figures("/dashboard", "dashboard");
 export const fetchContractorFigures = figures("/contractor-figures", "contractorFigures");
-export const fetchCommonProperty = figures("/common-property", "commonProperty");
 
-/** Sends `{ developmentId, level, inspected }`. */
+export async function fetchCommonProperty(developmentId) {
+  const { commonProperty, blocks } = await api.get("/common-property", {
+    params: { developmentId },
+  });
+  return { ...commonProperty, blocks };
+}
+
+/** Sends `{ developmentId, block, level, inspected }`. */
 export const markLevel = (mark) => api.put("/common-property/levels", mark);

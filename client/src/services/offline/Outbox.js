@@ -30,6 +30,8 @@ export default class Outbox {
   tabs = null;
   /** How many calls of `moveAll` are under way. */
   batches = 0;
+  /** The ids of the entries whose answer a screen is waiting for. */
+  awaited = new Set();
 
   constructor({ id, role }, queryClient) {
     this.role = role;
@@ -95,6 +97,12 @@ export default class Outbox {
   move = async (subject, action, request = {}, { shown, wait = false } = {}) => {
     const entry = await this.addMove(subject, action, request, { shown });
     return wait && entry ? this.answerTo(entry) : false;
+  };
+
+  /** Queues an entry that is not about one defect. `wait` is as for `move`. */
+  queue = async (entry, { wait = false } = {}) => {
+    await this.add(entry);
+    return wait && this.answerTo(entry);
   };
 
   /**
@@ -194,6 +202,7 @@ export default class Outbox {
 
   async answerTo({ id, defectId }) {
     const stored = () => this.store.queues.get(defectId)?.find((entry) => entry.id === id);
+    this.awaited.add(id);
     await new Promise((resolve) => {
       const finish = () => {
         clearTimeout(timer);
@@ -205,6 +214,7 @@ export default class Outbox {
       const unsubscribe = this.subscribe(check);
       check();
     });
+    this.awaited.delete(id);
     const refusal = stored()?.refusal;
     if (!refusal) return !stored();
     // The form that is waiting shows the reason and still holds the photos.
@@ -214,7 +224,11 @@ export default class Outbox {
 
   async send({ id, defectId }) {
     try {
-      const sent = await deliver(this.store, { id, defectId }, () => this.sender.active);
+      const sent = await deliver(
+        this.store,
+        { id, defectId },
+        { mayGoOn: () => this.sender.active, isAwaited: () => this.awaited.has(id) },
+      );
       if (sent) await this.acknowledge(sent);
     } catch (error) {
       noteFailure(error);
@@ -232,7 +246,7 @@ export default class Outbox {
     if (this.sender.active) {
       const uploaded = reply.job === null ? [] : photos.filter((photo) => photo.localName);
       await Promise.allSettled(uploaded.map(cacheUploadedPhoto));
-      await this.takeReply(defectId, reply);
+      if (!reply.inspection) await this.takeReply(defectId, reply);
     }
     await this.edit(defectId, (queue) => withoutEntry(queue, id));
   }

@@ -3,7 +3,7 @@
 
 import { withLock } from "../device/tabs";
 import { isOnline } from "./connection";
-import { isLeadIn, nextToSend, UNDO_MS } from "./entries";
+import { isHeldBack, isLeadIn, nextToSend, UNDO_MS } from "./entries";
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 60_000;
@@ -87,7 +87,7 @@ export default class OutboxSender {
     return [...this.store.queues.values()]
       .map(nextToSend)
       .filter((entry) => entry && !passedOver.has(entry.id))
-      .filter((entry) => this.pauseOf(entry) === 0)
+      .filter((entry) => this.pauseOf(entry) === 0 && !isHeldBack(entry, this.store.queues))
       .sort((a, b) => failuresOf(a) - failuresOf(b) || a.order - b.order)[0];
   }
 

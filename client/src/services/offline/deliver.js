@@ -3,6 +3,7 @@
 import { uploadPhoto } from "../api/media";
 import { postLodge, postMove } from "../api/moves";
 import { withChange } from "./entries";
+import { isSigning, postSigning } from "./signings";
 import { unsentPhotos } from "./storedPhotos";
 
 const TRY_AGAIN = [401, 408, 429];
@@ -38,10 +39,11 @@ const markPosted = (entry) =>
 
 /**
  * Each step starts from the stored entry, which its author may correct or withdraw meanwhile.
- * @param {() => boolean} mayGoOn false once the account has signed out
+ * @param {() => boolean} now.mayGoOn false once the account has signed out
+ * @param {() => boolean} now.isAwaited whether a screen is waiting for the answer
  * @returns {Promise<{entry: object, reply: object}|null>} null when there is nothing left to send
  */
-export default async function deliver(store, { id, defectId }, mayGoOn) {
+export default async function deliver(store, { id, defectId }, { mayGoOn, isAwaited }) {
   const update = async (change) => {
     const { after } = await store.edit(defectId, (queue) => withChange(queue, id, change));
     return after.find((entry) => entry.id === id);
@@ -61,7 +63,10 @@ export default async function deliver(store, { id, defectId }, mayGoOn) {
     }
 
     try {
-      return { entry, reply: await post(entry) };
+      return {
+        entry,
+        reply: await (isSigning(entry) ? postSigning(entry, isAwaited) : post(entry)),
+      };
     } catch (error) {
       const unusable = error.code === "photoUnusable" ? error.data.photoKeys : [];
       const wasSwept = ({ localName, storageKey }) =>

@@ -106,3 +106,7 @@ export function nextToSend(queue) {
   if (queue[0]?.action === "lodge" && queue[0].refusal) return undefined;
   return queue.find((entry) => !entry.refusal);
 }
+
+/** Whether an entry must wait for earlier ones in the queues that it goes `after`. */
+export const isHeldBack = ({ after = [], order }, queues) =>
+  after.some((id) => nextToSend(queues.get(id) ?? [])?.order <= order);

@@ -1,7 +1,7 @@
 // Fetches what a sign-off report shows. Pictures are inlined, since iOS prints no other kind.
 
 import { listAllDefects } from "../api/defects";
-import { listInspections } from "../api/inspections";
+import { fetchInspection, listInspections } from "../api/inspections";
 import { fetchAsDataUrl } from "../api/pictures";
 
 const DOWNLOADS_AT_ONCE = 6;
@@ -26,11 +26,16 @@ async function downloadAll(urls, { signal, onProgress }) {
   return pictures;
 }
 
+async function latestInspection(unitId) {
+  const [latest] = await listInspections(unitId);
+  return latest && fetchInspection(latest.id);
+}
+
 /** A unit's defects past lodged and its latest inspection or, with no unit, common property's. */
 export async function gatherReport({ developmentId, unitId }, options) {
-  const [listed, [inspection]] = await Promise.all([
+  const [listed, inspection] = await Promise.all([
     listAllDefects(unitId ? { unitId } : { developmentId, isCommon: true }, options.signal),
-    unitId ? listInspections(unitId) : [],
+    unitId && latestInspection(unitId),
   ]);
   const defects = listed.filter(({ status }) => status !== "lodged");
   const urls = defects.flatMap((defect) => [linkOf(defect, "before"), linkOf(defect, "after")]);
@@ -42,6 +47,7 @@ export async function gatherReport({ developmentId, unitId }, options) {
       before: pictures.get(linkOf(defect, "before")),
       after: pictures.get(linkOf(defect, "after")),
     })),
+    lodgedCount: listed.length - defects.length,
     inspection: inspection && { ...inspection, signature: pictures.get(inspection.signature.url) },
   };
 }

@@ -2,12 +2,12 @@
 
 import { formatInstant } from "handover-rules/dates";
 import { CLOSED_HOW_LABELS, STATUS_LABELS } from "handover-rules/defectTerms";
-import { OUTCOME_LABELS } from "handover-rules/inspections";
 import { levelLabel } from "handover-rules/unitRefs";
 import { countOf } from "handover-rules/wording";
 import { groupByArea } from "../../utils/groupByArea";
 import { joinDetails } from "../../utils/words";
 import { markup } from "./markup";
+import { signOffHtml } from "./signOffHtml";
 
 // Rows are blocks that carry their own column captions, since not every print engine keeps a
 // table row on one page or repeats a table's header.
@@ -24,6 +24,7 @@ const STYLE = markup`<style>
   .row > div { padding: 4pt; min-width: 0; }
   .row > div + div { border-left: 1px solid; }
   .row img { display: block; width: 100%; height: 27mm; object-fit: contain; }
+  .item { margin: 4pt 0; padding-left: 6pt; border-left: 2px solid; }
   .signature { display: block; max-width: 70mm; max-height: 35mm; }
 </style>`;
 
@@ -34,7 +35,9 @@ const photoCell = (caption, picture) =>
 
 function row(defect, timezone) {
   const closed = defect.status === "closed";
-  const title = defect.isCommon ? levelLabel(defect.level) : defect.item;
+  const title = defect.isCommon
+    ? joinDetails(defect.block && `Blk ${defect.block}`, levelLabel(defect.level))
+    : defect.item;
   // The area is repeated, since its heading may be pages back.
   const detail = [
     defect.room ?? defect.commonArea,
@@ -58,16 +61,15 @@ const section = ({ area, defects: [first, ...rest] }, timezone) =>
   markup`<div class="whole"><h2>${area}</h2>${row(first, timezone)}</div>
     ${rest.map((defect) => row(defect, timezone))}`;
 
-const signOff = (inspection, timezone) =>
-  markup`<div class="whole">
-    <h2>Latest joint inspection: ${OUTCOME_LABELS[inspection.outcome]}</h2>
-    <img class="signature" alt="Signature" src="${inspection.signature}" />
-    <p>Signed by ${inspection.signerName} on ${formatInstant(inspection.signedAt, timezone)}</p>
-  </div>`;
+function tally(defects, lodgedCount) {
+  const closed = defects.filter((defect) => defect.status === "closed").length;
+  const all = defects.length + lodgedCount;
+  return `${countOf(all, "defect")}, ${closed} closed, ${all - closed} open`;
+}
 
 /** Each defect's `before` and `after`, and the inspection's `signature`, are data URLs. */
-export function reportHtml({ developmentName, subject, timezone, defects, inspection, madeAt }) {
-  const closed = defects.filter((defect) => defect.status === "closed").length;
+export function reportHtml(report) {
+  const { developmentName, subject, timezone, defects, lodgedCount, inspection, madeAt } = report;
   return markup`<!doctype html>
     <html lang="en">
       <head>
@@ -79,9 +81,10 @@ export function reportHtml({ developmentName, subject, timezone, defects, inspec
       <body>
         <h1>Sign-off report</h1>
         <p><b>${developmentName}, ${subject}</b></p>
-        <p>${countOf(defects.length, "defect")}, ${closed} closed, as at ${formatInstant(madeAt, timezone)}</p>
+        <p>${tally(defects, lodgedCount)}, as at ${formatInstant(madeAt, timezone)}</p>
+        ${lodgedCount > 0 && markup`<p>The rows leave out ${countOf(lodgedCount, "open defect")} not yet assigned.</p>`}
         ${groupByArea(defects).map((group) => section(group, timezone))}
-        ${inspection && signOff(inspection, timezone)}
+        ${inspection && signOffHtml(inspection, timezone)}
       </body>
     </html>`.text;
 }

@@ -21,7 +21,7 @@ async function handOverNotices(before, lookups) {
     { to, kind: "removed", defect: { ...before, id: null } },
     ...notes.map(({ id, kind }) => ({
       to,
-      kind: kind === "chase" ? kind : "returned",
+      kind: ["chase", "stillToDo"].includes(kind) ? kind : "returned",
       noteId: id,
     })),
   ];

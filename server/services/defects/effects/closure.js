@@ -25,6 +25,13 @@ module.exports = {
     follow: ({ facts }) => ({ jobNote: facts.note, tell: [RETURNED] }),
   },
 
+  stillToDo: {
+    follow: ({ facts }) => ({
+      jobNote: facts.note,
+      tell: [{ to: "contractor", kind: "stillToDo" }],
+    }),
+  },
+
   reopen: {
     lookUp: findContractor,
     follow: ({ facts: { note, targetDate } }) => ({

@@ -3,6 +3,7 @@
 const { photosProblem } = require("../../../../rules/inputs");
 const { mergedPhotos } = require("../../../../rules/photos");
 const { invalid } = require("../../../errors");
+const { requirePlace } = require("../commonPlaces");
 const DefectPhotos = require("../DefectPhotos");
 const { requireDescription } = require("../describeDefect");
 const { maskedCopy } = require("../maskedCopy");
@@ -37,6 +38,7 @@ module.exports = {
 
     async follow({ before, after, facts }, { caller, lookups }) {
       requireDescription(after);
+      if (after.block !== before.block || after.level !== before.level) await requirePlace(after);
       const replaced = Object.entries(before).filter(([field, value]) => value !== after[field]);
       const earlierKeys = facts.photoKeys && (await DefectPhotos.lodgedKeys(after.id));
       const photoKeys = facts.photoKeys && keysAfter(earlierKeys, facts);
