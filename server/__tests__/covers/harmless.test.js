@@ -19,6 +19,8 @@ test.each([
   [["MARK WOOD", "May", "crack - Grace", "陈伟明"]],
   [["91234567", "item 9123 4567", "door 482913"]],
   [["912", "345", "67"]],
+  [["9123", "4567"]],
+  [["91929394"]],
   [["tile@door"]],
 ])("%j is covered", (texts) => expect(keptOf(texts)).toEqual([]));
 

@@ -46,7 +46,8 @@ function numbersIn({ text, confidence }) {
 
 /** The marks of a tape that the reader ran together, such as 111213, or else the number alone. */
 function marksIn(digits) {
-  for (const width of [1, 2, 3]) {
+  // 4567 and 91929394 count up as well, but may be from a phone number.
+  for (const width of /^[3689]\d{7}$/.test(digits) ? [] : [2, 3]) {
     const marks = [Number(digits.slice(0, width))];
     while (marks.join("").length < digits.length) marks.push(marks.at(-1) + 1);
     if (marks.length >= 3 && marks.join("") === digits) return marks;
