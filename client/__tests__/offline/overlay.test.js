@@ -13,7 +13,7 @@ import { inDays, reread } from "../support/steps";
 const world = withServer();
 
 /** The server takes these by itself, so no outbox holds one. */
-const NEVER_REQUESTED = ["release"];
+const NEVER_REQUESTED = ["release", "stillToDo"];
 
 const hideable = ({ photos }) => photos.filter(({ phase }) => phase === "before");
 

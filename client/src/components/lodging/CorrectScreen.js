@@ -13,6 +13,7 @@ import DraftCard from "../outbox/DraftCard";
 import { Button, EmptyState, Notice, QueryState, Row, Screen, Text, useToast } from "../shared";
 import { correctedPhotos, correctionOf, formOf, photoChanges } from "./corrections";
 import DefectForm, { defectProblems } from "./DefectForm";
+import useBlocks from "./useBlocks";
 
 const draftOf = (defect) => ({
   ...caseDraft("correct", defect, "Correction", "Correct"),
@@ -22,10 +23,19 @@ const draftOf = (defect) => ({
 function Correction({ defect, navigation }) {
   const { move } = useOutbox();
   const toast = useToast();
+  const blocks = useBlocks(defect.isCommon ? defect.developmentId : null);
   const form = useForm({
     draft: draftOf(defect),
     initial: formOf(defect),
-    check: (values) => defectProblems({ ...values, photos: correctedPhotos(defect, values) }),
+    check(values) {
+      // A place that was lodged before places were checked need not be mended with the rest.
+      const { request } = correctionOf(defect, values);
+      const moves = "block" in request || "level" in request;
+      return defectProblems(
+        { ...values, photos: correctedPhotos(defect, values) },
+        moves ? blocks : undefined,
+      );
+    },
     async save(values) {
       const { request, shown } = correctionOf(defect, values);
       // Saving a refused lodge offers it to the server again, even unchanged.

@@ -5,6 +5,7 @@ const LABELS = {
   note: "Note",
   reject: "Reason for rejecting",
   reopen: "Reason for reopening",
+  stillToDo: "Still to do",
   chase: "Chase",
   cantDo: "Can't do",
 };
