@@ -3,10 +3,8 @@
 
 const { fork } = require("node:child_process");
 const { once } = require("node:events");
-const os = require("node:os");
 const path = require("node:path");
 
-const GENTLE = os.constants.priority.PRIORITY_BELOW_NORMAL;
 const IDLE_MS = 20_000;
 const LONGEST_READ_MS = 120_000;
 
@@ -33,16 +31,12 @@ class ReaderProcess {
     this.#timer = setTimeout(() => this.end(), ms).unref();
   }
 
-  /**
-   * The shapes that would cover a JPEG's writing. Read one photo at a time.
-   * @param {boolean} [options.gently] from now on it gives way to every other process
-   */
-  async read(bytes, { gently = false } = {}) {
+  /** The shapes that would cover a JPEG's writing. Read one photo at a time. */
+  async read(bytes) {
     if (!this.pid) this.#start();
     const { signal } = this.#ended;
     this.#endIn(LONGEST_READ_MS);
     try {
-      if (gently && this.pid) os.setPriority(this.pid, Math.max(os.getPriority(), GENTLE));
       this.#child.send(bytes);
       return (await once(this.#child, "message", { signal }))[0];
     } catch (cause) {

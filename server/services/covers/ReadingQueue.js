@@ -34,7 +34,7 @@ class ReadingQueue {
     await join(`SELECT storage_key, ${ASKED_FOR} FROM media WHERE storage_key = $key`, { key });
   }
 
-  /** Takes the next photo for this process. @returns `{ storageKey, failures, isAskedFor }`, if any */
+  /** Takes the next photo for this process. @returns `{ storageKey, failures }`, if any */
   static claim() {
     return db.row(
       `UPDATE unread_photos SET held_until = now() + interval '${CLAIM}'
@@ -43,7 +43,7 @@ class ReadingQueue {
          WHERE held_until <= now()
            AND (turn < ${UNASSIGNED} OR queued_at < now() - interval '${UNASSIGNED_WAIT}')
          ORDER BY turn, queued_at LIMIT 1 FOR UPDATE SKIP LOCKED)
-       RETURNING storage_key, failures, turn = ${ASKED_FOR} AS is_asked_for`,
+       RETURNING storage_key, failures`,
     );
   }
 

@@ -24,9 +24,9 @@ async function isBlank(bytes) {
   return pixels.every((shade, at) => Math.abs(shade - pixels[at % 3]) <= FAINTEST);
 }
 
-async function read({ storageKey, isAskedFor }) {
+async function read({ storageKey }) {
   const bytes = await MediaStore.read(storageKey, "full");
-  const shapes = (await isBlank(bytes)) ? [] : await reader.read(bytes, { gently: !isAskedFor });
+  const shapes = (await isBlank(bytes)) ? [] : await reader.read(bytes);
   await CoverService.recordReading(storageKey, shapes);
 }
 

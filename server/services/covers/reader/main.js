@@ -1,8 +1,13 @@
 // The reader's own process. It answers each photo with the boxes that would cover its writing.
 
+const os = require("node:os");
 const sharp = require("sharp");
 const findWriting = require("./findWriting");
 
+/** On a core that both want, the server gets three quarters. Any lower, and a contractor waits long. */
+const NICENESS = 5;
+
+os.setPriority(Math.max(os.getPriority(), NICENESS));
 sharp.cache(false);
 sharp.concurrency(1);
 
