@@ -134,7 +134,7 @@ test("a job reassigned while it was open says so, and keeps the photos taken for
   await restartApp(`/jobs/${job.id}`);
 
   expect(await screen.findByText("This job is not yours now")).toBeOnTheScreen();
-  expect(await screen.findByRole("button", { name: "Open after photo 1" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Open photo 1" })).toBeOnTheScreen();
   await waitFor(() => expect(onDevice(copyKey)).toBe(false));
   await waitFor(() => expect(onDevice("Behind the fridge")).toBe(false));
 });

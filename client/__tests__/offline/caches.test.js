@@ -2,6 +2,7 @@ import { QueryObserver } from "@tanstack/react-query";
 import { waitFor } from "@testing-library/react-native";
 import { unitDefectsQuery } from "../../src/hooks/useUnitDefects";
 import { queryKeys } from "../../src/services/api/queryKeys";
+import { openCacheFolder } from "../../src/services/device/files";
 import { keepDefect } from "../../src/services/offline/cachedDefects";
 import { overlayAll } from "../../src/services/offline/overlay";
 import { dropPhotos, photoUri, prefetchPhotos } from "../../src/services/offline/photoCache";
@@ -138,6 +139,23 @@ describe("reads", () => {
 
     await openPhone(null);
     expect(filesIn("cached-reads")).toEqual([]);
+  });
+
+  test("the first release's saved reads open, without a Wi-Fi sign-in page that it saved", async () => {
+    await closePhone();
+    const readOf = (name, data) => ({
+      queryKey: [name],
+      queryHash: `["${name}"]`,
+      state: { data, dataUpdatedAt: 1, status: "success", fetchStatus: "idle" },
+    });
+    const queries = [readOf("messages", { unread: 2 }), readOf("bookings", "<html>Wi-Fi</html>")];
+    const stamp = { buster: `1:${site.owner.id}`, timestamp: 1 };
+    const file = JSON.stringify({ ...stamp, clientState: { mutations: [], queries } });
+    await openCacheFolder("cached-reads").writeText("reads.json", file);
+
+    phone = await openPhone(site.owner);
+    expect(phone.queryClient.getQueryData(["messages"])).toEqual({ unread: 2 });
+    expect(phone.queryClient.getQueryData(["bookings"])).toBeUndefined();
   });
 
   test("the saved files are bounded, and leave out what asks not to be saved", async () => {
