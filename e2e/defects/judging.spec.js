@@ -106,3 +106,16 @@ test("a double tap on Confirm fixed leaves the next repair alone", async ({ page
   await expect.poll(() => next.boundingBox()).toEqual(place);
   expect((await reread(site, second)).status).toBe("done");
 });
+
+test("Confirm fixed can be undone for a few seconds", async ({ page, site }) => {
+  const defect = await site.lodge({ status: "done" });
+  await signIn(page, site.owner, `/cases/${defect.id}`);
+  await button(page, "Confirm fixed").click();
+  await button(page, "Undo").click();
+  await expect(shown(page, "Undone")).toBeVisible();
+  expect((await reread(site, defect)).status).toBe("done");
+
+  await button(page, "Confirm fixed").click();
+  await expect(shown(page, "1 repair confirmed")).toBeVisible();
+  expect((await reread(site, defect)).status).toBe("closed");
+});
