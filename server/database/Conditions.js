@@ -1,11 +1,15 @@
 // Builds a WHERE clause in which every value is bound, never pasted.
 
+const NAMES_FEW_ROWS = /\b(id|unit_id|user_id)$/;
+const ID = /^[\da-f-]{36}$/;
+
 class Conditions {
-  /** Opens every clause made here, for KeptStatements to know it by. */
+  /** Opens a clause whose best plan depends on its values, for KeptStatements to know it by. */
   static MARK = "/* filtered */";
 
   bind = {};
   #clauses = [];
+  #namesFewRows = false;
 
   /** Binds a value and returns its placeholder. */
   value(value) {
@@ -20,6 +24,7 @@ class Conditions {
   }
 
   equals(column, value) {
+    this.#namesFewRows ||= NAMES_FEW_ROWS.test(column);
     return this.add(`${column} = ${this.value(value)}`);
   }
 
@@ -30,7 +35,10 @@ class Conditions {
   }
 
   toString() {
-    return `${Conditions.MARK} ${this.#clauses.join(" AND ")}`;
+    const clause = this.#clauses.join(" AND ");
+    const values = Object.values(this.bind).flat();
+    const hasOnePlan = this.#namesFewRows && values.every((value) => ID.test(value));
+    return hasOnePlan ? clause : `${Conditions.MARK} ${clause}`;
   }
 }
 

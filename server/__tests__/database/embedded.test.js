@@ -3,7 +3,9 @@
 const fs = require("node:fs");
 const { loadSettings } = require("../../config/settings");
 const db = require("../../database");
+const Conditions = require("../../database/Conditions");
 const { openEmbedded } = require("../../database/embedded");
+const embeddedNightlyUpkeep = require("../../services/cron/embeddedNightlyUpkeep");
 const embeddedUpkeep = require("../../services/cron/embeddedUpkeep");
 const { scratchFolder } = require("../support/databases");
 
@@ -67,6 +69,31 @@ test("a recurring statement is planned once, and still runs after it has failed"
     "SELECT FROM pg_prepared_statements WHERE statement LIKE 'INSERT INTO tally%'",
   );
   expect(kept).toHaveLength(1);
+});
+
+test("a filter is planned afresh each time, unless it only names a few rows by their ids", async () => {
+  const id = "00000000-0000-4000-8000-000000000000";
+  const byId = () => new Conditions().equals("id", id);
+  for (const where of [byId(), byId().equals("role", "owner"), new Conditions().add("true")]) {
+    await db.rows(`SELECT email FROM users WHERE ${where}`, where.bind);
+  }
+  expect(
+    await db.rows("SELECT statement FROM pg_prepared_statements WHERE statement ^@ 'SELECT email'"),
+  ).toEqual([{ statement: "SELECT email FROM users WHERE (id = $1)" }]);
+});
+
+test("upkeep leaves large indexes for the night, and keeps up the planner's figures", async () => {
+  await db.rows("CREATE TABLE wide (id int, words text, UNIQUE (id, words))");
+  await db.rows(`INSERT INTO wide SELECT n, (SELECT string_agg(md5(m::text), '')
+    FROM generate_series(1, 45) m) FROM generate_series(1, 10000) n`);
+  await db.rows("DELETE FROM wide WHERE id > 1000");
+  const state = () =>
+    db.row(`SELECT pg_relation_size('wide') > 10e6 AS is_swollen,
+      EXISTS (SELECT FROM pg_stats WHERE tablename = 'wide') AS is_analysed`);
+  await embeddedUpkeep.run();
+  expect(await state()).toEqual({ isSwollen: true, isAnalysed: true });
+  await embeddedNightlyUpkeep.run();
+  expect(await state()).toEqual({ isSwollen: false, isAnalysed: true });
 });
 
 test("upkeep gives back the space of dead rows", async () => {

@@ -4,9 +4,9 @@
 const { promisify } = require("node:util");
 const zlib = require("node:zlib");
 const db = require("../../database");
+const upkeep = require("../../database/embedded/upkeep");
 const bulk = require("../../database/wholeTables");
 const { migrate, knownMigrations } = require("../../database/migrate");
-const embeddedUpkeep = require("../cron/embeddedUpkeep");
 const { FORMAT, readArchive } = require("./archive");
 const { imageIn, storePhotos } = require("./photoEntries");
 const { isBackedUp } = require("./snapshot");
@@ -93,7 +93,7 @@ class RestoreService {
       return { rows, photos, missingPhotos: namedPhotos - photos };
     });
     await db.upgrade();
-    await embeddedUpkeep.run();
+    await upkeep.thorough();
     return counts;
   }
 }

@@ -3,6 +3,7 @@
 module.exports = [
   // One job a line.
   require("./embeddedUpkeep"),
+  require("./embeddedNightlyUpkeep"),
   require("./pruning"),
   require("./contractorDigest"),
   require("./confirmationReminder"),
