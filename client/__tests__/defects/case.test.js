@@ -164,6 +164,7 @@ describe("what the contractor sees", () => {
     const defect = await site.lodge({ status: "assigned", locationNote, photos: 2 });
     await world.openApp(site.staff, `/cases/${defect.id}/contractor-view`);
     await screen.findByText("By the hob, call [hidden]");
+    const [, second] = (await jobOf(defect)).photos;
     await press("Reword note");
     await type("Note for the contractor", "Left of the hob");
     await press("Save note");
@@ -171,7 +172,7 @@ describe("what the contractor sees", () => {
     await waitFor(() => expect(queryButton("Open before photo 2")).not.toBeOnTheScreen());
     expect(await jobOf(defect)).toMatchObject({
       locationNote: "Left of the hob",
-      photos: [{ storageKey: defect.photos[1].storageKey }],
+      photos: [{ storageKey: second.storageKey }],
     });
 
     await press("Undo rewording of note");
