@@ -12,7 +12,7 @@ import { colors, radius, TOUCH, tones } from "../../services/styles/tokens";
 import { Icon, Row, Stack, Text, Touchable, useToast } from "../shared";
 import { useRefreshDashboard } from "./useDashboard";
 
-const CELL_SIZE = TOUCH + 4;
+const CELL_SIZE = TOUCH + 2;
 
 const shortLabel = (level) => (level < 0 ? levelLabel(level) : String(level));
 

@@ -3,7 +3,7 @@
 import { useState } from "react";
 import { Dimensions, StyleSheet, View } from "react-native";
 import { colors, radius, spacing } from "../../services/styles/tokens";
-import { Button, Field } from "../shared";
+import { Button, Field, Row, Text } from "../shared";
 import SignaturePad from "./SignaturePad";
 
 const MAX_WIDTH = 520;
@@ -29,18 +29,19 @@ export default function SignatureField({ value, onChange, onDrawing, error }) {
   }
 
   return (
-    <Field label="Owner's signature" error={error}>
+    <Field label="Owner's signature">
       <View style={styles.box}>
         <SignaturePad key={attempt} size={size} onChange={onChange} onDrawing={onDrawing} />
       </View>
-      <Button
-        compact
-        variant="text"
-        title="Clear signature"
-        disabled={!value}
-        onPress={clear}
-        style={styles.clear}
-      />
+      {/* The error shares this row, so that its going does not move the pad between strokes. */}
+      <Row>
+        <Button compact variant="text" title="Clear signature" disabled={!value} onPress={clear} />
+        {error ? (
+          <Text role="alert" variant="caption" tone="danger" style={styles.error}>
+            {error}
+          </Text>
+        ) : null}
+      </Row>
     </Field>
   );
 }
@@ -54,5 +55,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: colors.white,
   },
-  clear: { alignSelf: "flex-start" },
+  error: { flex: 1 },
 });
