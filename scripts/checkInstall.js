@@ -32,9 +32,9 @@ function pack() {
   return path.join(scratch, filename);
 }
 
-async function checkInstall(name, source) {
+async function checkInstall(name, ...source) {
   const prefix = path.join(scratch, name);
-  npm(scratch, "install", "--global", "--install-links", "--no-audit", "--prefix", prefix, source);
+  npm(scratch, "install", "--global", "--no-audit", "--prefix", prefix, ...source);
   const server = await startHandover(
     { DATA_DIR: path.join(prefix, "data") },
     { command: path.join(prefix, "bin", "handover") },
@@ -57,7 +57,12 @@ async function checkInstall(name, source) {
 async function main() {
   try {
     await checkInstall("tarball", pack());
-    await checkInstall("git-url", `git+${pathToFileURL(ROOT)}`);
+    await checkInstall(
+      "git-url",
+      "--install-links",
+      "--allow-git=all",
+      `git+${pathToFileURL(ROOT)}`,
+    );
   } finally {
     await killAll();
     fs.rmSync(scratch, { recursive: true });

@@ -41,6 +41,10 @@ test("the report lists only defects past lodged, by room, and a note's HTML prin
     .locator("img")
     .evaluateAll((images) => images.map((image) => `${image.naturalWidth}x${image.naturalHeight}`));
   expect(shapes).toEqual(["240x320", "320x240", "320x240"]);
+
+  // Android Chrome says this before it has read the page.
+  await report.locator("body").evaluate(() => window.dispatchEvent(new Event("afterprint")));
+  await expect(report.locator("h2")).toHaveCount(2);
 });
 
 test("common property's report is grouped by area, and says when there is nothing in it", async ({

@@ -7,7 +7,8 @@ async function findCaller(userIdSql, id) {
   const found = await db.row(
     `SELECT u.id, u.role,
        (SELECT coalesce(json_agg(json_build_object(
-           'developmentId', m.development_id, 'unitId', m.unit_id, 'timezone', site.timezone)), '[]')
+           'developmentId', m.development_id, 'unitId', m.unit_id, 'timezone', site.timezone,
+           'formerRooms', site.former_rooms)), '[]')
          FROM memberships m JOIN developments site ON site.id = m.development_id
          WHERE m.user_id = u.id AND m.ended_at IS NULL) AS memberships
      FROM users u WHERE u.id = ${userIdSql}`,
@@ -25,7 +26,7 @@ class Caller {
     return findCaller("(SELECT user_id FROM sessions WHERE id = $id)", sessionId);
   }
 
-  /** `memberships` are the current ones: `[{ developmentId, unitId, timezone }]`. */
+  /** `memberships` are the current ones: `[{ developmentId, unitId, timezone, formerRooms }]`. */
   constructor({ id, role, sessionId, memberships }) {
     Object.assign(this, { id, role, sessionId, memberships });
   }

@@ -28,3 +28,12 @@ test("a page that cannot be printed shares nothing", async () => {
   await expect(printPdf({ html: "", filename: "sign-off.pdf" })).rejects.toThrow("written");
   expect(shareAsync).not.toHaveBeenCalled();
 });
+
+test("a printer that never answers is given up on", async () => {
+  jest.useFakeTimers();
+  printToFileAsync.mockReturnValueOnce(new Promise(() => {}));
+  const outcome = printPdf({ html: "", filename: "sign-off.pdf" }).catch(({ message }) => message);
+  await jest.runOnlyPendingTimersAsync();
+  jest.useRealTimers();
+  expect(await outcome).toMatch("The PDF could not be made");
+});

@@ -6,6 +6,8 @@ import {
   getSession,
   restoreSession,
 } from "../../src/services/session/sessionStore";
+import { signOut } from "../../src/services/session/signOut";
+import { secureStore } from "../support/device";
 
 const user = { id: "1", email: "owner@example.com", memberships: [] };
 
@@ -26,4 +28,35 @@ test("nothing of an ended session comes back after a restart", async () => {
 
   expect(getSession().user).toBeNull();
   expect(await proofOfSession()).toBeNull();
+});
+
+describe.each([
+  ["refuses", () => Promise.reject(new Error("User interaction is not allowed."))],
+  ["never answers", () => new Promise(() => {})],
+])("a keychain that %s", (_, fault) => {
+  async function whileFaulty(work) {
+    jest.useFakeTimers();
+    const spies = ["getItemAsync", "setItemAsync", "deleteItemAsync"].map((method) =>
+      jest.spyOn(secureStore, method).mockImplementation(fault),
+    );
+    const outcome = work().catch(({ message }) => message);
+    await jest.advanceTimersByTimeAsync(60_000);
+    spies.forEach((spy) => spy.mockRestore());
+    jest.useRealTimers();
+    return outcome;
+  }
+
+  test("stops a sign-in, in plain words", async () => {
+    await endSession();
+    const outcome = await whileFaulty(() => adoptSession({ refreshToken: "r", user }));
+    expect(outcome).toMatch("secure storage cannot be used");
+    expect(getSession().user).toBeNull();
+  });
+
+  test("cannot keep a user signed in", async () => {
+    await adoptSession({ accessToken: "a", refreshToken: "r", user });
+    await whileFaulty(() => signOut(async () => {}));
+    await restoreSession();
+    expect(getSession().user).toBeNull();
+  });
 });

@@ -2,6 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { AxiosError } from "axios";
 import { goOffline, goOnline, network, restartApp, withServer } from "../support/app";
 import { choose, entriesOf, expectListed, press, reread, select } from "../support/queue";
+import { type } from "../support/steps";
 
 // Five cases then take three requests, as 2,500 would.
 jest.mock("handover-rules/limits", () => ({
@@ -52,6 +53,26 @@ async function chaseUntilStopped() {
   await screen.findByText("Stopped at 2 of 5 cases");
   return { defects, requestIds };
 }
+
+test("selecting all of a long list leaves out a case that is lodged afterwards", async () => {
+  const counted = await lodgeSeveral(3);
+  network.intercept = (config, send) =>
+    send(
+      config.url === "/defects" ? { ...config, params: { ...config.params, limit: 2 } } : config,
+    );
+  await world.openApp(site.staff, "/cases");
+  await selectAll(3);
+  await screen.findByText("3 cases selected");
+  const late = await site.lodge();
+  await screen.findByText("4 open cases");
+
+  await press("Close");
+  await type(/^Note/, "Checked on site");
+  await press("Close 3 cases");
+  await screen.findByText("Closed 3 cases");
+  const after = await Promise.all([...counted, late].map((defect) => reread(site, defect)));
+  expect(after.map(({ status }) => status)).toEqual(["closed", "closed", "closed", "lodged"]);
+});
 
 test("new cases go to each category's usual contractor in one step, and the rest say why not", async () => {
   const floors = await lodgeSeveral(2);

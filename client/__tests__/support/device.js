@@ -3,6 +3,7 @@
 const keychain = new Map();
 
 export const secureStore = {
+  __esModule: true,
   keychain,
   getItemAsync: async (key) => keychain.get(key) ?? null,
   setItemAsync: async (key, value) => keychain.set(key, value),

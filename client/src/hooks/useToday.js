@@ -44,6 +44,10 @@ export default function useToday(timezone = SINGAPORE) {
   return useSyncExternalStore(watchClock, () => currentDay(timezone));
 }
 
+/** The present time in milliseconds, to the minute. */
+export const useNow = () =>
+  useSyncExternalStore(watchClock, () => Date.now() - (Date.now() % 60_000));
+
 /** Today's date in each of several timezones, by timezone. */
 export function useTodays(timezones) {
   const json = useSyncExternalStore(watchClock, () =>

@@ -27,7 +27,6 @@ const WAITING_ON = {
 const COLUMNS = {
   unitId: "d.unit_id",
   block: "d.block",
-  room: "d.room",
   category: "d.category",
   contractorId: "d.contractor_id",
 };
@@ -59,6 +58,20 @@ function dayIn(where, sites) {
   };
 }
 
+/** A room, under its present name or one that it had when the defect was lodged. */
+function inRoom(where, sites, name) {
+  const earlier = sites.flatMap(({ developmentId, formerRooms = [] }) =>
+    formerRooms
+      .filter(({ room }) => room === name)
+      .map(
+        ({ former, until }) =>
+          `d.development_id = ${where.value(developmentId)} AND d.room = ${where.value(former)}
+             AND d.lodged_at <= ${where.value(until)}`,
+      ),
+  );
+  return [`d.room = ${where.value(name)}`, ...earlier].join(" OR ");
+}
+
 /** SQL that is true for the defects that pass `filters`. Its values are bound in `where`. */
 function filterClause(where, sites, filters) {
   const { status, waitingOn, age, q } = filters;
@@ -70,6 +83,7 @@ function filterClause(where, sites, filters) {
   for (const [name, sql] of Object.entries(FLAGS)) {
     if (name in filters) clauses.push(filters[name] ? sql(day) : `(${sql(day)}) IS NOT TRUE`);
   }
+  if (filters.room) clauses.push(inRoom(where, sites, filters.room));
   if (status) {
     clauses.push(STATUS_GROUPS[status] ?? `${IS_OPEN} AND d.status = ${where.value(status)}`);
   }

@@ -1,7 +1,6 @@
 // Sorts and sifts a unit's defects on the device. `today` is the day in the unit's timezone.
 
-import { dayOf } from "handover-rules/dates";
-import { isRework, mayAct, UNDER_REPAIR } from "handover-rules/statusFlow";
+import { isRework, mayAct } from "handover-rules/statusFlow";
 import { isOverdue } from "handover-rules/targets";
 import { groupByArea } from "../../utils/groupByArea";
 
@@ -46,13 +45,3 @@ export const rowsByRoom = (defects) =>
       { id: `room:${room.area}`, ...room },
       ...room.defects.sort((a, b) => rankOf(a) - rankOf(b) || dueOf(a) - dueOf(b)),
     ]);
-
-/** The defects of the soonest contractor's visit, today's included. */
-export function nextVisitOf(defects, today) {
-  const coming = defects.filter(
-    ({ status, visitAt, timezone }) =>
-      visitAt && UNDER_REPAIR.includes(status) && dayOf(visitAt, timezone) >= today,
-  );
-  const soonest = Math.min(...coming.map(({ visitAt }) => Date.parse(visitAt)));
-  return coming.filter(({ visitAt }) => Date.parse(visitAt) === soonest);
-}

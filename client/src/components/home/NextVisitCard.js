@@ -2,10 +2,11 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { dayOf, formatInstant } from "handover-rules/dates";
+import { hasPassed, visitsOf } from "handover-rules/visits";
 import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
+import { useNow } from "../../hooks/useToday";
 import { spacing } from "../../services/styles/tokens";
-import { nextVisitOf } from "../defects/defectViews";
 import { titleOf } from "../caseParts/jobWords";
 import Photo from "../photos/Photo";
 import { Card, Chip, ListRow, Stack, Text } from "../shared";
@@ -14,10 +15,12 @@ const MOST_SHOWN = 3;
 
 export default function NextVisitCard({ defects, today }) {
   const navigation = useNavigation();
-  const visited = nextVisitOf(defects, today);
-  if (visited.length === 0) return null;
+  const now = useNow();
+  const next = visitsOf(defects).find((visit) => !hasPassed(visit, now));
+  if (!next) return null;
 
-  const [{ visitAt, timezone }] = visited;
+  const { visitAt, defects: visited } = next;
+  const [{ timezone }] = visited;
   const rooms = [...new Set(visited.map(({ room }) => room))].join(", ");
   const isToday = dayOf(visitAt, timezone) === today;
   return (

@@ -1,10 +1,10 @@
-// The unit or common area that heads its jobs in the list, with the visit if one is set.
+// The unit or common area that heads its jobs in the list, with each visit that is set.
 
 import { placeOf } from "handover-rules/unitRefs";
+import { visitsOf } from "handover-rules/visits";
 import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../services/styles/tokens";
-import { isToDo } from "./jobOrder";
 import { joinDetails } from "../../utils/words";
 import { Chip, Row, Stack, Text } from "../shared";
 import { visitOf } from "../caseParts/jobWords";
@@ -22,9 +22,17 @@ export default function StopHeading({ jobs, showSite, showCount }) {
           {joinDetails(...about)}
         </Text>
       </Row>
-      {first.visitAt && isToDo(first) ? (
-        <Chip label={visitOf(first)} tone="primary" icon="calendar" />
-      ) : null}
+      {visitsOf(jobs).map(({ visitAt, defects }) => (
+        <Chip
+          key={visitAt}
+          tone="primary"
+          icon="calendar"
+          label={joinDetails(
+            visitOf(defects[0]),
+            defects.length < jobs.length && countOf(defects.length, "job"),
+          )}
+        />
+      ))}
     </Stack>
   );
 }

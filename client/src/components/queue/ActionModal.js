@@ -9,7 +9,7 @@ import { titleLinesOf, titleOf } from "../caseParts/jobWords";
 import { FormDialog, Loading, Notice, Text } from "../shared";
 import actionDraft from "./actionDraft";
 import ActionFields from "./ActionFields";
-import { appliesTo, sameVisitFilters, STAFF_ACTIONS, USUAL } from "./staffActions";
+import { appliesTo, STAFF_ACTIONS, USUAL } from "./staffActions";
 import { useContractorOptions, useUsualContractors } from "./useContractors";
 import useJobsInUnit from "./useJobsInUnit";
 
@@ -24,17 +24,18 @@ function suggestions(defect, usual, timezone) {
 }
 
 /**
- * @param {object} props.cases `{ defect }`, `{ rows, count }` or `{ filters, except, count }`
+ * @param {object} props.cases `{ defect }`, or `{ ids }` with their `rows` if those are loaded
  * @param {function} props.send takes the cases, the request's fields and what to show meanwhile
  */
 export default function ActionModal({ action, cases, site, send, onSent, onDismiss }) {
   const { developmentId, timezone } = site;
-  const { defect, rows = [], count } = cases;
+  const { defect, ids, rows = [] } = cases;
   const { heading, problems, request } = STAFF_ACTIONS[action];
   const clock = { timezone, today: useToday(timezone) };
   const contractors = useContractorOptions(developmentId).data;
   const usual = useUsualContractors(developmentId).data;
-  const { jobsInUnit, counting } = useJobsInUnit(action, defect);
+  const { idsInUnit, counting } = useJobsInUnit(action, defect);
+  const jobsInUnit = idsInUnit.length;
 
   const form = useForm({
     draft: actionDraft(action, cases, developmentId),
@@ -44,14 +45,14 @@ export default function ActionModal({ action, cases, site, send, onSent, onDismi
       const fields = request(values, clock);
       const contractorName = contractors?.find(({ value }) => value === fields.contractorId)?.label;
       const wholeUnit = jobsInUnit > 1 && values.wholeUnit;
-      const subject = wholeUnit ? { filters: sameVisitFilters(defect) } : cases;
+      const subject = wholeUnit ? { ids: idsInUnit } : cases;
       return send(subject, fields, contractorName && { contractorName });
     },
     onSaved: onSent,
   });
 
   const unfit = rows.filter((row) => !appliesTo(action, row)).length;
-  const title = heading(defect ? `case ${defect.caseNumber}` : countOf(count, "case"));
+  const title = heading(defect ? `case ${defect.caseNumber}` : countOf(ids.length, "case"));
   const cancelsVisit = action === "setVisit" && form.values.noVisit;
 
   return (

@@ -54,7 +54,7 @@ function Queue({ site, route, navigation }) {
 
   const open = useCallback((id) => navigation.navigate("Case", { id }), [navigation]);
   const clearFilters = () => navigation.replaceParams({});
-  const assignAll = () => begin("assign", { filters: queue.filters, count: queue.count });
+  const assignAll = () => selection.selectAll((cases) => begin("assign", cases));
 
   const controls = (
     <>

@@ -19,11 +19,11 @@ export default function MatchCount({ queue: { count, outdated }, chosen, selecti
           hideLabel
           label="Select all that match"
           checked={checked}
-          disabled={outdated}
+          disabled={outdated || selection.selecting}
           onChange={(all) => (all ? selection.selectAll() : selection.clear())}
         />
         <Text variant="strong" aria-live="polite" style={styles.shrink}>
-          {outdated ? "Counting…" : wordsFor(count, chosen)}
+          {outdated || selection.selecting ? "Counting…" : wordsFor(count, chosen)}
         </Text>
       </Row>
       {chosen.status === "lodged" && selection.size === 0 ? (

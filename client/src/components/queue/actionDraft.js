@@ -6,17 +6,19 @@ import { holdsWork } from "../../services/offline/drafts";
 import caseDraft from "../caseParts/caseDraft";
 import { STAFF_ACTIONS } from "./staffActions";
 
+// Ids are random, so their first digits tell one set from another without storing thousands.
+const checksumOf = (ids) => ids.reduce((sum, id) => sum + parseInt(id.slice(0, 8), 16), 0);
+
 export default function actionDraft(action, cases, developmentId) {
-  const { defect, rows, filters, except, count } = cases;
+  const { defect, ids } = cases;
   const { title } = STAFF_ACTIONS[action];
   if (defect) return caseDraft(action, defect, title);
 
-  const ids = rows ? rows.map(({ id }) => id) : [...except];
   return {
     name: `${action}:${developmentId}`,
-    subject: JSON.stringify([filters, count, ids.sort()]),
+    subject: `${ids.length}:${checksumOf(ids)}`,
     title,
-    detail: countOf(count, "selected case"),
+    detail: countOf(ids.length, "selected case"),
     holdsWork,
   };
 }

@@ -1,22 +1,16 @@
-// One action on many cases. The ids are gathered first, so that moving a case cannot change which
-// others match. They then go a batch at a time, each under a request id that a retry keeps.
+// One action on many cases. They go a batch at a time, each under a request id that a retry keeps.
 
 import { randomUUID } from "expo-crypto";
 import { LIMITS } from "handover-rules/limits";
 import { useEffect, useRef, useState } from "react";
 import { useAccountData } from "../../context/AccountDataContext";
 import ApiError from "../../services/api/ApiError";
-import { fetchCaseIds, moveCases } from "../../services/api/queue";
+import { moveCases } from "../../services/api/queue";
 import { readBulkPlan, removeBulkPlan, writeBulkPlan } from "../../services/offline/bulkPlans";
 import { isOnline } from "../../services/offline/connection";
 
 const NEEDS_SERVER =
   "Several cases can only be changed together with a connection. What you entered is kept.";
-
-async function idsOf({ rows, filters, except }) {
-  if (rows) return rows.map(({ id }) => id);
-  return (await fetchCaseIds(filters)).filter((id) => !except?.has(id));
-}
 
 function planOf(action, fields, ids) {
   const size = LIMITS.bulkDefects;
@@ -86,10 +80,10 @@ export default function useBulkRun(developmentId, { resumes, onAllMoved }) {
     onAllMoved(now);
   }
 
-  /** Resolves once the run is under way. `cases` is `{ rows }`, or `{ filters, except }`. */
-  async function start(action, fields, cases) {
+  /** Resolves once the run is under way. */
+  async function start(action, fields, ids) {
     if (!isOnline()) throw new ApiError(NEEDS_SERVER, { status: 0, code: "offline" });
-    const plan = planOf(action, fields, await idsOf(cases));
+    const plan = planOf(action, fields, ids);
     if (plan.total === 0) throw new Error("No case matches any more, so nothing was changed.");
     // A full device only loses the chance to go on after a restart.
     if (isLong(plan)) await writeBulkPlan(accountId, developmentId, plan).catch(() => {});

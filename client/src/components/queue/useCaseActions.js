@@ -41,7 +41,7 @@ export default function useCaseActions(site, { resumes, onTaken } = {}) {
   useUsualContractors(site.developmentId);
   useHolidays(site.developmentId);
 
-  /** `cases` is `{ defect }`, `{ rows, count }` or `{ filters, except, count }`. */
+  /** `cases` is `{ defect }`, or `{ ids }` with their `rows` if those are loaded. */
   function begin(action, cases) {
     if (bulk.run && !cases.defect) setRunHidden(false);
     else if (action === "correct" && cases.defect)
@@ -53,7 +53,7 @@ export default function useCaseActions(site, { resumes, onTaken } = {}) {
     const { action } = asked;
     if (!cases.defect) {
       setRunHidden(false);
-      if (!bulk.run) return bulk.start(action, fields, cases);
+      if (!bulk.run) return bulk.start(action, fields, cases.ids);
       throw new Error(
         "An earlier action on several cases is unfinished. Deal with that one first.",
       );

@@ -24,7 +24,8 @@ const tryToSettle = () => settleSignOut().catch(noteFailure);
 
 /** @param {() => Promise} tidyUp runs while the account is still the current one */
 export async function signOut(tidyUp) {
-  await oweSignOut();
+  // A token that a failing keychain keeps is never used, since no user is stored beside it.
+  await Promise.allSettled([oweSignOut()]);
   tabs?.tell({});
   tryToSettle();
   await tidyUp().finally(endSession);

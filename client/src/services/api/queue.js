@@ -5,6 +5,10 @@ import { api } from "./http";
 export const countCases = async (filters) =>
   (await api.get("/defects/count", { params: filters })).count;
 
+/** `{ rooms, categories }` that the development's cases name. */
+export const fetchWordingInUse = (developmentId) =>
+  api.get("/defects/wording", { params: { developmentId } });
+
 /** The id of every case that matches. */
 export async function fetchCaseIds(filters) {
   const ids = [];

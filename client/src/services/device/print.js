@@ -2,6 +2,7 @@
 
 import { File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
+import giveUpAfter from "./giveUpAfter";
 import { shareFile } from "./share";
 
 export const PRINT_LABEL = "Share PDF";
@@ -14,9 +15,16 @@ const PAPER = {
   margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
 };
 
+const PATIENCE_MS = 120_000;
+const STUCK = "The PDF could not be made on this phone. Try again, or use the website.";
+
 export async function printPdf({ html, filename }) {
   // The printer's own file has a random name, and in Expo Go on Android the app may not open it.
-  const { base64 } = await printToFileAsync({ html, ...PAPER, base64: true });
+  const { base64 } = await giveUpAfter(
+    PATIENCE_MS,
+    STUCK,
+    printToFileAsync({ html, ...PAPER, base64: true }),
+  );
   const named = new File(Paths.cache, filename);
   named.write(base64, { encoding: "base64" });
   await shareFile(named.uri, "application/pdf");

@@ -1,6 +1,7 @@
 // A phone keeps its refresh token in the keychain or keystore.
 
 import * as SecureStore from "expo-secure-store";
+import giveUpAfter from "./giveUpAfter";
 
 const KEY = "handover.refreshToken";
 const SIGNED_OUT_KEY = "handover.signedOutToken";
@@ -8,15 +9,24 @@ const SIGNED_OUT_KEY = "handover.signedOutToken";
 // An upload that outlasts the screen lock must still be able to renew its session.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+const PATIENCE_MS = 10_000;
+const UNUSABLE = "This phone’s secure storage cannot be used just now. Restart the phone.";
+
+/** Its own errors are native ones, such as "User interaction is not allowed". */
+const keychain = (method, ...values) =>
+  giveUpAfter(PATIENCE_MS, UNUSABLE, SecureStore[method](...values, OPTIONS)).catch((cause) => {
+    throw new Error(UNUSABLE, { cause });
+  });
+
 /** Fields that tell the server how to hand over the refresh token. */
 export const TOKEN_DELIVERY = {};
 
-export const keepRefreshToken = (token) => SecureStore.setItemAsync(KEY, token, OPTIONS);
+export const keepRefreshToken = (token) => keychain("setItemAsync", KEY, token);
 
-export const dropRefreshToken = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
+export const dropRefreshToken = () => keychain("deleteItemAsync", KEY);
 
 async function proofUnder(key) {
-  const refreshToken = await SecureStore.getItemAsync(key, OPTIONS);
+  const refreshToken = await keychain("getItemAsync", key);
   return refreshToken ? { refreshToken } : null;
 }
 
@@ -26,11 +36,11 @@ export const proofOfSession = () => proofUnder(KEY);
 /** From here the session's token can be used only to end it. */
 export async function oweSignOut() {
   const proof = await proofOfSession();
-  if (proof) await SecureStore.setItemAsync(SIGNED_OUT_KEY, proof.refreshToken, OPTIONS);
+  if (proof) await keychain("setItemAsync", SIGNED_OUT_KEY, proof.refreshToken);
   await dropRefreshToken();
 }
 
 /** The body of a sign-out that the server has not had yet, or null. */
 export const owedSignOut = () => proofUnder(SIGNED_OUT_KEY);
 
-export const clearOwedSignOut = () => SecureStore.deleteItemAsync(SIGNED_OUT_KEY, OPTIONS);
+export const clearOwedSignOut = () => keychain("deleteItemAsync", SIGNED_OUT_KEY);

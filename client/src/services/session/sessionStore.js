@@ -80,7 +80,7 @@ export const acknowledgeEndedAccess = () => save({ endedAccess: null });
 
 export async function endSession({ expiredEmail = null } = {}) {
   await save({ ...SIGNED_OUT, expiredEmail, launchUserId: null });
-  await dropRefreshToken();
+  await Promise.allSettled([dropRefreshToken()]);
 }
 
 /** The server no longer knows this session. Unsent work stays for the next sign-in. */

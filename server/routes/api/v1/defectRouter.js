@@ -5,6 +5,7 @@ const DefectSerializer = require("../../../serializers/DefectSerializer");
 const DefectReadService = require("../../../services/defects/DefectReadService");
 const JobService = require("../../../services/defects/JobService");
 const LodgingService = require("../../../services/defects/LodgingService");
+const wordingInUse = require("../../../services/defects/wordingInUse");
 const { caseReply, jobReply, requireCase } = require("../../caseReplies");
 const { filters, lodgement } = require("../../defectSchemas");
 const { byId, paging } = require("../../fields");
@@ -49,6 +50,16 @@ router.get(
     const { rows, nextCursor } = await DefectReadService.pageOfIds(caller, { ...query, limit });
     return { ids: rows.map(({ id }) => id), nextCursor };
   },
+);
+
+router.get(
+  "/defects/wording",
+  {
+    summary: "List the rooms and categories that defects name",
+    roles: ["staff"],
+    query: filters.pick({ developmentId: true }).required(),
+  },
+  ({ caller, query }) => wordingInUse(caller, query.developmentId),
 );
 
 router.get(
