@@ -35,7 +35,7 @@ const OWNER_FIELDS = [
   "afterLiability",
 ];
 const FIELDS = {
-  owner: OWNER_FIELDS,
+  owner: [...OWNER_FIELDS, "fromEarlierOwner"],
   staff: [...OWNER_FIELDS, "chasedAt", "contractorName", "contractorNote"],
 };
 

@@ -15,7 +15,10 @@ class InspectionSerializer {
       receivedAt: inspection.receivedAt ?? inspection.signedAt,
       signerName: inspection.signerName,
       signatureKey,
-      signature: { storageKey: signatureKey, ...PhotoSerializer.links(signatureKey, caller) },
+      signature: signatureKey && {
+        storageKey: signatureKey,
+        ...PhotoSerializer.links(signatureKey, caller),
+      },
       outcome: inspection.outcome,
       unapplied: inspection.unapplied,
       ...(caller.role === "staff" && { conductedByName: inspection.conductedByName }),

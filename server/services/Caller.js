@@ -8,7 +8,8 @@ async function findCaller(userIdSql, id) {
     `SELECT u.id, u.role,
        (SELECT coalesce(json_agg(json_build_object(
            'developmentId', m.development_id, 'unitId', m.unit_id, 'timezone', site.timezone,
-           'formerRooms', site.former_rooms)), '[]')
+           'formerRooms', site.former_rooms,
+           'ownedFrom', CASE WHEN m.unit_id IS NOT NULL THEN owned_from(m.unit_id) END)), '[]')
          FROM memberships m JOIN developments site ON site.id = m.development_id
          WHERE m.user_id = u.id AND m.ended_at IS NULL) AS memberships
      FROM users u WHERE u.id = ${userIdSql}`,
@@ -26,7 +27,7 @@ class Caller {
     return findCaller("(SELECT user_id FROM sessions WHERE id = $id)", sessionId);
   }
 
-  /** `memberships` are the current ones: `[{ developmentId, unitId, timezone, formerRooms }]`. */
+  /** `memberships` are the current ones: `[{ developmentId, unitId, timezone, formerRooms, ownedFrom }]`. */
   constructor({ id, role, sessionId, memberships }) {
     Object.assign(this, { id, role, sessionId, memberships });
   }

@@ -99,7 +99,7 @@ test("the timeline has words for each step, with names and chases for staff alon
   await site.move(contractor, defect, "cantDo", { reason: "noAccess" });
   await site.move(staff, defect, "chase", { note: "Try again on Monday" });
   await site.move(staff, defect, "setTarget", { targetDate: inDays(30), note: "Tiles on order" });
-  await site.move(staff, defect, "correct", { severity: "high" });
+  await site.move(staff, defect, "correct", { severity: "high", locationNote: "By the hob" });
   await site.move(staff, defect, "close", { note: "Same as case 9", reason: "duplicate" });
   await site.move(staff, defect, "reopen", { note: "It is another tile" });
   const forBoth = [
@@ -113,7 +113,8 @@ test("the timeline has words for each step, with names and chases for staff alon
   const forStaff = [
     "Chased",
     "Assigned to Ace Tiling",
-    "Corrected: severity",
+    "Corrected: note, severity",
+    "The note was: Under the sink",
     /^Ravi Kumar \(contractor\)/,
   ];
   const showing = (texts) => texts.filter((text) => screen.queryAllByText(text).length > 0);

@@ -184,3 +184,11 @@ test("a contractor on two sites filters by site, and then by that site's blocks"
   await screen.findByRole("radio", { name: "1 To do" });
   expect(screen.getByText("By the hob")).toBeOnTheScreen();
 });
+
+test("a finished job shows the note on its repair", async () => {
+  const job = await site.lodge({ status: "inProgress" });
+  const photoKeys = await site.uploadPhotos(site.contractor, 1);
+  await site.move(site.contractor, job, "markDone", { photoKeys, note: "Leave it to dry" });
+  await world.openApp(site.contractor, `/jobs/${job.id}`);
+  expect(await screen.findByText("Leave it to dry")).toBeOnTheScreen();
+});

@@ -72,6 +72,7 @@ const fillers = () => ({
   templates: [TEMPLATE],
   signerName: "Outsider",
   entries: ["Outsider"],
+  owners: [{ email: "outsider@example.com" }],
   words: ["outsider"],
   textId: randomUUID(),
   marks: [],

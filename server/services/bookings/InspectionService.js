@@ -5,6 +5,7 @@ const db = require("../../database");
 const once = require("../../database/once");
 const { conflict, invalid } = require("../../errors");
 const DefectChangeService = require("../defects/DefectChangeService");
+const EarlierOwners = require("../defects/EarlierOwners");
 const MediaService = require("../media/MediaService");
 const announce = require("../messages/announce");
 const BookingService = require("./BookingService");
@@ -101,13 +102,14 @@ class InspectionService {
   /** One record, for the site's staff and the unit's owners. */
   static async find(caller, id) {
     const [inspection] = await select("i.id = $id", { id });
-    return caller.inScope(inspection, "inspection");
+    return EarlierOwners.inspectionFor(caller, caller.inScope(inspection, "inspection"));
   }
 
   /** A unit's records, newest first. */
   static async ofUnit(caller, unitId) {
     await HandoverService.unit(caller, unitId);
-    return select("i.unit_id = $unitId", { unitId });
+    const inspections = await select("i.unit_id = $unitId", { unitId });
+    return Promise.all(inspections.map((each) => EarlierOwners.inspectionFor(caller, each)));
   }
 }
 

@@ -114,7 +114,7 @@ class CaseBatch {
   async #leaveNotesBehind() {
     if (this.#handedOn.length === 0) return;
     await db.rows(
-      "UPDATE job_notes SET left_behind = true WHERE defect_id = ANY($ids::uuid[]) AND kind = 'cantDo'",
+      "UPDATE job_notes SET left_behind = true WHERE defect_id = ANY($ids::uuid[]) AND kind IN ('cantDo', 'markDone')",
       { ids: this.#handedOn },
     );
   }

@@ -38,6 +38,15 @@ class DefectPhotos {
     return photos.map(({ storageKey }) => storageKey);
   }
 
+  /** A function from the key of one of the defect's photos, or of its copy, to the photo's own. */
+  static async ownKeys(defectId) {
+    const photos = await db.rows(
+      "SELECT copy_key, storage_key FROM photos JOIN media USING (storage_key) WHERE defect_id = $defectId",
+      { defectId },
+    );
+    return (key) => photos.find(({ copyKey }) => copyKey === key)?.storageKey ?? key;
+  }
+
   /** Makes `keys`, some kept from `earlierKeys` and some new, the defect's lodged photos. */
   static async replaceLodged(caller, defectId, earlierKeys, keys) {
     const added = keys.filter((key) => !earlierKeys.includes(key));

@@ -4,6 +4,7 @@ const { z } = require("zod");
 const db = require("../../database");
 const { readCursor, pageOf } = require("../../database/cursors");
 const { filterClause, matching } = require("./defectFilters");
+const EarlierOwners = require("./EarlierOwners");
 
 const ORDER = "d.due_on, d.case_number, d.development_id";
 const SORT_KEY = z.tuple([
@@ -61,8 +62,9 @@ async function readPage(fields, caller, { limit, cursor, ...filters }) {
 
 class DefectReadService {
   /** One page, most urgent first and closed cases last. */
-  static page(caller, query) {
-    return readPage(`${FIELDS}, ${PHOTOS}`, caller, query);
+  static async page(caller, query) {
+    const page = await readPage(`${FIELDS}, ${PHOTOS}`, caller, query);
+    return { ...page, rows: await EarlierOwners.defectsFor(caller, page.rows) };
   }
 
   /** The same page with ids alone, for acting on all that match. */
@@ -121,7 +123,8 @@ class DefectReadService {
       `SELECT ${FIELDS}, ${PHOTOS}, ${TIMELINE} FROM defects d WHERE d.id = $id`,
       { id },
     );
-    return defect && caller.reaches(defect) ? defect : null;
+    if (!defect || !caller.reaches(defect)) return null;
+    return (await EarlierOwners.defectsFor(caller, [defect]))[0];
   }
 }
 

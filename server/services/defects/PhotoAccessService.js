@@ -2,24 +2,31 @@
 
 const db = require("../../database");
 const { notFound } = require("../../errors");
+const EarlierOwners = require("./EarlierOwners");
 const JobService = require("./JobService");
 
 const find = (key) =>
   db.row(
     `SELECT m.storage_key <> $key AS is_copy, m.attached, m.uploaded_by, p.defect_id,
+       m.copy_key = $key AND NOT m.withheld AS is_for_contractors,
+       coalesce(p.taken_at, i.signed_at) AS at,
        coalesce(d.development_id, u.development_id) AS development_id,
        coalesce(d.unit_id, u.id) AS unit_id
      FROM media m
      LEFT JOIN photos p USING (storage_key)
      LEFT JOIN defects d ON d.id = p.defect_id
-     LEFT JOIN units u ON p.id IS NULL
-       AND u.id = (SELECT unit_id FROM inspections WHERE signature_key = m.storage_key)
+     LEFT JOIN LATERAL (SELECT unit_id, signed_at FROM inspections
+       WHERE p.id IS NULL AND signature_key = m.storage_key LIMIT 1) i ON true
+     LEFT JOIN units u ON u.id = i.unit_id
      WHERE m.storage_key = $key OR m.copy_key = $key AND NOT m.withheld`,
     { key },
   );
 
 async function maySee(caller, media, key) {
   if (!media.attached) return media.uploadedBy === caller.id;
+  if (EarlierOwners.precedes(caller, media.unitId, media.at)) {
+    return Boolean(media.defectId) && media.isForContractors;
+  }
   if (caller.role !== "contractor") return caller.reaches(media);
   const job = await JobService.find(caller, media.defectId);
   return Boolean(job?.photos.some(({ storageKey }) => storageKey === key));

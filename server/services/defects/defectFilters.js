@@ -6,6 +6,7 @@ const { AGE_BANDS } = require("../../../rules/defectTerms");
 const { DUE_SOON_DAYS } = require("../../../rules/targets");
 const Conditions = require("../../database/Conditions");
 const MessageCases = require("../messages/MessageCases");
+const EarlierOwners = require("./EarlierOwners");
 const searchClause = require("./searchClause");
 
 // Openness is said through due_on, because that is what the indexes are ordered by.
@@ -46,8 +47,6 @@ const FLAGS = {
   fixedFirstTime: () => `${STATUS_GROUPS.closed} AND d.round = 1 AND d.done_on IS NOT NULL`,
 };
 
-const SEARCHED = { caseNumber: "d.case_number", text: "d.search_text" };
-
 function dayIn(where, sites) {
   return (offset) => {
     const sql = ({ timezone }) => `${where.value(addDays(todayIn(timezone), offset))}::date`;
@@ -73,7 +72,7 @@ function inRoom(where, sites, name) {
 }
 
 /** SQL that is true for the defects that pass `filters`. Its values are bound in `where`. */
-function filterClause(where, sites, filters) {
+function filterClause(where, sites, filters, text = "d.search_text") {
   const { status, waitingOn, age, q } = filters;
   const day = dayIn(where, sites);
   const clauses = [];
@@ -96,7 +95,7 @@ function filterClause(where, sites, filters) {
   if (filters.messageId) {
     clauses.push(`d.id IN (${MessageCases.openedBy(where.value(filters.messageId))})`);
   }
-  if (q) clauses.push(searchClause(where, q, SEARCHED));
+  if (q) clauses.push(searchClause(where, q, { caseNumber: "d.case_number", text }));
   return clauses.map((clause) => `(${clause})`).join(" AND ") || "true";
 }
 
@@ -106,7 +105,8 @@ function matching(caller, filters) {
   const where = new Conditions();
   where.oneOf("d.development_id", [...new Set(sites.map(({ developmentId }) => developmentId))]);
   if (caller.role !== "staff") where.oneOf("d.unit_id", caller.unitIds);
-  return where.add(filterClause(where, sites, filters));
+  const text = filters.q && EarlierOwners.searchedText(caller, where);
+  return where.add(filterClause(where, sites, filters, text));
 }
 
 module.exports = {

@@ -26,6 +26,7 @@ export default function CaseSummaryCard({ defect }) {
         {severity && !severityIsMarked ? (
           <Chip label={`${SEVERITY_LABELS[severity]} severity`} />
         ) : null}
+        {defect.fromEarlierOwner && <Chip label="Earlier owner’s details hidden" icon="eye-off" />}
         {afterLiability && (
           <Chip label="Lodged after the liability period" tone="warning" icon="shield-off" />
         )}

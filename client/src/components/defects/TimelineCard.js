@@ -8,7 +8,7 @@ import { bylineOf, lookOf } from "./timelineWords";
 
 const DOT = 28;
 
-function Entry({ icon, tone, title, byline, note, last }) {
+function Entry({ icon, tone, title, byline, earlier, note, last }) {
   return (
     <Row gap="md" role="listitem" style={styles.entry}>
       <View style={styles.rail}>
@@ -22,6 +22,7 @@ function Entry({ icon, tone, title, byline, note, last }) {
         <Text variant="caption" tone="muted">
           {byline}
         </Text>
+        {earlier ? <Text variant="small">{earlier}</Text> : null}
         {note ? (
           <Text variant="small" style={styles.note}>
             {note}

@@ -15,6 +15,8 @@ const CORRECTED_FIELDS = {
   photoKeys: "photos",
 };
 
+const WORDED = ["room", "item", "commonArea", "locationNote", "severity"];
+
 const look = (icon, tone, title) => ({ icon, tone, title });
 
 const withTarget = (title, { targetDate }) =>
@@ -26,7 +28,13 @@ const closing = ({ detail }, otherwise) =>
 function correction({ detail: { before = {} } }) {
   const fields = Object.keys(CORRECTED_FIELDS).filter((field) => field in before);
   const what = fields.map((field) => CORRECTED_FIELDS[field]).join(", ");
-  return look("edit-2", "neutral", what ? `Corrected: ${what}` : "Details corrected");
+  const earlier = WORDED.filter((field) => before[field]).map(
+    (field) => `The ${CORRECTED_FIELDS[field]} was: ${before[field]}`,
+  );
+  return {
+    ...look("edit-2", "neutral", what ? `Corrected: ${what}` : "Details corrected"),
+    earlier: earlier.join("\n"),
+  };
 }
 
 function rejection({ fromStatus, toStatus }) {

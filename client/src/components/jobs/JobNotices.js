@@ -14,6 +14,7 @@ const REMARKS = {
     title: "Still to do, from the joint inspection",
   },
   cantDo: { tone: "neutral", icon: "slash", title: "Can't do reported" },
+  markDone: { tone: "success", icon: "tool", title: "Note on the repair" },
 };
 
 export const returnTitleOf = (note, job) =>

@@ -8,6 +8,7 @@ const LABELS = {
   stillToDo: "Still to do",
   chase: "Chase",
   cantDo: "Can't do",
+  markDone: "Note on the repair",
 };
 
 /** Each text with its `label`. Several of one kind are numbered. */

@@ -1,15 +1,18 @@
-// One unit: its own liability date, a way to invite its owner, and removal if it was a mistake.
+// One unit: its own liability date, ways to invite its owner or transfer it, and removal if it was a mistake.
 
 import { useNavigation } from "@react-navigation/native";
 import { formatDay } from "handover-rules/dates";
+import { useState } from "react";
 import useForm from "../../hooks/useForm";
 import { useChangeUnit, useRemoveUnit } from "./useSetup";
 import { Button, FormDialog, useConfirm } from "../shared";
 import LiabilityField from "./LiabilityField";
+import TransferUnitModal from "./TransferUnitModal";
 
 export default function UnitModal({ site, unit, onDismiss }) {
   const navigation = useNavigation();
   const [confirm, confirmDialog] = useConfirm();
+  const [transferring, setTransferring] = useState(false);
   const removal = useRemoveUnit();
   const form = useForm({
     draft: { name: `unit:${unit.id}`, title: "Liability date", detail: unit.ref },
@@ -32,6 +35,9 @@ export default function UnitModal({ site, unit, onDismiss }) {
     navigation.navigate("NewInvite", { role: "owner", unitId: unit.id });
   }
 
+  if (transferring) {
+    return <TransferUnitModal unit={unit} timezone={site.timezone} onDismiss={onDismiss} />;
+  }
   const siteDate = site.liabilityEndsOn ? formatDay(site.liabilityEndsOn) : "not set";
   return (
     <FormDialog
@@ -44,6 +50,12 @@ export default function UnitModal({ site, unit, onDismiss }) {
       onDismiss={onDismiss}
     >
       <Button variant="grey" icon="mail" title="Invite an owner" onPress={inviteOwner} />
+      <Button
+        variant="grey"
+        icon="repeat"
+        title="Transfer unit"
+        onPress={() => setTransferring(true)}
+      />
       <LiabilityField
         site={site}
         placeholder="Same as the development"

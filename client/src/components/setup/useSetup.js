@@ -20,7 +20,13 @@ import {
   issueResetLink,
   retryInviteMail,
 } from "../../services/api/people";
-import { addUnit, changeUnit, importUnits, removeUnit } from "../../services/api/units";
+import {
+  addUnit,
+  changeUnit,
+  importUnits,
+  removeUnit,
+  transferUnit,
+} from "../../services/api/units";
 
 const siteQuery = (name, fetch, developmentId, kind) => ({
   queryKey: [name, developmentId],
@@ -56,6 +62,7 @@ export const useImportUnits = (developmentId) =>
   useChange((text) => importUnits(developmentId, text));
 export const useAddUnit = () => useChange(addUnit);
 export const useChangeUnit = (id) => useChange((changes) => changeUnit(id, changes));
+export const useTransferUnit = (id) => useChange((owners) => transferUnit(id, owners));
 export const useRemoveUnit = () => useChange(removeUnit);
 
 /** An item with no `id` is added. */

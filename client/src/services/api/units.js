@@ -14,3 +14,7 @@ export const addUnit = async (fields) => (await api.post("/units", fields)).unit
 export const changeUnit = (id, changes) => api.patch(`/units/${id}`, changes, { repeatable: true });
 
 export const removeUnit = (id) => api.delete(`/units/${id}`);
+
+/** Gives the new owners' invites. */
+export const transferUnit = async (id, owners) =>
+  (await api.post(`/units/${id}/transfer`, { owners }, { repeatable: true })).invites;

@@ -1,11 +1,16 @@
 // A development's units.
 
 const { z } = require("zod");
+const PeopleSerializer = require("../../../serializers/PeopleSerializer");
 const SiteSerializer = require("../../../serializers/SiteSerializer");
+const TransferService = require("../../../services/access/TransferService");
 const UnitService = require("../../../services/setup/UnitService");
+const { email } = require("../../accessFields");
 const { byId, day, inDevelopment, label } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
 const { listIn, pastedList } = require("../../pastedList");
+
+const MOST_OWNERS = 10;
 
 const router = guardedRouter();
 const roles = ["staff"];
@@ -56,6 +61,26 @@ router.patch(
     body: z.object({ liabilityEndsOn: day.nullable() }),
   },
   ({ caller, params, body }) => one(UnitService.update(caller, params.id, body)),
+);
+
+router.post(
+  "/units/:id/transfer",
+  {
+    summary: "End the access of a unit's owners, and invite its new ones",
+    roles,
+    params: byId,
+    body: z.object({
+      owners: z
+        .array(z.object({ email, name: label.nullish() }))
+        .min(1)
+        .max(MOST_OWNERS),
+    }),
+  },
+  async ({ caller, params, body }) => ({
+    invites: (await TransferService.transfer(caller, params.id, body.owners)).map(
+      PeopleSerializer.invite,
+    ),
+  }),
 );
 
 router.delete(

@@ -10,8 +10,11 @@ const { maskedCopy } = require("../maskedCopy");
 
 const asPhotos = (keys) => keys.map((storageKey) => ({ storageKey }));
 
-function keysAfter(earlierKeys, { photoKeys, seenPhotoKeys }) {
-  const photos = mergedPhotos(asPhotos(earlierKeys), asPhotos(photoKeys), seenPhotoKeys);
+async function keysAfter(defectId, earlierKeys, { photoKeys, seenPhotoKeys }) {
+  // A buyer knows the seller's photos only by their copies.
+  const own = await DefectPhotos.ownKeys(defectId);
+  const [wanted, seen] = [photoKeys.map(own), seenPhotoKeys?.map(own)];
+  const photos = mergedPhotos(asPhotos(earlierKeys), asPhotos(wanted), seen);
   const problem = photosProblem(photos.length, "before");
   if (problem) throw invalid(`Someone else has changed this case's photos. ${problem}`);
   return photos.map(({ storageKey }) => storageKey);
@@ -41,7 +44,7 @@ module.exports = {
       if (after.block !== before.block || after.level !== before.level) await requirePlace(after);
       const replaced = Object.entries(before).filter(([field, value]) => value !== after[field]);
       const earlierKeys = facts.photoKeys && (await DefectPhotos.lodgedKeys(after.id));
-      const photoKeys = facts.photoKeys && keysAfter(earlierKeys, facts);
+      const photoKeys = facts.photoKeys && (await keysAfter(after.id, earlierKeys, facts));
       return {
         copies: maskedCopy(after, await lookups.masker(after)),
         detail: { before: { ...Object.fromEntries(replaced), photoKeys: earlierKeys } },

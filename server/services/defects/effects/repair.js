@@ -16,7 +16,10 @@ module.exports = {
     lookUp(defect, { repeatedKeys: photoKeys = [] }) {
       if (photoKeys.length > 0) throw invalid(REPEATED, { code: "photoRepeated", photoKeys });
     },
-    follow: ({ after }) => ({ tell: [{ to: judgeOf(after), kind: "done" }] }),
+    follow: ({ after, facts }) => ({
+      jobNote: facts.note,
+      tell: [{ to: judgeOf(after), kind: "done" }],
+    }),
   },
 
   cantDo: {

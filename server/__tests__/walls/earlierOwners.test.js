@@ -1,0 +1,126 @@
+// A unit that changes hands: the buyer gets the contractor's copy of all that came before them.
+
+const { randomUUID } = require("node:crypto");
+const { defectIn, lodge, move, reread, upload } = require("../support/defects");
+const { api, request, useServer } = require("../support/server");
+const { addPerson, makeSite } = require("../support/site");
+
+useServer();
+
+const SELLER = /Oliver|9123 ?4567/;
+let site, staff, unitId;
+
+beforeEach(async () => {
+  site = await makeSite();
+  ({ staff } = site);
+  unitId = site.unit.id;
+});
+
+const transfer = async (...owners) =>
+  (await staff.post(`/units/${unitId}/transfer`, { owners }).expect(200)).body.invites;
+
+async function sell() {
+  const [{ code }] = await transfer({ email: `${randomUUID()}@example.com`, name: "Siti" });
+  const { body } = await api()
+    .post("/invites/accept", {
+      code,
+      displayName: "Siti",
+      credential: { password: "a new home of ours" },
+    })
+    .expect(({ ok }) => expect(ok).toBe(true));
+  return api(body.accessToken);
+}
+
+async function sign(signerName, defect, note) {
+  const { status, round } = await reread(site, defect);
+  const marks = [{ defectId: defect.id, status, round, accepted: false, note }];
+  const body = { id: randomUUID(), unitId, signerName, signatureKey: await upload(staff), marks };
+  return (await staff.post("/inspections", body).expect(201)).body.inspection;
+}
+
+const read = async (person, path, query) => (await person.get(path, query).expect(200)).body;
+
+test("the buyer gets no name, number, original photo or signature of the seller's", async () => {
+  const defect = await defectIn(site, "done", { locationNote: "Loose, call Oliver 9123 4567" });
+  await move(site.owner, defect, "reject", { note: "Still loose - Oliver" }).expect(200);
+  await staff.post("/walk-ins", { unitId }).expect(201);
+  const sellers = await sign("Oliver Tan", defect, "Ring Oliver first");
+  const buyer = await sell();
+  const buyers = await sign("Siti", defect, "Ring Siti first");
+
+  await site.owner.get(`/defects/${defect.id}`).expect(404);
+  const paths = ["", "/contractor-words", "/contractor-view"].map(
+    (part) => `/defects/${defect.id}${part}`,
+  );
+  const replies = await Promise.all([
+    ...paths.map((path) => read(buyer, path)),
+    ...[sellers, buyers].map(({ id }) => read(buyer, `/inspections/${id}`)),
+    ...["/defects", "/inspections", "/bookings"].map((path) => read(buyer, path, { unitId })),
+  ]);
+  expect(JSON.stringify(replies)).not.toMatch(SELLER);
+  const [{ defect: seen }, , , earlier, own] = replies;
+  expect(seen.fromEarlierOwner).toBe(true);
+  expect(seen.locationNote).toMatch(/^Loose, call/);
+  expect(earlier.inspection).toMatchObject({ signerName: "an earlier owner", signature: null });
+  expect(own.inspection).toMatchObject({
+    signerName: "Siti",
+    items: [{ note: "Ring Siti first" }],
+  });
+
+  const original = defect.photos.find(({ phase }) => phase === "before").storageKey;
+  await buyer.get(`/media/${original}`).expect(404);
+  await buyer.get(`/media/${sellers.signatureKey}`).expect(404);
+  await buyer.get(`/media/${buyers.signatureKey}`).expect(200);
+  expect(seen.photos).toHaveLength(2);
+  for (const { url } of seen.photos) await request().get(url).expect(200);
+
+  const found = async (person, q) => (await read(person, "/defects", { unitId, q })).defects.length;
+  expect([await found(buyer, "Oliver"), await found(buyer, "loose")]).toEqual([0, 1]);
+  expect(await found(staff, "Oliver")).toBe(1);
+  expect((await read(staff, `/inspections/${sellers.id}`)).inspection.signerName).toBe(
+    "Oliver Tan",
+  );
+});
+
+test("what the buyer writes is theirs to read, and their correction keeps the seller's photo", async () => {
+  const earlier = await lodge(site, { locationNote: "Ask Oliver" });
+  const buyer = await sell();
+  const own = await lodge(site, { by: buyer, locationNote: "Ask Siti" });
+  expect(own.locationNote).toBe("Ask Siti");
+
+  const { photos } = (await read(buyer, `/defects/${earlier.id}`)).defect;
+  const photoKeys = [photos[0].storageKey, await upload(buyer)];
+  const { body } = await move(buyer, earlier, "correct", { locationNote: "Ask Siti", photoKeys });
+  expect(body.defect.locationNote).toBe("Ask Siti");
+  expect(body.defect.photos.map(({ storageKey }) => storageKey)).toEqual(photoKeys);
+  expect((await reread(site, earlier)).photos[0].storageKey).toBe(earlier.photos[0].storageKey);
+});
+
+test("a joint owner who stays, and whoever joins them, still read everything", async () => {
+  const { developmentId, owner } = site;
+  const leaver = await addPerson("owner", { developmentId, unitId });
+  const { id } = await lodge(site, { by: leaver, locationNote: "Ask Oliver" });
+  const waiting = { developmentId, unitId, role: "owner", email: "tenant@example.com" };
+  await staff.post("/invites", waiting).expect(201);
+
+  expect(await transfer({ email: owner.email })).toEqual([]);
+  await leaver.get(`/defects/${id}`).expect(404);
+  expect((await read(staff, "/invites", { developmentId })).invites[0].state).toBe("revoked");
+  const joiner = await addPerson("owner", { developmentId, unitId });
+  expect((await read(joiner, `/defects/${id}`)).defect.locationNote).toBe("Ask Oliver");
+});
+
+test("ending an owner's access and inviting another hides as much as a transfer", async () => {
+  const { developmentId, owner } = site;
+  const { id } = await lodge(site, { locationNote: "Ask Oliver" });
+  const { memberships } = await read(staff, "/memberships", { developmentId });
+  await staff.delete(`/memberships/${memberships.find((m) => m.email === owner.email).id}`);
+  const buyer = await addPerson("owner", { developmentId, unitId });
+  expect((await read(buyer, `/defects/${id}`)).defect.locationNote).toBe("Ask [hidden]");
+});
+
+test("a transfer that cannot invite its owner changes nothing", async () => {
+  const { id } = await lodge(site);
+  await staff.post(`/units/${unitId}/transfer`, { owners: [{ email: staff.email }] }).expect(409);
+  expect((await read(site.owner, `/defects/${id}`)).defect.fromEarlierOwner).toBeUndefined();
+});

@@ -1,0 +1,126 @@
+// What a unit's present owners get of the time before them: the contractor's copy of each note and
+// photo, and inspections without their signer. Staff get everything.
+
+const db = require("../../database");
+const { textsOf } = require("./contractorTexts");
+const maskersFor = require("./maskersFor");
+
+const SIGNER = "an earlier owner";
+
+/** SQL on `defects d`. A note that a present owner has corrected is theirs. */
+const noteIsEarlier = (from) => `d.lodged_at < ${from} AND NOT EXISTS (
+  SELECT FROM audit_entries WHERE defect_id = d.id AND action = 'correct' AND actor_role = 'owner'
+    AND at >= ${from} AND detail -> 'before' -> 'locationNote' IS NOT NULL)`;
+
+const bought = (caller) => caller.memberships.filter(({ ownedFrom }) => ownedFrom);
+
+/** The copies of those of these defects that were lodged before the caller's time, by id. */
+async function copiesOf(caller, ids) {
+  if (bought(caller).length === 0) return new Map();
+  const copies = await db.rows(
+    `SELECT d.id, d.development_id, d.unit_id, d.masked_room,
+       CASE WHEN ${noteIsEarlier("unit.since")} THEN d.masked_note END AS masked_note,
+       (SELECT coalesce(json_object_agg(storage_key, CASE WHEN NOT m.withheld THEN m.copy_key END), '{}')
+         FROM photos JOIN media m USING (storage_key)
+         WHERE defect_id = d.id AND taken_at < unit.since) AS copy_keys
+     FROM defects d JOIN json_to_recordset($units) unit (id uuid, since timestamptz)
+       ON unit.id = d.unit_id AND d.lodged_at < unit.since
+     WHERE d.id = ANY($ids::uuid[])`,
+    {
+      ids,
+      units: JSON.stringify(
+        bought(caller).map(({ unitId, ownedFrom }) => ({ id: unitId, since: ownedFrom })),
+      ),
+    },
+  );
+  return new Map(copies.map((copy) => [copy.id, copy]));
+}
+
+const wordingIn = (row, copy) => ({
+  ...row,
+  ...(copy && { room: copy.maskedRoom, locationNote: copy.maskedNote ?? row.locationNote }),
+});
+
+const photosIn = (photos, { copyKeys }) =>
+  photos
+    ?.map((photo) =>
+      photo.storageKey in copyKeys ? { ...photo, storageKey: copyKeys[photo.storageKey] } : photo,
+    )
+    .filter(({ storageKey }) => storageKey);
+
+/** A function from any text of these defects to what a contractor gets of it, or would. */
+async function copierFor(copies) {
+  if (copies.size === 0) return (id, text) => text;
+  const maskerOf = await maskersFor([...copies.values()]);
+  const sent = await textsOf([...copies.keys()]);
+  return (id, text) =>
+    sent.find((each) => each.defectId === id && each.text === text)?.maskedText ??
+    maskerOf(copies.get(id)).mask(text);
+}
+
+class EarlierOwners {
+  /** Whether something that happened in a unit at `at` was before the caller's time there. */
+  static precedes(caller, unitId, at) {
+    const from = bought(caller).find((each) => each.unitId === unitId)?.ownedFrom;
+    return Boolean(from) && new Date(at) < new Date(from);
+  }
+
+  /** Rows of defects, with or without `photos` and `timeline`, as the caller may read them. */
+  static async defectsFor(caller, defects) {
+    const copies = await copiesOf(
+      caller,
+      defects.map(({ id }) => id),
+    );
+    if (copies.size === 0) return defects;
+    const copyOf = defects.some(({ timeline }) => timeline) && (await copierFor(copies));
+    return defects.map((defect) => {
+      const copy = copies.get(defect.id);
+      if (!copy) return defect;
+      const entryIn = (entry) =>
+        entry.note && EarlierOwners.precedes(caller, defect.unitId, entry.at)
+          ? { ...entry, note: copyOf(defect.id, entry.note) }
+          : entry;
+      return {
+        ...wordingIn(defect, copy),
+        fromEarlierOwner: true,
+        photos: photosIn(defect.photos, copy),
+        timeline: defect.timeline?.map(entryIn),
+      };
+    });
+  }
+
+  /** A signed inspection as the caller may read it. Their own can still quote an earlier note. */
+  static async inspectionFor(caller, inspection) {
+    if (bought(caller).length === 0) return inspection;
+    const { unitId, signedAt, items, unapplied } = inspection;
+    const copies = await copiesOf(
+      caller,
+      [...items, ...unapplied].map(({ defectId }) => defectId),
+    );
+    const listed = (rows) => rows.map((row) => wordingIn(row, copies.get(row.defectId)));
+    const quoted = { ...inspection, items: listed(items), unapplied: listed(unapplied) };
+    if (!EarlierOwners.precedes(caller, unitId, signedAt)) return quoted;
+
+    const maskerOf = await maskersFor([inspection]);
+    const copyOf = await copierFor(copies);
+    // An item that never reached the server has no case, and so no stored copy.
+    const masked = (item) =>
+      copies.has(item.defectId)
+        ? { ...item, note: item.note && copyOf(item.defectId, item.note) }
+        : { ...item, locationNote: maskerOf(inspection).mask(item.locationNote ?? ""), note: null };
+    return { ...quoted, items: quoted.items.map(masked), signerName: SIGNER, signatureKey: null };
+  }
+
+  /** SQL for the text that the caller's search reads in `defects d`. Its values go in `where`. */
+  static searchedText(caller, where) {
+    const earlier = bought(caller).map(
+      ({ unitId, ownedFrom }) =>
+        `d.unit_id = ${where.value(unitId)} AND ${noteIsEarlier(where.value(ownedFrom))}`,
+    );
+    if (earlier.length === 0) return "d.search_text";
+    return `CASE WHEN ${earlier.join(" OR ")} THEN searched_text(d.unit_ref, d.block, d.level,
+      d.masked_room, d.category, d.item, d.masked_note) ELSE d.search_text END`;
+  }
+}
+
+module.exports = EarlierOwners;
