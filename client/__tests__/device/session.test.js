@@ -6,7 +6,7 @@ import {
   getSession,
   restoreSession,
 } from "../../src/services/session/sessionStore";
-import { signOut } from "../../src/services/session/signOut";
+import { signOut } from "../../src/services/access/signOut";
 import { secureStore } from "../support/device";
 
 const user = { id: "1", email: "owner@example.com", memberships: [] };

@@ -56,13 +56,15 @@ export default function SigningCard({ inspection }) {
     <>
       {pending && <UnsentNotice refused={inspection.refused} />}
       <Card title={inspection.unitRef} action={<OutcomeChip outcome={inspection.outcome} />}>
-        <Photo
-          full
-          contentFit="contain"
-          photo={inspection.signature}
-          label={`Signature of ${signerName}`}
-          style={styles.signature}
-        />
+        {inspection.signature && (
+          <Photo
+            full
+            contentFit="contain"
+            photo={inspection.signature}
+            label={`Signature of ${signerName}`}
+            style={styles.signature}
+          />
+        )}
         <Fact label="Signed by">{signerName}</Fact>
         <Fact label="Signed on">{formatInstant(signedAt, timezone)}</Fact>
         {Date.parse(receivedAt) - Date.parse(signedAt) > WORTH_SAYING_MS && (

@@ -12,7 +12,7 @@ const EMAIL_FIELD = { inputMode: "email", autoCapitalize: "none", autoComplete: 
 
 const ownerOf = (email, name) => email.trim() && { email, name: name.trim() || null };
 
-export default function TransferUnitModal({ unit, timezone, onDismiss }) {
+export default function TransferUnitModal({ site, unit, onDismiss }) {
   const toast = useToast();
   const [invites, setInvites] = useState([]);
   const transfer = useTransferUnit(unit.id).mutateAsync;
@@ -35,7 +35,12 @@ export default function TransferUnitModal({ unit, timezone, onDismiss }) {
   const [invite, ...later] = invites;
   if (invite) {
     return (
-      <InviteModal key={invite.id} {...{ invite, timezone }} onDismiss={() => showInvites(later)} />
+      <InviteModal
+        key={invite.id}
+        invite={invite}
+        site={site}
+        onDismiss={() => showInvites(later)}
+      />
     );
   }
   return (

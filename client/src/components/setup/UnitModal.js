@@ -36,7 +36,7 @@ export default function UnitModal({ site, unit, onDismiss }) {
   }
 
   if (transferring) {
-    return <TransferUnitModal unit={unit} timezone={site.timezone} onDismiss={onDismiss} />;
+    return <TransferUnitModal unit={unit} site={site} onDismiss={onDismiss} />;
   }
   const siteDate = site.liabilityEndsOn ? formatDay(site.liabilityEndsOn) : "not set";
   return (

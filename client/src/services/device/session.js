@@ -13,20 +13,20 @@ const PATIENCE_MS = 10_000;
 const UNUSABLE = "This phone’s secure storage cannot be used just now. Restart the phone.";
 
 /** Its own errors are native ones, such as "User interaction is not allowed". */
-const keychain = (method, ...values) =>
-  giveUpAfter(PATIENCE_MS, UNUSABLE, SecureStore[method](...values, OPTIONS)).catch((cause) => {
+const keychain = (call, ...values) =>
+  giveUpAfter(PATIENCE_MS, UNUSABLE, call(...values, OPTIONS)).catch((cause) => {
     throw new Error(UNUSABLE, { cause });
   });
 
 /** Fields that tell the server how to hand over the refresh token. */
 export const TOKEN_DELIVERY = {};
 
-export const keepRefreshToken = (token) => keychain("setItemAsync", KEY, token);
+export const keepRefreshToken = (token) => keychain(SecureStore.setItemAsync, KEY, token);
 
-export const dropRefreshToken = () => keychain("deleteItemAsync", KEY);
+export const dropRefreshToken = () => keychain(SecureStore.deleteItemAsync, KEY);
 
 async function proofUnder(key) {
-  const refreshToken = await keychain("getItemAsync", key);
+  const refreshToken = await keychain(SecureStore.getItemAsync, key);
   return refreshToken ? { refreshToken } : null;
 }
 
@@ -36,11 +36,11 @@ export const proofOfSession = () => proofUnder(KEY);
 /** From here the session's token can be used only to end it. */
 export async function oweSignOut() {
   const proof = await proofOfSession();
-  if (proof) await keychain("setItemAsync", SIGNED_OUT_KEY, proof.refreshToken);
+  if (proof) await keychain(SecureStore.setItemAsync, SIGNED_OUT_KEY, proof.refreshToken);
   await dropRefreshToken();
 }
 
 /** The body of a sign-out that the server has not had yet, or null. */
 export const owedSignOut = () => proofUnder(SIGNED_OUT_KEY);
 
-export const clearOwedSignOut = () => keychain("deleteItemAsync", SIGNED_OUT_KEY);
+export const clearOwedSignOut = () => keychain(SecureStore.deleteItemAsync, SIGNED_OUT_KEY);

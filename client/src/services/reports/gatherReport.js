@@ -39,7 +39,10 @@ export async function gatherReport({ developmentId, unitId }, options) {
   ]);
   const defects = listed.filter(({ status }) => status !== "lodged");
   const urls = defects.flatMap((defect) => [linkOf(defect, "before"), linkOf(defect, "after")]);
-  const pictures = await downloadAll([...urls, inspection?.signature.url].filter(Boolean), options);
+  const pictures = await downloadAll(
+    [...urls, inspection?.signature?.url].filter(Boolean),
+    options,
+  );
 
   return {
     defects: defects.map((defect) => ({
@@ -48,6 +51,6 @@ export async function gatherReport({ developmentId, unitId }, options) {
       after: pictures.get(linkOf(defect, "after")),
     })),
     lodgedCount: listed.length - defects.length,
-    inspection: inspection && { ...inspection, signature: pictures.get(inspection.signature.url) },
+    inspection: inspection && { ...inspection, signature: pictures.get(inspection.signature?.url) },
   };
 }

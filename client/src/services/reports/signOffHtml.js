@@ -26,11 +26,11 @@ const movedOn = (unapplied) =>
     <p>These defects had moved on by the time it was received.</p>
     ${unapplied.map((item) => entry(item, UNAPPLIED_LABELS[item.why]))}`;
 
-/** The inspection's `signature` is a data URL. */
+/** The inspection's `signature` is a data URL. A buyer is not sent the seller's. */
 export function signOffHtml(inspection, timezone) {
   const { outcome, items, unapplied, signature, signerName, signedAt } = inspection;
   const signing = markup`<div class="whole">
-    <img class="signature" alt="Signature" src="${signature}" />
+    ${signature && markup`<img class="signature" alt="Signature" src="${signature}" />`}
     <p>Signed by ${signerName} on ${formatInstant(signedAt, timezone)}</p>
   </div>`;
   // The heading is bound to what follows it, so that it never ends a page.
