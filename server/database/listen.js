@@ -7,7 +7,7 @@ const db = require(".");
 
 const RECONNECT_MS = 1000;
 
-/** The embedded database has one connection, which is replaced when the engine restarts. */
+/** The embedded database has one session, whose notices come over whichever connection is using it. */
 function onSharedConnection(channel, onNotice) {
   const listening = new WeakSet();
   db.sequelize.addHook("afterPoolAcquire", channel, async (connection) => {

@@ -4,16 +4,19 @@
 const { AsyncLocalStorage } = require("node:async_hooks");
 
 const USUAL_MS = 10_000;
+/** There a query also waits for all those ahead of it. */
+const EMBEDDED_MS = 60_000;
 const PATIENT_MS = 10 * 60_000;
 
 const allowance = new AsyncLocalStorage();
 
-function enforceOn(sequelize) {
+function enforceOn({ sequelize, embedded }) {
+  const usualMs = embedded ? EMBEDDED_MS : USUAL_MS;
   const timers = new WeakMap();
   sequelize.addHook("beforeQuery", (options, query) => {
     const { stream } = query.connection.connection;
     const cut = () => stream.destroy(new Error("PostgreSQL did not answer in time."));
-    timers.set(query, setTimeout(cut, allowance.getStore() ?? USUAL_MS));
+    timers.set(query, setTimeout(cut, allowance.getStore() ?? usualMs));
   });
   sequelize.addHook("afterQuery", (options, query) => clearTimeout(timers.get(query)));
 }

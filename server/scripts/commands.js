@@ -16,10 +16,12 @@ const BUSY_WAIT_MS = 30_000;
 
 async function serveUntilStopped() {
   const stopped = Promise.race(["SIGTERM", "SIGINT"].map((signal) => once(process, signal)));
-  if (!db.embedded) queryDeadline.enforceOn(db.sequelize);
+  queryDeadline.enforceOn(db);
   const stops = [await serve()];
   if (db.embedded && !settings.inMemory) {
-    stops.push(await listenForCommands((name, input) => tasks[name](input)));
+    stops.push(
+      await listenForCommands((name, input) => queryDeadline.patiently(() => tasks[name](input))),
+    );
   }
   const firstStaffLink = await OperatorInviteService.firstStaffLink();
   if (firstStaffLink) console.log(`Create the first staff account at ${firstStaffLink}`);

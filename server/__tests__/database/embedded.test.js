@@ -42,6 +42,15 @@ test("transactions take turns, and a failed one undoes only its own work", async
   expect(await tally()).toBe(3);
 });
 
+test("nobody sees inside a transaction, and one that loses its connection is undone", async () => {
+  const connection = await db.sequelize.connectionManager.getConnection();
+  await connection.query("BEGIN; UPDATE tally SET count = 99");
+  const reads = Promise.all([tally(), tally(), tally()]);
+  await connection.query("SELECT pg_sleep(0.05)");
+  await db.sequelize.connectionManager.destroyConnection(connection);
+  expect(await reads).toEqual([3, 3, 3]);
+});
+
 test("other work goes on while a query runs", async () => {
   let turns = 0;
   const timer = setInterval(() => turns++, 1);
@@ -60,15 +69,15 @@ test("a commit that is refused costs its connection, and the next one works", as
   expect(await db.rows("SELECT id FROM marks")).toEqual([{ id: 0 }]);
 });
 
-test("a recurring statement is planned once, and still runs after it has failed", async () => {
+test("a recurring statement is planned once a connection, and still runs after it has failed", async () => {
   const insert = (id) => db.rows("INSERT INTO tally VALUES ($id, 0)", { id });
   await expect(insert(0)).rejects.toThrow();
-  await insert(-20);
-  await insert(-21);
+  for (let id = -20; id > -30; id--) await insert(id);
   const kept = await db.rows(
     "SELECT FROM pg_prepared_statements WHERE statement LIKE 'INSERT INTO tally%'",
   );
-  expect(kept).toHaveLength(1);
+  expect(kept.length).toBeGreaterThan(0);
+  expect(kept.length).toBeLessThanOrEqual(4);
 });
 
 test("a filter is planned afresh each time, unless it only names a few rows by their ids", async () => {

@@ -1,5 +1,5 @@
 // The embedded database has no background workers, so nothing else vacuums, analyses or checkpoints
-// it. Each statement holds its one connection, so the long ones are kept for the night.
+// it. Each statement holds its one session, so the long ones are kept for the night.
 
 const db = require("..");
 

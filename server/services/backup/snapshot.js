@@ -42,7 +42,7 @@ async function describe(relationOf) {
   };
 }
 
-// The embedded database has one connection, which a long transaction would keep from everyone.
+// The embedded database has one session, which a long transaction would keep from everyone.
 // A short one copies the tables instead, and requests take turns with the reading of the copies.
 async function fromCopies(work) {
   const prefix = randomUUID().slice(0, 8);
