@@ -1,7 +1,8 @@
 // What an action makes of a defect. The server saves the result, and the app shows it until then.
 //
 // `facts` are the request's fields, whatever had to be looked up for it, and `role`, `now` and
-// `timezone`. `contractorLeft` says that work sent back has nobody to return to.
+// `timezone`. `actorId` is who acts. For work that is sent back, `firmLeft` says that it has nobody
+// to return to, and `workerLeft` that it goes to the firm alone.
 
 const ACTIONS = require("./actions");
 const { todayIn } = require("./dates");
@@ -9,27 +10,32 @@ const { photosIn } = require("./photos");
 const { UNDER_REPAIR, waitingOn } = require("./statusFlow");
 const { daysRemaining, isOverdue } = require("./targets");
 
-/** These hold only while one contractor is at work on one round. */
+/** These hold only while one firm is at work on one round. */
 const NOT_AT_WORK = { blockedReason: null, chasedAt: null };
 const FRESH_START = { ...NOT_AT_WORK, visitAt: null, doneOn: null, remindedAt: null };
+
+const HELD_BY_NOBODY = { firmId: null, contractorId: null };
 
 const defined = (fields = {}) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 
-const changesHands = (before, after) => after.contractorId !== before.contractorId;
+const changesHands = (before, after) => after.firmId !== before.firmId;
 
 const startsAfresh = (before, after) => after.round !== before.round || changesHands(before, after);
 
-function stepOf({ status, round, contractorId }, { to = status, newRound }, { contractorLeft }) {
+function stepOf({ status, round, firmId, contractorId }, { to = status, newRound }, facts) {
   if (!newRound) return { status: to };
-  return { status: contractorId && !contractorLeft ? to : "lodged", round: round + 1 };
+  // A read that the first release saved has only the contractor.
+  const isHeld = (firmId ?? contractorId) && !facts.firmLeft;
+  const worker = facts.workerLeft ? { contractorId: null } : {};
+  return { status: isHeld ? to : "lodged", round: round + 1, ...worker };
 }
 
 /** Brings the fields that follow from status, round and contractor into line. */
 function settle(before, changed, now) {
   const after = { ...changed };
   const set = (fields) => Object.assign(after, fields);
-  if (after.status === "lodged") set({ contractorId: null });
+  if (after.status === "lodged" && before.status !== "lodged") set(HELD_BY_NOBODY);
   const isFresh = startsAfresh(before, after);
   if (isFresh) set(FRESH_START);
   if (!UNDER_REPAIR.includes(after.status)) set(NOT_AT_WORK);

@@ -1,5 +1,6 @@
 // Every action on a defect, by name. An action has:
 //   by(role, defect)          whether that role may take it
+//   byMainContractor?         a main contractor may take it on the job of a firm under it
 //   from, fromFor?            the statuses that it starts from, and narrower ones for a role
 //   to?                       the status that it leads to
 //   newRound?                 it sends the work back to the contractor

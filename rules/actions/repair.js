@@ -10,7 +10,11 @@ module.exports = {
     by,
     from: ["assigned"],
     to: "inProgress",
-    change: () => ({ blockedReason: null }),
+    // Whoever starts a job that names nobody has taken it.
+    change: ({ contractorId }, { actorId }) => ({
+      blockedReason: null,
+      contractorId: contractorId ?? actorId,
+    }),
     soAlready: ({ status }) => status === "inProgress",
   },
 
@@ -21,6 +25,9 @@ module.exports = {
     addsPhotos: "after",
     change: (defect, { now, timezone }) => ({ doneOn: dayOf(now, timezone) }),
   },
+
+  // A second worker marked it done, after a workmate had.
+  addProof: { by, from: ["done", "closed"], addsPhotos: "after" },
 
   cantDo: {
     by,

@@ -4,7 +4,7 @@ exports.up = (run) =>
   run(`
     DROP VIEW IF EXISTS contractor_jobs;
     CREATE VIEW contractor_jobs AS
-    SELECT d.id, d.contractor_id, d.development_id, d.case_number,
+    SELECT d.id, d.firm_id, d.contractor_id, d.development_id, d.case_number,
       site.name AS development_name, site.timezone, d.unit_ref, d.block,
       d.masked_common_area AS common_area, d.level, d.masked_room AS room,
       d.masked_note AS location_note, d.masked_category AS category, d.masked_item AS item,

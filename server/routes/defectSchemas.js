@@ -51,6 +51,7 @@ const filters = z
     block: label.toUpperCase(),
     room: label,
     category: label,
+    firmId: id,
     contractorId: id,
     waitingOn: z.enum(["staff", "contractor", "owner"]),
     age: oneOf(terms.AGE_BANDS),

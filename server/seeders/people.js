@@ -6,6 +6,7 @@ const DEMO_EMAILS = {
   staff: "staff@demo.example",
   owner: "owner@demo.example",
   contractor: "contractor@demo.example",
+  mainContractor: "main@demo.example",
 };
 
 const GIVEN_NAMES =
@@ -32,19 +33,45 @@ const STAFF = [
   person("staff", "faizal@demo.example", "Faizal Hamid"),
 ];
 
-const firm = (email, displayName, companyName, categories) => ({
-  ...person("contractor", email, displayName, { companyName }),
+const firm = (name, categories, workers) => ({
+  id: idFor(name),
+  name,
   categories,
+  workers: Object.entries(workers).map(([email, displayName]) =>
+    person("contractor", email, displayName, { companyName: name, firmId: idFor(name) }),
+  ),
 });
 
-/** `categories` are those of which each is the usual contractor. */
-const CONTRACTORS = [
-  firm(DEMO_EMAILS.contractor, "Kumar Selvam", "Ace Tiling and Plaster", ["Floor", "Wall"]),
-  firm("paint@demo.example", "Eric Seah", "Evercoat Ceilings", ["Ceiling"]),
-  firm("joinery@demo.example", "Alvin Quek", "Meranti Joinery", ["Door", "Components"]),
-  firm("glazing@demo.example", "Rosli Ahmad", "Clearspan Glazing", ["Window"]),
-  firm("services@demo.example", "Joseph Pereira", "Brightline M&E", ["M&E fittings"]),
+const MAIN_CONTRACTOR = firm("Keystone Builders", [], {
+  [DEMO_EMAILS.mainContractor]: "Bernard Loh",
+  "site.office@demo.example": "Nurul Huda",
+});
+
+const underMain = (each) => ({ ...each, parentId: MAIN_CONTRACTOR.id });
+
+/** `categories` are those of which each is the usual firm. */
+const FIRMS = [
+  MAIN_CONTRACTOR,
+  ...[
+    firm("Ace Tiling and Plaster", ["Floor", "Wall"], {
+      [DEMO_EMAILS.contractor]: "Kumar Selvam",
+      "tiler@demo.example": "Rahim Uddin",
+      "plasterer@demo.example": "Zhang Lei",
+    }),
+    firm("Evercoat Ceilings", ["Ceiling"], { "paint@demo.example": "Eric Seah" }),
+    firm("Meranti Joinery", ["Door", "Components"], {
+      "joinery@demo.example": "Alvin Quek",
+      "carpenter@demo.example": "Aung Min",
+    }),
+  ].map(underMain),
+  firm("Clearspan Glazing", ["Window"], { "glazing@demo.example": "Rosli Ahmad" }),
+  firm("Brightline M&E", ["M&E fittings"], {
+    "services@demo.example": "Joseph Pereira",
+    "electrician@demo.example": "Muthu Velu",
+  }),
 ];
+
+const CONTRACTORS = FIRMS.flatMap(({ workers }) => workers);
 
 /** The owner of the unit at `index`. The first is the one who can sign in. */
 function ownerAt(index, chance) {
@@ -55,4 +82,4 @@ function ownerAt(index, chance) {
   return person("owner", `owner${index}@demo.example`, name, { phone });
 }
 
-module.exports = { DEMO_EMAILS, STAFF, CONTRACTORS, ownerAt };
+module.exports = { DEMO_EMAILS, STAFF, MAIN_CONTRACTOR, FIRMS, CONTRACTORS, ownerAt };

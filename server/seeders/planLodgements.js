@@ -3,13 +3,13 @@
 
 const { COMMON_PROPERTY } = require("../../rules/defectTerms");
 const { Chance } = require("./Chance");
-const { STAFF, CONTRACTORS } = require("./people");
+const { STAFF, FIRMS } = require("./people");
 const { HISTORY_DAYS, SHOWCASE, COMMON_FEEDBACK, storyFor, locationNoteFor } = require("./stories");
 
 /** A unit lodges within this share of the history, either side of its turn. */
 const SPREAD = 1 / 8;
 const MOST_COMMON_PROPERTY = 60;
-const USUAL = new Map(CONTRACTORS.flatMap((firm) => firm.categories.map((name) => [name, firm])));
+const USUAL = new Map(FIRMS.flatMap((firm) => firm.categories.map((name) => [name, firm])));
 
 /** How many days ago the unit at `index` of `count` had its keys, at the latest. */
 const daysWithKeys = (index, count) => HISTORY_DAYS * (1 - index / count + SPREAD) + 1;
@@ -18,7 +18,7 @@ function inUnit(unit, { id, room, category, item, repairDays }, chance, wording)
   const { ref: unitRef, block, level } = unit.parts;
   return {
     lodger: unit.owner,
-    contractor: USUAL.get(category),
+    firm: USUAL.get(category),
     repairDays,
     subject: {
       isCommon: false,
@@ -41,7 +41,7 @@ function onCommonProperty(block, chance) {
   const { trade, level = chance.integer(1, 11), ...wording } = chance.pick(COMMON_FEEDBACK);
   return {
     lodger: chance.pick(STAFF),
-    contractor: USUAL.get(trade),
+    firm: USUAL.get(trade),
     subject: {
       isCommon: true,
       unitId: null,
@@ -54,7 +54,7 @@ function onCommonProperty(block, chance) {
   };
 }
 
-/** Yields `count` of `{ daysAgo, story, subject, lodger, contractor, repairDays }`. */
+/** Yields `count` of `{ daysAgo, story, subject, lodger, firm, repairDays }`. */
 function* planLodgements({ units, catalogue }, count) {
   const chance = new Chance("lodgements");
   const occupied = units.filter((unit) => unit.hasKeys);

@@ -1,4 +1,4 @@
-// A user's own account. A contractor's memberships name the site and nothing more.
+// A user's own account. A contractor's memberships name the site and firm, and nothing more.
 
 const pick = require("./pick");
 
@@ -16,7 +16,7 @@ const SITE_AND_UNIT = [
 
 class AccountSerializer {
   static user(user) {
-    const fields = user.role === "contractor" ? SITE : SITE_AND_UNIT;
+    const fields = user.role === "contractor" ? [...SITE, "firmId", "firmName"] : SITE_AND_UNIT;
     return {
       ...pick(user, USER),
       hasPassword: Boolean(user.passwordHash),

@@ -20,7 +20,7 @@ const CELLS = {
   severity: (defect) => defect.severity,
   status: (defect) => defect.status,
   round: (defect) => defect.round,
-  contractor: (defect) => defect.contractorName,
+  contractor: (defect) => defect.firmName,
   "can't do": (defect) => CANT_DO_LABELS[defect.blockedReason],
   lodged: stamp("lodgedAt"),
   target: (defect) => defect.targetDate,
@@ -30,6 +30,7 @@ const CELLS = {
   closed: stamp("closedAt"),
   "closed how": (defect) => CLOSED_HOW_LABELS[defect.closedHow],
   "after liability period": (defect) => (defect.afterLiability ? "yes" : null),
+  worker: (defect) => defect.workerName,
 };
 
 class DefectCsvSerializer {

@@ -24,6 +24,8 @@ const OWNER_FIELDS = [
   "severity",
   "status",
   "round",
+  "firmId",
+  "firmName",
   "contractorId",
   "targetDate",
   "visitAt",
@@ -36,12 +38,14 @@ const OWNER_FIELDS = [
 ];
 const FIELDS = {
   owner: [...OWNER_FIELDS, "fromEarlierOwner"],
-  staff: [...OWNER_FIELDS, "chasedAt", "contractorName", "contractorNote"],
+  staff: [...OWNER_FIELDS, "chasedAt", "workerName", "contractorNote"],
 };
 
 const ENTRY_FIELDS = ["id", "action", "fromStatus", "toStatus", "round", "actorRole"];
 const OWNER_DETAIL = ["targetDate", "visitAt", "closedHow", "reason", "withheld"];
 const EXPLAINED_TO_OWNER = ["reject", "close", "withdraw", "reopen", "setTarget", "stillToDo"];
+
+const FOR_STAFF_ONLY = ["chase", "giveTo", "workerLeft"];
 
 const ENTRY_EXTRAS = {
   staff: (entry) => ({
@@ -56,7 +60,7 @@ const ENTRY_EXTRAS = {
 
 const timelineFor = (role, entries) =>
   entries
-    .filter(({ action }) => role === "staff" || action !== "chase")
+    .filter(({ action }) => role === "staff" || !FOR_STAFF_ONLY.includes(action))
     .map((entry) => ({
       ...pick(entry, ENTRY_FIELDS),
       ...ENTRY_EXTRAS[role](entry),
@@ -70,6 +74,8 @@ function summariser(caller) {
     const { timezone } = caller.siteOf(defect.developmentId);
     const today = days.get(timezone);
     return Object.assign(pick(defect, FIELDS[caller.role]), {
+      // The first release's name for it.
+      ...(caller.role === "staff" && { contractorName: defect.firmName }),
       timezone,
       ...derivedFrom(defect, today),
       photos: photos.map((photo) => ({

@@ -23,7 +23,7 @@ const JOB_FIELDS = [
   "targetDate",
   "visitAt",
 ];
-const FACT_FIELDS = ["blockedReason", "chasedAt"];
+const FACT_FIELDS = ["firmId", "contractorId", "blockedReason", "chasedAt"];
 const NOTE_FIELDS = ["id", "defectId", "round", "kind", "at"];
 
 class JobSerializer {

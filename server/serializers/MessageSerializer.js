@@ -20,6 +20,15 @@ const WORDING = {
     many: (m) => `${countOf(m.count, "new job")} at ${m.scope}.`,
   },
   removed: { many: (m) => `${countOf(m.count, "job")} at ${m.scope} went to another contractor.` },
+  workmate: {
+    one: (m) => `A workmate now has ${m.subject}.`,
+    many: (m) => `Workmates now have ${countOf(m.count, "job")} of yours at ${m.scope}.`,
+  },
+  unnamed: {
+    one: (m) => `${m.subject} has no worker. Anyone in your firm can take it.`,
+    many: (m) =>
+      `${countOf(m.count, "job")} at ${m.scope} have no worker. Anyone in your firm can take them.`,
+  },
   unassigned: {
     one: (m) => `${m.subject} needs a contractor.`,
     many: (m) => `${countOf(m.count, "case")} at ${m.scope} need a contractor.`,

@@ -31,11 +31,18 @@ class PeopleSerializer {
   }
 
   static membership(membership) {
-    return pick(membership, [...PERSON, "userId", "displayName", "phone", "lastResetLink"]);
+    return pick(membership, [
+      ...PERSON,
+      "userId",
+      "firmId",
+      "displayName",
+      "phone",
+      "lastResetLink",
+    ]);
   }
 
-  static contractor({ userId, displayName, companyName }) {
-    return { id: userId, displayName, companyName };
+  static contractor({ userId, displayName, companyName, firmId }) {
+    return { id: userId, displayName, companyName, firmId };
   }
 }
 

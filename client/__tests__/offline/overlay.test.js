@@ -13,7 +13,7 @@ import { inDays, reread } from "../support/steps";
 const world = withServer();
 
 /** The server takes these by itself, so no outbox holds one. */
-const NEVER_REQUESTED = ["release", "stillToDo"];
+const NEVER_REQUESTED = ["release", "workerLeft", "addProof", "stillToDo"];
 
 const hideable = ({ photos }) => photos.filter(({ phase }) => phase === "before");
 
@@ -23,11 +23,16 @@ const hideable = ({ photos }) => photos.filter(({ phase }) => phase === "before"
  */
 const REQUESTS = {
   assign({ pick, contractors }) {
-    const { id, name } = pick(contractors);
+    const { id, firmId, name, person } = pick(contractors);
     const targetDate = pick([undefined, inDays(9)]);
-    return { contractorId: id, targetDate, shown: { contractorName: name } };
+    const contractorId = pick([id, null, undefined]);
+    const workerName = contractorId ? person.displayName : null;
+    return { firmId, contractorId, targetDate, shown: { contractorName: name, workerName } };
   },
-  start: () => ({}),
+  passOn: ({ person, contractors: [main, under] }) =>
+    person === main.person && { firmId: under.firmId },
+  giveTo: ({ pick, person }) => ({ contractorId: pick([person.id, null]) }),
+  start: ({ person }) => ({ shown: { actorId: person.id } }),
   markDone: async ({ photos }) => ({ photos: await photos(1) }),
   cantDo: ({ pick }) => ({ reason: pick(["noAccess", "withinTolerance", "cannotFind"]) }),
   chase: ({ pick }) => ({ note: pick([undefined, "Any news?"]) }),
@@ -90,7 +95,7 @@ async function expectAgreement(site, { id }, { role, person, action }, helpers) 
   const photos = async (count) =>
     (await site.uploadPhotos(person, count)).map((storageKey) => ({ storageKey }));
   const { notes } = await site.staff.get(`/defects/${id}/contractor-view`);
-  const asked = await REQUESTS[action]({ ...helpers, row, role, notes, photos });
+  const asked = await REQUESTS[action]({ ...helpers, row, role, person, notes, photos });
   if (!asked) return false;
   const { shown, ...request } = asked;
   const queue = withEntry([], newEntry(randomUUID(), row, action, request, shown));
@@ -126,13 +131,14 @@ test("the overlay equals the server's reply", async () => {
   const contractors = [
     { id: site.contractor.id, person: site.contractor, name: "Ace Tiling" },
     { id: other.id, person: other, name: "Bright Paint" },
-  ];
+  ].map((each) => ({ ...each, firmId: each.person.memberships[0].firmId }));
+  await site.staff.patch(`/firms/${contractors[1].firmId}`, { parentId: contractors[0].firmId });
   const compared = new Set();
   const timesTaken = new Map();
   const timesOf = ({ action }) => timesTaken.get(action) ?? 0;
 
   function movesOn(defect) {
-    const holder = contractors.find(({ id }) => id === defect.contractorId)?.person;
+    const holder = contractors.find(({ firmId }) => firmId === defect.firmId)?.person;
     const people = { staff: site.staff, owner: !defect.isCommon && site.owner, contractor: holder };
     return Object.entries(people).flatMap(([role, person]) =>
       Object.keys(REQUESTS)

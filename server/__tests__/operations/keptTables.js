@@ -24,6 +24,7 @@ const BOUNDED = {
   "change_log.entries": "changeLogUpkeep",
   "change_log.horizon": "one row",
   developments: "what staff set up",
+  firms: "the companies invited",
   holiday_notices: "one row a booking",
   holidays: "the calendar",
   level_inspections: "one row a level",
@@ -40,7 +41,7 @@ const BOUNDED = {
   units: "what staff set up",
   unread_photos: "one row a photo, until it is read",
   users: "the people invited",
-  usual_contractors: "one row a category",
+  usual_contractors: "one row a category or item",
 };
 
 module.exports = [...PERMANENT_RECORDS, ...Object.keys(BOUNDED)];

@@ -4,6 +4,7 @@ const { randomUUID } = require("node:crypto");
 const { normaliseUnit } = require("../../../rules/unitRefs");
 const db = require("../../database");
 const SessionService = require("../../services/access/SessionService");
+const { joinFirm } = require("../../services/firms/firmRows");
 const { api } = require("./server");
 
 /** A member who can call the API: `person.get("/defects")`. */
@@ -14,9 +15,18 @@ async function addPerson(role, { developmentId, unitId, ...fields }) {
     email: `${randomUUID()}@example.com`,
     ...fields,
   });
-  await db.models.Membership.create({ userId: user.id, developmentId, unitId });
+  const membership = await db.models.Membership.create({ userId: user.id, developmentId, unitId });
+  const firmId = role === "contractor" ? await joinFirm(membership, user, user.companyName) : null;
   const { accessToken } = await SessionService.open(user.id);
-  return { id: user.id, role, email: user.email, accessToken, ...api(accessToken) };
+  return {
+    id: user.id,
+    membershipId: membership.id,
+    firmId,
+    role,
+    email: user.email,
+    accessToken,
+    ...api(accessToken),
+  };
 }
 
 async function addUnit(developmentId, block, level, unitNo) {

@@ -10,9 +10,10 @@ const allOwners = (developmentId) => audience("owners", developmentId);
 const allContractors = (developmentId) => audience("contractors", developmentId);
 /** Owners who have the calendar open. Otherwise each booking would wake every owner's app. */
 const slotWatchers = (developmentId) => audience("slots", developmentId);
+/** A firm's workers, and those of its main contractor. */
+const firm = (firmId) => audience("firm", firmId);
 /** The contractors who can read `defect`, a row of that table, as a job. */
-const jobHolders = (defect) =>
-  audience("jobs", `${defect}.development_id`, `${defect}.contractor_id`);
+const jobHolders = (defect) => firm(`${defect}.firm_id`);
 
 const OF_MEMBERSHIP = {
   staff: ({ developmentId }) => [`staff:${developmentId}`],
@@ -21,9 +22,9 @@ const OF_MEMBERSHIP = {
     `owners:${developmentId}`,
     ...(slots ? [`slots:${developmentId}`] : []),
   ],
-  contractor: ({ developmentId }, caller) => [
+  contractor: ({ developmentId, firmIds }) => [
     `contractors:${developmentId}`,
-    `jobs:${developmentId}:${caller.id}`,
+    ...firmIds.map((id) => `firm:${id}`),
   ],
 };
 
@@ -43,5 +44,6 @@ module.exports = {
   allOwners,
   allContractors,
   slotWatchers,
+  firm,
   jobHolders,
 };

@@ -17,6 +17,11 @@ const unitsPeople = through(
   to.unitOwners("u.id"),
 );
 
+const mainContractors = through(
+  "memberships m WHERE m.firm_id = r.parent_id AND m.ended_at IS NULL",
+  to.user("m.user_id"),
+);
+
 const ownersAndStaff = (d) => [to.staff(`${d}.development_id`), to.unitOwners(`${d}.unit_id`)];
 const allSides = (d) => [...ownersAndStaff(d), to.jobHolders(d)];
 
@@ -43,6 +48,12 @@ const WATCHED = {
   developments: [
     tell("development", to.staff("r.id"), to.allOwners("r.id"), to.allContractors("r.id")),
   ],
+  firms: [
+    tell("member", staff, to.firm("r.id")),
+    tell("access", mainContractors),
+    // Every case of the firm shows its name.
+    { ...tell("all", staff), only: "UPDATE" },
+  ],
   handover_changes: [tell("booking", unitsPeople)],
   holiday_notices: [],
   holidays: [tell("holiday", staff, allOwners)],
@@ -56,7 +67,7 @@ const WATCHED = {
   mails: [tell("invite", staff)],
   masking_rules: [],
   media: [ofPhoto],
-  memberships: [tell("access", to.user("r.user_id")), tell("member", staff)],
+  memberships: [tell("access", to.user("r.user_id")), tell("member", staff, to.firm("r.firm_id"))],
   message_cases: [
     tell("message", through("messages m WHERE m.id = r.message_id", to.user("m.user_id"))),
   ],
@@ -84,6 +95,7 @@ const WATCHED = {
       through(
         "memberships m WHERE m.user_id = r.id AND m.ended_at IS NULL",
         to.staff("m.development_id"),
+        to.firm("m.firm_id"),
       ),
     ),
   ],

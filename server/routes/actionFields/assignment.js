@@ -1,4 +1,4 @@
-// Requests that give a job to a contractor.
+// Requests that give a job to a firm or a worker.
 
 const { z } = require("zod");
 const { remark } = require("../defectFields");
@@ -7,11 +7,14 @@ const { id, day } = require("../fields");
 module.exports = {
   assign: {
     fields: {
-      contractorId: id.optional(),
+      firmId: id.optional(),
+      contractorId: id.nullish(),
       usual: z.boolean().optional(),
       targetDate: day.optional(),
       note: remark,
     },
     bulk: true,
   },
+  passOn: { fields: { firmId: id }, bulk: true },
+  giveTo: { fields: { contractorId: id.nullable() }, bulk: true },
 };

@@ -3,6 +3,7 @@
 const db = require("../../database");
 const { invalid } = require("../../errors");
 const OwnerNameService = require("../defects/OwnerNameService");
+const { renameFirmsOfOne } = require("../firms/firmRows");
 const DevelopmentService = require("../setup/DevelopmentService");
 const SessionService = require("./SessionService");
 const PasskeyService = require("./PasskeyService");
@@ -17,7 +18,8 @@ class AccountService {
     const memberships = await db.rows(
       `SELECT m.id, m.development_id, site.name AS development_name, site.timezone, m.unit_id,
          unit.ref AS unit_ref, unit.handover_status, site.reschedule_cutoff_hours,
-         site.default_repair_days,
+         site.default_repair_days, m.firm_id,
+         (SELECT name FROM firms WHERE id = m.firm_id) AS firm_name,
          coalesce(unit.liability_ends_on, site.liability_ends_on) AS liability_ends_on
        FROM memberships m JOIN developments site ON site.id = m.development_id
          LEFT JOIN units unit ON unit.id = m.unit_id
@@ -32,6 +34,10 @@ class AccountService {
   static update(caller, changes) {
     return db.transaction(async () => {
       await db.models.User.update(changes, { where: { id: caller.id } });
+      if (changes.displayName && caller.role === "contractor") {
+        const ownFirms = caller.memberships.map(({ firmId }) => firmId);
+        await renameFirmsOfOne(ownFirms, changes.displayName);
+      }
       if (caller.unitIds.length > 0) {
         await OwnerNameService.remember(caller.unitIds, changes.displayName, changes.phone);
       }

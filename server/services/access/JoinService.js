@@ -8,6 +8,7 @@ const { conflict, gone, invalid, unauthorised } = require("../../errors");
 const Caller = require("../Caller");
 const OwnerNameService = require("../defects/OwnerNameService");
 const UnitPeopleService = require("../defects/UnitPeopleService");
+const { joinFirm } = require("../firms/firmRows");
 const { hashOf } = require("./codes");
 const { WAITING, findInvites, otherRole } = require("./inviteRows");
 const PasskeyService = require("./PasskeyService");
@@ -73,12 +74,15 @@ async function createAccount(details, { passwordHash, passkey }) {
   return user;
 }
 
-async function addMembership(user, { developmentId, unitId }, people) {
+async function addMembership(user, { developmentId, unitId, companyName }, people) {
   const added = await db.row(
     `INSERT INTO memberships (user_id, development_id, unit_id)
      VALUES ($userId, $developmentId, $unitId) ON CONFLICT DO NOTHING RETURNING id`,
     { userId: user.id, developmentId, unitId },
   );
+  if (added && user.role === "contractor") {
+    await joinFirm({ id: added.id, developmentId }, user, companyName);
+  }
   if (unitId) {
     await OwnerNameService.remember([unitId], user.displayName, user.email, user.phone);
     if (people) await UnitPeopleService.add(await Caller.ofUser(user.id), unitId, people);

@@ -3,21 +3,23 @@
 const db = require("../../database");
 const withNamedLock = require("../../database/withNamedLock");
 const { conflict } = require("../../errors");
-const DefectChangeService = require("../defects/DefectChangeService");
+const leaveFirm = require("./leaveFirm");
 const { endLinks, findInvites } = require("./inviteRows");
 
 const currentMembers = (developmentId, role = null) =>
   db.rows(
     `SELECT m.id, m.user_id, m.unit_id, m.created_at, unit.ref AS unit_ref, u.role, u.display_name,
-       u.email, u.phone, u.company_name,
+       u.email, u.phone, m.firm_id,
+       CASE WHEN firm.name_key IS NOT NULL THEN firm.name END AS company_name,
        (SELECT json_build_object('at', r.at, 'by', issuer.display_name)
          FROM issued_resets r JOIN users issuer ON issuer.id = r.issued_by
          WHERE r.user_id = u.id AND r.development_id = m.development_id
          ORDER BY r.at DESC LIMIT 1) AS last_reset_link
      FROM memberships m JOIN users u ON u.id = m.user_id LEFT JOIN units unit ON unit.id = m.unit_id
+       LEFT JOIN firms firm ON firm.id = m.firm_id
      WHERE m.development_id = $developmentId AND m.ended_at IS NULL
        AND u.role = coalesce($role, u.role)
-     ORDER BY u.role = 'owner', u.role DESC, unit.ref, lower(coalesce(u.company_name, u.display_name))`,
+     ORDER BY u.role = 'owner', u.role DESC, unit.ref, lower(firm.name), lower(u.display_name)`,
     { developmentId, role },
   );
 
@@ -42,7 +44,7 @@ class MembershipService {
   }
 
   /**
-   * Ends a membership at once and keeps its row. A contractor's open jobs go back to staff.
+   * Ends a membership at once and keeps its row.
    * @returns {Promise<object[]>} The invites that now need a new link.
    */
   static async end(caller, id) {
@@ -51,16 +53,15 @@ class MembershipService {
     const { developmentId, user } = membership;
 
     return withNamedLock(`people:${developmentId}`, async () => {
-      // Defects first and the membership second, which is the order in which a move locks them.
-      if (user.role === "contractor") await DefectChangeService.lockJobs(developmentId, user.id);
+      if (user.role === "contractor") {
+        await leaveFirm(caller, membership);
+        return [];
+      }
       const [ended] = await db.models.Membership.update(
         { endedAt: new Date() },
         { where: { id, endedAt: null } },
       );
-      if (!ended) return [];
-      if (user.role === "contractor")
-        await DefectChangeService.releaseJobs(caller, developmentId, user.id);
-      if (user.role !== "staff") return [];
+      if (!ended || user.role !== "staff") return [];
       if ((await currentMembers(developmentId, "staff")).length === 0) {
         throw conflict("lastStaff", "A development needs one staff member. Invite another first.");
       }

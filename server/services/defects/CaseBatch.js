@@ -50,7 +50,8 @@ class CaseBatch {
     const { lookUp, follow } = EFFECTS[action] ?? {};
     const context = { caller: this.#caller, lookups: this.#lookups };
     const { timezone } = this.#caller.siteOf(before.developmentId);
-    const given = { ...request, role: this.#caller.role, now: this.#now, timezone };
+    const { id: actorId, role } = this.#caller;
+    const given = { ...request, actorId, role, now: this.#now, timezone };
     const facts = { ...given, ...(await lookUp?.(before, given, context)) };
     if (isSoAlready(before, action, facts)) return;
 

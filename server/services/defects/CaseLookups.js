@@ -1,6 +1,7 @@
 // What planning a batch of changes needs to read. Each thing is read once for the whole batch.
 
 const db = require("../../database");
+const { hasWorkers, lockFirm } = require("../firms/firmRows");
 const HolidayService = require("../holidays/HolidayService");
 const { describeDefect } = require("./describeDefect");
 const OwnerNameService = require("./OwnerNameService");
@@ -18,25 +19,24 @@ class CaseLookups {
     return this.#known.get(key);
   }
 
-  /** The contractor, if a current member. The lock keeps that true until the batch commits. */
-  contractor(developmentId, contractorId) {
-    return this.#once(`contractor ${developmentId} ${contractorId}`, () =>
-      db.row(
-        `SELECT u.id, coalesce(u.company_name, u.display_name) AS name
-         FROM memberships m JOIN users u ON u.id = m.user_id
-         WHERE m.user_id = $contractorId AND m.development_id = $developmentId
-           AND m.ended_at IS NULL AND u.role = 'contractor'
-         FOR SHARE OF m`,
-        { developmentId, contractorId },
-      ),
+  /** The firm with `firmId`, or that of `contractorId`, if it has workers: see `lockFirm`. */
+  firm(developmentId, { firmId, contractorId }) {
+    return this.#once(`firm ${developmentId} ${firmId ?? contractorId}`, () =>
+      lockFirm(developmentId, { firmId, contractorId }),
     );
   }
 
-  async usualContractorId({ developmentId, category }) {
-    const usual = await this.#once(`usual ${developmentId} ${category}`, () =>
-      db.models.UsualContractor.findOne({ where: { developmentId, category }, raw: true }),
+  /** The `{ firmId, contractorId }` that usually takes this item, or else its category. */
+  usualFirm({ developmentId, category, item }) {
+    return this.#once(`usual ${developmentId} ${category}\n${item}`, () =>
+      db.row(
+        `SELECT firm_id, contractor_id FROM usual_contractors u
+         WHERE development_id = $developmentId AND category = $category AND item IN ($item, '')
+           AND ${hasWorkers("u.firm_id")}
+         ORDER BY item = '' LIMIT 1`,
+        { developmentId, category, item },
+      ),
     );
-    return usual?.contractorId ?? null;
   }
 
   holidayName(developmentId, day) {

@@ -1,14 +1,18 @@
 // Every change to a defect after it is lodged.
 
 const { createHash } = require("node:crypto");
+const ACTIONS = require("../../../rules/actions");
 const { STATUS_LABELS } = require("../../../rules/defectTerms");
-const { UNDER_REPAIR, isSoAlready, refusalFor } = require("../../../rules/statusFlow");
+const { isSoAlready, refusalFor } = require("../../../rules/statusFlow");
 const db = require("../../database");
 const { Refusal, conflict, forbidden, notFound } = require("../../errors");
 const CaseBatch = require("./CaseBatch");
 const EFFECTS = require("./effects");
+const finishedByWorkmate = require("./finishedByWorkmate");
 const once = require("../../database/once");
 
+const NOT_YOUR_FIRM =
+  "Only the firm that has this job can do that. Pass it to your own firm first.";
 const OUTSTANDING = "Still outstanding at the joint inspection.";
 const ACCEPTED = "Accepted at the joint inspection.";
 
@@ -28,6 +32,9 @@ async function planAllowed(batch, caller, defect, request) {
   const { action, round } = request;
   const refusal = refusalFor(action, caller.role, defect, round);
   if (refusal === "role") throw forbidden();
+  if (caller.role === "contractor" && !caller.worksFor(defect.firmId)) {
+    if (!ACTIONS[action].byMainContractor) throw forbidden(NOT_YOUR_FIRM);
+  }
   if (refusal === "round") {
     throw conflict(
       "earlierRound",
@@ -35,7 +42,9 @@ async function planAllowed(batch, caller, defect, request) {
     );
   }
   if (!refusal) await batch.plan(defect, request);
-  else if (!isSoAlready(defect, action, request)) throw wrongStatus(caller, defect, action);
+  else if (await finishedByWorkmate(caller, defect, action)) {
+    if (action === "markDone") await batch.plan(defect, { ...request, action: "addProof" });
+  } else if (!isSoAlready(defect, action, request)) throw wrongStatus(caller, defect, action);
 }
 
 async function moveOne(caller, id, request) {
@@ -53,7 +62,7 @@ async function moveEach(caller, ids, request) {
   for (const id of ids) {
     const defect = defects.get(id);
     try {
-      if (!defect) throw notFound("case");
+      if (!defect) throw notFound(nounFor(caller));
       await planAllowed(batch, caller, defect, request);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -105,25 +114,6 @@ class DefectChangeService {
       const request = inspectionRequest(defect, byDefect.get(defect.id));
       if (request) await batch.plan(defect, request);
     }
-    await batch.save();
-  }
-
-  /** Locks a contractor's unfinished jobs. Call inside a transaction. */
-  static lockJobs(developmentId, contractorId) {
-    return db.rows(
-      `SELECT * FROM defects
-       WHERE development_id = $developmentId AND contractor_id = $contractorId
-         AND status = ANY($statuses)
-       ORDER BY id FOR NO KEY UPDATE`,
-      { developmentId, contractorId, statuses: UNDER_REPAIR },
-    );
-  }
-
-  /** Puts a departing contractor's unfinished jobs back in the queue, inside that transaction. */
-  static async releaseJobs(caller, developmentId, contractorId) {
-    const jobs = await DefectChangeService.lockJobs(developmentId, contractorId);
-    const batch = new CaseBatch(caller, jobs);
-    for (const job of jobs) await batch.plan(job, { action: "release" });
     await batch.save();
   }
 }

@@ -23,10 +23,10 @@ const KEY = "d.id, d.status, d.target_date, d.case_number, d.development_id";
 
 const FIELDS = `${KEY}, d.is_common, d.unit_id, d.unit_ref, d.block, d.common_area, d.level,
   d.catalogue_item_id, d.room, d.category, d.item, d.location_note, d.severity, d.round,
-  d.contractor_id, d.visit_at, d.blocked_reason, d.lodged_at, d.waiting_since, d.closed_at,
+  d.firm_id, d.contractor_id, d.visit_at, d.blocked_reason, d.lodged_at, d.waiting_since, d.closed_at,
   d.closed_how, d.chased_at, d.contractor_note, d.after_liability,
-  (SELECT coalesce(company_name, display_name) FROM users WHERE id = d.contractor_id)
-    AS contractor_name`;
+  (SELECT name FROM firms WHERE id = d.firm_id) AS firm_name,
+  (SELECT display_name FROM users WHERE id = d.contractor_id) AS worker_name`;
 
 const PHOTOS = `(SELECT json_agg(photo) FROM (
   SELECT storage_key AS "storageKey", phase, round, m.withheld, m.covers,

@@ -1,6 +1,7 @@
 // Everything that a contractor reads about work. It all comes from the contractor_jobs view.
 
 const { z } = require("zod");
+const { todayIn } = require("../../../rules/dates");
 const { UNDER_REPAIR } = require("../../../rules/statusFlow");
 const db = require("../../database");
 const Conditions = require("../../database/Conditions");
@@ -12,6 +13,7 @@ const searchClause = require("./searchClause");
 const BLOCK = "split_part(j.unit_ref, ' ', 2)";
 const IS_CLOSED = "(j.status = 'closed')";
 const ORDER = [IS_CLOSED, "coalesce(j.visit_at, 'infinity')", "j.target_date", "j.id"];
+const TO_DO = "j.status IN ('assigned', 'inProgress')";
 const SORT_KEY = z.tuple([
   z.boolean(),
   z.union([z.literal("infinity"), z.iso.datetime().startsWith("2")]),
@@ -31,10 +33,36 @@ const sortKeyOf = (job) => [
   job.id,
 ];
 
-const heldBy = (caller) =>
-  new Conditions()
-    .equals("j.contractor_id", caller.id)
-    .oneOf("j.development_id", caller.developmentIds);
+const heldBy = (caller) => new Conditions().oneOf("j.firm_id", caller.firmIds);
+
+/** The caller's firms that a list is narrowed to. */
+function firmsFor(caller, { developmentId, firmId }) {
+  const sites = caller.memberships.filter(
+    (site) => !developmentId || site.developmentId === developmentId,
+  );
+  return sites.flatMap(({ firmIds }) => firmIds).filter((id) => !firmId || id === firmId);
+}
+
+/**
+ * SQL for the first jobs among those of several firms. An index gives the order within one firm only,
+ * so each firm's first are read, and only the winners get their photos.
+ */
+const firstAmong = (firmIds, where, first) => `
+  SELECT * FROM contractor_jobs j WHERE j.id = ANY(ARRAY(
+    SELECT j.id FROM unnest(${where.value(firmIds)}::uuid[]) firm (id), LATERAL (
+      SELECT j.id, j.status, j.visit_at, j.target_date FROM contractor_jobs j
+      WHERE j.firm_id = firm.id AND ${where} ${first}) j ${first})) ${first}`;
+
+/** SQL for today's date where job `j` is. */
+function todayOf({ memberships }, where) {
+  const days = memberships.map(({ timezone }) => todayIn(timezone));
+  if (new Set(days).size === 1) return `${where.value(days[0])}::date`;
+  const cases = memberships.map(
+    ({ developmentId }, at) =>
+      `WHEN ${where.value(developmentId)} THEN ${where.value(days[at])}::date`,
+  );
+  return `CASE j.development_id ${cases.join(" ")} END`;
+}
 
 const findWhere = async (where) =>
   (await db.row(`SELECT * FROM contractor_jobs j WHERE ${where}`, where.bind)) ?? null;
@@ -44,13 +72,22 @@ class JobService {
    * One page of the contractor's jobs: open ones first, by visit and then target. Closed ones, asked
    * for alone, come latest target first.
    */
-  static async page(caller, { ids, messageId, status, developmentId, block, q, limit, cursor }) {
+  static async page(caller, query) {
+    const { ids, messageId, status, mine, overdue, block, q, limit, cursor } = query;
     const [beyond, direction] = status === "closed" ? ["<", "DESC"] : [">", "ASC"];
-    const where = heldBy(caller);
+    const firmIds = firmsFor(caller, query);
+    if (firmIds.length === 0) return pageOf([], limit, sortKeyOf);
+    // A search or a list of ids finds its few rows by another index, once for all firms.
+    const byFirm = firmIds.length > 1 && !ids && !messageId && !q;
+    const where = new Conditions();
+    if (byFirm) where.add("true");
+    else where.oneOf("j.firm_id", firmIds);
+    if (mine) where.equals("j.contractor_id", caller.id);
+    if (overdue)
+      where.add(`NOT ${IS_CLOSED} AND ${TO_DO} AND j.target_date < ${todayOf(caller, where)}`);
     if (ids) where.oneOf("j.id", ids);
     if (messageId) where.add(`j.id IN (${MessageCases.openedBy(where.value(messageId))})`);
     if (status) where.equals(IS_CLOSED, status === "closed");
-    if (developmentId) where.equals("j.development_id", developmentId);
     if (block) where.equals(BLOCK, block);
     if (q) where.add(searchClause(where, q, SEARCHED));
     if (cursor) {
@@ -60,14 +97,28 @@ class JobService {
       where.add(`(${ORDER.slice(from)}) ${beyond} (${key.map((part) => where.value(part))})`);
     }
     const order = ORDER.map((part) => `${part} ${direction}`);
-    const fetched = await db.rows(
-      `SELECT * FROM contractor_jobs j WHERE ${where} ORDER BY ${order} LIMIT ${limit + 1}`,
-      where.bind,
-    );
+    const first = `ORDER BY ${order} LIMIT ${limit + 1}`;
+    const sql = byFirm
+      ? firstAmong(firmIds, where, first)
+      : `SELECT * FROM contractor_jobs j WHERE ${where} ${first}`;
+    const fetched = await db.rows(sql, where.bind);
     return pageOf(fetched, limit, sortKeyOf);
   }
 
-  /** The job, or null unless it is assigned to this contractor now. */
+  /** For each of the caller's firms that has any: its jobs still to do, the overdue, and the caller's. */
+  static async workload(caller) {
+    if (caller.firmIds.length === 0) return [];
+    const where = heldBy(caller).add(TO_DO);
+    return db.rows(
+      `SELECT j.firm_id, count(*)::int AS open,
+         count(*) FILTER (WHERE j.target_date < ${todayOf(caller, where)})::int AS overdue,
+         count(*) FILTER (WHERE j.contractor_id = ${where.value(caller.id)})::int AS mine
+       FROM contractor_jobs j WHERE ${where} GROUP BY j.firm_id`,
+      where.bind,
+    );
+  }
+
+  /** The job, or null unless one of this contractor's firms has it now. */
   static find(caller, id) {
     return findWhere(heldBy(caller).equals("j.id", id));
   }

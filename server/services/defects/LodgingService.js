@@ -14,6 +14,7 @@ const { describeDefect, requireDescription } = require("./describeDefect");
 const { maskedCopy } = require("./maskedCopy");
 const once = require("../../database/once");
 const OwnerNameService = require("./OwnerNameService");
+const UsualContractorService = require("./UsualContractorService");
 
 async function inUnit(caller, request) {
   // The share lock makes a sign-off or a change of owner wait for this defect.
@@ -43,9 +44,10 @@ async function lodge(caller, request) {
   requireDescription(wording);
   const maskerOf = await OwnerNameService.maskers([subject]);
 
-  const { caseNumber, timezone, defaultRepairDays } = await db.row(
+  const { caseNumber, timezone, defaultRepairDays, assignsAtLodgementBy } = await db.row(
     `UPDATE developments SET last_case_number = last_case_number + 1 WHERE id = $id
-     RETURNING last_case_number AS case_number, timezone, default_repair_days`,
+     RETURNING last_case_number AS case_number, timezone, default_repair_days,
+       assigns_at_lodgement_by`,
     { id: subject.developmentId },
   );
   const now = new Date();
@@ -73,6 +75,8 @@ async function lodge(caller, request) {
   const entry = { action: "lodge", detail: { targetDate: defect.targetDate } };
   await insertRecords("audit_entries", [auditEntry(caller, defect, now, entry)]);
   await announce([{ to: "staff", kind: "lodged", defect }], { actorId: caller.id });
+  const site = { developmentId: defect.developmentId, timezone, assignsAtLodgementBy };
+  await UsualContractorService.assignAtLodgement(site, [defect.id]);
 }
 
 class LodgingService {

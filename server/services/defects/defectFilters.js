@@ -29,6 +29,7 @@ const COLUMNS = {
   unitId: "d.unit_id",
   block: "d.block",
   category: "d.category",
+  firmId: "d.firm_id",
   contractorId: "d.contractor_id",
 };
 

@@ -25,7 +25,7 @@ function sourceFor(caller) {
   if (caller.role === "owner") where.oneOf("m.unit_id", caller.unitIds);
   // A message about a job goes out of sight with the job.
   if (caller.role === "contractor") {
-    where.add("m.defect_id IS NULL OR d.contractor_id = m.user_id");
+    where.add(`m.defect_id IS NULL OR d.firm_id = ANY(${where.value(caller.firmIds)}::uuid[])`);
     where.add("NOT m.has_cases OR EXISTS (SELECT FROM message_cases WHERE message_id = m.id)");
   }
   const defects = caller.role === "contractor" ? "contractor_jobs" : "defects";

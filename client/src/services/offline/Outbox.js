@@ -34,6 +34,7 @@ export default class Outbox {
   awaited = new Set();
 
   constructor({ id, role }, queryClient) {
+    this.userId = id;
     this.role = role;
     this.queryClient = queryClient;
     this.store = new OutboxStore(id, (defectId) => {
@@ -170,9 +171,14 @@ export default class Outbox {
 
   addMove(subject, action, request, { shown, undoable }) {
     const needsStart = action === "markDone" && subject.status === "assigned";
+    // Whoever starts a job that names no worker has taken it.
+    const starter = { actorId: this.userId };
     return this.add(
-      { ...newEntry(randomUUID(), subject, action, request, shown), undoable },
-      needsStart && newEntry(randomUUID(), subject, "start", {}),
+      {
+        ...newEntry(randomUUID(), subject, action, request, action === "start" ? starter : shown),
+        undoable,
+      },
+      needsStart && newEntry(randomUUID(), subject, "start", {}, starter),
     );
   }
 

@@ -47,7 +47,7 @@ test("the view and the job hold exactly the agreed fields, and no table of peopl
     "thumbnailUrl",
   ]);
   expect(Object.keys(await db.row("SELECT * FROM contractor_jobs")).sort()).toEqual(
-    [...fields, "contractorId", "developmentId", "blockedReason", "chasedAt"].sort(),
+    [...fields, "firmId", "contractorId", "developmentId", "blockedReason", "chasedAt"].sort(),
   );
   const { tables } = await db.row(
     `SELECT json_agg(table_name ORDER BY table_name) AS tables

@@ -5,8 +5,6 @@ const { addDays, todayIn } = require("../../../../rules/dates");
 const db = require("../../../database");
 const confirmationReminder = require("../../../services/cron/confirmationReminder");
 const contractorDigest = require("../../../services/cron/contractorDigest");
-const DefectChangeService = require("../../../services/defects/DefectChangeService");
-const Caller = require("../../../services/Caller");
 const { common, defectIn, lodge, messagesOf, move, reread } = require("../../support/defects");
 const { follow } = require("../../support/changes");
 const { useServer } = require("../../support/server");
@@ -153,10 +151,7 @@ test("both sides learn of a visit, in local time", async () => {
 
 test("a departing contractor's unfinished jobs return to the queue", async () => {
   const [started, done] = [await defectIn(site, "inProgress"), await defectIn(site, "done")];
-  const caller = await Caller.ofUser(staff.id);
-  await db.transaction(() =>
-    DefectChangeService.releaseJobs(caller, site.developmentId, contractor.id),
-  );
+  await staff.delete(`/memberships/${contractor.membershipId}`).expect(200);
   expect(await reread(site, started)).toMatchObject({ status: "lodged", contractorId: null });
   expect(await reread(site, done)).toMatchObject({ status: "done" });
 });

@@ -205,7 +205,8 @@ describe("bulk actions", () => {
     expect((await reread(site, floor)).contractorId).toBe(otherContractor.id);
 
     await choose({ id: null }).expect(200);
-    await staff.get("/usual-contractors", { developmentId }).expect(200, { usualContractors: [] });
+    const { body: left } = await staff.get("/usual-contractors", { developmentId }).expect(200);
+    expect(left.usualContractors).toEqual([]);
   });
 
   test("rows in different states each keep their own fields", async () => {

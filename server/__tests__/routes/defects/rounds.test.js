@@ -136,7 +136,7 @@ test("a new round or contractor clears the visit, and a holiday cannot take one"
   expect((await setVisit().expect(422)).body.error).toMatch("Polling Day");
 });
 
-test("owners see roles and reasons, but no names and no chases", async () => {
+test("owners see roles and reasons, but no person's name and no chases", async () => {
   const defect = await defectIn(site, "assigned");
   await staff.post(`/defects/${defect.id}/chase`, { note: "Hurry" }).expect(200);
   await move(contractor, defect, "cantDo", { reason: "noAccess", note: "Locked" }).expect(200);
@@ -154,7 +154,7 @@ test("owners see roles and reasons, but no names and no chases", async () => {
     ["setTarget", "Parts"],
     ["close", "See case 4"],
   ]);
-  expect(text).not.toMatch(/"actorName|"actorId|Test staff|Ace Tiling/);
+  expect(text).not.toMatch(/"actorName|"actorId|Test staff|Test contractor/);
 });
 
 describe("races", () => {

@@ -8,6 +8,7 @@ module.exports = [
   require("./joinRouter"),
   require("./invitesRouter"),
   require("./membershipsRouter"),
+  require("./firmsRouter"),
   require("./developmentsRouter"),
   require("./unitsRouter"),
   require("./catalogueRouter"),

@@ -5,7 +5,7 @@ const JobSerializer = require("../../../serializers/JobSerializer");
 const JobService = require("../../../services/defects/JobService");
 const { besideJobs, requireCase } = require("../../caseReplies");
 const { filters } = require("../../defectSchemas");
-const { byId, id, paging } = require("../../fields");
+const { byId, flag, id, paging } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
 const sendCsv = require("../../sendCsv");
 
@@ -18,12 +18,17 @@ const ids = z
   .pipe(z.array(id).max(100));
 
 const jobFilters = filters
-  .pick({ developmentId: true, block: true, messageId: true, q: true })
-  .extend({ ids: ids.optional(), status: z.enum(["open", "closed"]).optional(), ...paging });
+  .pick({ developmentId: true, firmId: true, overdue: true, block: true, messageId: true, q: true })
+  .extend({
+    ids: ids.optional(),
+    mine: flag.optional(),
+    status: z.enum(["open", "closed"]).optional(),
+    ...paging,
+  });
 
 router.get(
   "/jobs",
-  { summary: "List your jobs by visit, then target", roles, query: jobFilters },
+  { summary: "List your firms' jobs by visit, then target", roles, query: jobFilters },
   async ({ caller, query }) => {
     const { rows, nextCursor } = await JobService.page(caller, query);
     const jobs = rows.map((job) => JobSerializer.job(job, caller));

@@ -54,7 +54,7 @@ router.patch(
 
 router.post(
   "/defects/bulk",
-  { summary: "Take one action on many defects", roles: ["staff"], body: bulk },
+  { summary: "Take one action on many defects", roles: ["staff", "contractor"], body: bulk },
   ({ caller, body }) => DefectChangeService.moveMany(caller, body),
 );
 

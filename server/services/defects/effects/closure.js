@@ -2,8 +2,9 @@
 
 const closing = ({ after: { closedHow } }) => ({ detail: { closedHow } });
 
-async function findContractor({ developmentId, contractorId }, facts, { lookups }) {
-  return { contractorLeft: !(await lookups.contractor(developmentId, contractorId)) };
+async function findContractor({ developmentId, firmId, contractorId }, facts, { lookups }) {
+  const firm = firmId && (await lookups.firm(developmentId, { firmId }));
+  return { firmLeft: !firm, workerLeft: !firm?.workers.has(contractorId) };
 }
 
 const RETURNED = { to: "contractor", kind: "returned" };
