@@ -33,8 +33,9 @@ class Region {
   /** Whether it is a line of writing to the eye, as Tamil is, though the model cannot read it. */
   get isPlainlyWriting() {
     const { twoToned, strokes, edgeStrokes } = this.ink;
-    const isLine = this.length >= 1.8 * this.height;
-    return isLine && twoToned >= 0.8 && strokes >= Math.max(4, 3 * edgeStrokes);
+    // The detector can join a label's short lines into one block, which must have more to show.
+    const fewest = this.length >= 1.8 * this.height ? 4 : 7;
+    return twoToned >= 0.8 && strokes >= Math.max(fewest, 3 * edgeStrokes);
   }
 
   /** The model finds a letter or two in any speckle, but seldom several, and is not sure of them. */
