@@ -5,6 +5,7 @@
 // to return to, and `workerLeft` that it goes to the firm alone.
 
 const ACTIONS = require("./actions");
+const { questionsHandedOn } = require("./conversation");
 const { todayIn } = require("./dates");
 const { photosIn } = require("./photos");
 const { UNDER_REPAIR, waitingOn } = require("./statusFlow");
@@ -13,6 +14,7 @@ const { daysRemaining, isOverdue } = require("./targets");
 /** These hold only while one firm is at work on one round. */
 const NOT_AT_WORK = { blockedReason: null, chasedAt: null };
 const FRESH_START = { ...NOT_AT_WORK, visitAt: null, doneOn: null, remindedAt: null };
+const NOT_CLOSED = { closedAt: null, closedHow: null, duplicateOf: null, disputedAt: null };
 
 const HELD_BY_NOBODY = { firmId: null, contractorId: null };
 
@@ -40,7 +42,9 @@ function settle(before, changed, now) {
   if (isFresh) set(FRESH_START);
   if (!UNDER_REPAIR.includes(after.status)) set(NOT_AT_WORK);
   if (after.status === "closed") set({ closedAt: before.closedAt ?? now, visitAt: null });
-  else set({ closedAt: null, closedHow: null });
+  else set(NOT_CLOSED);
+  if (after.status !== before.status || after.round !== before.round) set({ questions: null });
+  else if (isFresh) set({ questions: questionsHandedOn(after) });
   if (isFresh || waitingOn(after) !== waitingOn(before)) set({ waitingSince: now });
   return after;
 }

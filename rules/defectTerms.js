@@ -34,6 +34,13 @@ const CLOSED_HOW_LABELS = {
   notADefect: "Closed by staff: not a defect",
 };
 
+/** The ways of closing a case that leave it as it was, unrepaired. */
+const UNREPAIRED_LABELS = {
+  notADefect: "Not a defect",
+  duplicate: "Duplicate",
+  withdrawn: "Withdrawn",
+};
+
 /** The category and item of a defect that the catalogue does not list. */
 const SOMETHING_ELSE = "Something else";
 
@@ -49,6 +56,7 @@ module.exports = {
   CANT_DO_LABELS,
   CLOSE_REASON_LABELS,
   CLOSED_HOW_LABELS,
+  UNREPAIRED_LABELS,
   SOMETHING_ELSE,
   COMMON_PROPERTY,
   AGE_BANDS,

@@ -15,6 +15,7 @@ const LIMITS = Object.freeze({
   unattachedPhotos: 2000,
   unattachedPhotoDays: 30,
   noteLength: 1000,
+  commentsPerCase: 500,
   labelLength: 120,
   pageRows: 200,
   bulkDefects: 1000,

@@ -28,7 +28,11 @@ module.exports = {
     by: only("staff"),
     from: OPEN,
     to: "closed",
-    change: (defect, { reason = "staff" }) => ({ closedHow: reason }),
+    change: (defect, { duplicateOf, reason = duplicateOf ? "duplicate" : "staff" }) => ({
+      closedHow: reason,
+      duplicateOf,
+    }),
+    related: (defect, { duplicateOfNumber }) => ({ duplicateOfNumber }),
   },
 
   reopen: {
@@ -37,5 +41,6 @@ module.exports = {
     to: "assigned",
     newRound: true,
     change: (defect, { targetDate }) => ({ targetDate }),
+    related: () => ({ duplicateOfNumber: null }),
   },
 };

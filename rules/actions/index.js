@@ -2,6 +2,7 @@
 //   by(role, defect)          whether that role may take it
 //   byMainContractor?         a main contractor may take it on the job of a firm under it
 //   from, fromFor?            the statuses that it starts from, and narrower ones for a role
+//   when?(defect)             whatever else must hold of the defect
 //   to?                       the status that it leads to
 //   newRound?                 it sends the work back to the contractor
 //   anyRound?                 it still applies when the defect has gone on to a later round
@@ -13,6 +14,7 @@
 module.exports = {
   ...require("./assignment"),
   ...require("./closure"),
+  ...require("./conversation"),
   ...require("./corrections"),
   ...require("./covers"),
   ...require("./redaction"),

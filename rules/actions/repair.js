@@ -1,5 +1,6 @@
 // The contractor's moves, and chasing them.
 
+const { questionsAfter } = require("../conversation");
 const { dayOf } = require("../dates");
 const { UNDER_REPAIR, only } = require("./terms");
 
@@ -32,7 +33,11 @@ module.exports = {
   cantDo: {
     by,
     from: UNDER_REPAIR,
-    change: (defect, { reason }) => ({ blockedReason: reason, chasedAt: null }),
+    change: (defect, { reason, role }) => ({
+      blockedReason: reason,
+      chasedAt: null,
+      questions: questionsAfter(defect, { role, to: "staff" }),
+    }),
   },
 
   chase: {

@@ -9,9 +9,10 @@ exports.up = (run) =>
       d.masked_common_area AS common_area, d.level, d.masked_room AS room,
       d.masked_note AS location_note, d.masked_category AS category, d.masked_item AS item,
       d.status, d.round, d.target_date, d.visit_at, d.blocked_reason, d.chased_at,
+      d.questions, d.closed_how,
       (SELECT coalesce(json_agg(photo), '[]') FROM (
         SELECT m.copy_key AS "storageKey", phase, round FROM photos JOIN media m USING (storage_key)
-        WHERE defect_id = d.id AND NOT m.withheld AND removed_at IS NULL
+        WHERE defect_id = d.id AND NOT m.withheld AND removed_at IS NULL AND comment_id IS NULL
         ORDER BY round, phase DESC, position) photo) AS photos
     FROM defects d JOIN developments site ON site.id = d.development_id;
   `);

@@ -23,7 +23,7 @@ const JOB_FIELDS = [
   "targetDate",
   "visitAt",
 ];
-const FACT_FIELDS = ["firmId", "contractorId", "blockedReason", "chasedAt"];
+const FACT_FIELDS = ["firmId", "contractorId", "blockedReason", "chasedAt", "closedHow"];
 const NOTE_FIELDS = ["id", "defectId", "round", "kind", "at"];
 
 class JobSerializer {
@@ -36,7 +36,8 @@ class JobSerializer {
 
   /** How the job stands, beyond its status. */
   static facts(job) {
-    return { defectId: job.id, ...pick(job, FACT_FIELDS) };
+    const own = job.questions?.filter(({ from, to }) => [from, to].includes("contractor"));
+    return { defectId: job.id, ...pick(job, FACT_FIELDS), questions: own?.length ? own : null };
   }
 
   static note(note) {

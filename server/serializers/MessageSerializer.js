@@ -6,11 +6,13 @@ const { DUE_SOON_DAYS } = require("../../rules/targets");
 const { placeOf } = require("../../rules/unitRefs");
 const { countOf } = require("../../rules/wording");
 const bookingMessage = require("./bookingMessage");
+const conversationMessages = require("./conversationMessages");
 
 const visitOf = ({ detail, timezone }) =>
   detail.visitAt ? `is set for ${formatInstant(detail.visitAt, timezone)}` : "is cancelled";
 
 const WORDING = {
+  ...conversationMessages.WORDING,
   lodged: {
     one: (m) => `New defect: ${m.subject}.`,
     many: (m) => `${countOf(m.count, "new defect")} lodged at ${m.scope}.`,
@@ -109,6 +111,7 @@ const JUDGED = {
 
 /** For a message whose cases have all moved on from what it asked for. */
 const ONCE_SETTLED = {
+  ...conversationMessages.ONCE_SETTLED,
   done: JUDGED,
   reminder: JUDGED,
   unassigned: {

@@ -11,6 +11,12 @@ class PhotoSerializer {
   static forReader({ storageKey, phase, round }, caller) {
     return { storageKey, phase, round, ...PhotoSerializer.links(storageKey, caller) };
   }
+
+  /** For owners and staff, with what is kept from the contractor. */
+  static original(photo, caller) {
+    const { withheld, unreadable, covers } = photo;
+    return { ...PhotoSerializer.forReader(photo, caller), withheld, unreadable, covers };
+  }
 }
 
 module.exports = PhotoSerializer;

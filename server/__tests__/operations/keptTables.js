@@ -5,6 +5,7 @@
 const PERMANENT_RECORDS = [
   "audit_entries",
   "bookings",
+  "comments",
   "defects",
   "handover_changes",
   "inspections",

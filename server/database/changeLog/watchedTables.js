@@ -1,6 +1,7 @@
 // For each table, what kind of change a write to it is and who hears of it. Triggers are made from
 // this, so no service has to remember. `r` is each written row, both as it was and as it is.
 
+const READERS = require("../../services/defects/commentReaders");
 const to = require("./audiences");
 
 const tell = (kind, ...audiences) => ({ kind, audiences: audiences.join(" || ") });
@@ -31,6 +32,13 @@ const partOfCase = (sides) => ({
   id: "r.defect_id",
 });
 
+const ifItReads = (role, audience) => `CASE WHEN ${READERS[role]("r")} THEN ${audience} END`;
+const commentReaders = (d) => [
+  to.staff(`${d}.development_id`),
+  ifItReads("owner", to.unitOwners(`${d}.unit_id`)),
+  ifItReads("contractor", to.jobHolders(d)),
+];
+
 const PHOTO_ROW =
   "photos p JOIN defects d ON d.id = p.defect_id WHERE p.storage_key = r.storage_key";
 const ofPhoto = {
@@ -44,6 +52,7 @@ const WATCHED = {
   audit_entries: [partOfCase(ownersAndStaff)],
   bookings: [tell("booking", unitsPeople)],
   catalogue_items: [tell("catalogue", staff, allOwners)],
+  comments: [partOfCase(commentReaders)],
   defects: [{ ...tell("defect", ...allSides("r")), id: "r.id" }],
   developments: [
     tell("development", to.staff("r.id"), to.allOwners("r.id"), to.allContractors("r.id")),

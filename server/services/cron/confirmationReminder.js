@@ -1,6 +1,6 @@
 // Reminds whoever must judge a repair once it has waited three days. It never closes anything.
 
-const { waitingOn } = require("../../../rules/statusFlow");
+const { judgeOf } = require("../../../rules/actions/terms");
 const db = require("../../database");
 const announce = require("../messages/announce");
 
@@ -14,7 +14,7 @@ const run = () =>
          FOR NO KEY UPDATE SKIP LOCKED)
        RETURNING id, development_id, unit_id, status, is_common`,
     );
-    await announce(waiting.map((defect) => ({ to: waitingOn(defect), kind: "reminder", defect })));
+    await announce(waiting.map((defect) => ({ to: judgeOf(defect), kind: "reminder", defect })));
   });
 
 module.exports = { name: "confirmationReminder", schedule: "5 * * * *", run };

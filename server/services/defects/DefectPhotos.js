@@ -10,13 +10,14 @@ const LODGED = "defect_id = $defectId AND phase = 'before' AND round = 1 AND rem
 
 class DefectPhotos {
   /** Only a fresh upload of the caller's own can be added, so no photo is proof twice. */
-  static async add(caller, { id: defectId, round }, phase, keys) {
+  static async add(caller, { id: defectId, round, commentId }, phase, keys) {
     await MediaService.attach(caller, keys);
     const takenAt = new Date();
     await insertRecords(
       "photos",
       keys.map((storageKey, position) => ({
         defectId,
+        commentId,
         phase,
         round,
         position,

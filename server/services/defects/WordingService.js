@@ -41,7 +41,7 @@ class WordingService {
     const partsIn = (text) => masker.pieces(text).flatMap((piece) => partsOf(piece, role));
     const note = { id: "note", kind: "note", text: defect.locationNote, sent: true };
     const written = [{ ...note, reworded: defect.contractorNote }, ...(await textsOf([id]))]
-      .filter(({ sent }) => sent)
+      .filter(({ sent, kind }) => sent && (role === "staff" || kind !== "staffComment"))
       .map(({ id, kind, text, reworded }) => ({
         id,
         kind,

@@ -2,6 +2,7 @@
 // masked again with the case, and can be changed in "What the contractor sees".
 
 const db = require("../../database");
+const READERS = require("./commentReaders");
 
 /**
  * Each table has `id`, `defect_id`, `text`, `reworded`, `reworded_by`, `masked_text` and `at`.
@@ -9,6 +10,10 @@ const db = require("../../database");
  */
 const SOURCES = {
   // One table a line.
+  comments: {
+    kind: `CASE WHEN ${READERS.owner("comments")} THEN 'comment' ELSE 'staffComment' END`,
+    sent: READERS.contractor("comments"),
+  },
   job_notes: { kind: "kind", sent: "NOT left_behind" },
 };
 

@@ -25,6 +25,12 @@ const WAITING_ON = {
   owner: "d.status = 'done' AND NOT d.is_common",
 };
 
+// The defects_waiting index holds the first line's expression.
+const waitsOn = (side) => `(${IS_OPEN} OR d.questions IS NOT NULL OR d.disputed_at IS NOT NULL)
+  AND CASE WHEN d.questions IS NOT NULL THEN d.questions -> -1 ->> 'to' = '${side}'
+    WHEN d.disputed_at IS NOT NULL THEN ${side === "staff"}
+    ELSE ${WAITING_ON[side]} END`;
+
 const COLUMNS = {
   unitId: "d.unit_id",
   block: "d.block",
@@ -40,6 +46,8 @@ const FLAGS = {
   rework: () => "d.round > 1",
   isCommon: () => "d.is_common",
   cantDo: () => "d.blocked_reason IS NOT NULL",
+  unanswered: () => "d.questions IS NOT NULL",
+  disputed: () => "d.disputed_at IS NOT NULL",
   afterLiability: () => "d.after_liability",
   // The defects_hidden index holds this same expression.
   hidden: () => `d.photo_hidden OR d.notes_hidden OR strpos(d.masked_note || d.masked_category
@@ -87,7 +95,7 @@ function filterClause(where, sites, filters, text = "d.search_text") {
   if (status) {
     clauses.push(STATUS_GROUPS[status] ?? `${IS_OPEN} AND d.status = ${where.value(status)}`);
   }
-  if (waitingOn) clauses.push(IS_OPEN, WAITING_ON[waitingOn]);
+  if (waitingOn) clauses.push(waitsOn(waitingOn));
   if (age) {
     const [youngest, oldest] = AGE_BANDS[age];
     clauses.push(`d.lodged_on <= ${day(-youngest)}`);

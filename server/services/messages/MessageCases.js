@@ -7,6 +7,8 @@ const db = require("../../database");
 const IS_SETTLED = `CASE
   WHEN m.kind IN ('done', 'reminder') THEN d.status <> 'done'
   WHEN m.kind = 'unassigned' THEN d.status <> 'lodged'
+  WHEN m.kind = 'dispute' THEN d.disputed_at IS NULL
+  WHEN m.kind = 'question' THEN (d.questions @> jsonb_build_array(m.detail - 'from')) IS NOT TRUE
   ELSE m.kind = 'cantDo' AND d.blocked_reason IS NULL END`;
 
 class MessageCases {

@@ -32,7 +32,7 @@ router.get(
   async ({ caller, query }) => {
     const { rows, nextCursor } = await JobService.page(caller, query);
     const jobs = rows.map((job) => JobSerializer.job(job, caller));
-    return { jobs, ...(await besideJobs(rows)), nextCursor };
+    return { jobs, ...(await besideJobs(rows, caller)), nextCursor };
   },
 );
 

@@ -1,5 +1,7 @@
 // Who hears that a case is closed or sent back.
 
+const findOriginal = require("../findOriginal");
+
 const closing = ({ after: { closedHow } }) => ({ detail: { closedHow } });
 
 async function findContractor({ developmentId, firmId, contractorId }, facts, { lookups }) {
@@ -15,6 +17,7 @@ module.exports = {
   withdraw: { follow: closing },
 
   close: {
+    lookUp: (defect, facts) => facts.duplicateOf && findOriginal(defect, facts),
     follow({ after }) {
       const kind = after.closedHow === "inspection" ? "accepted" : "closed";
       return { ...closing({ after }), tell: ["owner", "contractor"].map((to) => ({ to, kind })) };

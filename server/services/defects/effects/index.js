@@ -9,6 +9,7 @@
 // follow({ before, after, facts }) gives any of:
 //   detail   facts for the audit entry
 //   note     words for the audit entry, in place of the request's; null for none
+//   unaudited  true where the write is its own record, and so there is no audit entry
 //   jobNote  words for whichever contractor holds the job
 //   tell     notices `{ to, kind }`; the contractor's carries the job note
 //   copies   columns that only the server keeps, such as the masked wording

@@ -1,0 +1,43 @@
+// Questions and answers that are sent with a tap. A comment stores the key beside the English text,
+// so never reuse a key for another meaning. `from` and `to` are the sides that each is offered for.
+
+const asks = (from, to, text) => ({ from: [from], to, text, question: true });
+const says = (from, to, text) => ({ from, to, text, question: false });
+
+const ANYONE = ["owner", "staff", "contractor"];
+
+const READY_COMMENTS = {
+  whereExactly: asks("contractor", ["owner", "staff"], "Where exactly is it?"),
+  sendPhoto: {
+    ...asks("contractor", ["owner"], "Can you send a photo from further back?"),
+    from: ["contractor", "staff"],
+  },
+  clearArea: asks("contractor", ["owner"], "Can you clear the area before we come?"),
+  whichMaterial: asks("contractor", ["staff"], "Which material or colour should we use?"),
+  whenRepair: {
+    ...asks("owner", ["contractor", "staff"], "When will this be repaired?"),
+    from: ["owner", "staff"],
+  },
+  howLong: asks("owner", ["contractor"], "How long will the work take?"),
+  stillHappening: asks("staff", ["owner"], "Is this still happening?"),
+
+  yes: says(ANYONE, ANYONE, "Yes."),
+  no: says(ANYONE, ANYONE, "No."),
+  seePhoto: says(ANYONE, ANYONE, "Please see the photo."),
+  markedWithTape: says(["owner", "staff"], ["contractor"], "It is marked with tape."),
+  goAhead: says(["owner", "staff"], ["contractor"], "Please go ahead with the repair."),
+  thisWeek: says(["contractor"], ["owner", "staff"], "We will come this week."),
+  underAnHour: says(["contractor"], ["owner"], "It takes less than an hour."),
+  partsOrdered: says(["contractor", "staff"], ["owner", "staff"], "The parts are on order."),
+  letItDry: says(["contractor"], ["owner"], "Please keep it dry and do not touch it for a day."),
+  lookingIntoIt: says(["staff"], ["owner", "contractor"], "We are looking into it."),
+};
+
+/** The keys that `from` is offered for `to`: its questions, or else its answers. */
+const readyKeysFor = (from, to, question) =>
+  Object.keys(READY_COMMENTS).filter((key) => {
+    const ready = READY_COMMENTS[key];
+    return ready.question === question && ready.from.includes(from) && ready.to.includes(to);
+  });
+
+module.exports = { READY_COMMENTS, readyKeysFor };
