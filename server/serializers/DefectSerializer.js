@@ -34,6 +34,8 @@ const OWNER_FIELDS = [
   "closedHow",
   "waitingSince",
   "blockedReason",
+  "questions",
+  "disputedAt",
   "afterLiability",
 ];
 const FIELDS = {
@@ -67,6 +69,12 @@ const timelineFor = (role, entries) =>
       at: new Date(entry.at),
     }));
 
+/** The case that a duplicate repeats, if its reader can open it. */
+function originalOf({ developmentId, original }, caller) {
+  const shown = original && caller.reaches({ developmentId, unitId: original.unitId }) ? original : {};
+  return { duplicateOf: shown.id ?? null, duplicateOfNumber: shown.caseNumber ?? null };
+}
+
 /** A function that gives a defect's own fields and those worked out from today's date. */
 function summariser(caller) {
   const days = new Map(caller.memberships.map(({ timezone }) => [timezone, todayIn(timezone)]));
@@ -78,10 +86,8 @@ function summariser(caller) {
       ...(caller.role === "staff" && { contractorName: defect.firmName }),
       timezone,
       ...derivedFrom(defect, today),
-      photos: photos.map((photo) => ({
-        ...PhotoSerializer.forReader(photo, caller),
-        ...pick(photo, ["withheld", "unreadable", "covers"]),
-      })),
+      ...originalOf(defect, caller),
+      photos: photos.map((photo) => PhotoSerializer.original(photo, caller)),
     });
   };
 }

@@ -2,6 +2,7 @@
 
 import * as fc from "fast-check";
 import ACTIONS from "handover-rules/actions";
+import { addresseesOf } from "handover-rules/conversation";
 import { mayAct } from "handover-rules/statusFlow";
 import { randomUUID } from "node:crypto";
 import withFacts from "../../src/services/api/withFacts";
@@ -36,6 +37,14 @@ const REQUESTS = {
   markDone: async ({ photos }) => ({ photos: await photos(1) }),
   cantDo: ({ pick }) => ({ reason: pick(["noAccess", "withinTolerance", "cannotFind"]) }),
   chase: ({ pick }) => ({ note: pick([undefined, "Any news?"]) }),
+  comment: async ({ pick, photos, row, role }) => ({
+    to: pick(addresseesOf(role, row)),
+    note: "Which tile?",
+    question: pick([true, false]),
+    photos: pick([true, false]) ? await photos(1) : undefined,
+  }),
+  dispute: () => ({ note: "It is still there" }),
+  uphold: () => ({ note: "It is within tolerance" }),
   confirm: () => ({}),
   reject: async ({ pick, photos }) => ({
     note: "Still loose",
@@ -71,7 +80,7 @@ const REQUESTS = {
   }),
 };
 
-const CLOCK_FIELDS = ["closedAt", "chasedAt", "waitingSince"];
+const CLOCK_FIELDS = ["closedAt", "chasedAt", "disputedAt", "waitingSince"];
 
 /** The fields that the server sends. Two clocks differ, so a time need only be kept, new or absent. */
 function comparable(row, before, sent) {

@@ -44,6 +44,13 @@ test("the owner and the contractor have something in every state", async () => {
   }
 });
 
+test("each role has a question to answer, and staff a dispute to decide", async () => {
+  const { defects } = (await people.staff.get("/defects", { unanswered: true })).body;
+  const sides = new Set(defects.map(({ waitingOn }) => waitingOn));
+  expect([...sides].sort()).toEqual(["contractor", "owner", "staff"]);
+  expect((await people.owner.get("/defects/count", { disputed: true })).body.count).toBe(1);
+});
+
 test("every history is an unbroken chain, in the past, that ends at the defect's status", async () => {
   const broken = await db.rows(
     `SELECT * FROM (

@@ -20,12 +20,15 @@ const NAME_ON_INVITE = "Xanthippe Vorlander";
 const FORMER_NAME = "Ozymandias Brightwater";
 const TENANT = "Tiger Lemon";
 const FORMER_OWNER = "Ignatius Marchbanks";
+/** Masking would let it through, so only its address keeps it from a contractor. */
+const NOT_FOR_CONTRACTORS = "delamination";
 
 /** Only the unit's owners and the development's staff may ever receive these. */
 const IDENTITY = [
   ...[OWNER.name, NAME_ON_INVITE, FORMER_NAME, FORMER_OWNER, TENANT].flatMap((name) =>
     name.split(" "),
   ),
+  NOT_FOR_CONTRACTORS,
   "zq.marker",
   "walls.example",
   OWNER.phone,
@@ -71,9 +74,23 @@ async function markedJob(site) {
   await repair(contractor, defect);
   await act(owner, "reject", { photoKeys: [await uploadMarked(owner)] });
   await act(staff, "close");
+  const unsent = [await uploadMarked(owner)];
+  await act(owner, "dispute", { photoKeys: [...unsent] });
+  await act(staff, "uphold");
   await act(staff, "reopen");
   await act(staff, "setTarget", { targetDate: dayAhead(20) });
   await act(staff, "chase");
+  for (const [from, to] of [
+    [owner, "staff"],
+    [staff, "owner"],
+    [staff, "staff"],
+  ]) {
+    unsent.push(await uploadMarked(from));
+    await act(from, "comment", { to, note: NOT_FOR_CONTRACTORS, photoKeys: unsent.slice(-1) });
+  }
+  const sentOn = [await upload(owner, label), await uploadMarked(staff)];
+  await act(staff, "comment", { to: "contractor", photoKeys: [sentOn[1]] });
+  await act(owner, "comment", { to: "contractor", photoKeys: [sentOn[0]], question: true });
   const boxes = [{ x: 0, y: 0, width: 0.2, height: 1 }];
   await ReadingService.run();
   await act(owner, "coverPhoto", { storageKey: photoKeys[0], boxes });
@@ -81,7 +98,8 @@ async function markedJob(site) {
   const copyKeyOf = async (key) =>
     (await db.row("SELECT copy_key FROM media WHERE storage_key = $key", { key })).copyKey;
   const [shownKey, withheldKey] = [await copyKeyOf(photoKeys[0]), await copyKeyOf(photoKeys[1])];
-  return { job: defect, shownKey, hiddenKeys: [withheldKey, ...photoKeys] };
+  const ofComments = [...sentOn, ...unsent, ...(await Promise.all(unsent.map(copyKeyOf)))];
+  return { job: defect, shownKey, hiddenKeys: [withheldKey, ...photoKeys, ...ofComments] };
 }
 
 async function signInspection(site, defects) {

@@ -118,7 +118,7 @@ test.each([
 test("the job's own contractor reads the repair, and nothing of the owners, on any route", async () => {
   const { body } = await site.contractor.get(`/jobs/${site.job.id}`).expect(200);
   expect(body.job.locationNote).toContain(REPAIR_WORDS);
-  expect(body.notes.map(({ kind }) => kind)).toEqual(["reject", "reopen", "chase"]);
+  expect(body.notes.map(({ kind }) => kind)).toEqual(["reject", "reopen", "chase", "comment", "comment"]);
 
   expect(await walk(site.contractor, [...IDENTITY, ...privateIds()])).toEqual([]);
 });
@@ -156,7 +156,7 @@ test("a contractor's search cannot be used to guess at what is hidden", async ()
 test("no copy of a photo has metadata, even for the person who took it", async () => {
   const sent = { method: "get", path: `/defects/${site.job.id}` };
   const { images } = await everythingFrom(site.owner, sent);
-  expect(images).toHaveLength(8);
+  expect(images).toHaveLength(16);
   for (const { body } of images) {
     const { exif, xmp, iptc, comments } = await sharp(body).metadata();
     expect([exif, xmp, iptc, comments].filter(Boolean)).toEqual([]);

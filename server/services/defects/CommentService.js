@@ -3,6 +3,7 @@
 const db = require("../../database");
 const { insertRecords } = require("../../database/records");
 const READERS = require("./commentReaders");
+const EarlierOwners = require("./EarlierOwners");
 
 const SHARED = `c.id, c.defect_id, c.round, c.kind, c.author_role, c.addressee AS "to", c.question,
   c.ready, c.at, c.author_id = $readerId AS mine`;
@@ -41,14 +42,15 @@ class CommentService {
   }
 
   /** What an owner or staff read on a case, oldest first. */
-  static ofCase(caller, { id: defectId }) {
-    return db.rows(
+  static async ofCase(caller, defect) {
+    const comments = await db.rows(
       `SELECT ${SHARED}, c.text, c.firm_name, c.author_id, ${ORIGINALS},
          (SELECT display_name FROM users WHERE id = c.author_id) AS author_name
        FROM comments c WHERE c.defect_id = $defectId AND ${READERS[caller.role]("c")}
        ORDER BY c.at, c.id`,
-      { defectId, readerId: caller.id },
+      { defectId: defect.id, readerId: caller.id },
     );
+    return EarlierOwners.commentsFor(caller, defect, comments);
   }
 
   /** What the contractor reads on these jobs. An owner's preview keeps to those that they read too. */

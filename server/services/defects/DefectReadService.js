@@ -25,6 +25,9 @@ const FIELDS = `${KEY}, d.is_common, d.unit_id, d.unit_ref, d.block, d.common_ar
   d.catalogue_item_id, d.room, d.category, d.item, d.location_note, d.severity, d.round,
   d.firm_id, d.contractor_id, d.visit_at, d.blocked_reason, d.lodged_at, d.waiting_since, d.closed_at,
   d.closed_how, d.chased_at, d.contractor_note, d.after_liability,
+  d.questions, d.disputed_at,
+  (SELECT json_build_object('id', o.id, 'caseNumber', o.case_number, 'unitId', o.unit_id)
+    FROM defects o WHERE o.id = d.duplicate_of) AS original,
   (SELECT name FROM firms WHERE id = d.firm_id) AS firm_name,
   (SELECT display_name FROM users WHERE id = d.contractor_id) AS worker_name`;
 
@@ -32,7 +35,7 @@ const PHOTOS = `(SELECT json_agg(photo) FROM (
   SELECT storage_key AS "storageKey", phase, round, m.withheld, m.covers,
     m.reading = 'failed' AS unreadable
   FROM photos JOIN media m USING (storage_key)
-  WHERE defect_id = d.id AND removed_at IS NULL
+  WHERE defect_id = d.id AND removed_at IS NULL AND comment_id IS NULL
   ORDER BY round, phase DESC, position) photo) AS photos`;
 
 const TIMELINE = `(SELECT json_agg(entry) FROM (

@@ -89,6 +89,19 @@ class EarlierOwners {
     });
   }
 
+  /** A defect's comments as the caller may read them. Ready words are nobody's own. */
+  static async commentsFor(caller, { id, unitId }, comments) {
+    const isEarlier = ({ at }) => EarlierOwners.precedes(caller, unitId, at);
+    if (!comments.some(isEarlier)) return comments;
+    const copies = await copiesOf(caller, [id]);
+    const copyOf = await copierFor(copies);
+    const copied = ({ text, ready, photos }) => ({
+      text: ready ? text : copyOf(id, text),
+      photos: photosIn(photos, copies.get(id)),
+    });
+    return comments.map((each) => (isEarlier(each) ? { ...each, ...copied(each) } : each));
+  }
+
   /** A signed inspection as the caller may read it. Their own can still quote an earlier note. */
   static async inspectionFor(caller, inspection) {
     if (bought(caller).length === 0) return inspection;

@@ -2,12 +2,13 @@
 
 const db = require("../../database");
 const { notFound } = require("../../errors");
+const CommentService = require("./CommentService");
 const EarlierOwners = require("./EarlierOwners");
 const JobService = require("./JobService");
 
 const find = (key) =>
   db.row(
-    `SELECT m.storage_key <> $key AS is_copy, m.attached, m.uploaded_by, p.defect_id,
+    `SELECT m.storage_key <> $key AS is_copy, m.attached, m.uploaded_by, p.defect_id, p.comment_id,
        m.copy_key = $key AND NOT m.withheld AS is_for_contractors,
        coalesce(p.taken_at, i.signed_at) AS at,
        coalesce(d.development_id, u.development_id) AS development_id,
@@ -24,11 +25,13 @@ const find = (key) =>
 
 async function maySee(caller, media, key) {
   if (!media.attached) return media.uploadedBy === caller.id;
+  if (media.commentId && !(await CommentService.mayRead(caller, media.commentId))) return false;
   if (EarlierOwners.precedes(caller, media.unitId, media.at)) {
     return Boolean(media.defectId) && media.isForContractors;
   }
   if (caller.role !== "contractor") return caller.reaches(media);
   const job = await JobService.find(caller, media.defectId);
+  if (media.commentId) return Boolean(job) && media.isForContractors;
   return Boolean(job?.photos.some(({ storageKey }) => storageKey === key));
 }
 
