@@ -5,6 +5,7 @@ const asks = (from, to, text) => ({ from: [from], to, text, question: true });
 const says = (from, to, text) => ({ from, to, text, question: false });
 
 const ANYONE = ["owner", "staff", "contractor"];
+const answers = (text) => ({ ...says(ANYONE, ANYONE, text), onlyAnswers: true });
 
 const READY_COMMENTS = {
   whereExactly: asks("contractor", ["owner", "staff"], "Where exactly is it?"),
@@ -21,9 +22,9 @@ const READY_COMMENTS = {
   howLong: asks("owner", ["contractor"], "How long will the work take?"),
   stillHappening: asks("staff", ["owner"], "Is this still happening?"),
 
-  yes: says(ANYONE, ANYONE, "Yes."),
-  no: says(ANYONE, ANYONE, "No."),
-  seePhoto: says(ANYONE, ANYONE, "Please see the photo."),
+  yes: answers("Yes."),
+  no: answers("No."),
+  seePhoto: answers("Please see the photo."),
   markedWithTape: says(["owner", "staff"], ["contractor"], "It is marked with tape."),
   goAhead: says(["owner", "staff"], ["contractor"], "Please go ahead with the repair."),
   thisWeek: says(["contractor"], ["owner", "staff"], "We will come this week."),
@@ -33,11 +34,12 @@ const READY_COMMENTS = {
   lookingIntoIt: says(["staff"], ["owner", "contractor"], "We are looking into it."),
 };
 
-/** The keys that `from` is offered for `to`: its questions, or else its answers. */
-const readyKeysFor = (from, to, question) =>
+/** The keys that `from` is offered for `to`, which differ if `to` waits for an answer. */
+const readyKeysFor = (from, to, answering) =>
   Object.keys(READY_COMMENTS).filter((key) => {
     const ready = READY_COMMENTS[key];
-    return ready.question === question && ready.from.includes(from) && ready.to.includes(to);
+    const fits = answering ? !ready.question : !ready.onlyAnswers;
+    return fits && ready.from.includes(from) && ready.to.includes(to);
   });
 
 module.exports = { READY_COMMENTS, readyKeysFor };
