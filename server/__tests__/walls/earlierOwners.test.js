@@ -82,6 +82,27 @@ test("the buyer gets no name, number, original photo or signature of the seller'
   );
 });
 
+test("the buyer gets the contractor's copy of earlier comments, and their own as written", async () => {
+  const defect = await defectIn(site, "assigned");
+  const say = (person, to, note, photoKeys) =>
+    move(person, defect, "comment", { to, note, photoKeys }).expect(200);
+  const [original, ofStaff] = [await upload(site.owner), await upload(staff)];
+  await say(site.owner, "staff", "Loose, call Oliver 9123 4567", [original]);
+  await say(site.contractor, "owner", "Which tile, Oliver?");
+  await say(staff, "staff", "Oliver is selling", [ofStaff]);
+  const buyer = await sell();
+  const { comments } = (await say(buyer, "staff", "Ask Siti")).body.defect;
+
+  expect(JSON.stringify(comments)).not.toMatch(SELLER);
+  expect(comments.map(({ text }) => text)).toEqual([
+    expect.stringMatching(/^Loose, call/),
+    "Which tile, [hidden]?",
+    "Ask Siti",
+  ]);
+  await request().get(comments[0].photos[0].url).expect(200);
+  for (const key of [original, ofStaff]) await buyer.get(`/media/${key}`).expect(404);
+});
+
 test("what the buyer writes is theirs to read, and their correction keeps the seller's photo", async () => {
   const earlier = await lodge(site, { locationNote: "Ask Oliver" });
   const buyer = await sell();

@@ -15,5 +15,5 @@ module.exports = {
     },
   },
   dispute: { fields: { note: explanation, photoKeys: optionalPhotos } },
-  uphold: { fields: { note: explanation } },
+  uphold: { fields: { note: explanation }, bulk: true },
 };
