@@ -7,11 +7,14 @@ const onPhoto = (by, changeOf) => ({
   by,
   from: STATUSES,
   anyRound: true,
-  related: ({ photos }, facts) => ({
-    photos: photos.map((photo) =>
-      photo.storageKey === facts.storageKey ? { ...photo, ...changeOf(photo, facts) } : photo,
-    ),
-  }),
+  related({ photos, comments }, facts) {
+    const changed = (photo) =>
+      photo.storageKey === facts.storageKey ? { ...photo, ...changeOf(photo, facts) } : photo;
+    return {
+      photos: photos.map(changed),
+      comments: comments?.map((comment) => ({ ...comment, photos: comment.photos.map(changed) })),
+    };
+  },
 });
 
 const withCovers = (photo, facts) => ({ covers: coversAfter(photo, facts) });

@@ -36,11 +36,12 @@ function newerRow(queryClient, id, since) {
 
 function withRow(detail, row) {
   if (!row) return detail;
-  const { photos = [], timeline = [] } = detail ?? {};
+  const { photos = [], timeline = [], comments = [] } = detail ?? {};
   const isNew = ({ storageKey }) => !photos.some((photo) => photo.storageKey === storageKey);
   return {
     ...row,
     timeline,
+    comments,
     photos: [...photos, ...row.photos.filter(isNew)],
     partial: !isSameStage(detail, row),
   };

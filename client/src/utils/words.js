@@ -2,7 +2,7 @@
 
 export const ROLE_LABELS = { owner: "Owner", contractor: "Contractor", staff: "Staff" };
 
-export const PHASE_LABELS = { before: "Before", after: "After" };
+export const PHASE_LABELS = { before: "Before", after: "After", comment: "Comment" };
 
 /** "Kitchen · Floor", leaving out the details that are absent. */
 export const joinDetails = (...details) => details.filter(Boolean).join(" · ");

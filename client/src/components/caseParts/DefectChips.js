@@ -2,13 +2,17 @@
 
 import { CANT_DO_LABELS } from "handover-rules/defectTerms";
 import { isRework } from "handover-rules/statusFlow";
+import { useUser } from "../../context/SessionContext";
 import PendingBadge from "../outbox/PendingBadge";
+import { questionMarksOf } from "./questionMarks";
 import StatusChip from "./StatusChip";
 import { Chip, Row } from "../shared";
 
 function marksOf(defect) {
   const { status, blockedReason, severity } = defect;
-  if (status === "closed") return [];
+  if (status === "closed") {
+    return defect.disputedAt ? [{ label: "Disputed", tone: "danger", icon: "alert-circle" }] : [];
+  }
   return [
     isRework(defect) && { label: "Rework", tone: "danger", icon: "rotate-ccw" },
     blockedReason && { label: CANT_DO_LABELS[blockedReason], tone: "warning", icon: "slash" },
@@ -17,10 +21,11 @@ function marksOf(defect) {
 }
 
 export default function DefectChips({ defect, children }) {
+  const { role } = useUser();
   return (
     <Row wrap gap="xs">
-      {!defect.unsent && <StatusChip status={defect.status} />}
-      {marksOf(defect).map((mark) => (
+      {!defect.unsent && <StatusChip status={defect.status} closedHow={defect.closedHow} />}
+      {[...questionMarksOf(defect, role), ...marksOf(defect)].map((mark) => (
         <Chip key={mark.label} {...mark} />
       ))}
       <PendingBadge row={defect} />

@@ -11,7 +11,7 @@ import { Icon, Row, Text } from "../shared";
 function describeDue({ status, targetDate, closedAt, timezone }, today) {
   if (status === "closed") {
     const text = closedAt ? `Closed ${formatInstant(closedAt, timezone, "D MMM YYYY")}` : "Closed";
-    return { text, tone: "neutral", icon: "check" };
+    return { text, tone: "neutral", icon: "archive" };
   }
   const days = daysRemaining(targetDate, today);
   const text = daysRemainingLabel(days);

@@ -1,6 +1,6 @@
-// A defect's status.
+// A defect's status. One that closed without a repair says how, and gets no tick.
 
-import { STATUS_LABELS } from "handover-rules/defectTerms";
+import { STATUS_LABELS, UNREPAIRED_LABELS } from "handover-rules/defectTerms";
 import { StyleSheet } from "react-native";
 import { colors } from "../../services/styles/tokens";
 import { Chip } from "../shared";
@@ -14,7 +14,10 @@ export const STATUS_TONES = {
   rejected: "danger",
 };
 
-export default function StatusChip({ status }) {
+export default function StatusChip({ status, closedHow }) {
+  const unrepaired = UNREPAIRED_LABELS[closedHow];
+  if (unrepaired) return <Chip label={unrepaired} icon="minus-circle" />;
+
   // Emerald is close to Assigned's teal, so Closed differs in shape too.
   const closed = status === "closed" && { icon: "check", style: styles.outlined };
   return <Chip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} {...closed} />;

@@ -14,7 +14,6 @@ function Overview({ site, figures }) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const { unitsHandedOver, unitsTotal, openDefects, overdue, bookingsPerDay, tasks } = figures;
-  const waiting = Object.values(tasks).reduce((sum, count) => sum + count);
   return (
     <>
       {unitsTotal === 0 && (
@@ -42,7 +41,7 @@ function Overview({ site, figures }) {
         />
         <Tile
           label="Waiting for staff"
-          value={waiting}
+          value={tasks.all}
           tone="accent"
           onPress={() => openTab("Cases", { waitingOn: "staff" })}
         />

@@ -11,17 +11,19 @@ import useWhileInView from "../../hooks/useWhileInView";
 
 const DASHBOARD = "dashboard";
 
-/** The three kinds of case that wait for staff, as the queue's filters. No case is in two. */
+/** The kinds of case that wait for staff, as the queue's filters. A case can be in two. */
 export const STAFF_TASKS = {
   toAssign: { status: "lodged" },
   cantDo: { status: "open", cantDo: "true" },
   toConfirm: { status: "done", isCommon: "true" },
+  toAnswer: { waitingOn: "staff", unanswered: "true" },
+  disputed: { disputed: "true" },
 };
 
 async function fetchOverview(developmentId) {
   const [dashboard, ...tasks] = await Promise.all([
     fetchDashboard(developmentId),
-    ...Object.entries(STAFF_TASKS).map(async ([name, filters]) => [
+    ...Object.entries({ ...STAFF_TASKS, all: { waitingOn: "staff" } }).map(async ([name, filters]) => [
       name,
       await countCases({ developmentId, ...filters }),
     ]),

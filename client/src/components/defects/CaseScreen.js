@@ -1,5 +1,6 @@
 // One case from lodgement to closure, for its owner and for staff.
 
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { mayAct } from "handover-rules/statusFlow";
 import { useLayoutEffect, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -8,12 +9,17 @@ import useDefect from "../../hooks/useDefect";
 import useJudging from "./useJudging";
 import useWide from "../../hooks/useWide";
 import { widths } from "../../services/styles/tokens";
+import QuestionNotices from "../conversation/QuestionNotices";
+import useWriteInHeader from "../conversation/useWriteInHeader";
+import WriteModal from "../conversation/WriteModal";
 import RefusalNotice from "../outbox/RefusalNotice";
 import StaffActions from "../queue/StaffActions";
 import { Loading, Notice, QueryState, Row, Screen, Stack } from "../shared";
 import CaseMenuCard from "./CaseMenuCard";
 import CaseSummaryCard from "./CaseSummaryCard";
 import { caseNameOf } from "../caseParts/caseWords";
+import ClosureCard from "./ClosureCard";
+import DisputeModal from "./DisputeModal";
 import JudgeButtons from "./JudgeButtons";
 import NextMoveCard from "./NextMoveCard";
 import RejectModal from "./RejectModal";
@@ -47,8 +53,17 @@ function Case({ defect, query, onWithdraw }) {
   const wide = useWide();
   const { confirmAll, rejectingId, setRejecting } = useJudging();
   const mayJudge = mayAct("confirm", role, defect);
+  const navigation = useNavigation();
+  // It is in the route, so the form comes back if Android closes the app behind the camera.
+  const disputing = useRoute().params.disputing && mayAct("dispute", role, defect);
+  const onDispute = () => navigation.setParams({ disputing: "true" });
 
-  const summary = <CaseSummaryCard defect={defect} />;
+  const summary = (
+    <>
+      <CaseSummaryCard defect={defect} />
+      <ClosureCard defect={defect} role={role} onDispute={onDispute} />
+    </>
+  );
   const photos = <RoundCard defect={defect} round={defect.round} />;
   const nextMove = (
     <NextMoveCard defect={defect} role={role}>
@@ -62,10 +77,10 @@ function Case({ defect, query, onWithdraw }) {
     <>
       <StaleNotice defect={defect} query={query} />
       {defect.partial && query.isFetching && <Loading />}
-      <TimelineCard defect={defect} />
+      <TimelineCard defect={defect} role={role} />
     </>
   );
-  const menu = <CaseMenuCard defect={defect} role={role} onWithdraw={onWithdraw} />;
+  const menu = <CaseMenuCard defect={defect} role={role} onWithdraw={onWithdraw} onDispute={onDispute} />;
   const judging = mayJudge && (
     <JudgeButtons
       onReject={() => setRejecting(defect.id)}
@@ -77,6 +92,7 @@ function Case({ defect, query, onWithdraw }) {
   return (
     <Screen wide={wide} footer={judging} onRefresh={defect.unsent ? undefined : query.refetch}>
       <RefusalNotice id={defect.id} />
+      <QuestionNotices defect={defect} comments={defect.comments} />
       {wide ? (
         <Row top gap="lg">
           <Stack gap="lg" style={styles.main}>
@@ -104,6 +120,10 @@ function Case({ defect, query, onWithdraw }) {
       {mayJudge && rejectingId ? (
         <RejectModal defect={defect} onClose={() => setRejecting(undefined)} />
       ) : null}
+      {disputing ? (
+        <DisputeModal defect={defect} onClose={() => navigation.setParams({ disputing: undefined })} />
+      ) : null}
+      <WriteModal defect={defect} comments={defect.comments} />
     </Screen>
   );
 }
@@ -113,6 +133,7 @@ export default function CaseScreen({ route, navigation }) {
   const [withdrawing, setWithdrawing] = useState(false);
   const title = defect ? caseNameOf(defect) : "Case";
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useWriteInHeader(defect);
 
   if (!defect) {
     return (

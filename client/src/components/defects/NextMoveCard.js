@@ -1,7 +1,7 @@
 // Where a case stands: how far it has come, who has the next move, or how it closed.
 
 import { formatDay, formatInstant } from "handover-rules/dates";
-import { CANT_DO_LABELS, CLOSED_HOW_LABELS } from "handover-rules/defectTerms";
+import { CANT_DO_LABELS, CLOSED_HOW_LABELS, UNREPAIRED_LABELS } from "handover-rules/defectTerms";
 import { OPEN, UNDER_REPAIR } from "handover-rules/statusFlow";
 import { StyleSheet, View } from "react-native";
 import useToday from "../../hooks/useToday";
@@ -19,15 +19,17 @@ const NEXT_MOVES = {
   done: "The repair is marked done, and needs checking.",
 };
 
-function nextMoveOf({ status, unsent, refused, blockedReason }) {
+function nextMoveOf({ status, unsent, refused, blockedReason, questions, disputedAt }) {
   if (unsent) return refused ? "Correct it to send it again." : "It is sent when you are online.";
+  if (questions) return "A question has not been answered yet.";
+  if (disputedAt) return "The closure is disputed.";
   if (!blockedReason) return NEXT_MOVES[status];
   return `The contractor is held up: ${CANT_DO_LABELS[blockedReason].toLowerCase()}.`;
 }
 
 function headlineOf(defect, role) {
   if (defect.unsent) return "Saved on this device";
-  return CLOSED_HOW_LABELS[defect.closedHow] ?? waitingForOf(defect, role);
+  return waitingForOf(defect, role) || CLOSED_HOW_LABELS[defect.closedHow];
 }
 
 /** It repeats the status chip for the eye alone. */
@@ -59,6 +61,8 @@ export default function NextMoveCard({ defect, role, children }) {
   const today = useToday(defect.timezone);
   const nextMove = nextMoveOf(defect);
   const facts = factsOf(defect, today);
+  // A full bar would say that it was repaired.
+  const hasStages = !defect.unsent && !defect.disputedAt && !UNREPAIRED_LABELS[defect.closedHow];
   return (
     <Card>
       <Stack gap="xs" aria-live="polite">
@@ -69,7 +73,7 @@ export default function NextMoveCard({ defect, role, children }) {
           </Text>
         ) : null}
       </Stack>
-      {!defect.unsent && <StageBar status={defect.status} />}
+      {hasStages && <StageBar status={defect.status} />}
       {facts.length > 0 && (
         <Row wrap top gap="md">
           {facts.map(([label, value]) => (

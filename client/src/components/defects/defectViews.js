@@ -1,5 +1,6 @@
 // Sorts and sifts a unit's defects on the device. `today` is the day in the unit's timezone.
 
+import { askersOf } from "handover-rules/conversation";
 import { isRework, mayAct } from "handover-rules/statusFlow";
 import { isOverdue } from "handover-rules/targets";
 import { groupByArea } from "../../utils/groupByArea";
@@ -7,6 +8,8 @@ import { groupByArea } from "../../utils/groupByArea";
 const isOpen = ({ status }) => status !== "closed";
 
 export const isToConfirm = (defect) => mayAct("confirm", "owner", defect);
+
+export const isToAnswer = (defect) => askersOf(defect, "owner").length > 0;
 
 /** A view that is not `always` offered shows only while it holds something. */
 export const VIEWS = {
@@ -17,6 +20,7 @@ export const VIEWS = {
     holds: (defect, today) => !defect.unsent && isOverdue(defect, today),
   },
   toConfirm: { label: "To confirm", holds: isToConfirm },
+  toAnswer: { label: "To answer", holds: isToAnswer },
   rework: { label: "Rework", holds: (defect) => isOpen(defect) && isRework(defect) },
   unsent: { label: "Unsent", holds: ({ pending, refused }) => Boolean(pending || refused) },
   closed: { label: "Closed", always: true, holds: (defect) => !isOpen(defect) },
@@ -28,7 +32,7 @@ export const inView = (defects, view, today) =>
 export const countsOf = (defects, today) =>
   Object.fromEntries(Object.keys(VIEWS).map((view) => [view, inView(defects, view, today).length]));
 
-const RANKS = [({ unsent }) => unsent, isToConfirm, isOpen, () => true];
+const RANKS = [({ unsent }) => unsent, isToAnswer, isToConfirm, isOpen, () => true];
 const rankOf = (defect) => RANKS.findIndex((holds) => holds(defect));
 const dueOf = ({ targetDate }) => Date.parse(targetDate) || 0;
 

@@ -1,7 +1,7 @@
 // Each audit entry in plain words, with the icon and tone of its dot.
 
 import { formatDay, formatInstant } from "handover-rules/dates";
-import { CANT_DO_LABELS, CLOSED_HOW_LABELS } from "handover-rules/defectTerms";
+import { CANT_DO_LABELS, CLOSED_HOW_LABELS, UNREPAIRED_LABELS } from "handover-rules/defectTerms";
 import { ROLE_LABELS } from "../../utils/words";
 
 const CORRECTED_FIELDS = {
@@ -23,7 +23,9 @@ const withTarget = (title, { targetDate }) =>
   targetDate ? `${title}, with the target ${formatDay(targetDate)}` : title;
 
 const closing = ({ detail }, otherwise) =>
-  look("check", "success", CLOSED_HOW_LABELS[detail.closedHow] ?? otherwise);
+  UNREPAIRED_LABELS[detail.closedHow]
+    ? look("minus", "neutral", CLOSED_HOW_LABELS[detail.closedHow])
+    : look("check", "success", CLOSED_HOW_LABELS[detail.closedHow] ?? otherwise);
 
 function correction({ detail: { before = {} } }) {
   const fields = Object.keys(CORRECTED_FIELDS).filter((field) => field in before);

@@ -1,11 +1,11 @@
 // Fetches ahead what an owner needs with no signal: every unit's defects with their thumbnails,
-// and in full the repairs that wait to be judged.
+// and in full the repairs that wait to be judged and the questions that wait for an answer.
 
 import { useQueries, useQueryClient } from "@tanstack/react-query";
 import { useMembership } from "../../context/SessionContext";
 import { queryKeys } from "../../services/api/queryKeys";
 import { prefetchPhotos } from "../../services/offline/photoCache";
-import { isToConfirm } from "./defectViews";
+import { isToAnswer, isToConfirm } from "./defectViews";
 import { defectPhotosOf, photosOf } from "../caseParts/jobHistory";
 import { defectQuery, isSameStage } from "../../hooks/useDefect";
 import useSoonAfter from "../../hooks/useSoonAfter";
@@ -30,6 +30,10 @@ async function fetchAhead(queryClient, rows) {
     photos.push(...defectPhotosOf(defect), ...photosOf(defect, "after"));
   }
   await prefetchPhotos(photos, { full: true });
+  for (const row of rows.filter(isToAnswer).slice(0, REPAIRS_IN_FULL)) {
+    const { comments = [] } = await detailOf(queryClient, row);
+    await prefetchPhotos(comments.flatMap((comment) => comment.photos));
+  }
 }
 
 export default function useDefectsAtHand() {

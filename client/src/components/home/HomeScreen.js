@@ -34,7 +34,7 @@ function HomeScreen({ membership }) {
   return (
     <Screen onRefresh={refresh}>
       <UnitCard membership={membership} counts={counts} />
-      <NeedsYouCard counts={counts} />
+      <NeedsYouCard defects={defects} counts={counts} />
       <NextAppointmentCard membership={membership} />
       <NextVisitCard defects={defects} today={today} />
       <QueryState query={query}>{() => <DefectTiles counts={counts} />}</QueryState>

@@ -4,16 +4,19 @@ import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import useOpenTab from "../../hooks/useOpenTab";
 import { joinDetails } from "../../utils/words";
+import { isToAnswer } from "../defects/defectViews";
 import useUnfinished from "../outbox/useUnfinished";
 import useUnsent from "../outbox/useUnsent";
 import { tones } from "../../services/styles/tokens";
 import { Card, IconTile, ListRow } from "../shared";
 
-export default function NeedsYouCard({ counts: { toConfirm, overdue } }) {
+export default function NeedsYouCard({ defects, counts: { toConfirm, overdue } }) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const { waiting, refused } = useUnsent();
   const unlodged = useUnfinished().filter(({ about }) => about.route?.name === "Lodge");
+  const asked = defects.filter(isToAnswer);
+  const onlyAsked = asked.length === 1 && asked[0];
   const needs = [
     ...unlodged.map(({ value, about }) => ({
       icon: "edit-3",
@@ -22,6 +25,16 @@ export default function NeedsYouCard({ counts: { toConfirm, overdue } }) {
       detail: joinDetails(about.detail, value.room, value.item, "Not sent"),
       onPress: () => navigation.navigate("Lodge", about.route.params),
     })),
+    asked.length > 0 && {
+      icon: "help-circle",
+      tone: "accent",
+      title: `${countOf(asked.length, "question")} to answer`,
+      detail: onlyAsked ? joinDetails(onlyAsked.room, onlyAsked.item) : "These cases wait for you",
+      onPress: () =>
+        onlyAsked
+          ? navigation.navigate("Case", { id: onlyAsked.id })
+          : openTab("Defects", { view: "toAnswer" }),
+    },
     toConfirm > 0 && {
       icon: "check-square",
       tone: "accent",

@@ -1,12 +1,15 @@
 // What stands out about a job that is still to do: it came back, was chased or is held up.
 
 import { isRework } from "handover-rules/statusFlow";
+import { questionMarksOf } from "../caseParts/questionMarks";
 import { isToDo } from "./jobOrder";
 import { Chip } from "../shared";
 
 export function marksOf(job) {
-  if (!isToDo(job)) return [];
+  const questions = questionMarksOf(job, "contractor");
+  if (!isToDo(job)) return questions;
   return [
+    ...questions,
     isRework(job) && { label: "Rework", tone: "danger", icon: "rotate-ccw" },
     job.blockedReason && { label: "Can't do reported", tone: "neutral", icon: "slash" },
     job.chasedAt && { label: "Chased", tone: "warning", icon: "bell" },

@@ -33,7 +33,7 @@ export default function JobFactsCard({ job, showPlace }) {
         </Text>
       </Row>
       <Row wrap>
-        <StatusChip status={job.status} />
+        <StatusChip status={job.status} closedHow={job.closedHow} />
         <JobChips job={job} />
         <PendingBadge row={job} />
         {job.visitAt ? <Chip label={visitOf(job)} tone="primary" icon="calendar" /> : null}

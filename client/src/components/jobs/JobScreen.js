@@ -1,5 +1,6 @@
 // One of the contractor's jobs: to work on, to look back at, or gone.
 
+import { UNREPAIRED_LABELS } from "handover-rules/defectTerms";
 import { placeOf } from "handover-rules/unitRefs";
 import { useLayoutEffect } from "react";
 import useJob from "./useJob";
@@ -14,7 +15,7 @@ import { judgeOf } from "../caseParts/jobWords";
 function Outcome({ job }) {
   if (job.status === "closed") {
     return (
-      <Notice tone="success" title="This job is closed">
+      <Notice tone={UNREPAIRED_LABELS[job.closedHow] ? "neutral" : "success"} title="This job is closed">
         There is nothing more to do.
       </Notice>
     );

@@ -1,10 +1,13 @@
 // A job exactly as its contractor reads it. Owners and staff are shown the same, as a preview.
 
-import { defectPhotosOf, photosOf } from "../caseParts/jobHistory";
+import { useUser } from "../../context/SessionContext";
+import { commentsOf, defectPhotosOf, photosOf } from "../caseParts/jobHistory";
+import QuestionNotices from "../conversation/QuestionNotices";
 import BeforeAfter from "../photos/BeforeAfter";
 import { Card, Stack, Text } from "../shared";
 import DefectPhotos from "../caseParts/DefectPhotos";
 import EarlierAttempts from "./EarlierAttempts";
+import JobConversationCard from "./JobConversationCard";
 import JobFactsCard from "./JobFactsCard";
 import { HeldUpNotice, RemarkNotices, ReturnNotice } from "./JobNotices";
 
@@ -15,8 +18,11 @@ import { HeldUpNotice, RemarkNotices, ReturnNotice } from "./JobNotices";
 export default function JobSummary({ job, notes, showPlace = true, onPhotosLayout, children }) {
   const before = defectPhotosOf(job);
   const after = photosOf(job, "after");
+  const comments = commentsOf(notes);
+  const isHolder = useUser().role === "contractor";
   return (
     <Stack gap="md">
+      {isHolder && <QuestionNotices defect={job} comments={comments} />}
       <ReturnNotice job={job} notes={notes} />
       <HeldUpNotice job={job} />
       <JobFactsCard job={job} showPlace={showPlace} />
@@ -34,6 +40,7 @@ export default function JobSummary({ job, notes, showPlace = true, onPhotosLayou
         {children}
       </Card>
       <RemarkNotices job={job} notes={notes} />
+      <JobConversationCard job={job} comments={comments} />
       <EarlierAttempts job={job} notes={notes} />
     </Stack>
   );

@@ -8,6 +8,7 @@ import { VIEWS } from "./jobOrder";
 import { EmptyState, ExportButton, Notice, PagedList, Screen } from "../shared";
 import JobCard from "./JobCard";
 import JobFilters, { NO_FILTERS } from "./JobFilters";
+import JobQuestionsCard from "./JobQuestionsCard";
 import JobViewBar from "./JobViewBar";
 import LeftPhotosNotice from "./LeftPhotosNotice";
 import StopHeading from "./StopHeading";
@@ -86,6 +87,7 @@ function JobList({ navigation }) {
             {wide && views}
             <JobFilters {...{ filters, sites, blocks, offerOverdue }} onChange={setFilters} />
             <LeftPhotosNotice />
+            <JobQuestionsCard onOpen={open} />
             {partial && (
               <Notice icon="download">These are your first jobs. The rest are loading.</Notice>
             )}

@@ -15,7 +15,9 @@ import useSoonAfter from "../../hooks/useSoonAfter";
 const JOBS_WITH_THUMBNAILS = 3000;
 const JOBS_WITH_FULL_PHOTOS = 300;
 
-async function dropAllBut(queryClient, jobs) {
+const photosIn = (rows) => rows.flatMap((row) => row?.photos ?? []);
+
+async function dropAllBut(queryClient, jobs, notes) {
   const held = new Set(jobs.map((job) => job.id));
   const unlisted = {
     queryKey: queryKeys.jobDetails,
@@ -29,12 +31,12 @@ async function dropAllBut(queryClient, jobs) {
   });
   // One that is on screen may be newer than the lists, so the server is asked.
   await queryClient.invalidateQueries(unlisted, { cancelRefetch: false });
-  const shown = queryClient.getQueriesData(unlisted).map(([, data]) => data?.job);
-  const photos = [...jobs, ...shown].flatMap((job) => job?.photos ?? []);
+  const shown = queryClient.getQueriesData(unlisted).flatMap(([, data]) => [data?.job, ...(data?.notes ?? [])]);
+  const photos = photosIn([...jobs, ...notes, ...shown]);
   await keepOnlyPhotos(photos.map((photo) => photo.storageKey));
 }
 
-async function fetchPhotosAhead(jobs) {
+async function fetchPhotosAhead({ jobs, notes }) {
   const toDo = stopsInWorkOrder(jobs.filter(isToDo)).flatMap((stop) => stop.jobs);
   const inLine = [...new Set([...toDo, ...jobs])].slice(0, JOBS_WITH_THUMBNAILS);
   const next = toDo.slice(0, JOBS_WITH_FULL_PHOTOS);
@@ -42,7 +44,7 @@ async function fetchPhotosAhead(jobs) {
     next.flatMap((job) => defectPhotosOf(job)),
     { full: true },
   );
-  await prefetchPhotos(inLine.flatMap((job) => job.photos));
+  await prefetchPhotos(photosIn([...inLine, ...notes.slice(-JOBS_WITH_THUMBNAILS)]));
 }
 
 export default function useJobsAtHand() {
@@ -53,10 +55,11 @@ export default function useJobsAtHand() {
 
   useSoonAfter(lists, () => {
     if (!open.data) return;
+    const notes = [open.data, ...(closed.query.data?.pages ?? [])].flatMap((page) => page.notes);
     // The screens work without either, and the next list tries again.
     Promise.allSettled([
-      dropAllBut(queryClient, [...open.data.jobs, ...closed.jobs]),
-      fetchPhotosAhead(open.data.jobs),
+      dropAllBut(queryClient, [...open.data.jobs, ...closed.jobs], notes),
+      fetchPhotosAhead(open.data),
     ]);
   });
 }

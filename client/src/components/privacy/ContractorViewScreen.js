@@ -17,7 +17,7 @@ import WordsCard from "./WordsCard";
 
 const PROMISES = {
   owner:
-    "Your name, email and phone number are not sent. Names and numbers in a note show as [hidden], and writing in a photo is covered. If anything personal is left, hide it here.",
+    "Your name, email and phone number are not sent. Names and numbers in a note show as [hidden], and writing in a photo is covered. If anything personal is left, hide it here. Comments between staff and the contractor are not shown here, but words that you hide are hidden in those too.",
   staff:
     "The owner's name, email and phone number are not sent. Names and numbers in a note show as [hidden], and writing in a photo is covered.",
 };

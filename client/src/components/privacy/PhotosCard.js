@@ -17,6 +17,8 @@ const FOR_GOOD = {
   confirmTitle: "Withhold",
 };
 
+const reachesContractor = ({ authorRole, to }) => [authorRole, to].includes("contractor");
+
 function nameOf(photo, { photos, round }) {
   const alike = photos.filter((each) => each.phase === photo.phase && each.round === photo.round);
   const name = `${PHASE_LABELS[photo.phase] ?? "Other"} photo ${alike.indexOf(photo) + 1}`;
@@ -66,7 +68,9 @@ export default function PhotosCard({ defect }) {
   const toast = useToast();
   const [confirm, confirmDialog] = useConfirm();
   const [coveringKey, setCoveringKey] = useState(null);
-  const photos = defect.photos.filter(({ storageKey }) => storageKey);
+  const sentOn = (defect.comments ?? []).filter(reachesContractor).flatMap((each) => each.photos);
+  const photos = [...defect.photos, ...sentOn].filter(({ storageKey }) => storageKey);
+  const named = { photos, round: defect.round };
   const covering = photos.find(({ storageKey }) => storageKey === coveringKey);
   if (photos.length === 0) return null;
 
@@ -87,7 +91,7 @@ export default function PhotosCard({ defect }) {
         <PhotoRow
           key={photo.storageKey}
           photo={photo}
-          name={nameOf(photo, defect)}
+          name={nameOf(photo, named)}
           isStaff={isStaff}
           onCover={() => setCoveringKey(photo.storageKey)}
           onWithhold={(withheld) => withhold(photo, withheld)}
@@ -97,7 +101,7 @@ export default function PhotosCard({ defect }) {
         <CoverModal
           defect={defect}
           photo={covering}
-          name={nameOf(covering, defect)}
+          name={nameOf(covering, named)}
           mayUncover={isStaff}
           onClose={() => setCoveringKey(null)}
         />

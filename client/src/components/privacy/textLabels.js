@@ -6,6 +6,8 @@ const LABELS = {
   reject: "Reason for rejecting",
   reopen: "Reason for reopening",
   stillToDo: "Still to do",
+  comment: "Comment",
+  staffComment: "Comment between staff and contractor",
   chase: "Chase",
   cantDo: "Can't do",
   markDone: "Note on the repair",

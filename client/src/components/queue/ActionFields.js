@@ -11,6 +11,7 @@ import { NO_SEVERITY, readersOfNote } from "./staffActions";
 import DateField from "../calendar/DateField";
 import { Checkbox, Field, FilterPills, Select, Stack, Text, TextField, TimeField } from "../shared";
 import ContractorField from "./ContractorField";
+import DuplicateField from "./DuplicateField";
 
 const QUICK_TARGET_DAYS = [7, 14, 30];
 const SEVERITIES = optionsOf({ ...SEVERITY_LABELS, [NO_SEVERITY]: "No severity" });
@@ -176,6 +177,7 @@ function CloseFields(props) {
           }
         />
       </Field>
+      {form.values.reason === "duplicate" && props.defect ? <DuplicateField {...props} /> : null}
       <NoteField {...props} label="Note" />
     </>
   );
@@ -199,6 +201,7 @@ const FIELDS = {
   correct: CorrectFields,
   close: CloseFields,
   reopen: ReopenFields,
+  uphold: (props) => <NoteField {...props} label="Why it stays closed" />,
 };
 
 export default function ActionFields(props) {

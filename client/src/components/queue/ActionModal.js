@@ -30,7 +30,7 @@ function suggestions(defect, usual, timezone) {
 export default function ActionModal({ action, cases, site, send, onSent, onDismiss }) {
   const { developmentId, timezone } = site;
   const { defect, ids, rows = [] } = cases;
-  const { heading, problems, request } = STAFF_ACTIONS[action];
+  const { heading, problems, request, shown } = STAFF_ACTIONS[action];
   const clock = { timezone, today: useToday(timezone) };
   const contractors = useContractorOptions(developmentId).data;
   const usual = useUsualContractors(developmentId).data;
@@ -46,7 +46,7 @@ export default function ActionModal({ action, cases, site, send, onSent, onDismi
       const contractorName = contractors?.find(({ value }) => value === fields.contractorId)?.label;
       const wholeUnit = jobsInUnit > 1 && values.wholeUnit;
       const subject = wholeUnit ? { ids: idsInUnit } : cases;
-      return send(subject, fields, contractorName && { contractorName });
+      return send(subject, fields, contractorName ? { contractorName } : shown?.(values) || undefined);
     },
     onSaved: onSent,
   });

@@ -34,6 +34,8 @@ export const SWITCHES = {
   overdue: "Overdue",
   dueSoon: "Due soon",
   cantDo: "Can't do",
+  unanswered: "Open questions",
+  disputed: "Disputed",
   rework: "Rework",
   afterLiability: "After liability",
   isCommon: "Common property",
@@ -71,9 +73,12 @@ export const chosenIn = (params) =>
       .filter(([name, value]) => ACCEPTS[name](value)),
   );
 
-/** Unless a status is chosen the queue holds open cases, but a search or a message finds any. */
-export const statusOf = ({ status, q, messageId }) =>
-  status ?? (q || messageId ? ANY_STATUS : "open");
+/** These find closed cases too, as a closed case can wait on someone. */
+const IN_ANY_STATUS = ["q", "messageId", "waitingOn", "unanswered", "disputed"];
+
+/** Unless a status is chosen the queue holds open cases. */
+export const statusOf = (chosen) =>
+  chosen.status ?? (IN_ANY_STATUS.some((name) => chosen[name]) ? ANY_STATUS : "open");
 
 /** The chosen filters as the server takes them. */
 export function serverFilters(developmentId, chosen) {
@@ -87,6 +92,7 @@ export const kindsMatching = (chosen) =>
     status,
     isCommon: Boolean(chosen.isCommon),
     overdue: Boolean(chosen.overdue),
+    disputedAt: chosen.disputed,
   }));
 
 /**

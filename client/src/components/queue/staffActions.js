@@ -86,7 +86,8 @@ export const STAFF_ACTIONS = {
     heading: (cases) => `Close ${cases}`,
     result: (cases) => `Closed ${cases}`,
     problems: ({ note }) => ({ note: noteProblem(note, { required: true }) }),
-    request: (form) => ({ note: noteOf(form), reason: given(form.reason) }),
+    request: (form) => ({ note: noteOf(form), reason: given(form.reason), duplicateOf: form.reason === "duplicate" ? given(form.duplicateOf) : undefined }),
+    shown: ({ reason, duplicateOfNumber }) => reason === "duplicate" && { duplicateOfNumber },
   },
   reopen: {
     title: "Reopen",
@@ -98,6 +99,14 @@ export const STAFF_ACTIONS = {
       targetDate: pastProblem(targetDate, today),
     }),
     request: (form) => ({ note: noteOf(form), targetDate: given(form.targetDate) }),
+  },
+  uphold: {
+    title: "Uphold closure",
+    icon: "lock",
+    heading: (cases) => `Uphold the closure of ${cases}`,
+    result: (cases) => `Upheld the closure of ${cases}`,
+    problems: ({ note }) => ({ note: noteProblem(note, { required: true }) }),
+    request: (form) => ({ note: noteOf(form) }),
   },
 };
 
@@ -117,7 +126,7 @@ const MASKED = "with names, phone numbers and emails hidden";
 export function readersOfNote(action, defect) {
   const owner = defect?.isCommon ? "Only staff read this note." : "The owner reads this note.";
   if (action === "setTarget") return `${owner} The contractor is told only the new date.`;
-  if (action === "close") return `${owner} The contractor does not see it.`;
+  if (action === "close" || action === "uphold") return `${owner} The contractor does not see it.`;
   if (defect?.status === "done" && action === "chase") return "Only staff read this note.";
   if (action === "chase")
     return `The contractor reads this note, ${MASKED}. The owner sees it only in What the contractor sees.`;

@@ -5,7 +5,7 @@ import { queryKeys } from "../api/queryKeys";
 import { changePages, isAlike, listsUnder, photoKeysOf } from "./cachedLists";
 import { dropPhotos } from "./photoCache";
 
-const asListRow = ({ timeline, photos, ...defect }) => ({ ...defect, photos: keyPhotos(photos) });
+const asListRow = ({ timeline, comments, photos, ...defect }) => ({ ...defect, photos: keyPhotos(photos) });
 
 /** `change(row)` gives the rows that take its place, in each list that holds it. */
 function changeRow(queryClient, id, change) {
@@ -35,7 +35,7 @@ export function keepDefect(queryClient, defect) {
 /** Removes every cached trace of a defect that this user can no longer see. */
 export function forgetDefect(queryClient, id) {
   const detail = queryClient.getQueryCache().find({ queryKey: queryKeys.defect(id) });
-  const copies = [detail?.state.data];
+  const copies = [detail?.state.data, ...(detail?.state.data?.comments ?? [])];
   changeRow(queryClient, id, (row) => {
     copies.push(row);
     return [];

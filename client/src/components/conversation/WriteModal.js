@@ -1,0 +1,124 @@
+// Writes a comment on a case or a job. It shows while `useWriting` names a side.
+
+import ACTIONS from "handover-rules/actions";
+import { askersOf, commentProblem } from "handover-rules/conversation";
+import { READY_COMMENTS, readyKeysFor } from "handover-rules/readyComments";
+import { useUser } from "../../context/SessionContext";
+import useForm from "../../hooks/useForm";
+import useOutbox from "../../hooks/useOutbox";
+import caseDraft from "../caseParts/caseDraft";
+import useAnnouncement from "../outbox/useAnnouncement";
+import PhotoPicker from "../photos/PhotoPicker";
+import usePreparingPhotos from "../photos/usePreparingPhotos";
+import { Button, Checkbox, Fact, Field, FilterPills, FormDialog, Notice, Stack, Text, TextField } from "../shared";
+import { ADDRESSEE_LABELS, ASKS, READERS, textOf } from "./conversationWords";
+import { questionFrom } from "./questions";
+import useWriting, { sidesFor } from "./useWriting";
+
+/** Its addressee is fixed in the draft's name, so that restored words never go to someone else. */
+function draftOf(defect, to) {
+  const { route, ...draft } = caseDraft(`comment:${to}`, defect, "Comment");
+  return { ...draft, subject: to, route: { ...route, params: { ...route.params, writing: to } } };
+}
+
+function ReadyWords({ form, role, answering }) {
+  const { to, ready } = form.values;
+  const fitting = readyKeysFor(role, to, answering);
+  if (fitting.length === 0) return null;
+
+  const label = answering ? "Ready answers" : "Ready to send";
+  const choose = (key) =>
+    form.edit({ ready: key, note: textOf({ ready: key }), question: READY_COMMENTS[key].question });
+  return (
+    <Field label={label}>
+      <FilterPills
+        wrap
+        label={label}
+        options={fitting.map((key) => ({ value: key, label: textOf({ ready: key }) }))}
+        value={ready}
+        onChange={choose}
+      />
+    </Field>
+  );
+}
+
+function WriteForm({ defect, comments, opened, onClose }) {
+  const { role } = useUser();
+  const { moveAll } = useOutbox();
+  const announce = useAnnouncement();
+  const preparing = usePreparingPhotos();
+  const form = useForm({
+    draft: draftOf(defect, opened),
+    initial: { to: opened, note: "", ready: null, question: false, photos: [] },
+    check: ({ photos, ...words }) => ({
+      note: commentProblem({ ...words, photoCount: photos.length }),
+    }),
+    save: ({ note, ready, photos, ...fields }) =>
+      moveAll([defect], "comment", {
+        ...fields,
+        note: note.trim(),
+        ...(ready && { ready }),
+        ...(photos.length > 0 && { photos }),
+      }),
+    onSaved(entries, { question }) {
+      announce(entries, question ? "Question sent" : "Comment sent");
+      onClose();
+    },
+  });
+
+  const { to, note, ready } = form.values;
+  const sides = [...new Set([...sidesFor(role, defect), to])];
+  const answering = askersOf(defect, role).includes(to);
+  const asked = answering && questionFrom(to, role, comments);
+  const clearsCantDo =
+    defect.blockedReason && ACTIONS.comment.change(defect, { role, to }).blockedReason === null;
+  const hasOwnWords = note !== "" && !ready;
+
+  return (
+    <FormDialog
+      form={form}
+      title={answering ? "Answer" : "Write a comment"}
+      action="Send"
+      busy={preparing}
+      extra={<Button variant="text" title="Cancel" onPress={onClose} />}
+      onDismiss={onClose}
+    >
+      <Stack gap="sm">
+        <Field label="To">
+          <FilterPills
+            wrap
+            label="To"
+            options={sides.map((value) => ({ value, label: ADDRESSEE_LABELS[role][value] }))}
+            value={to}
+            onChange={(side) =>
+              form.edit({ to: side, ...(ready && { ready: null, note: "", question: false }) })
+            }
+          />
+        </Field>
+        <Stack aria-live="polite">
+          <Notice icon="eye">{READERS[role][to]}</Notice>
+        </Stack>
+      </Stack>
+      {asked?.text ? <Fact label={ASKS[role][to]}>{textOf(asked)}</Fact> : null}
+      <TextField
+        multiline
+        label="Your words"
+        {...form.text("note")}
+        onChangeText={(typed) => form.edit({ note: typed, ready: null })}
+      />
+      {!hasOwnWords && <ReadyWords form={form} role={role} answering={answering} />}
+      <Checkbox label="I need an answer" {...form.tick("question")} />
+      <PhotoPicker label="Photos (optional)" {...form.photos("photos")} />
+      {clearsCantDo ? (
+        <Text variant="small" tone="muted">
+          The contractor is held up. This is their answer, so the job goes back to them.
+        </Text>
+      ) : null}
+    </FormDialog>
+  );
+}
+
+export default function WriteModal({ defect, comments }) {
+  const { to, end } = useWriting(defect);
+  return to ? <WriteForm defect={defect} comments={comments} opened={to} onClose={end} /> : null;
+}

@@ -1,0 +1,78 @@
+// Why staff closed a case, the case that it repeats, and how a dispute of it stands.
+
+import { useNavigation } from "@react-navigation/native";
+import { mayAct } from "handover-rules/statusFlow";
+import useOutboxState from "../../hooks/useOutboxState";
+import { Button, Card, Fact, Row, Text } from "../shared";
+
+/** For each way in which staff close a case. */
+const HEADINGS = {
+  notADefect: "Not a defect, so not repaired",
+  duplicate: "Already lodged as another case",
+  fixed: "Staff found it fixed",
+  staff: "Staff closed this case",
+};
+
+const STANDING = {
+  owner: "Your managing agent will reopen the case, or say why it stays closed.",
+  staff: "Reopen the case, or uphold the closure with a reason.",
+};
+
+export const wasClosedByStaff = ({ closedHow }) => closedHow in HEADINGS;
+
+/** The latest words of each kind since the case last closed, this device's unsent ones included. */
+function useWordsSinceClosing({ id, timeline, comments = [] }) {
+  const queue = useOutboxState(({ queues }) => queues.get(id)) ?? [];
+  const closing = timeline.findLast((each) => each.toStatus === "closed" && each.fromStatus !== "closed");
+  const said = [
+    ...(closing ? [{ kind: "close", text: closing.note }] : []),
+    ...comments.filter(({ at }) => closing && at >= closing.at),
+    ...queue
+      .filter(({ refusal }) => !refusal)
+      .map(({ action, fields }) => ({ kind: action, text: fields.note })),
+  ];
+  return (kind) => said.findLast((each) => each.kind === kind)?.text;
+}
+
+export default function ClosureCard({ defect, role, onDispute }) {
+  const navigation = useNavigation();
+  const wordsOf = useWordsSinceClosing(defect);
+  const { status, closedHow, disputedAt, duplicateOf, duplicateOfNumber } = defect;
+  const byStaff = wasClosedByStaff(defect);
+  const upheld = !disputedAt && wordsOf("uphold");
+  if (status !== "closed" || !(byStaff || disputedAt || upheld)) return null;
+
+  const facts = Object.entries({
+    "Reason given by staff": byStaff && wordsOf("close"),
+    "The owner's dispute": (disputedAt || upheld) && wordsOf("dispute"),
+    "Why it stays closed": upheld,
+  }).filter(([, words]) => words);
+  const mayDispute = byStaff && !disputedAt && mayAct("dispute", role, defect);
+
+  return (
+    <Card title={HEADINGS[closedHow] ?? "The repair was reported to have failed"}>
+      {facts.map(([label, words]) => (
+        <Fact key={label} label={label}>
+          {words}
+        </Fact>
+      ))}
+      {disputedAt ? (
+        <Text variant="small" tone="muted">
+          {STANDING[role]}
+        </Text>
+      ) : null}
+      {duplicateOf || mayDispute ? (
+        <Row wrap>
+          {duplicateOf ? (
+            <Button
+              compact
+              title={duplicateOfNumber ? `Open case ${duplicateOfNumber}` : "Open the other case"}
+              onPress={() => navigation.push("Case", { id: duplicateOf })}
+            />
+          ) : null}
+          {mayDispute && <Button compact variant="grey" title="Dispute this" onPress={onDispute} />}
+        </Row>
+      ) : null}
+    </Card>
+  );
+}
