@@ -65,7 +65,7 @@ const REQUESTS = {
   reword: ({ pick }) => ({ note: pick(["", "Left of the hob"]) }),
   hideWords: () => ({ words: ["hob"] }),
   uncoverWords: () => ({ words: ["hob"] }),
-  rewordText: ({ notes }) => notes.length > 0 && { textId: notes[0].id, note: "Look again" },
+  rewordText: ({ notes }) => notes[0]?.text && { textId: notes[0].id, note: "Look again" },
   coverPhoto: ({ pick, row }) => ({
     storageKey: pick(hideable(row)).storageKey,
     boxes: [{ x: 0.25, y: 0.25, width: 0.5, height: 0.125 }],
@@ -84,7 +84,7 @@ const CLOCK_FIELDS = ["closedAt", "chasedAt", "disputedAt", "waitingSince"];
 
 /** The fields that the server sends. Two clocks differ, so a time need only be kept, new or absent. */
 function comparable(row, before, sent) {
-  const { timeline, ...fields } = Object.fromEntries(
+  const { timeline, comments, ...fields } = Object.fromEntries(
     Object.keys(sent).map((key) => [key, row[key]]),
   );
   for (const key of CLOCK_FIELDS.filter((each) => fields[each])) {

@@ -1,7 +1,7 @@
 // For each table, what kind of change a write to it is and who hears of it. Triggers are made from
 // this, so no service has to remember. `r` is each written row, both as it was and as it is.
 
-const READERS = require("../../services/defects/commentReaders");
+const READERS = require("../commentReaders");
 const to = require("./audiences");
 
 const tell = (kind, ...audiences) => ({ kind, audiences: audiences.join(" || ") });

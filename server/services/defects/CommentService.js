@@ -2,7 +2,7 @@
 
 const db = require("../../database");
 const { insertRecords } = require("../../database/records");
-const READERS = require("./commentReaders");
+const READERS = require("../../database/commentReaders");
 const EarlierOwners = require("./EarlierOwners");
 
 const SHARED = `c.id, c.defect_id, c.round, c.kind, c.author_role, c.addressee AS "to", c.question,

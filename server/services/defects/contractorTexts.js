@@ -2,7 +2,7 @@
 // masked again with the case, and can be changed in "What the contractor sees".
 
 const db = require("../../database");
-const READERS = require("./commentReaders");
+const READERS = require("../../database/commentReaders");
 
 /**
  * Each table has `id`, `defect_id`, `text`, `reworded`, `reworded_by`, `masked_text` and `at`.
