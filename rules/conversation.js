@@ -12,7 +12,7 @@ const ADDRESSEES = {
 // A job does not say `isCommon`.
 const hasOwner = ({ isCommon, unitRef }) => !(isCommon ?? !unitRef);
 
-const hasContractor = ({ firmId, contractorId }) => Boolean(firmId ?? contractorId);
+const hasContractor = ({ firmId }) => Boolean(firmId);
 
 const addresseesOf = (role, defect) =>
   ADDRESSEES[role].filter((to) => to !== "owner" || hasOwner(defect));

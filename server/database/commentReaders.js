@@ -2,10 +2,12 @@
 
 const isParty = (c, role) => `'${role}' IN (${c}.author_role, ${c}.addressee)`;
 
+const holderOf = (c) => `ARRAY(SELECT firm_id FROM defects holder WHERE holder.id = ${c}.defect_id)`;
+
 module.exports = {
   staff: () => "true",
   owner: (c) => isParty(c, "owner"),
-  // What a firm told staff does not follow the job.
-  contractor: (c) =>
-    `(${isParty(c, "contractor")} AND NOT (${c}.left_behind AND ${c}.addressee = 'staff'))`,
+  // What a firm tells staff is read by no other firm. `firmIds` is SQL for the reader's own.
+  contractor: (c, firmIds = holderOf(c)) =>
+    `(${isParty(c, "contractor")} AND (${c}.addressee <> 'staff' OR ${c}.firm_id = ANY(${firmIds})))`,
 };

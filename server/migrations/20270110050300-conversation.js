@@ -9,8 +9,8 @@ exports.up = (run) =>
       kind text NOT NULL CHECK (kind IN ('comment', 'dispute', 'uphold')),
       author_id uuid NOT NULL REFERENCES users,
       author_role text NOT NULL,
-      -- What a contractor's words are shown under.
-      firm_name text,
+      -- A contractor's own firm, which may be the main contractor over the job's.
+      firm_id uuid REFERENCES firms,
       addressee text NOT NULL CHECK (addressee IN ('owner', 'contractor', 'staff')),
       question boolean NOT NULL,
       -- The key of a ready question or answer, whose English words are in text.
@@ -20,8 +20,6 @@ exports.up = (run) =>
       reworded_by uuid REFERENCES users,
       -- Null unless it has typed words that a contractor gets.
       masked_text text,
-      -- Its contractor has since lost the job.
-      left_behind boolean NOT NULL DEFAULT false,
       at timestamptz NOT NULL
     );
     CREATE INDEX comments_of_defect ON comments (defect_id, at);

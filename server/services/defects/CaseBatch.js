@@ -12,7 +12,6 @@ const announce = require("../messages/announce");
 const MessageCases = require("../messages/MessageCases");
 const auditEntry = require("./auditEntry");
 const CaseLookups = require("./CaseLookups");
-const CommentService = require("./CommentService");
 const DefectPhotos = require("./DefectPhotos");
 const EFFECTS = require("./effects");
 
@@ -115,7 +114,6 @@ class CaseBatch {
   /** What a contractor told staff does not follow the job to the next one. */
   async #leaveNotesBehind() {
     if (this.#handedOn.length === 0) return;
-    await CommentService.leaveBehind(this.#handedOn);
     await db.rows(
       "UPDATE job_notes SET left_behind = true WHERE defect_id = ANY($ids::uuid[]) AND kind IN ('cantDo', 'markDone')",
       { ids: this.#handedOn },

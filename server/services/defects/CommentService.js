@@ -23,16 +23,19 @@ const CONTRACTORS_TEXT = `CASE
   WHEN c.ready IS NOT NULL OR c.author_role = 'contractor' AND c.author_id = $readerId THEN c.text
   ELSE coalesce(c.masked_text, '') END`;
 
-const firmNameOf = async ({ id, role }) =>
-  role === "contractor"
-    ? (await db.row("SELECT coalesce(company_name, display_name) FROM users WHERE id = $id", { id }))
-        .coalesce
-    : null;
+const IS_EARLIER_FIRM = `c.firm_id IS NOT NULL AND NOT EXISTS (
+  SELECT FROM contractor_jobs j JOIN firms f ON f.id = j.firm_id
+  WHERE j.id = c.defect_id AND c.firm_id IN (f.id, f.parent_id))`;
+
+const ownFirmsOf = ({ memberships }) => memberships.flatMap(({ firmId }) => firmId ?? []);
+
+const readBy = ({ role }) => READERS[role]("c", "$firmIds::uuid[]");
 
 class CommentService {
   /** Call under the defect's lock. */
-  static async add(author, { id: defectId, round }, comment) {
-    const by = { authorId: author.id, authorRole: author.role, firmName: await firmNameOf(author) };
+  static async add(author, { id: defectId, developmentId, round }, comment) {
+    const { firmId = null } = author.siteOf(developmentId);
+    const by = { authorId: author.id, authorRole: author.role, firmId };
     await insertRecords("comments", [{ ...comment, ...by, defectId, round }]);
   }
 
@@ -44,9 +47,10 @@ class CommentService {
   /** What an owner or staff read on a case, oldest first. */
   static async ofCase(caller, defect) {
     const comments = await db.rows(
-      `SELECT ${SHARED}, c.text, c.firm_name, c.author_id, ${ORIGINALS},
+      `SELECT ${SHARED}, c.text, c.author_id, ${ORIGINALS},
+         (SELECT name FROM firms WHERE id = c.firm_id) AS firm_name,
          (SELECT display_name FROM users WHERE id = c.author_id) AS author_name
-       FROM comments c WHERE c.defect_id = $defectId AND ${READERS[caller.role]("c")}
+       FROM comments c WHERE c.defect_id = $defectId AND ${readBy(caller)}
        ORDER BY c.at, c.id`,
       { defectId: defect.id, readerId: caller.id },
     );
@@ -55,27 +59,30 @@ class CommentService {
 
   /** What the contractor reads on these jobs. An owner's preview keeps to those that they read too. */
   static ofJobs(caller, jobs) {
+    const asHolder = caller.role === "contractor" ? "true" : READERS.contractor("c");
     return db.rows(
-      `SELECT ${SHARED}, ${CONTRACTORS_TEXT} AS text, c.left_behind AS earlier_firm, ${COPIES}
-       FROM comments c WHERE c.defect_id = ANY($ids::uuid[])
-         AND ${READERS.contractor("c")} AND ${READERS[caller.role]("c")}
+      `SELECT ${SHARED}, ${CONTRACTORS_TEXT} AS text, ${COPIES},
+         ${IS_EARLIER_FIRM} AS earlier_firm
+       FROM comments c WHERE c.defect_id = ANY($ids::uuid[]) AND ${readBy(caller)} AND ${asHolder}
        ORDER BY c.at, c.id`,
-      { ids: jobs.map(({ id }) => id), readerId: caller.id },
+      { ids: jobs.map(({ id }) => id), readerId: caller.id, firmIds: ownFirmsOf(caller) },
     );
   }
 
   static async mayRead(caller, id) {
-    const sql = `SELECT c.id FROM comments c WHERE c.id = $id AND ${READERS[caller.role]("c")}`;
-    return Boolean(await db.row(sql, { id }));
+    const sql = `SELECT c.id FROM comments c WHERE c.id = $id AND ${readBy(caller)}`;
+    return Boolean(await db.row(sql, { id, firmIds: ownFirmsOf(caller) }));
   }
 
-  /** Marks what contractors wrote on jobs that have changed hands. */
-  static async leaveBehind(ids) {
-    await db.rows(
-      `UPDATE comments SET left_behind = true
-       WHERE defect_id = ANY($ids::uuid[]) AND author_role = 'contractor' AND NOT left_behind`,
-      { ids },
+  /** The worker who last asked `to` a question on a job. */
+  static async lastAsker(defectId, to) {
+    const asked = await db.row(
+      `SELECT author_id FROM comments
+       WHERE defect_id = $defectId AND question AND author_role = 'contractor' AND addressee = $to
+       ORDER BY at DESC LIMIT 1`,
+      { defectId, to },
     );
+    return asked?.authorId;
   }
 }
 

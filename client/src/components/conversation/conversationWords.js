@@ -21,7 +21,7 @@ export const READERS = {
   },
   contractor: {
     owner: "The owner and staff read this. The owner sees your firm's name, not yours.",
-    staff: "Staff read this. The owner does not, nor does a firm that takes over the job.",
+    staff: "Staff read this. The owner does not, nor does any other firm.",
   },
   staff: {
     owner: "The owner and staff read this. The contractor does not.",

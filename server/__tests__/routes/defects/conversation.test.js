@@ -6,7 +6,7 @@ const db = require("../../../database");
 const { follow } = require("../../support/changes");
 const { common, defectIn, messagesOf, move, reread, upload } = require("../../support/defects");
 const { useServer } = require("../../support/server");
-const { makeSite } = require("../../support/site");
+const { addPerson, makeSite } = require("../../support/site");
 
 useServer();
 let site, owner, staff, contractor;
@@ -123,6 +123,29 @@ test("what a firm told staff, and the questions that it asked, stay behind", asy
   await otherContractor.get(`/media/${key}`).expect(404);
   expect((await reread(site, defect)).questions).toEqual([{ from: "owner", to: "contractor" }]);
   await write("contractor", defect, "staff").expect(404);
+});
+
+test("what a firm tells staff stays in that firm, and an answer reaches whoever asked", async () => {
+  const { developmentId } = site;
+  const workmate = await addPerson("contractor", { developmentId, companyName: "Ace Tiling" });
+  const main = await addPerson("contractor", { developmentId, companyName: "Keystone" });
+  await staff.patch(`/firms/${contractor.firmId}`, { parentId: main.firmId }).expect(200);
+  const defect = await defectIn(site, "assigned");
+  const [ofFirm, ofMain] = [await upload(contractor), await upload(main)];
+  const say = (person, to, fields) => move(person, defect, "comment", { to, ...fields }).expect(200);
+  await say(contractor, "staff", { note: "Tile", photoKeys: [ofFirm] });
+  await say(main, "staff", { note: "Grout", photoKeys: [ofMain] });
+  await say(main, "owner", { note: "Door", question: true });
+  await say(owner, "contractor", { note: "Wall" });
+
+  const textsFor = async (person) => (await commentsFor(person, defect)).map(({ text }) => text);
+  expect(await textsFor(workmate)).toEqual(["Tile", "Door", "Wall"]);
+  expect(await textsFor(main)).toEqual(["Grout", "Door", "Wall"]);
+  expect((await commentsFor(owner, defect))[0].firmName).toBe("Keystone");
+  await workmate.get(`/media/${ofFirm}`).expect(200);
+  await workmate.get(`/media/${ofMain}`).expect(404);
+  await main.get(`/media/${ofFirm}`).expect(404);
+  expect((await messagesOf(main))[0]).toMatch(/^The owner answered/);
 });
 
 test("a question holds the case until its addressee answers the asker, and the target stays", async () => {

@@ -40,6 +40,13 @@ function storing({ after, facts }, caller, to) {
   return { id, write };
 }
 
+/** An answer also reaches a workmate or main contractor who asked, and whom the job does not name. */
+async function toAsker(defect, role, notice) {
+  const contractorId = await CommentService.lastAsker(defect.id, role);
+  const isAnother = contractorId && contractorId !== defect.contractorId;
+  return isAnother && { ...notice, defect: { ...defect, contractorId } };
+}
+
 const audited = (to, kind) => (change, { caller }) => {
   const { id, write } = storing(change, caller, to);
   return { note: null, detail: { commentId: id }, write, tell: [{ to, kind }] };
@@ -52,14 +59,16 @@ module.exports = {
       return requireRoom(defect);
     },
 
-    follow(change, { caller }) {
+    async follow(change, { caller }) {
       const { to, question, role } = change.facts;
       const answers = askersOf(change.before, role).includes(to);
       const kind = question ? "question" : answers ? "answer" : "comment";
+      const notice = { to, kind, detail: { from: role, to } };
+      const asker = answers && to === "contractor" && (await toAsker(change.after, role, notice));
       return {
         unaudited: true,
         write: storing(change, caller, to).write,
-        tell: [{ to, kind, detail: { from: role, to } }],
+        tell: asker ? [notice, asker] : [notice],
       };
     },
   },
