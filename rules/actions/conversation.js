@@ -12,6 +12,7 @@ const answersCantDo = ({ blockedReason }, { role, to }) =>
 module.exports = {
   comment: {
     by: only("owner", "staff", "contractor"),
+    byMainContractor: true,
     from: STATUSES,
     anyRound: true,
     change: (defect, facts) => ({

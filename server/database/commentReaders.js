@@ -2,7 +2,8 @@
 
 const isParty = (c, role) => `'${role}' IN (${c}.author_role, ${c}.addressee)`;
 
-const holderOf = (c) => `ARRAY(SELECT firm_id FROM defects holder WHERE holder.id = ${c}.defect_id)`;
+const holderOf = (c) =>
+  `ARRAY(SELECT firm_id FROM defects holder WHERE holder.id = ${c}.defect_id)`;
 
 module.exports = {
   staff: () => "true",

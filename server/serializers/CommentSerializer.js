@@ -3,7 +3,18 @@
 const PhotoSerializer = require("./PhotoSerializer");
 const pick = require("./pick");
 
-const SHARED = ["id", "kind", "round", "authorRole", "to", "question", "ready", "text", "at", "mine"];
+const SHARED = [
+  "id",
+  "kind",
+  "round",
+  "authorRole",
+  "to",
+  "question",
+  "ready",
+  "text",
+  "at",
+  "mine",
+];
 
 const FIELDS = {
   owner: [...SHARED, "firmName"],

@@ -71,7 +71,8 @@ const timelineFor = (role, entries) =>
 
 /** The case that a duplicate repeats, if its reader can open it. */
 function originalOf({ developmentId, original }, caller) {
-  const shown = original && caller.reaches({ developmentId, unitId: original.unitId }) ? original : {};
+  const shown =
+    original && caller.reaches({ developmentId, unitId: original.unitId }) ? original : {};
   return { duplicateOf: shown.id ?? null, duplicateOfNumber: shown.caseNumber ?? null };
 }
 

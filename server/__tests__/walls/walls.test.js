@@ -118,7 +118,14 @@ test.each([
 test("the job's own contractor reads the repair, and nothing of the owners, on any route", async () => {
   const { body } = await site.contractor.get(`/jobs/${site.job.id}`).expect(200);
   expect(body.job.locationNote).toContain(REPAIR_WORDS);
-  expect(body.notes.map(({ kind }) => kind)).toEqual(["reject", "reopen", "chase", "comment", "comment", "stillToDo"]);
+  expect(body.notes.map(({ kind }) => kind)).toEqual([
+    "reject",
+    "reopen",
+    "chase",
+    "comment",
+    "comment",
+    "stillToDo",
+  ]);
 
   expect(await walk(site.contractor, [...IDENTITY, ...privateIds()])).toEqual([]);
 });

@@ -32,7 +32,8 @@ const partOfCase = (sides) => ({
   id: "r.defect_id",
 });
 
-const ifItReads = (role, audience) => `CASE WHEN ${READERS[role]("r", "ARRAY[r.firm_id]")} THEN ${audience} END`;
+const ifItReads = (role, audience) =>
+  `CASE WHEN ${READERS[role]("r", "ARRAY[r.firm_id]")} THEN ${audience} END`;
 const commentReaders = (d) => [
   to.staff(`${d}.development_id`),
   ifItReads("owner", to.unitOwners(`${d}.unit_id`)),

@@ -9,7 +9,11 @@ module.exports = {
   reject: { fields: { note: explanation, photoKeys: optionalPhotos } },
   withdraw: { fields: { note: remark } },
   close: {
-    fields: { note: explanation, reason: oneOf(CLOSE_REASON_LABELS).optional(), duplicateOf: id.optional() },
+    fields: {
+      note: explanation,
+      reason: oneOf(CLOSE_REASON_LABELS).optional(),
+      duplicateOf: id.optional(),
+    },
     bulk: true,
   },
   reopen: { fields: { note: explanation, targetDate: day.optional() }, bulk: true },

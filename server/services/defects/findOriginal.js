@@ -16,7 +16,9 @@ module.exports = async function findOriginal({ id, developmentId }, { duplicateO
   );
   if (!original) throw refuse("Choose a case in this development.");
   if (original.closedHow === "duplicate") {
-    throw refuse(`Case ${original.caseNumber} is itself a duplicate. Choose the case that it repeats.`);
+    throw refuse(
+      `Case ${original.caseNumber} is itself a duplicate. Choose the case that it repeats.`,
+    );
   }
   return { reason: "duplicate" };
 };

@@ -19,7 +19,9 @@ export const commentsOf = (notes) => notes.filter(({ kind }) => kind === "commen
 
 /** Reminders and "Can't do" reports of the present round, newest first. */
 export const remarksOf = (job, notes) =>
-  notes.filter((note) => note.round === job.round && ![...RETURNS, "comment"].includes(note.kind)).reverse();
+  notes
+    .filter((note) => note.round === job.round && ![...RETURNS, "comment"].includes(note.kind))
+    .reverse();
 
 /** Each round before the present one, newest first, with the note that ended it. */
 export function earlierAttemptsOf(job, notes) {

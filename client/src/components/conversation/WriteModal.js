@@ -10,7 +10,18 @@ import caseDraft from "../caseParts/caseDraft";
 import useAnnouncement from "../outbox/useAnnouncement";
 import PhotoPicker from "../photos/PhotoPicker";
 import usePreparingPhotos from "../photos/usePreparingPhotos";
-import { Button, Checkbox, Fact, Field, FilterPills, FormDialog, Notice, Stack, Text, TextField } from "../shared";
+import {
+  Button,
+  Checkbox,
+  Fact,
+  Field,
+  FilterPills,
+  FormDialog,
+  Notice,
+  Stack,
+  Text,
+  TextField,
+} from "../shared";
 import { ADDRESSEE_LABELS, ASKS, READERS, textOf } from "./conversationWords";
 import { questionFrom } from "./questions";
 import useWriting, { sidesFor } from "./useWriting";

@@ -23,10 +23,9 @@ export const STAFF_TASKS = {
 async function fetchOverview(developmentId) {
   const [dashboard, ...tasks] = await Promise.all([
     fetchDashboard(developmentId),
-    ...Object.entries({ ...STAFF_TASKS, all: { waitingOn: "staff" } }).map(async ([name, filters]) => [
-      name,
-      await countCases({ developmentId, ...filters }),
-    ]),
+    ...Object.entries({ ...STAFF_TASKS, all: { waitingOn: "staff" } }).map(
+      async ([name, filters]) => [name, await countCases({ developmentId, ...filters })],
+    ),
   ]);
   return { ...dashboard, tasks: Object.fromEntries(tasks) };
 }

@@ -10,12 +10,14 @@ export default function CaseMenuCard({ defect, role, onWithdraw, onDispute }) {
   const { navigate } = useNavigation();
   const { id, unitId, room, isCommon, unsent } = defect;
   const rows = [
-    mayAct("dispute", role, defect) && !defect.disputedAt && !wasClosedByStaff(defect) && {
-      icon: "alert-circle",
-      title: "The repair has failed",
-      detail: "Ask your managing agent to reopen it",
-      onPress: onDispute,
-    },
+    mayAct("dispute", role, defect) &&
+      !defect.disputedAt &&
+      !wasClosedByStaff(defect) && {
+        icon: "alert-circle",
+        title: "The repair has failed",
+        detail: "Ask your managing agent to reopen it",
+        onPress: onDispute,
+      },
     mayAct("correct", role, defect) && {
       icon: "edit-2",
       title: "Correct",

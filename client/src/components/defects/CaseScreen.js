@@ -80,7 +80,9 @@ function Case({ defect, query, onWithdraw }) {
       <TimelineCard defect={defect} role={role} />
     </>
   );
-  const menu = <CaseMenuCard defect={defect} role={role} onWithdraw={onWithdraw} onDispute={onDispute} />;
+  const menu = (
+    <CaseMenuCard defect={defect} role={role} onWithdraw={onWithdraw} onDispute={onDispute} />
+  );
   const judging = mayJudge && (
     <JudgeButtons
       onReject={() => setRejecting(defect.id)}
@@ -121,7 +123,10 @@ function Case({ defect, query, onWithdraw }) {
         <RejectModal defect={defect} onClose={() => setRejecting(undefined)} />
       ) : null}
       {disputing ? (
-        <DisputeModal defect={defect} onClose={() => navigation.setParams({ disputing: undefined })} />
+        <DisputeModal
+          defect={defect}
+          onClose={() => navigation.setParams({ disputing: undefined })}
+        />
       ) : null}
       <WriteModal defect={defect} comments={defect.comments} />
     </Screen>

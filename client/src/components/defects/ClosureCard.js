@@ -23,7 +23,9 @@ export const wasClosedByStaff = ({ closedHow }) => closedHow in HEADINGS;
 /** The latest words of each kind since the case last closed, this device's unsent ones included. */
 function useWordsSinceClosing({ id, timeline, comments = [] }) {
   const queue = useOutboxState(({ queues }) => queues.get(id)) ?? [];
-  const closing = timeline.findLast((each) => each.toStatus === "closed" && each.fromStatus !== "closed");
+  const closing = timeline.findLast(
+    (each) => each.toStatus === "closed" && each.fromStatus !== "closed",
+  );
   const said = [
     ...(closing ? [{ kind: "close", text: closing.note }] : []),
     ...comments.filter(({ at }) => closing && at >= closing.at),

@@ -29,12 +29,16 @@ export default function TimelineCard({ defect, role }) {
   const queue = useOutboxState(({ queues }) => queues.get(id)) ?? [];
   // A dispute and its outcome are in both lists, and the comment has the words.
   const recorded = [
-    ...timeline.filter(({ action }) => !isSaid(action)).map((each) => recordedEntry(each, timezone)),
+    ...timeline
+      .filter(({ action }) => !isSaid(action))
+      .map((each) => recordedEntry(each, timezone)),
     ...comments.map((comment) => commentEntry(comment, timezone)),
   ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
   const unsent = queue
     .filter((entry) => !entry.refusal)
-    .map((each) => (isSaid(each.action) ? unsentCommentEntry(each, role) : unsentEntry(each, timezone)));
+    .map((each) =>
+      isSaid(each.action) ? unsentCommentEntry(each, role) : unsentEntry(each, timezone),
+    );
   const entries = [...recorded, ...unsent];
   if (entries.length === 0) return null;
 

@@ -29,7 +29,9 @@ export default function JobQuestionsCard({ onOpen }) {
           key={job.id}
           title={ASKS.contractor[askerOf(job)]}
           detail={joinDetails(placeOf(job), job.item)}
-          left={<IconTile icon="help-circle" color={tones.accent.text} ground={tones.accent.soft} />}
+          left={
+            <IconTile icon="help-circle" color={tones.accent.text} ground={tones.accent.soft} />
+          }
           onPress={() => onOpen(job.id)}
         />
       ))}

@@ -15,7 +15,10 @@ import { judgeOf } from "../caseParts/jobWords";
 function Outcome({ job }) {
   if (job.status === "closed") {
     return (
-      <Notice tone={UNREPAIRED_LABELS[job.closedHow] ? "neutral" : "success"} title="This job is closed">
+      <Notice
+        tone={UNREPAIRED_LABELS[job.closedHow] ? "neutral" : "success"}
+        title="This job is closed"
+      >
         There is nothing more to do.
       </Notice>
     );

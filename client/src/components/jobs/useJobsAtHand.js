@@ -31,7 +31,9 @@ async function dropAllBut(queryClient, jobs, notes) {
   });
   // One that is on screen may be newer than the lists, so the server is asked.
   await queryClient.invalidateQueries(unlisted, { cancelRefetch: false });
-  const shown = queryClient.getQueriesData(unlisted).flatMap(([, data]) => [data?.job, ...(data?.notes ?? [])]);
+  const shown = queryClient
+    .getQueriesData(unlisted)
+    .flatMap(([, data]) => [data?.job, ...(data?.notes ?? [])]);
   const photos = photosIn([...jobs, ...notes, ...shown]);
   await keepOnlyPhotos(photos.map((photo) => photo.storageKey));
 }

@@ -46,7 +46,11 @@ export default function ActionModal({ action, cases, site, send, onSent, onDismi
       const contractorName = contractors?.find(({ value }) => value === fields.contractorId)?.label;
       const wholeUnit = jobsInUnit > 1 && values.wholeUnit;
       const subject = wholeUnit ? { ids: idsInUnit } : cases;
-      return send(subject, fields, contractorName ? { contractorName } : shown?.(values) || undefined);
+      return send(
+        subject,
+        fields,
+        contractorName ? { contractorName } : shown?.(values) || undefined,
+      );
     },
     onSaved: onSent,
   });

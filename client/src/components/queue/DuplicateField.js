@@ -9,7 +9,9 @@ import { joinDetails } from "../../utils/words";
 import { titleOf } from "../caseParts/jobWords";
 import { Select } from "../shared";
 
-const likeness = (a, b) => ["room", "category", "item", "commonArea", "level"].filter((field) => a[field] === b[field]).length;
+const likeness = (a, b) =>
+  ["room", "category", "item", "commonArea", "level"].filter((field) => a[field] === b[field])
+    .length;
 
 function hintOf({ isPending, isError }) {
   if (isError) return "The other cases could not be loaded. You can close it without naming one.";

@@ -86,7 +86,11 @@ export const STAFF_ACTIONS = {
     heading: (cases) => `Close ${cases}`,
     result: (cases) => `Closed ${cases}`,
     problems: ({ note }) => ({ note: noteProblem(note, { required: true }) }),
-    request: (form) => ({ note: noteOf(form), reason: given(form.reason), duplicateOf: form.reason === "duplicate" ? given(form.duplicateOf) : undefined }),
+    request: (form) => ({
+      note: noteOf(form),
+      reason: given(form.reason),
+      duplicateOf: form.reason === "duplicate" ? given(form.duplicateOf) : undefined,
+    }),
     shown: ({ reason, duplicateOfNumber }) => reason === "duplicate" && { duplicateOfNumber },
   },
   reopen: {

@@ -5,7 +5,10 @@ import { queryKeys } from "../api/queryKeys";
 import { changePages, isAlike, listsUnder, photoKeysOf } from "./cachedLists";
 import { dropPhotos } from "./photoCache";
 
-const asListRow = ({ timeline, comments, photos, ...defect }) => ({ ...defect, photos: keyPhotos(photos) });
+const asListRow = ({ timeline, comments, photos, ...defect }) => ({
+  ...defect,
+  photos: keyPhotos(photos),
+});
 
 /** `change(row)` gives the rows that take its place, in each list that holds it. */
 function changeRow(queryClient, id, change) {

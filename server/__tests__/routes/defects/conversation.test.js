@@ -71,7 +71,9 @@ test.each([
     const { text } = await owner.get(`/defects/${defect.id}/${path}`).expect(200);
     expect(text.includes("loose")).toBe(readers.length === 3);
   }
-  expect((await reread(site, defect)).photos).toEqual([expect.objectContaining({ phase: "before" })]);
+  expect((await reread(site, defect)).photos).toEqual([
+    expect.objectContaining({ phase: "before" }),
+  ]);
   expect((await contractor.get(`/jobs/${defect.id}`)).body.job.photos).toHaveLength(1);
 });
 
@@ -132,7 +134,8 @@ test("what a firm tells staff stays in that firm, and an answer reaches whoever 
   await staff.patch(`/firms/${contractor.firmId}`, { parentId: main.firmId }).expect(200);
   const defect = await defectIn(site, "assigned");
   const [ofFirm, ofMain] = [await upload(contractor), await upload(main)];
-  const say = (person, to, fields) => move(person, defect, "comment", { to, ...fields }).expect(200);
+  const say = (person, to, fields) =>
+    move(person, defect, "comment", { to, ...fields }).expect(200);
   await say(contractor, "staff", { note: "Tile", photoKeys: [ofFirm] });
   await say(main, "staff", { note: "Grout", photoKeys: [ofMain] });
   await say(main, "owner", { note: "Door", question: true });
@@ -219,7 +222,10 @@ test("only a comment's readers hear of it", async () => {
 });
 
 test("a comment needs an addressee, something to say, and room", async () => {
-  const [defect, shared] = [await defectIn(site, "assigned"), await defectIn(site, "assigned", common(site))];
+  const [defect, shared] = [
+    await defectIn(site, "assigned"),
+    await defectIn(site, "assigned", common(site)),
+  ];
   await write("owner", defect, "owner").expect(422);
   await write("contractor", defect, "contractor").expect(422);
   await write("contractor", shared, "owner").expect(422);

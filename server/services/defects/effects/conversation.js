@@ -12,12 +12,16 @@ const MaskedCopyService = require("../MaskedCopyService");
 
 async function requireRoom({ id }) {
   if ((await CommentService.count(id)) < LIMITS.commentsPerCase) return;
-  throw conflict("tooManyComments", `This case is at its limit of ${LIMITS.commentsPerCase} comments.`);
+  throw conflict(
+    "tooManyComments",
+    `This case is at its limit of ${LIMITS.commentsPerCase} comments.`,
+  );
 }
 
 function requireSendable(defect, { role, to, note, ready, photoKeys }) {
   if (!addresseesOf(role, defect).includes(to)) {
-    const message = role === to ? "Choose someone else to write to." : "Common property has no owner.";
+    const message =
+      role === to ? "Choose someone else to write to." : "Common property has no owner.";
     throw invalid(message, { code: "noAddressee" });
   }
   const problem = commentProblem({ note, ready, photoCount: photoKeys?.length });
@@ -47,10 +51,12 @@ async function toAsker(defect, role, notice) {
   return isAnother && { ...notice, defect: { ...defect, contractorId } };
 }
 
-const audited = (to, kind) => (change, { caller }) => {
-  const { id, write } = storing(change, caller, to);
-  return { note: null, detail: { commentId: id }, write, tell: [{ to, kind }] };
-};
+const audited =
+  (to, kind) =>
+  (change, { caller }) => {
+    const { id, write } = storing(change, caller, to);
+    return { note: null, detail: { commentId: id }, write, tell: [{ to, kind }] };
+  };
 
 module.exports = {
   comment: {
