@@ -20,6 +20,9 @@ const instantAt = (day, time, timezone) =>
 const addDays = (day, days) =>
   new Date(Date.parse(day) + days * MS_PER_DAY).toISOString().slice(0, 10);
 
+/** The same day of a later month, or that month's last: 31 January gives the end of February. */
+const addMonths = (day, months) => moment.utc(day, DAY).add(months, "months").format(DAY);
+
 const daysBetween = (fromDay, toDay) => (Date.parse(toDay) - Date.parse(fromDay)) / MS_PER_DAY;
 
 /** 1 is Monday and 7 is Sunday. */
@@ -43,6 +46,7 @@ module.exports = {
   todayIn,
   instantAt,
   addDays,
+  addMonths,
   daysBetween,
   weekdayOf,
   formatDay,

@@ -17,6 +17,7 @@ module.exports = {
   ...require("./conversation"),
   ...require("./corrections"),
   ...require("./covers"),
+  ...require("./notice"),
   ...require("./redaction"),
   ...require("./repair"),
   ...require("./schedule"),

@@ -24,7 +24,10 @@ module.exports = {
     from: ["inProgress"],
     to: "done",
     addsPhotos: "after",
-    change: (defect, { now, timezone }) => ({ doneOn: dayOf(now, timezone) }),
+    change({ targetDate }, { now, timezone }) {
+      const doneOn = dayOf(now, timezone);
+      return { doneOn, doneByTarget: doneOn <= targetDate };
+    },
   },
 
   // A second worker marked it done, after a workmate had.

@@ -60,7 +60,7 @@ function* planLodgements({ units, catalogue }, count) {
   const occupied = units.filter((unit) => unit.hasKeys);
   const showcase = SHOWCASE.slice(0, count).map(({ daysAgo, story, room, item }, index) => {
     const listed = catalogue.find((each) => each.room === room && each.item === item);
-    return { daysAgo, story, ...inUnit(units[0], listed, chance, { signed: index % 4 === 0 }) };
+    return { daysAgo, story, ...inUnit(units[0], listed, chance, { signed: index % 4 === 1 }) };
   });
   const others = count - showcase.length;
   const commonEvery = Math.max(25, Math.ceil(others / MOST_COMMON_PROPERTY));
@@ -73,7 +73,7 @@ function* planLodgements({ units, catalogue }, count) {
     const story = storyFor(daysAgo, chance);
     if (index % commonEvery === commonEvery - 1) {
       const feedback = onCommonProperty(units[index % units.length].block, chance);
-      yield { daysAgo, story: story.replace("withdraw", "close"), ...feedback };
+      yield { daysAgo, story: story.replace("withdraw", "close").replace(" recordNotice", ""), ...feedback };
     } else {
       // Folded back at both ends, so that the first and last units get their share.
       const turn = 1 - Math.abs(1 - Math.abs(progress + chance.between(-SPREAD, SPREAD)));

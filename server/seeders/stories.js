@@ -36,11 +36,13 @@ function storyFor(daysAgo, chance) {
     [45, 0.26],
     [Infinity, 0.15],
   ].find(([days]) => daysAgo < days);
-  return chance.weighted(chance.fraction() < open ? OPEN_STORIES : CLOSED_STORIES);
+  const story = chance.weighted(chance.fraction() < open ? OPEN_STORIES : CLOSED_STORIES);
+  return story === "assign chase" && daysAgo > 45 ? `${story} recordNotice` : story;
 }
 
 /** Cases that give the demo's owner and contractor something in every state, oldest first. */
 const SHOWCASE = [
+  [43, "Master bedroom", "Hairline crack", "assign setTarget chase recordNotice"],
   [40, "Kitchen", "Cracked or chipped tile", "assign start markDone confirm"],
   [33, "Master bathroom", "Hollow tile", "assign start markDone reject start markDone confirm"],
   [27, "Yard", "Grout missing or uneven", "withdraw"],

@@ -7,12 +7,14 @@ const { placeOf } = require("../../rules/unitRefs");
 const { countOf } = require("../../rules/wording");
 const bookingMessage = require("./bookingMessage");
 const conversationMessages = require("./conversationMessages");
+const { CLOCK_WORDING, CLOCKS_SETTLED } = require("./clockMessages");
 
 const visitOf = ({ detail, timezone }) =>
   detail.visitAt ? `is set for ${formatInstant(detail.visitAt, timezone)}` : "is cancelled";
 
 const WORDING = {
   ...conversationMessages.WORDING,
+  ...CLOCK_WORDING,
   lodged: {
     one: (m) => `New defect: ${m.subject}.`,
     many: (m) => `${countOf(m.count, "new defect")} lodged at ${m.scope}.`,
@@ -112,6 +114,7 @@ const JUDGED = {
 /** For a message whose cases have all moved on from what it asked for. */
 const ONCE_SETTLED = {
   ...conversationMessages.ONCE_SETTLED,
+  ...CLOCKS_SETTLED,
   done: JUDGED,
   reminder: JUDGED,
   unassigned: {

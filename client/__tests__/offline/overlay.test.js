@@ -54,6 +54,8 @@ const REQUESTS = {
   close: ({ pick }) => ({ note: "Seen on site", reason: pick([undefined, "duplicate"]) }),
   reopen: ({ pick }) => ({ note: "It is back", targetDate: pick([undefined, inDays(5)]) }),
   setTarget: ({ pick }) => ({ targetDate: inDays(pick([-3, 0, 20])) }),
+  recordNotice: ({ pick }) => ({ noticeOn: inDays(0), noticeCents: pick([85_000, 120_050]) }),
+  removeNotice: () => ({ note: "Wrong case" }),
   setVisit: ({ pick }) => ({ visitAt: pick([null, "2098-03-03T10:00:00+08:00"]) }),
   correct: async ({ pick, photos, row }) => ({
     locationNote: pick(["By the hob", "Under the window"]),

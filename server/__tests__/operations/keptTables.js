@@ -7,6 +7,7 @@ const PERMANENT_RECORDS = [
   "bookings",
   "comments",
   "defects",
+  "former_names",
   "handover_changes",
   "inspections",
   "issued_resets",

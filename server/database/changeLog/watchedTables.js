@@ -54,6 +54,7 @@ const WATCHED = {
   bookings: [tell("booking", unitsPeople)],
   catalogue_items: [tell("catalogue", staff, allOwners)],
   comments: [partOfCase(commentReaders)],
+  clock_warnings: [],
   defects: [{ ...tell("defect", ...allSides("r")), id: "r.id" }],
   developments: [
     tell("development", to.staff("r.id"), to.allOwners("r.id"), to.allContractors("r.id")),
@@ -64,6 +65,7 @@ const WATCHED = {
     // Every case of the firm shows its name.
     { ...tell("all", staff), only: "UPDATE" },
   ],
+  former_names: [],
   handover_changes: [tell("booking", unitsPeople)],
   holiday_notices: [],
   holidays: [tell("holiday", staff, allOwners)],
@@ -73,6 +75,7 @@ const WATCHED = {
   issued_resets: [tell("member", staff)],
   job_notes: [partOfCase(allSides)],
   level_inspections: [tell("inspection", staff)],
+  liability_reminders: [],
   mail_pause: [tell("invite", through("developments d", to.staff("d.id")))],
   mails: [tell("invite", staff)],
   masking_rules: [],

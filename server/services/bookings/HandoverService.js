@@ -61,8 +61,8 @@ class HandoverService {
     await findUnit(caller, unitId);
     return db.rows(
       `SELECT c.id::text, c.booking_id, s.kind, s.starts_at, c.from_status, c.to_status, c.reason,
-         c.actor_id, c.actor_role, actor.display_name AS actor_name, c.at
-       FROM handover_changes c JOIN users actor ON actor.id = c.actor_id
+         c.actor_id, c.actor_role, name_at(c.actor_id, c.at) AS actor_name, c.at
+       FROM handover_changes c
          LEFT JOIN bookings b ON b.id = c.booking_id LEFT JOIN slots s ON s.id = b.slot_id
        WHERE c.unit_id = $unitId ORDER BY c.id`,
       { unitId },

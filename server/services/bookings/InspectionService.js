@@ -17,10 +17,9 @@ const CLOCK_SKEW_MS = 30_000;
 const select = (where, bind) =>
   db.rows(
     `SELECT i.*, u.ref AS unit_ref, u.development_id, site.timezone,
-       staff.display_name AS conducted_by_name
+       name_at(i.conducted_by, i.signed_at) AS conducted_by_name
      FROM inspections i JOIN units u ON u.id = i.unit_id
        JOIN developments site ON site.id = u.development_id
-       JOIN users staff ON staff.id = i.conducted_by
      WHERE ${where} ORDER BY i.signed_at DESC`,
     bind,
   );

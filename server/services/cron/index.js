@@ -7,6 +7,8 @@ module.exports = [
   require("./pruning"),
   require("./contractorDigest"),
   require("./confirmationReminder"),
+  require("./clockWarnings"),
+  require("./liabilityReminder"),
   require("./unattachedPhotos"),
   require("./unreadPhotos"),
   require("./slotUpkeep"),

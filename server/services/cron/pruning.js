@@ -13,6 +13,8 @@ const RULES = [
   { table: "sessions", where: expired },
   { table: "passkey_challenges", where: expired },
   { table: "try_counts", where: expired },
+  { table: "clock_warnings", where: olderThan(2, "ends_on") },
+  { table: "liability_reminders", where: olderThan(2, "ends_on") },
   // An ended link is kept for as long as its holder may open it again, so that it is no guess.
   { table: "password_resets", where: olderThan(90, "expires_at") },
   {

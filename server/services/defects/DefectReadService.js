@@ -21,7 +21,9 @@ const sortKeyOf = ({ status, targetDate, caseNumber, developmentId }) => [
 
 const KEY = "d.id, d.status, d.target_date, d.case_number, d.development_id";
 
-const FIELDS = `${KEY}, d.is_common, d.unit_id, d.unit_ref, d.block, d.common_area, d.level,
+const CLOCKS = "d.first_target_date, d.received_on, d.rectify_by, d.notice_on, d.notice_cents";
+
+const FIELDS = `${KEY}, ${CLOCKS}, d.is_common, d.unit_id, d.unit_ref, d.block, d.common_area, d.level,
   d.catalogue_item_id, d.room, d.category, d.item, d.location_note, d.severity, d.round,
   d.firm_id, d.contractor_id, d.visit_at, d.blocked_reason, d.lodged_at, d.waiting_since, d.closed_at,
   d.closed_how, d.chased_at, d.contractor_note, d.after_liability,
@@ -41,7 +43,7 @@ const PHOTOS = `(SELECT json_agg(photo) FROM (
 const TIMELINE = `(SELECT json_agg(entry) FROM (
   SELECT id, action, from_status AS "fromStatus", to_status AS "toStatus", round, note, detail, at,
     actor_role AS "actorRole", actor_id AS "actorId",
-    (SELECT display_name FROM users WHERE id = actor_id) AS "actorName"
+    name_at(actor_id, at) AS "actorName"
   FROM audit_entries WHERE defect_id = d.id ORDER BY seq) entry) AS timeline`;
 
 async function readPage(fields, caller, { limit, cursor, ...filters }) {

@@ -1,5 +1,6 @@
 // Lodging a defect in a unit, or feedback on common property.
 
+const { clocksAtLodging } = require("../../../rules/clocks");
 const { dayOf } = require("../../../rules/dates");
 const { COMMON_PROPERTY } = require("../../../rules/defectTerms");
 const { targetDateFor } = require("../../../rules/targets");
@@ -15,6 +16,7 @@ const { maskedCopy } = require("./maskedCopy");
 const once = require("../../database/once");
 const OwnerNameService = require("./OwnerNameService");
 const UsualContractorService = require("./UsualContractorService");
+const requireReceivedOn = require("./receivedOn");
 
 async function inUnit(caller, request) {
   // The share lock makes a sign-off or a change of owner wait for this defect.
@@ -51,6 +53,9 @@ async function lodge(caller, request) {
     { id: subject.developmentId },
   );
   const now = new Date();
+  const lodgedOn = dayOf(now, timezone);
+  const targetDate = targetDateFor(now, repairDays ?? defaultRepairDays, timezone);
+  requireReceivedOn(caller, request.receivedOn, lodgedOn);
   const defect = {
     id: request.id,
     caseNumber,
@@ -58,10 +63,11 @@ async function lodge(caller, request) {
     ...maskedCopy(wording, maskerOf(subject)),
     status: "lodged",
     round: 1,
-    targetDate: targetDateFor(now, repairDays ?? defaultRepairDays, timezone),
+    targetDate,
+    ...clocksAtLodging({ lodgedOn, targetDate, receivedOn: request.receivedOn }),
     lodgedBy: caller.id,
     lodgedAt: now,
-    lodgedOn: dayOf(now, timezone),
+    lodgedOn,
     waitingSince: now,
   };
   const [saved] = await insertRecords(

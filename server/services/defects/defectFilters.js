@@ -1,6 +1,7 @@
 // The queue's filters as SQL on `defects d`. Lists, counts, exports and the dashboard all use them,
 // so a figure always equals the list that it opens.
 
+const { NEAR_MONTH_DAYS } = require("../../../rules/clocks");
 const { addDays, todayIn } = require("../../../rules/dates");
 const { AGE_BANDS } = require("../../../rules/defectTerms");
 const { DUE_SOON_DAYS } = require("../../../rules/targets");
@@ -43,6 +44,9 @@ const COLUMNS = {
 const FLAGS = {
   overdue: (day) => `d.due_on < ${day(0)}`,
   dueSoon: (day) => `d.due_on BETWEEN ${day(0)} AND ${day(DUE_SOON_DAYS)}`,
+  nearMonth: (day) => `${IS_OPEN} AND d.rectify_by BETWEEN ${day(0)} AND ${day(NEAR_MONTH_DAYS)}`,
+  pastMonth: (day) => `${IS_OPEN} AND d.rectify_by < ${day(0)}`,
+  underNotice: () => `${IS_OPEN} AND d.notice_on IS NOT NULL`,
   rework: () => "d.round > 1",
   isCommon: () => "d.is_common",
   cantDo: () => "d.blocked_reason IS NOT NULL",
@@ -52,7 +56,7 @@ const FLAGS = {
   // The defects_hidden index holds this same expression.
   hidden: () => `d.photo_hidden OR d.notes_hidden OR strpos(d.masked_note || d.masked_category
     || d.masked_item || coalesce(d.masked_room, d.masked_common_area, ''), '[hidden]') > 0`,
-  doneByTarget: () => "d.done_on <= d.target_date",
+  doneByTarget: () => "d.done_by_target",
   fixedFirstTime: () => `${STATUS_GROUPS.closed} AND d.round = 1 AND d.done_on IS NOT NULL`,
 };
 

@@ -3,8 +3,11 @@
 
 const db = require("../../database");
 
-/** For message `m` and defect `d`. */
+/** For message `m`, defect `d` and the row `c` that joins them. */
 const IS_SETTLED = `CASE
+  WHEN m.kind = 'targetNear' THEN d.status = 'done' OR d.due_on <> (c.detail ->> 'endsOn')::date
+  WHEN m.kind = 'monthNear' THEN d.status = 'closed'
+  WHEN m.kind = 'noticeNear' THEN d.status = 'closed' OR d.notice_on IS NULL
   WHEN m.kind IN ('done', 'reminder') THEN d.status <> 'done'
   WHEN m.kind = 'unassigned' THEN d.status <> 'lodged'
   WHEN m.kind = 'dispute' THEN d.disputed_at IS NULL
@@ -26,9 +29,9 @@ class MessageCases {
     if (cases.length === 0) return;
     await db.rows(
       `INSERT INTO message_cases (message_id, defect_id, detail, settled)
-       SELECT m.id, d.id, given.detail, ${IS_SETTLED}
-       FROM json_to_recordset($cases) AS given ("messageId" uuid, "defectId" uuid, detail jsonb)
-         JOIN messages m ON m.id = given."messageId" JOIN defects d ON d.id = given."defectId"
+       SELECT m.id, d.id, c.detail, ${IS_SETTLED}
+       FROM json_to_recordset($cases) AS c ("messageId" uuid, "defectId" uuid, detail jsonb)
+         JOIN messages m ON m.id = c."messageId" JOIN defects d ON d.id = c."defectId"
        ON CONFLICT (message_id, defect_id)
        DO UPDATE SET detail = excluded.detail, settled = excluded.settled`,
       { cases: JSON.stringify(cases) },
