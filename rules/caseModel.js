@@ -14,7 +14,20 @@ const { daysRemaining, isOverdue } = require("./targets");
 /** These hold only while one firm is at work on one round. */
 const NOT_AT_WORK = { blockedReason: null, chasedAt: null };
 const NOT_CLOSED = { closedAt: null, closedHow: null, duplicateOf: null, disputedAt: null };
-const FRESH_START = { ...NOT_AT_WORK, visitAt: null, doneOn: null, doneByTarget: null, remindedAt: null };
+const FRESH_START = {
+  ...NOT_AT_WORK,
+  visitAt: null,
+  doneOn: null,
+  doneByTarget: null,
+  remindedAt: null,
+};
+const FRESH_START = {
+  ...NOT_AT_WORK,
+  visitAt: null,
+  doneOn: null,
+  doneByTarget: null,
+  remindedAt: null,
+};
 
 const HELD_BY_NOBODY = { firmId: null, contractorId: null };
 

@@ -9,7 +9,12 @@ const ACTION_FIELDS = require("./actionFields");
 const { level, oneOf, photos, remark, severity } = require("./defectFields");
 const { id, day, instant, label, note, flag, search } = require("./fields");
 
-const lodged = { id, receivedOn: day.nullish(), locationNote: note.default(""), photoKeys: photos("before").prefault([]) };
+const lodged = {
+  id,
+  receivedOn: day.nullish(),
+  locationNote: note.default(""),
+  photoKeys: photos("before").prefault([]),
+};
 const lodgement = z.discriminatedUnion("isCommon", [
   z.object({
     ...lodged,

@@ -73,7 +73,11 @@ function* planLodgements({ units, catalogue }, count) {
     const story = storyFor(daysAgo, chance);
     if (index % commonEvery === commonEvery - 1) {
       const feedback = onCommonProperty(units[index % units.length].block, chance);
-      yield { daysAgo, story: story.replace("withdraw", "close").replace(" recordNotice", ""), ...feedback };
+      yield {
+        daysAgo,
+        story: story.replace("withdraw", "close").replace(" recordNotice", ""),
+        ...feedback,
+      };
     } else {
       // Folded back at both ends, so that the first and last units get their share.
       const turn = 1 - Math.abs(1 - Math.abs(progress + chance.between(-SPREAD, SPREAD)));

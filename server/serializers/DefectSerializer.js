@@ -49,8 +49,25 @@ const FIELDS = {
 };
 
 const ENTRY_FIELDS = ["id", "action", "fromStatus", "toStatus", "round", "actorRole"];
-const OWNER_DETAIL = ["noticeOn", "noticeCents", "targetDate", "visitAt", "closedHow", "reason", "withheld"];
-const EXPLAINED_TO_OWNER = ["recordNotice", "removeNotice", "reject", "close", "withdraw", "reopen", "setTarget", "stillToDo"];
+const OWNER_DETAIL = [
+  "noticeOn",
+  "noticeCents",
+  "targetDate",
+  "visitAt",
+  "closedHow",
+  "reason",
+  "withheld",
+];
+const EXPLAINED_TO_OWNER = [
+  "recordNotice",
+  "removeNotice",
+  "reject",
+  "close",
+  "withdraw",
+  "reopen",
+  "setTarget",
+  "stillToDo",
+];
 
 const FOR_STAFF_ONLY = ["chase", "giveTo", "workerLeft"];
 

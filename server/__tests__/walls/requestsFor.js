@@ -69,6 +69,8 @@ const fillers = () => ({
   commonArea: "Outsider",
   date: dayAhead(5),
   visitAt: null,
+  noticeOn: dayAhead(0),
+  noticeCents: 100,
   withheld: true,
   on: true,
   boxes: [{ x: 0, y: 0, width: 0.5, height: 0.5 }],
