@@ -21,13 +21,6 @@ const FRESH_START = {
   doneByTarget: null,
   remindedAt: null,
 };
-const FRESH_START = {
-  ...NOT_AT_WORK,
-  visitAt: null,
-  doneOn: null,
-  doneByTarget: null,
-  remindedAt: null,
-};
 
 const HELD_BY_NOBODY = { firmId: null, contractorId: null };
 

@@ -1,30 +1,10 @@
-// Fetches what a sign-off report shows. Pictures are inlined, since iOS prints no other kind.
+// Fetches what a sign-off report shows.
 
 import { listAllDefects } from "../api/defects";
 import { fetchInspection, listInspections } from "../api/inspections";
-import { fetchAsDataUrl } from "../api/pictures";
+import { downloadPictures, withPicture } from "./downloadPictures";
 
-const DOWNLOADS_AT_ONCE = 6;
-
-const linkOf = (defect, phase) =>
-  defect.photos.find((photo) => photo.phase === phase)?.thumbnailUrl;
-
-async function downloadAll(urls, { signal, onProgress }) {
-  const pictures = new Map();
-  // When one download fails, emptying this list stops the others.
-  const waiting = [...urls];
-  async function work() {
-    while (waiting.length > 0) {
-      const url = waiting.pop();
-      pictures.set(url, await fetchAsDataUrl(url, signal));
-      onProgress({ done: pictures.size, total: urls.length });
-    }
-  }
-  await Promise.all(Array.from({ length: DOWNLOADS_AT_ONCE }, work)).finally(() =>
-    waiting.splice(0),
-  );
-  return pictures;
-}
+const firstOf = (defect, phase) => defect.photos.find((photo) => photo.phase === phase);
 
 async function latestInspection(unitId) {
   const [latest] = await listInspections(unitId);
@@ -38,17 +18,17 @@ export async function gatherReport({ developmentId, unitId }, options) {
     unitId && latestInspection(unitId),
   ]);
   const defects = listed.filter(({ status }) => status !== "lodged");
-  const urls = defects.flatMap((defect) => [linkOf(defect, "before"), linkOf(defect, "after")]);
-  const pictures = await downloadAll(
-    [...urls, inspection?.signature?.url].filter(Boolean),
+  const photos = defects.flatMap((defect) => [firstOf(defect, "before"), firstOf(defect, "after")]);
+  const pictures = await downloadPictures(
+    [...photos.map((photo) => photo?.thumbnailUrl), inspection?.signature?.url],
     options,
   );
 
   return {
     defects: defects.map((defect) => ({
       ...defect,
-      before: pictures.get(linkOf(defect, "before")),
-      after: pictures.get(linkOf(defect, "after")),
+      before: withPicture(firstOf(defect, "before"), pictures),
+      after: withPicture(firstOf(defect, "after"), pictures),
     })),
     lodgedCount: listed.length - defects.length,
     inspection: inspection && { ...inspection, signature: pictures.get(inspection.signature?.url) },

@@ -11,7 +11,7 @@ import { groupByArea } from "../../utils/groupByArea";
 import { markup } from "./markup";
 
 const entry = (item, ...lines) =>
-  markup`<div class="item whole">
+  markup`<div class="quote whole">
     <p><b>${itemLabel(item)}</b></p>
     ${lines.filter(Boolean).map((line) => markup`<p>${line}</p>`)}
   </div>`;

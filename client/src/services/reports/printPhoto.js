@@ -1,0 +1,7 @@
+// Draws a photo in a printed document. Every document draws its photos here.
+
+import { markup } from "./markup";
+
+/** The photo's `src` is a data URL. Its `.photo` box is exactly the picture's size. */
+export const printPhoto = (photo, label) =>
+  markup`<figure class="photo"><img alt="${label}" src="${photo.src}" /></figure>`;
