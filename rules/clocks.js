@@ -57,6 +57,7 @@ module.exports = {
   NEAR_MONTH_DAYS,
   NEAR_NOTICE_DAYS,
   LIABILITY_REMINDER_DAYS,
+  RECEIVED_WITHIN_DAYS,
   MOST_NOTICE_CENTS,
   clocksAtLodging,
   noticeEndsOn,

@@ -77,7 +77,7 @@ const ENTRY_EXTRAS = {
     detail: entry.detail ?? {},
   }),
   owner: ({ action, note, detail }) => ({
-    note: EXPLAINED_TO_OWNER.includes(action) ? note : null,
+    note: EXPLAINED_TO_OWNER.includes(action) || detail?.explainsTarget ? note : null,
     detail: pick(detail ?? {}, OWNER_DETAIL),
   }),
 };

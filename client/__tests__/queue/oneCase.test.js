@@ -105,7 +105,9 @@ test("a target is moved with its reason, and a closed case is reopened into a ne
 
   await press("Set target");
   await press("In 30 days", "radio");
-  await userEvent.paste(screen.getByLabelText("Reason (optional)"), "Tiles on order");
+  await press("Set target for case 1");
+  await screen.findByText("Say why the target moves.");
+  await userEvent.paste(screen.getByLabelText("Reason"), "Tiles on order");
   await press("Set target for case 1");
 
   await screen.findByText("30 days left");

@@ -12,6 +12,7 @@ module.exports = {
       usual: z.boolean().optional(),
       targetDate: day.optional(),
       note: remark,
+      explainsTarget: z.boolean().optional(),
     },
     bulk: true,
   },

@@ -16,6 +16,7 @@ function marksOf(defect) {
   return [
     isRework(defect) && { label: "Rework", tone: "danger", icon: "rotate-ccw" },
     blockedReason && { label: CANT_DO_LABELS[blockedReason], tone: "warning", icon: "slash" },
+    defect.noticeOn && { label: "Owner’s notice", tone: "danger", icon: "file-text" },
     severity === "high" && { label: "High severity", tone: "danger", icon: "alert-triangle" },
   ].filter(Boolean);
 }

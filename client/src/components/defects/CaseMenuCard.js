@@ -2,13 +2,16 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { mayAct } from "handover-rules/statusFlow";
-import { Fragment } from "react";
+import { Fragment, useState } from "react";
 import { Card, Divider, ListRow } from "../shared";
 import { wasClosedByStaff } from "./ClosureCard";
+import NoticeModal from "./NoticeModal";
 
 export default function CaseMenuCard({ defect, role, onWithdraw, onDispute }) {
   const { navigate } = useNavigation();
   const { id, unitId, room, isCommon, unsent } = defect;
+  const [noting, setNoting] = useState(false);
+  const mayNote = !unsent && mayAct("recordNotice", role, defect);
   const rows = [
     mayAct("dispute", role, defect) &&
       !defect.disputedAt &&
@@ -41,6 +44,12 @@ export default function CaseMenuCard({ defect, role, onWithdraw, onDispute }) {
       detail: role === "staff" ? "Reword the note or withhold a photo" : undefined,
       onPress: () => navigate("ContractorView", { id }),
     },
+    mayNote && {
+      icon: "file-text",
+      title: "Owner’s notice",
+      detail: defect.noticeOn ? "Correct it or take it off" : "Record its date and estimated cost",
+      onPress: () => setNoting(true),
+    },
     mayAct("withdraw", role, defect) && {
       icon: "corner-up-left",
       title: "Withdraw",
@@ -56,6 +65,7 @@ export default function CaseMenuCard({ defect, role, onWithdraw, onDispute }) {
           <ListRow {...row} />
         </Fragment>
       ))}
+      {mayNote && noting && <NoticeModal defect={defect} onDismiss={() => setNoting(false)} />}
     </Card>
   );
 }

@@ -2,9 +2,12 @@
 
 import { SEVERITY_LABELS } from "handover-rules/defectTerms";
 import { placeOf } from "handover-rules/unitRefs";
+import { StyleSheet } from "react-native";
 import { areaOf, isNamedByNote, titleOf } from "../caseParts/jobWords";
-import { Card, Chip, Divider, Stack, Text } from "../shared";
+import { Card, Chip, Divider, Row, Stack, Text } from "../shared";
 import DefectChips from "../caseParts/DefectChips";
+import UnitLink from "../caseParts/UnitLink";
+import CaseClocks from "./CaseClocks";
 import TargetLine from "./TargetLine";
 
 export default function CaseSummaryCard({ defect }) {
@@ -14,9 +17,12 @@ export default function CaseSummaryCard({ defect }) {
   return (
     <Card>
       <Stack gap="xs">
-        <Text variant="label" tone="primary">
-          {[placeOf(defect), areaOf(defect)].join(" · ")}
-        </Text>
+        <Row between wrap gap="xs">
+          <Text variant="label" tone="primary" style={styles.place}>
+            {[placeOf(defect), areaOf(defect)].join(" · ")}
+          </Text>
+          <UnitLink unitId={defect.unitId} unitRef={defect.unitRef} />
+        </Row>
         <Text selectable variant={namedByNote ? "strong" : "heading"}>
           {titleOf(defect)}
         </Text>
@@ -33,6 +39,9 @@ export default function CaseSummaryCard({ defect }) {
       </DefectChips>
       <Divider />
       <TargetLine defect={defect} />
+      <CaseClocks defect={defect} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ place: { flexShrink: 1 } });

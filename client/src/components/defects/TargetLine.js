@@ -1,8 +1,9 @@
 // The days that remain beside the target date, or the day on which the case closed.
 
+import { targetHasMoved } from "handover-rules/clocks";
 import { formatDay } from "handover-rules/dates";
 import DueLabel from "../caseParts/DueLabel";
-import { Row, Text } from "../shared";
+import { Row, Stack, Text } from "../shared";
 
 export default function TargetLine({ defect }) {
   if (defect.unsent) {
@@ -13,13 +14,20 @@ export default function TargetLine({ defect }) {
     );
   }
   return (
-    <Row wrap between>
-      <DueLabel defect={defect} />
-      {defect.status !== "closed" && (
+    <Stack gap="xs">
+      <Row wrap between>
+        <DueLabel defect={defect} />
+        {defect.status !== "closed" && (
+          <Text variant="small" tone="muted">
+            {`Target ${formatDay(defect.targetDate)}`}
+          </Text>
+        )}
+      </Row>
+      {targetHasMoved(defect) && (
         <Text variant="small" tone="muted">
-          {`Target ${formatDay(defect.targetDate)}`}
+          {`The target was first ${formatDay(defect.firstTargetDate)}.`}
         </Text>
       )}
-    </Row>
+    </Stack>
   );
 }

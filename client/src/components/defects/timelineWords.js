@@ -1,5 +1,6 @@
 // Each audit entry in plain words, with the icon and tone of its dot.
 
+import { formatCents } from "handover-rules/clocks";
 import { formatDay, formatInstant } from "handover-rules/dates";
 import { CANT_DO_LABELS, CLOSED_HOW_LABELS, UNREPAIRED_LABELS } from "handover-rules/defectTerms";
 import { ROLE_LABELS } from "../../utils/words";
@@ -70,6 +71,13 @@ const LOOKS = {
     look("bell", "warning", fromStatus === "done" ? "Reminder sent to confirm" : "Chased"),
   setTarget: ({ detail }) =>
     look("target", "primary", `Target moved to ${formatDay(detail.targetDate)}`),
+  recordNotice: ({ detail: { noticeOn, noticeCents } }) =>
+    look(
+      "file-text",
+      "warning",
+      `Owner’s notice of ${formatDay(noticeOn)} recorded, with an estimate of ${formatCents(noticeCents)}`,
+    ),
+  removeNotice: () => look("file-minus", "neutral", "Owner’s notice taken off"),
   setVisit: ({ detail: { visitAt } }, timezone) =>
     look(
       "calendar",

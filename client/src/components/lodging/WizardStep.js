@@ -14,6 +14,7 @@ import AlreadyOpenNotice from "./AlreadyOpenNotice";
 import ChoiceStep from "./ChoiceStep";
 import NoteFields from "./NoteFields";
 import PrivacyLine from "./PrivacyLine";
+import ReceivedField from "./ReceivedField";
 import ReviewStep from "./ReviewStep";
 import StepDots from "./StepDots";
 import UnfinishedDefect from "./UnfinishedDefect";
@@ -130,7 +131,14 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
         </Card>
       )}
       {step === "review" && (
-        <ReviewStep draft={draft} noteError={error} onChange={change} onGoTo={goTo} />
+        <>
+          <ReviewStep draft={draft} noteError={error} onChange={change} onGoTo={goTo} />
+          <ReceivedField
+            unit={unit}
+            value={draft.receivedOn}
+            onChange={(receivedOn) => change({ receivedOn })}
+          />
+        </>
       )}
       {FORWARD_TITLES[step] && <PrivacyLine />}
       {confirmDialog}

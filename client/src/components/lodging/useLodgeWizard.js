@@ -50,9 +50,17 @@ export default function useLodgeWizard(unit, start) {
 
   /** Gives the new defect's id. */
   async function submit() {
-    const { id, locationNote, severity, photos } = draft;
+    const { id, locationNote, severity, photos, receivedOn } = draft;
     await lodge(
-      { id, unitId, ...choiceFields(draft), locationNote: locationNote.trim(), severity, photos },
+      {
+        id,
+        unitId,
+        ...choiceFields(draft),
+        locationNote: locationNote.trim(),
+        severity,
+        photos,
+        ...(receivedOn && { receivedOn }),
+      },
       { ...unit, ...choiceOf(draft) },
     );
     return id;

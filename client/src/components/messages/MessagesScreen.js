@@ -50,6 +50,7 @@ export default function MessagesScreen({ navigation }) {
 
     if (defectId) return navigation.navigate(detail, { id: defectId });
     if (kind === "resetLink") return openTab("Account");
+    if (kind === "liability") return openTab("Home");
     if (kind === "booking") return openTab("Appointments");
     if (role === "owner" && isToJudge(message)) return navigation.navigate("ToConfirm");
     if (!hasCases) return openTab(list, afresh());

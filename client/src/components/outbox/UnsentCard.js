@@ -27,6 +27,8 @@ const ACTION_LABELS = {
   reopen: "Reopen",
   chase: "Chase",
   setTarget: "Set target",
+  recordNotice: "Record an owner’s notice",
+  removeNotice: "Take an owner’s notice off",
   setVisit: "Set visit",
   correct: "Correction",
   reword: "Reword the note",

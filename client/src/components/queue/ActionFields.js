@@ -55,6 +55,9 @@ const AssignFields = (props) => (
       {...props.form.choice("contractorId")}
     />
     <OptionalTarget {...props} />
+    {props.form.values.targetDate ? (
+      <NoteField {...props} label="Reason for the new target" />
+    ) : null}
   </>
 );
 
@@ -84,7 +87,7 @@ function TargetFields(props) {
           onChange={target.onChange}
         />
       </Stack>
-      <NoteField {...props} label="Reason (optional)" />
+      <NoteField {...props} label="Reason" />
     </>
   );
 }

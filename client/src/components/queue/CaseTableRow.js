@@ -1,5 +1,6 @@
 // The queue as a table, at desk width: one case's row, and the heads of the columns.
 
+import { targetHasMoved } from "handover-rules/clocks";
 import { formatDay } from "handover-rules/dates";
 import { placeOf } from "handover-rules/unitRefs";
 import { memo } from "react";
@@ -79,6 +80,9 @@ const COLUMNS = [
         <>
           <DueLabel defect={defect} />
           <Lines second={defect.status !== "closed" && formatDay(defect.targetDate)} />
+          {targetHasMoved(defect) && (
+            <Lines second={`First ${formatDay(defect.firstTargetDate)}`} />
+          )}
         </>
       ),
   },

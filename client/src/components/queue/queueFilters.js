@@ -33,6 +33,9 @@ export const AGE_LABELS = Object.fromEntries(
 export const SWITCHES = {
   overdue: "Overdue",
   dueSoon: "Due soon",
+  nearMonth: "Near one month",
+  pastMonth: "Past one month",
+  underNotice: "Owner’s notice",
   cantDo: "Can't do",
   unanswered: "Open questions",
   disputed: "Disputed",

@@ -12,6 +12,8 @@ export const NO_SEVERITY = "none";
 
 const needed = (value, message) => (value ? null : message);
 const pastProblem = (day, today) => (day && day < today ? "Choose today or a later day." : null);
+const reasonProblem = (note) =>
+  needed(note.trim(), "Say why the target moves.") ?? noteProblem(note);
 const given = (value) => value || undefined;
 const noteOf = ({ note }) => given(note?.trim());
 
@@ -21,13 +23,14 @@ export const STAFF_ACTIONS = {
     icon: "user-plus",
     heading: (cases) => `Assign ${cases}`,
     result: (cases) => `Assigned ${cases}`,
-    problems: ({ contractorId, targetDate }, { today }) => ({
+    problems: ({ contractorId, targetDate, note }, { today }) => ({
       contractorId: needed(contractorId, "Choose a contractor."),
       targetDate: pastProblem(targetDate, today),
+      note: targetDate ? reasonProblem(note) : null,
     }),
-    request: ({ contractorId, targetDate }) => ({
+    request: ({ contractorId, targetDate, note }) => ({
       ...(contractorId === USUAL ? { usual: true } : { contractorId }),
-      targetDate: given(targetDate),
+      ...(targetDate && { targetDate, note: note.trim(), explainsTarget: true }),
     }),
   },
   setTarget: {
@@ -37,7 +40,7 @@ export const STAFF_ACTIONS = {
     result: (cases) => `Set a new target for ${cases}`,
     problems: ({ targetDate, note }, { today }) => ({
       targetDate: needed(targetDate, "Choose the new target.") ?? pastProblem(targetDate, today),
-      note: noteProblem(note),
+      note: reasonProblem(note),
     }),
     request: (form) => ({ targetDate: form.targetDate, note: noteOf(form) }),
   },
@@ -129,7 +132,8 @@ const MASKED = "with names, phone numbers and emails hidden";
 /** Who will read an action's note. Without a `defect`, it speaks of many cases. */
 export function readersOfNote(action, defect) {
   const owner = defect?.isCommon ? "Only staff read this note." : "The owner reads this note.";
-  if (action === "setTarget") return `${owner} The contractor is told only the new date.`;
+  if (action === "setTarget" || action === "assign")
+    return `${owner} The contractor is told only the new date.`;
   if (action === "close" || action === "uphold") return `${owner} The contractor does not see it.`;
   if (defect?.status === "done" && action === "chase") return "Only staff read this note.";
   if (action === "chase")

@@ -39,6 +39,17 @@ test("moving the target moves neither the first target nor the month", async () 
   });
 });
 
+test("the owner reads an assignment's note only if it explains a new target", async () => {
+  const site = await makeSite();
+  const defect = await lodge(site);
+  const assign = (fields) =>
+    move(site.staff, defect, "assign", { contractorId: site.contractor.id, ...fields }).expect(200);
+  await assign({ targetDate: inDays(20), note: "Between us" });
+  await assign({ targetDate: inDays(25), note: "Tiles on order", explainsTarget: true });
+  const { body } = await site.owner.get(`/defects/${defect.id}`).expect(200);
+  expect(body.defect.timeline.map(({ note }) => note)).toEqual([null, null, "Tiles on order"]);
+});
+
 test("staff alone may give an earlier day of receipt, within the last year", async () => {
   const site = await makeSite();
   const { staff, owner } = site;

@@ -58,11 +58,11 @@ async function handOverNotices(before, after, lookups) {
 }
 
 async function handOver({ before, after, facts }, { lookups }) {
-  const { contractorName, workerName, targetDate, automatic } = facts;
+  const { contractorName, workerName, targetDate, automatic, explainsTarget } = facts;
   const sides = changesHands(before, after) ? ["owner"] : ["contractor", "owner"];
   const ofTarget = (to) => (targetDate ? [{ to, kind: "target", detail: { targetDate } }] : []);
   return {
-    detail: { contractorName, workerName, targetDate, automatic },
+    detail: { contractorName, workerName, targetDate, automatic, explainsTarget },
     tell: [...(await handOverNotices(before, after, lookups)), ...sides.flatMap(ofTarget)],
   };
 }

@@ -1,0 +1,43 @@
+// How a case's one month and an owner's notice stand, in words, for screens and for print.
+
+import { NEAR_MONTH_DAYS, NEAR_NOTICE_DAYS, noticeEndsOn } from "handover-rules/clocks";
+import { dayOf, daysBetween } from "handover-rules/dates";
+import { countOf } from "handover-rules/wording";
+
+const MONTH = {
+  near: NEAR_MONTH_DAYS,
+  left: (days) => `${days} left of the one month`,
+  last: "The one month ends today",
+  past: (days) => `${days} past the one month`,
+  closedWithin: "Closed within the one month",
+  closedAfter: (days) => `Closed ${days} after the one month`,
+};
+
+const NOTICE = {
+  near: NEAR_NOTICE_DAYS,
+  left: (days) => `Owner’s notice: ${days} left`,
+  last: "Owner’s notice ends today",
+  past: (days) => `Owner’s notice ended ${days} ago`,
+  closedWithin: "Closed within the owner’s notice",
+  closedAfter: (days) => `Closed ${days} after the owner’s notice ended`,
+};
+
+function standing(words, endsOn, { closedAt, timezone }, today) {
+  const left = daysBetween(closedAt ? dayOf(closedAt, timezone) : today, endsOn);
+  const days = countOf(Math.abs(left), "day");
+  if (closedAt) {
+    return { tone: "neutral", text: left < 0 ? words.closedAfter(days) : words.closedWithin };
+  }
+  if (left < 0) return { tone: "danger", text: words.past(days) };
+  const tone = left <= words.near ? "warning" : "neutral";
+  return { tone, text: left === 0 ? words.last : words.left(days) };
+}
+
+/** Each gives `{ text, tone }`. A clock stops on the day that its case closes. */
+export const monthStanding = (defect, today) => standing(MONTH, defect.rectifyBy, defect, today);
+
+export const noticeStanding = (defect, today) =>
+  standing(NOTICE, noticeEndsOn(defect.noticeOn), defect, today);
+
+export const ABOUT_THE_CLOCKS =
+  "The standard sale and purchase agreement gives the developer one month from the owner’s report, and 14 more days from an owner’s notice with an estimate. These dates are not legal advice.";

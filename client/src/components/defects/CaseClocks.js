@@ -1,0 +1,56 @@
+// The developer's one month on a case, and any notice that its owner has given.
+
+import { formatCents, noticeEndsOn } from "handover-rules/clocks";
+import { formatDay } from "handover-rules/dates";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import useToday from "../../hooks/useToday";
+import { tones } from "../../services/styles/tokens";
+import { ABOUT_THE_CLOCKS, monthStanding, noticeStanding } from "../caseParts/clockWords";
+import { Icon, IconButton, Notice, Row, Stack, Text } from "../shared";
+
+function OwnersNotice({ defect, today }) {
+  const { noticeOn, noticeCents, closedAt } = defect;
+  const { text, tone } = noticeStanding(defect, today);
+  return (
+    <Notice icon="file-text" title={text} tone={tone === "danger" || closedAt ? tone : "warning"}>
+      {`Dated ${formatDay(noticeOn)}, with an estimate of ${formatCents(noticeCents)}. Its last day is ${formatDay(noticeEndsOn(noticeOn))}.`}
+    </Notice>
+  );
+}
+
+export default function CaseClocks({ defect }) {
+  const today = useToday(defect.timezone);
+  const [explained, setExplained] = useState(false);
+  // A defect that is unsent, or was saved by the first release, has no dates yet.
+  if (!defect.rectifyBy) return null;
+
+  const { text, tone } = monthStanding(defect, today);
+  return (
+    <>
+      <Row gap="xs">
+        <Stack gap="xs" style={styles.words}>
+          <Row gap="xs">
+            <Icon name="calendar" size={14} color={tones[tone].text} />
+            <Text variant="label" tone={tone} style={styles.words}>
+              {text}
+            </Text>
+          </Row>
+          <Text variant="small" tone="muted">
+            {`Received ${formatDay(defect.receivedOn)}, to rectify by ${formatDay(defect.rectifyBy)}`}
+          </Text>
+        </Stack>
+        <IconButton
+          repeats
+          icon="info"
+          label="About the one month"
+          onPress={() => setExplained(!explained)}
+        />
+      </Row>
+      {explained && <Notice tone="neutral">{ABOUT_THE_CLOCKS}</Notice>}
+      {defect.noticeOn ? <OwnersNotice defect={defect} today={today} /> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1 } });
