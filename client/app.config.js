@@ -15,11 +15,23 @@ const server = new URL(SERVER_URL);
 // Phones trust a server with the app's links and passkeys only over HTTPS.
 const associated = server.protocol === "https:";
 
+// Where the links in mail lead.
+const LINK_PATHS = [
+  "/invite/",
+  "/reset/",
+  "/messages",
+  "/cases/",
+  "/appointments",
+  "/day",
+  "/home",
+  "/account",
+];
+
 const linksFilter = {
   action: "VIEW",
   autoVerify: true,
   category: ["BROWSABLE", "DEFAULT"],
-  data: ["/invite/", "/reset/"].map((pathPrefix) => ({
+  data: LINK_PATHS.map((pathPrefix) => ({
     scheme: "https",
     host: server.hostname,
     pathPrefix,

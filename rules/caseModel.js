@@ -10,9 +10,10 @@ const { todayIn } = require("./dates");
 const { photosIn } = require("./photos");
 const { UNDER_REPAIR, waitingOn } = require("./statusFlow");
 const { daysRemaining, isOverdue } = require("./targets");
+const { NOTHING_PROPOSED } = require("./visitOffers");
 
 /** These hold only while one firm is at work on one round. */
-const NOT_AT_WORK = { blockedReason: null, chasedAt: null };
+const NOT_AT_WORK = { ...NOTHING_PROPOSED, blockedReason: null, chasedAt: null };
 const NOT_CLOSED = { closedAt: null, closedHow: null, duplicateOf: null, disputedAt: null };
 const FRESH_START = {
   ...NOT_AT_WORK,

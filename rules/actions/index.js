@@ -6,6 +6,7 @@
 //   to?                       the status that it leads to
 //   newRound?                 it sends the work back to the contractor
 //   anyRound?                 it still applies when the defect has gone on to a later round
+//   wholeUnit?                it applies to all that the same firm has yet to do in the unit
 //   addsPhotos?               the phase in which its photos join the defect's
 //   change?(defect, facts)    the defect's own fields that it sets; undefined ones stay as they are
 //   related?(defect, facts)   what it changes of all that is stored apart and read with the defect
@@ -21,5 +22,6 @@ module.exports = {
   ...require("./redaction"),
   ...require("./repair"),
   ...require("./schedule"),
+  ...require("./visits"),
   ...require("./wording"),
 };

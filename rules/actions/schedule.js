@@ -1,5 +1,6 @@
 // A repair's dates.
 
+const { NOTHING_PROPOSED } = require("../visitOffers");
 const { OPEN, UNDER_REPAIR, only } = require("./terms");
 
 module.exports = {
@@ -15,7 +16,7 @@ module.exports = {
     from: UNDER_REPAIR,
     change: (defect, { visitAt }) =>
       visitAt
-        ? { visitAt: new Date(visitAt).toISOString(), blockedReason: null }
+        ? { ...NOTHING_PROPOSED, visitAt: new Date(visitAt).toISOString(), blockedReason: null }
         : { visitAt: null },
     soAlready: (defect, { visitAt }) => !visitAt && !defect.visitAt,
   },

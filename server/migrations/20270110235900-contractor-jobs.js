@@ -10,6 +10,7 @@ exports.up = (run) =>
       d.masked_note AS location_note, d.masked_category AS category, d.masked_item AS item,
       d.status, d.round, d.target_date, d.visit_at, d.blocked_reason, d.chased_at,
       d.questions, d.closed_how,
+      d.offered_times, d.wanted_times, (SELECT access FROM units WHERE id = d.unit_id) AS access,
       (SELECT coalesce(json_agg(photo), '[]') FROM (
         SELECT m.copy_key AS "storageKey", phase, round FROM photos JOIN media m USING (storage_key)
         WHERE defect_id = d.id AND NOT m.withheld AND removed_at IS NULL AND comment_id IS NULL

@@ -9,5 +9,6 @@ module.exports = (sequelize, DataTypes) =>
     email: DataTypes.TEXT,
     phone: DataTypes.TEXT,
     companyName: DataTypes.TEXT,
+    mailNotices: { type: DataTypes.BOOLEAN, defaultValue: true },
     passwordHash: DataTypes.TEXT,
   });

@@ -3,7 +3,16 @@
 const express = require("express");
 const { settings } = require("../config/settings");
 
-const LINK_PATHS = ["/invite/*", "/reset/*"];
+const LINK_PATHS = [
+  "/invite/*",
+  "/reset/*",
+  "/messages",
+  "/cases/*",
+  "/appointments",
+  "/day",
+  "/home",
+  "/account",
+];
 
 function apple(req, res, next) {
   if (!settings.appleAppId) return next();

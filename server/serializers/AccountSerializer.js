@@ -1,5 +1,6 @@
 // A user's own account. A contractor's memberships name the site and firm, and nothing more.
 
+const { settings } = require("../config/settings");
 const pick = require("./pick");
 
 const USER = ["id", "role", "displayName", "email", "phone", "companyName", "mayCreateDevelopment"];
@@ -19,6 +20,8 @@ class AccountSerializer {
     const fields = user.role === "contractor" ? [...SITE, "firmId", "firmName"] : SITE_AND_UNIT;
     return {
       ...pick(user, USER),
+      mailNotices: user.mailNotices,
+      canBeMailed: Boolean(settings.smtpUrl),
       hasPassword: Boolean(user.passwordHash),
       memberships: user.memberships.map((membership) => pick(membership, fields)),
     };

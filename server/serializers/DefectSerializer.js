@@ -34,6 +34,8 @@ const OWNER_FIELDS = [
   "noticeOn",
   "noticeCents",
   "visitAt",
+  "offeredTimes",
+  "wantedTimes",
   "lodgedAt",
   "closedAt",
   "closedHow",
@@ -52,6 +54,9 @@ const ENTRY_FIELDS = ["id", "action", "fromStatus", "toStatus", "round", "actorR
 const OWNER_DETAIL = [
   "noticeOn",
   "noticeCents",
+  "times",
+  "wanted",
+  "calledOff",
   "targetDate",
   "visitAt",
   "closedHow",

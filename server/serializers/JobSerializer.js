@@ -23,7 +23,16 @@ const JOB_FIELDS = [
   "targetDate",
   "visitAt",
 ];
-const FACT_FIELDS = ["firmId", "contractorId", "blockedReason", "chasedAt", "closedHow"];
+const FACT_FIELDS = [
+  "firmId",
+  "contractorId",
+  "blockedReason",
+  "chasedAt",
+  "closedHow",
+  "access",
+  "offeredTimes",
+  "wantedTimes",
+];
 const NOTE_FIELDS = ["id", "defectId", "round", "kind", "at"];
 
 class JobSerializer {
@@ -46,12 +55,12 @@ class JobSerializer {
 
   /** Rows under SCHEDULE_COLUMNS, by date, then time, then unit. */
   static schedule(stops) {
-    const orderOf = ([unit, date, time]) => `${date} ${time || "24:00"} ${unit}`;
+    const orderOf = ([unit, date, time]) => `${date} ${time} ${unit}`;
     return stops
       .map(({ visitAt, targetDate, timezone, ...place }) =>
         visitAt
           ? [placeOf(place), dayOf(visitAt, timezone), timeOf(visitAt, timezone)]
-          : [placeOf(place), targetDate, ""],
+          : [placeOf(place), targetDate, "no visit set"],
       )
       .sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
   }

@@ -12,6 +12,8 @@ const PURPOSES = {
 const letter = (to, subject, ...parts) => ({ to, subject, parts, language: "en" });
 
 class LetterSerializer {
+  static letter = letter;
+
   static invite({ email, name, role, unitRef, developmentName, timezone, expiresAt, link }) {
     const place = [developmentName, unitRef].filter(Boolean).join(", ");
     return letter(

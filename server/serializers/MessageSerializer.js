@@ -8,6 +8,7 @@ const { countOf } = require("../../rules/wording");
 const bookingMessage = require("./bookingMessage");
 const conversationMessages = require("./conversationMessages");
 const { CLOCK_WORDING, CLOCKS_SETTLED } = require("./clockMessages");
+const { VISIT_WORDING, VISIT_WORDING_ONCE_SETTLED } = require("./visitMessages");
 
 const visitOf = ({ detail, timezone }) =>
   detail.visitAt ? `is set for ${formatInstant(detail.visitAt, timezone)}` : "is cancelled";
@@ -96,6 +97,7 @@ const WORDING = {
       `Photos at ${m.scope} could not be checked for writing, so they are withheld from contractors.`,
   },
   booking: { many: bookingMessage },
+  ...VISIT_WORDING,
   resetLink: {
     many: ({ developmentName }) =>
       `Staff at ${developmentName} made a link that resets your password. If you did not ask for it, change your password, which ends the link.`,
@@ -117,6 +119,7 @@ const ONCE_SETTLED = {
   ...CLOCKS_SETTLED,
   done: JUDGED,
   reminder: JUDGED,
+  ...VISIT_WORDING_ONCE_SETTLED,
   unassigned: {
     one: (m) => `${m.subject} no longer needs a contractor.`,
     many: (m) => `Cases at ${m.scope} that needed a contractor no longer do.`,

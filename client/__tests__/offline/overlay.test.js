@@ -16,6 +16,9 @@ const world = withServer();
 /** The server takes these by itself, so no outbox holds one. */
 const NEVER_REQUESTED = ["release", "workerLeft", "addProof", "stillToDo"];
 
+const OFFERED = ["2098-03-05T14:00:00+08:00", "2098-03-04T10:00:00+08:00"];
+const ANSWERS_TO_AN_OFFER = ["acceptVisit", "askOtherTimes"];
+
 const hideable = ({ photos }) => photos.filter(({ phase }) => phase === "before");
 
 /**
@@ -57,6 +60,9 @@ const REQUESTS = {
   recordNotice: ({ pick }) => ({ noticeOn: inDays(0), noticeCents: pick([85_000, 120_050]) }),
   removeNotice: () => ({ note: "Wrong case" }),
   setVisit: ({ pick }) => ({ visitAt: pick([null, "2098-03-03T10:00:00+08:00"]) }),
+  offerVisit: ({ pick }) => ({ times: OFFERED, callOff: pick([true, false]) }),
+  acceptVisit: ({ pick }) => ({ visitAt: pick(OFFERED) }),
+  askOtherTimes: ({ pick }) => ({ wanted: pick([[], ["saturday"]]), callOff: pick([true, false]) }),
   correct: async ({ pick, photos, row }) => ({
     locationNote: pick(["By the hob", "Under the window"]),
     ...(row.isCommon ? { level: pick([1, 2]) } : { severity: pick([null, "high"]) }),
@@ -170,6 +176,10 @@ test("the overlay equals the server's reply", async () => {
       // The least taken come first, or the actions that are always allowed would crowd out the rest.
       const moves = movesOn(await reread(site, defect)).sort((a, b) => timesOf(a) - timesOf(b));
       const move = pick(moves.slice(0, 4));
+      if (ANSWERS_TO_AN_OFFER.includes(move.action)) {
+        const { person } = moves.find(({ action }) => action === "offerVisit");
+        await site.move(person, defect, "offerVisit", { times: OFFERED });
+      }
       if (await expectAgreement(site, defect, move, { pick, contractors }))
         compared.add(move.action);
       timesTaken.set(move.action, timesOf(move) + 1);

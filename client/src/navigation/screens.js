@@ -2,6 +2,7 @@
 // Those that tabs.js names for a role are its tabs; the rest open over them.
 
 import AccountScreen from "../components/account/AccountScreen";
+import DayScreen from "../components/jobs/DayScreen";
 import JobScreen from "../components/jobs/JobScreen";
 import JobsScreen from "../components/jobs/JobsScreen";
 import CommonFeedbackScreen from "../components/lodging/CommonFeedbackScreen";
@@ -37,6 +38,7 @@ export const SCREENS = {
     roles: ["owner", "contractor"],
   },
   Jobs: { component: JobsScreen, title: "Jobs", path: "jobs", roles: ["contractor"] },
+  Day: { component: DayScreen, title: "Day", path: "day", roles: ["contractor"] },
   Job: { component: JobScreen, title: "Job", path: "jobs/:id", roles: ["contractor"] },
   Lodge: {
     component: LodgeScreen,

@@ -19,5 +19,10 @@ export const TABS = {
     MESSAGES,
     { name: "Setup", icon: "settings", switcher: true },
   ],
-  contractor: [{ name: "Jobs", icon: "tool" }, MESSAGES, ACCOUNT],
+  contractor: [
+    { name: "Jobs", icon: "tool" },
+    { name: "Day", icon: "calendar" },
+    MESSAGES,
+    ACCOUNT,
+  ],
 };

@@ -20,11 +20,11 @@ const EVENTS = {
   },
 };
 
-const recording = ({ kind, audiences, id }, rows) => `
+const recording = ({ kind, audiences, id, join = "" }, rows) => `
   INSERT INTO change_log.entries (kind, audience, ids)
   SELECT '${kind}', told.audience,
     ${id ? `(array_agg(DISTINCT ${id}))[:${MOST_LISTED + 1}]` : "NULL"}
-  FROM ${rows} r, unnest(${audiences}) told (audience)
+  FROM ${rows} r ${join}, unnest(${audiences}) told (audience)
   WHERE told.audience IS NOT NULL GROUP BY told.audience;
   IF FOUND THEN NOTIFY ${CHANNEL}; END IF;`;
 

@@ -48,6 +48,14 @@ const ofPhoto = {
   only: "UPDATE",
 };
 
+/** A job shows its unit's access. */
+const ofJobsInUnit = {
+  ...tell("defect", to.jobHolders("d")),
+  join: "JOIN defects d ON d.unit_id = r.id AND d.status <> 'closed'",
+  id: "d.id",
+  only: "UPDATE",
+};
+
 const WATCHED = {
   // One table a line, in alphabetical order. An empty list says that no screen shows the table.
   audit_entries: [partOfCase(ownersAndStaff)],
@@ -99,7 +107,7 @@ const WATCHED = {
   slots: [tell("slot", staff, to.slotWatchers("r.development_id"))],
   try_counts: [],
   unit_people: [tell("unitPeople", unitsPeople)],
-  units: [tell("unit", staff, to.unitOwners("r.id"))],
+  units: [tell("unit", staff, to.unitOwners("r.id")), ofJobsInUnit],
   unread_photos: [],
   users: [
     tell("account", to.user("r.id")),
@@ -122,6 +130,8 @@ const BOOKKEEPING = {
   mails: ["tries", "due_at", "claimed_until"],
   developments: ["last_case_number", "owner_names_version"],
   media: ["attached", "reading"],
+  messages: ["unmailed_since"],
+  users: ["last_seen_at"],
 };
 
 module.exports = { WATCHED, BOOKKEEPING };

@@ -16,6 +16,14 @@ const signedOut = () => unauthorised("signedOut", "Your session has ended. Sign 
 const accessTokenFor = (sessionId) =>
   jwt.sign({ sid: sessionId }, db.signingKey, { expiresIn: ACCESS_LIFETIME, jwtid: newCode() });
 
+/** An open app renews its session every few minutes, so no other request need write this. */
+const noteSeen = (userId) =>
+  db.rows(
+    `UPDATE users SET last_seen_at = now()
+     WHERE id = (SELECT id FROM users WHERE id = $userId FOR NO KEY UPDATE SKIP LOCKED)`,
+    { userId },
+  );
+
 class SessionService {
   /** Starts a session and returns its tokens. */
   static async open(userId) {
@@ -25,6 +33,7 @@ class SessionService {
        VALUES ($userId, $hash, ${EXPIRY}) RETURNING id`,
       { userId, hash: hashOf(refreshToken) },
     );
+    await noteSeen(userId);
     return { accessToken: accessTokenFor(id), refreshToken };
   }
 
@@ -59,6 +68,7 @@ class SessionService {
       { hash: hashOf(token), nextHash: hashOf(refreshToken) },
     );
     if (!session) throw signedOut();
+    await noteSeen(session.userId);
     return { userId: session.userId, accessToken: accessTokenFor(session.id), refreshToken };
   }
 

@@ -30,9 +30,13 @@ class TransferService {
          WHERE unit_id = $unitId AND ended_at IS NULL`,
         bind,
       );
-      // A seller who never joined has no membership to tell when their time ended.
+      // A seller who never joined has no membership to tell when their time ended. Nor does a
+      // seller's leave to use the key bind the buyer.
       if (staying.length === 0) {
-        await db.rows("UPDATE units SET transferred_at = $now WHERE id = $unitId", bind);
+        await db.rows(
+          "UPDATE units SET transferred_at = $now, access = DEFAULT WHERE id = $unitId",
+          bind,
+        );
       }
       const invites = [];
       for (const owner of owners.filter((one) => !staying.some((it) => it.email === one.email))) {

@@ -9,6 +9,7 @@ module.exports = [
   require("./confirmationReminder"),
   require("./clockWarnings"),
   require("./liabilityReminder"),
+  require("./noticeMail"),
   require("./unattachedPhotos"),
   require("./unreadPhotos"),
   require("./slotUpkeep"),

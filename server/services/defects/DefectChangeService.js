@@ -9,6 +9,7 @@ const { Refusal, conflict, forbidden, notFound } = require("../../errors");
 const CaseBatch = require("./CaseBatch");
 const EFFECTS = require("./effects");
 const finishedByWorkmate = require("./finishedByWorkmate");
+const { idsAround, jobsAround } = require("./wholeUnit");
 const once = require("../../database/once");
 
 const NOT_YOUR_FIRM =
@@ -47,7 +48,19 @@ async function planAllowed(batch, caller, defect, request) {
   } else if (!isSoAlready(defect, action, request)) throw wrongStatus(caller, defect, action);
 }
 
+/** The request is judged on the defect that it names. The firm's other jobs there follow it. */
+async function moveWholeUnit(caller, id, request) {
+  const batch = await CaseBatch.lock(caller, await idsAround(id));
+  const defect = batch.defects.find((each) => each.id === id);
+  if (!defect) throw notFound(nounFor(caller));
+  const jobs = jobsAround(defect, batch.defects);
+  await planAllowed(batch, caller, defect, { ...request, jobs });
+  for (const job of jobs.slice(1)) await batch.plan(job, { ...request, jobs });
+  await batch.save();
+}
+
 async function moveOne(caller, id, request) {
+  if (ACTIONS[request.action].wholeUnit) return moveWholeUnit(caller, id, request);
   const batch = await CaseBatch.lock(caller, [id]);
   const [defect] = batch.defects;
   if (!defect) throw notFound(nounFor(caller));

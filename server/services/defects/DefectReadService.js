@@ -25,6 +25,7 @@ const CLOCKS = "d.first_target_date, d.received_on, d.rectify_by, d.notice_on, d
 
 const FIELDS = `${KEY}, ${CLOCKS}, d.is_common, d.unit_id, d.unit_ref, d.block, d.common_area, d.level,
   d.catalogue_item_id, d.room, d.category, d.item, d.location_note, d.severity, d.round,
+  d.offered_times, d.wanted_times,
   d.firm_id, d.contractor_id, d.visit_at, d.blocked_reason, d.lodged_at, d.waiting_since, d.closed_at,
   d.closed_how, d.chased_at, d.contractor_note, d.after_liability,
   d.questions, d.disputed_at,

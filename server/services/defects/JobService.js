@@ -137,14 +137,17 @@ class JobService {
     );
   }
 
-  /** One row for each place and visit among the jobs still to do; without a visit, each target. */
+  /** One row for each place and visit among the jobs still to do, and one for a place with no visit. */
   static schedule(caller) {
     const where = heldBy(caller);
     where.add(`NOT ${IS_CLOSED} AND j.status = ANY(${where.value(UNDER_REPAIR)})`);
     return db.rows(
-      `SELECT DISTINCT j.development_id, j.timezone, j.unit_ref, j.block, j.common_area, j.level,
-         j.visit_at, CASE WHEN j.visit_at IS NULL THEN j.target_date END AS target_date
-       FROM contractor_jobs j WHERE ${where}`,
+      `SELECT timezone, unit_ref, block, common_area, level, target_date, visit_at
+       FROM (SELECT j.timezone, j.unit_ref, j.block, j.common_area, j.level,
+           min(j.target_date) AS target_date,
+           array_agg(DISTINCT j.visit_at) FILTER (WHERE j.visit_at IS NOT NULL) AS visits
+         FROM contractor_jobs j WHERE ${where} GROUP BY j.development_id, 1, 2, 3, 4, 5) place
+       LEFT JOIN LATERAL unnest(visits) visit_at ON true`,
       where.bind,
     );
   }

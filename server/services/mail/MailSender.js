@@ -35,6 +35,9 @@ const settle = ({ id }, state, problem = null, dueAt = "now()") =>
     { id, state, problem },
   );
 
+const postpone = ({ id }, until) =>
+  db.rows("UPDATE mails SET due_at = $until, claimed_until = NULL WHERE id = $id", { id, until });
+
 const pause = (problem) =>
   db.rows(
     `INSERT INTO mail_pause AS old (problem, until) VALUES ($problem, now() + interval '10 seconds')
@@ -58,6 +61,7 @@ async function record(mail, problem) {
 async function deliver(mail, write, send) {
   const letter = await write(mail);
   if (!letter) return db.rows("DELETE FROM mails WHERE id = $id", { id: mail.id });
+  if (letter instanceof Date) return postpone(mail, letter);
   try {
     await send(letter);
   } catch (error) {
@@ -74,7 +78,8 @@ class MailSender {
   /**
    * Sends all that is due, over one connection.
    * @param {Object<string, Function>} kinds For each kind of mail, a function from its `about` and
-   *   `queuedAt` to a letter (see layOut.js), or to nothing if it is no longer wanted.
+   *   `queuedAt` to a letter (see layOut.js), to nothing if it is no longer wanted, or to the Date
+   *   until which it must wait.
    */
   static async sendDue(kinds, { stopping, abandoned } = {}) {
     let connection;

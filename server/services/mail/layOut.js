@@ -12,6 +12,7 @@ const STYLES = {
   button:
     "display:inline-block;padding:12px 20px;border-radius:12px;background:#0f766e;" +
     "color:#ffffff;font-weight:600;text-decoration:none",
+  quiet: "color:#475569;font-size:14px",
   address: "color:#475569;font-size:12px;word-break:break-all",
 };
 
@@ -22,13 +23,15 @@ const asText = (part) => (isParagraph(part) ? part : `${part.label}:\n${part.lin
 function asHtml(part) {
   if (isParagraph(part)) return `<p>${escapeHtml(part)}</p>`;
   const link = escapeHtml(part.link);
-  return `<p><a href="${link}" style="${STYLES.button}">${escapeHtml(part.label)}</a></p>
-<p style="${STYLES.address}">${link}</p>`;
+  const style = STYLES[part.look ?? "button"];
+  const anchor = `<p><a href="${link}" style="${style}">${escapeHtml(part.label)}</a></p>`;
+  return part.look ? anchor : `${anchor}\n<p style="${STYLES.address}">${link}</p>`;
 }
 
 /**
  * @param {object} letter
- * @param {(string | { label: string, link: string })[]} letter.parts Paragraphs and buttons.
+ * @param {(string | { label: string, link: string, look?: "button" | "quiet" })[]} letter.parts
+ *   Paragraphs and links. A link with no `look` is a button over its address in full.
  * @param {string} letter.language A tag such as "en".
  */
 module.exports = function layOut({ subject, parts, language }) {

@@ -8,6 +8,8 @@ const IS_SETTLED = `CASE
   WHEN m.kind = 'targetNear' THEN d.status = 'done' OR d.due_on <> (c.detail ->> 'endsOn')::date
   WHEN m.kind = 'monthNear' THEN d.status = 'closed'
   WHEN m.kind = 'noticeNear' THEN d.status = 'closed' OR d.notice_on IS NULL
+  WHEN m.kind = 'visitOffered' THEN d.offered_times IS NULL
+  WHEN m.kind = 'otherTimes' THEN d.wanted_times IS NULL
   WHEN m.kind IN ('done', 'reminder') THEN d.status <> 'done'
   WHEN m.kind = 'unassigned' THEN d.status <> 'lodged'
   WHEN m.kind = 'dispute' THEN d.disputed_at IS NULL

@@ -9,6 +9,7 @@ import UnsentRow from "../outbox/UnsentRow";
 import UnitPeopleRow from "../privacy/UnitPeopleRow";
 import { Card, Divider, IconTile, ListRow, Row, Screen, Text } from "../shared";
 import DetailsModal from "./DetailsModal";
+import MailNoticesCard from "./MailNoticesCard";
 import PasskeysCard from "./PasskeysCard";
 import PasswordModal from "./PasswordModal";
 import EndSessionButton from "./EndSessionButton";
@@ -59,6 +60,7 @@ export default function AccountScreen() {
           ))}
         </Card>
       )}
+      <MailNoticesCard user={user} />
       <PasskeysCard />
       <UnsentRow />
       <EndSessionButton />

@@ -12,6 +12,7 @@ import { formatInstant } from "handover-rules/dates";
 import { StyleSheet } from "react-native";
 import { useUser } from "../../context/SessionContext";
 import { useSetBookingStatus, useUndoMark } from "../../hooks/bookingChanges";
+import AddToCalendarButton from "../calendar/AddToCalendarButton";
 import { isLive } from "./appointments";
 import { statusQuestion, undoQuestion } from "./bookingQuestions";
 import { Button, ErrorNotice, Notice, Row, Text, useConfirm, useToast } from "../shared";
@@ -80,6 +81,9 @@ export default function BookingActions({ booking, unit, onDone }) {
           />
         )}
         {statusButton("cancelled", "Cancel booking")}
+        {!isStaff && isLive(booking) && (
+          <AddToCalendarButton path={`/bookings/${bookingId}/booking.ics`} style={styles.action} />
+        )}
         {isStaff && mayUndo(booking) && (
           <Button
             {...shared}

@@ -15,6 +15,8 @@ import WriteModal from "../conversation/WriteModal";
 import RefusalNotice from "../outbox/RefusalNotice";
 import StaffActions from "../queue/StaffActions";
 import { Loading, Notice, QueryState, Row, Screen, Stack } from "../shared";
+import OwnersVisit from "../visits/OwnersVisit";
+import StaffsVisit from "../visits/StaffsVisit";
 import CaseMenuCard from "./CaseMenuCard";
 import CaseSummaryCard from "./CaseSummaryCard";
 import { caseNameOf } from "../caseParts/caseWords";
@@ -70,6 +72,8 @@ function Case({ defect, query, onWithdraw }) {
       {role === "staff" && !defect.unsent && <StaffActions defect={defect} />}
     </NextMoveCard>
   );
+  const Visit = role === "staff" ? StaffsVisit : OwnersVisit;
+  const visit = !defect.unsent && <Visit defect={defect} />;
   const earlier = earlierRoundsOf(defect).map((round) => (
     <RoundCard key={round} defect={defect} round={round} />
   ));
@@ -105,6 +109,7 @@ function Case({ defect, query, onWithdraw }) {
           </Stack>
           <Stack gap="lg" style={styles.side}>
             {nextMove}
+            {visit}
             {timeline}
           </Stack>
         </Row>
@@ -113,7 +118,9 @@ function Case({ defect, query, onWithdraw }) {
           {summary}
           {mayJudge && photos}
           {nextMove}
+          {role === "owner" && visit}
           {!mayJudge && photos}
+          {role === "staff" && visit}
           {menu}
           {timeline}
           {earlier}

@@ -84,6 +84,21 @@ const LOOKS = {
       "primary",
       visitAt ? `Visit set for ${formatInstant(visitAt, timezone)}` : "Visit cancelled",
     ),
+  offerVisit: ({ detail: { times, calledOff } }, timezone) => {
+    const list = times.map((time) => formatInstant(time, timezone, "D MMM, h:mm a")).join("; ");
+    const title = calledOff
+      ? `Visit called off, and times offered: ${list}`
+      : `Times offered: ${list}`;
+    return look("calendar", "neutral", title);
+  },
+  acceptVisit: ({ detail: { visitAt } }, timezone) =>
+    look("calendar", "primary", `Visit agreed for ${formatInstant(visitAt, timezone)}`),
+  askOtherTimes: ({ detail: { calledOff } }) =>
+    look(
+      "calendar",
+      "neutral",
+      calledOff ? "Visit called off, and other times asked for" : "Other times asked for",
+    ),
   correct: correction,
   reword: () => look("message-square", "neutral", "Note for the contractor changed"),
   rewordText: () => look("message-square", "neutral", "Words for the contractor changed"),

@@ -8,6 +8,8 @@ import HandoverChecklistCard from "../bookings/HandoverChecklistCard";
 import NextAppointmentCard from "../bookings/NextAppointmentCard";
 import withOwnUnit from "../defects/withOwnUnit";
 import { QueryState, Row, Screen, Tile } from "../shared";
+import UnitAccessCard from "../visits/UnitAccessCard";
+import VisitOffers from "../visits/VisitOffers";
 import LiabilityNotice from "./LiabilityNotice";
 import NeedsYouCard from "./NeedsYouCard";
 import NextVisitCard from "./NextVisitCard";
@@ -34,10 +36,12 @@ function HomeScreen({ membership }) {
   return (
     <Screen onRefresh={refresh}>
       <UnitCard membership={membership} counts={counts} />
+      <VisitOffers defects={defects} />
       <NeedsYouCard defects={defects} counts={counts} />
       <NextAppointmentCard membership={membership} />
-      <NextVisitCard defects={defects} today={today} />
+      <NextVisitCard unitId={membership.unitId} defects={defects} today={today} />
       <QueryState query={query}>{() => <DefectTiles counts={counts} />}</QueryState>
+      {counts.open > 0 && <UnitAccessCard unitId={membership.unitId} />}
       <LiabilityNotice endsOn={membership.liabilityEndsOn} today={today} />
       <HandoverChecklistCard membership={membership} />
       <OtherUnitsCard />

@@ -2,6 +2,7 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { dayOf, formatInstant } from "handover-rules/dates";
+import { hasKeyAtOffice } from "handover-rules/unitAccess";
 import { hasPassed, visitsOf } from "handover-rules/visits";
 import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
@@ -10,12 +11,15 @@ import { spacing } from "../../services/styles/tokens";
 import { titleOf } from "../caseParts/jobWords";
 import Photo from "../photos/Photo";
 import { Card, Chip, ListRow, Stack, Text } from "../shared";
+import AgreedVisitActions from "../visits/AgreedVisitActions";
+import useUnitAccess from "../visits/useUnitAccess";
 
 const MOST_SHOWN = 3;
 
-export default function NextVisitCard({ defects, today }) {
+export default function NextVisitCard({ unitId, defects, today }) {
   const navigation = useNavigation();
   const now = useNow();
+  const { data: unit = {} } = useUnitAccess(unitId).query;
   const next = visitsOf(defects).find((visit) => !hasPassed(visit, now));
   if (!next) return null;
 
@@ -32,8 +36,12 @@ export default function NextVisitCard({ defects, today }) {
       <Stack gap="xs" style={styles.when}>
         <Text variant="strong">{formatInstant(visitAt, timezone, "dddd D MMMM, h:mm a")}</Text>
         <Text variant="small" tone="muted">
-          For {countOf(visited.length, "defect")} ({rooms}). Someone needs to be home.
+          For {countOf(visited.length, "defect")} ({rooms}).{" "}
+          {hasKeyAtOffice(unit)
+            ? "They can use the key at the office."
+            : "Someone needs to be home."}
         </Text>
+        <AgreedVisitActions defect={visited.find((each) => each.speaksForUnit) ?? visited[0]} />
       </Stack>
       {visited.slice(0, MOST_SHOWN).map((defect) => (
         <ListRow

@@ -13,6 +13,7 @@ import { othersAtStop } from "./jobOrder";
 import RefusalNotice from "../outbox/RefusalNotice";
 import { PhotoTiles } from "../photos/PhotoPicker";
 import { Button, DraftNotice, Screen, TextField, useToast } from "../shared";
+import GettingInCard from "../visits/GettingInCard";
 import CantDoModal from "./CantDoModal";
 import JobSummary from "./JobSummary";
 import OtherJobsCard from "./OtherJobsCard";
@@ -92,6 +93,7 @@ export default function JobAtWork({ job, notes, onRefresh }) {
           <TextField multiline label="Note on the repair (optional)" {...proof.text("note")} />
         ) : null}
       </JobSummary>
+      <GettingInCard job={job} others={others} />
       <OtherJobsCard jobs={others} onOpen={show} />
       {reporting && (
         <CantDoModal

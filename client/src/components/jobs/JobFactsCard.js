@@ -7,6 +7,8 @@ import PendingBadge from "../outbox/PendingBadge";
 import DueLabel from "../caseParts/DueLabel";
 import StatusChip from "../caseParts/StatusChip";
 import { Card, Chip, Row, Stack, Text } from "../shared";
+import AccessChips from "../visits/AccessChips";
+import { isToDo } from "./jobOrder";
 import JobChips from "./JobChips";
 import { areaOf, isNamedByNote, titleOf, visitOf } from "../caseParts/jobWords";
 
@@ -37,6 +39,7 @@ export default function JobFactsCard({ job, showPlace }) {
         <JobChips job={job} />
         <PendingBadge row={job} />
         {job.visitAt ? <Chip label={visitOf(job)} tone="primary" icon="calendar" /> : null}
+        {isToDo(job) && <AccessChips job={job} />}
       </Row>
     </Card>
   );

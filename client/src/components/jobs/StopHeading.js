@@ -7,10 +7,13 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../services/styles/tokens";
 import { joinDetails } from "../../utils/words";
 import { Chip, Row, Stack, Text } from "../shared";
+import AccessChips from "../visits/AccessChips";
+import { isToDo } from "./jobOrder";
 import { visitOf } from "../caseParts/jobWords";
 
 export default function StopHeading({ jobs, showSite, showCount }) {
   const [first] = jobs;
+  const toDo = jobs.find(isToDo);
   const about = [showSite && first.developmentName, showCount && countOf(jobs.length, "job")];
   return (
     <Stack gap="xs" style={styles.heading}>
@@ -22,17 +25,20 @@ export default function StopHeading({ jobs, showSite, showCount }) {
           {joinDetails(...about)}
         </Text>
       </Row>
-      {visitsOf(jobs).map(({ visitAt, defects }) => (
-        <Chip
-          key={visitAt}
-          tone="primary"
-          icon="calendar"
-          label={joinDetails(
-            visitOf(defects[0]),
-            defects.length < jobs.length && countOf(defects.length, "job"),
-          )}
-        />
-      ))}
+      <Row wrap>
+        {visitsOf(jobs).map(({ visitAt, defects }) => (
+          <Chip
+            key={visitAt}
+            tone="primary"
+            icon="calendar"
+            label={joinDetails(
+              visitOf(defects[0]),
+              defects.length < jobs.length && countOf(defects.length, "job"),
+            )}
+          />
+        ))}
+        {toDo ? <AccessChips job={toDo} /> : null}
+      </Row>
     </Stack>
   );
 }

@@ -1,5 +1,6 @@
 // The user's messages, newest first. Each opens the case, job or list that it is about.
 
+import { useEffect, useEffectEvent } from "react";
 import { useMembership, useUser } from "../../context/SessionContext";
 import { useInbox, useMarkRead } from "./useMessages";
 import useOpenTab from "../../hooks/useOpenTab";
@@ -30,7 +31,7 @@ const ROLES = {
 
 const isToJudge = ({ kind, settled }) => ["done", "reminder"].includes(kind) && !settled;
 
-export default function MessagesScreen({ navigation }) {
+export default function MessagesScreen({ navigation, route }) {
   const { role } = useUser();
   const { detail, list, afresh, hint } = ROLES[role];
   const { membership, memberships, select } = useMembership();
@@ -48,6 +49,7 @@ export default function MessagesScreen({ navigation }) {
     );
     if (about) select(about.id);
 
+    if (["visitOffered", "unitAccess"].includes(kind)) return openTab("Home");
     if (defectId) return navigation.navigate(detail, { id: defectId });
     if (kind === "resetLink") return openTab("Account");
     if (kind === "liability") return openTab("Home");
@@ -58,6 +60,16 @@ export default function MessagesScreen({ navigation }) {
       ? openTab(list, { messageId: id })
       : navigation.navigate("MessageCases", { id });
   }
+
+  // A link in a mail names the message to open.
+  const linked = inbox.data?.messages.find(({ id }) => id === route.params?.open);
+  const followLink = useEffectEvent(() => {
+    navigation.setParams({ open: undefined });
+    open(linked);
+  });
+  useEffect(() => {
+    if (linked) followLink();
+  }, [linked]);
 
   return (
     <Screen scroll={false}>

@@ -6,6 +6,7 @@ import { Share } from "react-native";
 
 const IOS_TYPES = {
   "text/csv": "public.comma-separated-values-text",
+  "text/calendar": "com.apple.ical.ics",
   "application/pdf": "com.adobe.pdf",
 };
 

@@ -158,8 +158,7 @@ test("jobs page by visit and then target, and the export has one row a unit and 
   const { text } = await contractor.get("/exports/schedule.csv").expect(200);
   expect(text.trim().split("\r\n")).toEqual([
     "unit,date,time",
-    "Blk 12 #05-34,2031-03-01,",
-    '"Lift lobby, B1",2031-03-02,',
+    '"Lift lobby, B1",2031-03-02,no visit set',
     "Blk 12 #05-34,2031-03-05,00:30",
   ]);
 

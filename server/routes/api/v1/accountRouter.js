@@ -20,9 +20,9 @@ router.get("/me", { summary: "Read your account and memberships", roles }, me);
 router.patch(
   "/me",
   {
-    summary: "Change your name or phone",
+    summary: "Change your name or phone, or turn mailed notices on or off",
     roles,
-    body: z.object({ displayName: label, phone }).partial(),
+    body: z.object({ displayName: label, phone, mailNotices: z.boolean() }).partial(),
   },
   async ({ caller, body }) => {
     await AccountService.update(caller, body);

@@ -21,6 +21,7 @@ module.exports = [
   require("./changesRouter"),
   require("./dashboardRouter"),
   require("./usualContractorRouter"),
+  require("./visitsRouter"),
   require("./calendarRouter"),
   require("./bookingsRouter"),
   require("./inspectionsRouter"),

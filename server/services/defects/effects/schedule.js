@@ -1,7 +1,6 @@
 // New dates, which both sides must hear of.
 
-const { dayOf, formatDay } = require("../../../../rules/dates");
-const { invalid } = require("../../../errors");
+const refuseHoliday = require("../refuseHoliday");
 
 const toBothSides = (kind, detail) => ({
   detail,
@@ -12,12 +11,8 @@ module.exports = {
   setTarget: { follow: ({ after: { targetDate } }) => toBothSides("target", { targetDate }) },
 
   setVisit: {
-    async lookUp({ developmentId }, { visitAt, timezone }, { lookups }) {
-      const day = visitAt && dayOf(visitAt, timezone);
-      const holiday = day && (await lookups.holidayName(developmentId, day));
-      if (holiday) {
-        throw invalid(`${formatDay(day)} is ${holiday}. Choose another day.`, { code: "holiday" });
-      }
+    async lookUp(defect, { visitAt, timezone }, { lookups }) {
+      if (visitAt) await refuseHoliday(defect, visitAt, timezone, lookups);
     },
     follow: ({ after: { visitAt } }) => toBothSides("visit", { visitAt }),
   },

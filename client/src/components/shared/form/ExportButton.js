@@ -1,12 +1,12 @@
-// A button that saves or shares one of the server's CSV exports.
+// A button that saves or shares one of the server's exports.
 
 import useExport from "./useExport";
 import Button from "./Button";
 import { useToast } from "../feedback/Toast";
 
-export default function ExportButton({ path, params, filename, ...button }) {
+export default function ExportButton({ path, params, filename, mimeType, ...button }) {
   const toast = useToast();
-  const { mutate, isPending } = useExport({ path, params, filename });
+  const { mutate, isPending } = useExport({ path, params, filename, mimeType });
   const onError = (error) => toast(`Not exported. ${error.message}`, { tone: "danger" });
   return (
     <Button

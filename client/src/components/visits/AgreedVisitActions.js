@@ -1,0 +1,38 @@
+// What an owner can do about a visit that is set: note it in their calendar, or call it off.
+
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import AddToCalendarButton from "../calendar/AddToCalendarButton";
+import PendingBadge from "../outbox/PendingBadge";
+import { Button, Row } from "../shared";
+import OtherTimesModal from "./OtherTimesModal";
+
+export default function AgreedVisitActions({ defect }) {
+  const [asking, setAsking] = useState(false);
+  if (defect.speaksForUnit) return <PendingBadge row={defect} />;
+  return (
+    <Row wrap>
+      <AddToCalendarButton
+        label="Add the visit to your calendar"
+        path={`/defects/${defect.id}/visit.ics`}
+        style={styles.action}
+      />
+      <Button
+        compact
+        variant="grey"
+        title="Change time"
+        onPress={() => setAsking(true)}
+        style={styles.action}
+      />
+      {asking && (
+        <OtherTimesModal
+          callOff
+          arrangement={{ lead: defect, visitAt: defect.visitAt }}
+          onDismiss={() => setAsking(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });
