@@ -21,7 +21,6 @@ test("an offer is declined, made again and taken, and each side sees it", async 
   pageOf,
   site,
 }) => {
-  const shot = (on, name) => process.env.SHOTS && on.screenshot({ path: `/tmp/w7/${name}.png` });
   const job = await site.lodge({ status: "assigned" });
   await site.lodge({ status: "assigned", locationNote: "By the door" });
   const owner = await pageOf(site.owner, { viewport: page.viewportSize() });
@@ -33,18 +32,14 @@ test("an offer is declined, made again and taken, and each side sees it", async 
   await chooseDay(page, "Day 1", 1);
   await button(page, "Add another time").click();
   await chooseDay(page, "Day 2", 2);
-  await shot(page, "1-offer");
   await button(page, "Send to the owner").click();
 
   await expect(button(owner, /^Take /)).toHaveCount(2);
-  await shot(owner, "2-home-offer");
   await button(owner, "Ask for other times").click();
   await owner.getByRole("checkbox", { name: "Saturdays" }).click();
-  await shot(owner, "3-ask");
   await button(owner, "Ask the contractor").click();
   await expect(shown(page, "The owner asks for other times")).toBeVisible();
   await button(page, "Offer times").scrollIntoViewIfNeeded();
-  await shot(page, "4-job");
 
   await button(page, "Offer times").click();
   await expect(shown(page, "The owner can be home: Saturdays.")).toBeVisible();
@@ -54,7 +49,6 @@ test("an offer is declined, made again and taken, and each side sees it", async 
   await expect(shown(staff, "Times offered to the owner").first()).toBeVisible();
   await expect(button(staff, "Call Tan Mei Ling")).toBeVisible();
   await expect(shown(staff, /^Last opened the app/)).toBeVisible();
-  await shot(staff, "5-staff");
 
   await button(owner, /^Take /).click();
   await expect(shown(owner, /^For 2 defects/)).toBeVisible();
@@ -64,10 +58,8 @@ test("an offer is declined, made again and taken, and each side sees it", async 
     button(owner, "Add the visit to your calendar").click(),
   ]);
   expect(fs.readFileSync(await download.path(), "utf8")).toContain("SUMMARY:Contractor visit");
-  await shot(owner, "6-home-visit");
   await owner.goto(`/cases/${job.id}`);
   await expect(button(owner, "Change time")).toBeVisible();
-  await shot(owner, "7-case");
 });
 
 test("a key left at the office shows in the contractor's day", async ({ page, pageOf, site }) => {

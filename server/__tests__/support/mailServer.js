@@ -15,6 +15,7 @@ function partOf(raw, type) {
     new RegExp(`Content-Type: text/${type}(.*?)\r\n\r\n(.*?)\r\n--`, "s"),
   );
   if (headers.includes("base64")) return Buffer.from(body, "base64").toString();
+  if (!headers.includes("quoted-printable")) return body;
   return decodeURIComponent(
     body.replaceAll("=\r\n", "").replaceAll("%", "%25").replaceAll("=", "%"),
   );
