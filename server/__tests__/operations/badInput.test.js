@@ -57,7 +57,8 @@ beforeAll(async () => {
     "slot-templates": template.id,
     bookings: await idFrom(staff.post("/bookings", { slotId: slot.id, unitId: otherUnit.id })),
     developments: developmentId,
-    units: site.unit.id,
+    // A transfer ends its owner's access.
+    units: otherUnit.id,
     catalogue: site.item.id,
   };
 });
