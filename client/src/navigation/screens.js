@@ -5,6 +5,7 @@ import AccountScreen from "../components/account/AccountScreen";
 import DayScreen from "../components/jobs/DayScreen";
 import JobScreen from "../components/jobs/JobScreen";
 import JobsScreen from "../components/jobs/JobsScreen";
+import WorkloadScreen from "../components/jobs/WorkloadScreen";
 import CommonFeedbackScreen from "../components/lodging/CommonFeedbackScreen";
 import CorrectScreen from "../components/lodging/CorrectScreen";
 import LodgeScreen from "../components/lodging/LodgeScreen";
@@ -39,6 +40,7 @@ export const SCREENS = {
   },
   Jobs: { component: JobsScreen, title: "Jobs", path: "jobs", roles: ["contractor"] },
   Day: { component: DayScreen, title: "Day", path: "day", roles: ["contractor"] },
+  Workload: { component: WorkloadScreen, title: "Your firms", path: "firms", roles: ["contractor"] },
   Job: { component: JobScreen, title: "Job", path: "jobs/:id", roles: ["contractor"] },
   Lodge: {
     component: LodgeScreen,

@@ -5,6 +5,7 @@ import ArchivedItemsScreen from "../components/setup/ArchivedItemsScreen";
 import CatalogueRoomScreen from "../components/setup/CatalogueRoomScreen";
 import CatalogueScreen from "../components/setup/CatalogueScreen";
 import DevelopmentScreen from "../components/setup/DevelopmentScreen";
+import FirmsScreen from "../components/setup/FirmsScreen";
 import InvitesScreen from "../components/setup/InvitesScreen";
 import NewDevelopmentScreen from "../components/setup/NewDevelopmentScreen";
 import NewInviteScreen from "../components/setup/NewInviteScreen";
@@ -25,5 +26,6 @@ export const SETUP_SCREENS = {
   ArchivedItems: screen(ArchivedItemsScreen, "Archived items", "setup/catalogue/archived"),
   Invites: screen(InvitesScreen, "Invites", "setup/invites"),
   NewInvite: screen(NewInviteScreen, "Invite", "setup/invites/new"),
+  Firms: screen(FirmsScreen, "Firms", "setup/firms"),
   People: screen(PeopleScreen, "People with access", "setup/people"),
 };

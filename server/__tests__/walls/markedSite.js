@@ -7,8 +7,9 @@ const ReadingService = require("../../services/covers/ReadingService");
 const { accept, invite, PASSWORD } = require("../support/access");
 const { book, dayAhead, openSlot } = require("../support/bookings");
 const { lodge, move, picture, repair, reread, sendPhoto, upload } = require("../support/defects");
+const { makeSiteWithFirms } = require("../support/firms");
 const { api } = require("../support/server");
-const { makeSite } = require("../support/site");
+const { addPerson } = require("../support/site");
 const { photoSaying } = require("../support/writing");
 
 const OWNER = {
@@ -121,7 +122,7 @@ async function signInspection(site, defects) {
 }
 
 async function makeMarkedSite() {
-  const plain = await makeSite();
+  const plain = await makeSiteWithFirms();
   const { staff, contractor, developmentId, unit } = plain;
   const former = await joinAs(plain, {}, { displayName: FORMER_OWNER });
   await staff.delete(`/memberships/${former.memberships[0].id}`).expect(200);
@@ -136,6 +137,11 @@ async function makeMarkedSite() {
   const reworded = await lodge(site, { photoKeys: [await uploadMarked(owner)] });
   await move(staff, reworded, "reword", { note: TEXT }).expect(200);
   await move(staff, reworded, "assign", { contractorId: contractor.id }).expect(200);
+  const formerWorker = await addPerson("contractor", { developmentId, companyName: "Ace Tiling" });
+  for (const { id } of [formerWorker, contractor]) {
+    await move(contractor, job, "giveTo", { contractorId: id }).expect(200);
+  }
+  await staff.delete(`/memberships/${formerWorker.membershipId}`).expect(200);
   const unassigned = await lodge(site, {
     locationNote: TEXT,
     photoKeys: [await uploadMarked(owner)],
@@ -161,6 +167,7 @@ async function makeMarkedSite() {
   ];
   return {
     ...site,
+    formerWorker,
     job,
     unassigned,
     shownKey,

@@ -14,6 +14,10 @@ import PasskeysCard from "./PasskeysCard";
 import PasswordModal from "./PasswordModal";
 import EndSessionButton from "./EndSessionButton";
 
+/** A firm of one goes by its worker's name, which is on the screen already. */
+const firmsOf = ({ memberships, displayName }) =>
+  new Set(memberships.map(({ firmName }) => firmName !== displayName && firmName));
+
 export default function AccountScreen() {
   const user = useUser();
   const [editing, setEditing] = useState(null);
@@ -30,7 +34,7 @@ export default function AccountScreen() {
               {user.email}
             </Text>
             <Text variant="small" tone="muted">
-              {joinDetails(ROLE_LABELS[user.role], user.companyName)}
+              {joinDetails(ROLE_LABELS[user.role], ...firmsOf(user))}
             </Text>
           </View>
         </Row>

@@ -24,3 +24,7 @@ export const whenOf = (note, { timezone }) => formatInstant(note.at, timezone, "
 
 /** Staff judge common property in the owner's place. */
 export const judgeOf = (job) => (job.unitRef ? "the owner" : "staff");
+
+/** "Ace Tiling (Ravi Kumar)", or the one name of a firm of one. Only staff are sent these. */
+export const holderOf = ({ contractorName, workerName }) =>
+  workerName && workerName !== contractorName ? `${contractorName} (${workerName})` : contractorName;

@@ -45,12 +45,13 @@ function StageBar({ status }) {
 }
 
 function factsOf(defect, today) {
-  const { status, contractorName, visitAt, lodgedAt, targetDate, timezone } = defect;
+  const { status, contractorName, workerName, visitAt, lodgedAt, targetDate, timezone } = defect;
   const underRepair = UNDER_REPAIR.includes(status);
   const waited = waitedOf(defect, today);
   return Object.entries({
     Waiting: waited && waited[0].toUpperCase() + waited.slice(1),
     Contractor: status !== "lodged" && contractorName,
+    Worker: status !== "lodged" && workerName !== contractorName && workerName,
     Visit: underRepair && (visitAt ? formatInstant(visitAt, timezone) : "Not set yet"),
     "Lodged on": lodgedAt && formatInstant(lodgedAt, timezone, "D MMM YYYY"),
     "Target was": status === "closed" && targetDate && formatDay(targetDate),

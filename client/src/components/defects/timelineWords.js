@@ -53,8 +53,19 @@ const LOOKS = {
     look(
       "user-check",
       "primary",
-      withTarget(`Assigned to ${detail.contractorName ?? "a contractor"}`, detail),
+      withTarget(
+        detail.automatic
+          ? `Assigned to ${detail.contractorName} at lodgement, as its usual contractor`
+          : `Assigned to ${detail.contractorName ?? "a contractor"}`,
+        detail,
+      ),
     ),
+  passOn: ({ detail }) =>
+    look("corner-down-right", "primary", `Passed on to ${detail.contractorName ?? "another firm"}`),
+  giveTo: ({ detail: { workerName } }) =>
+    look("user", "neutral", workerName ? `Given to ${workerName}` : "Left to anyone in the firm"),
+  workerLeft: () => look("user-minus", "neutral", "Its worker left the site, and the firm keeps it"),
+  addProof: () => look("camera", "accent", "A second worker added photos of the repair"),
   release: () =>
     look("user-x", "warning", "The contractor left the site, so it is to be reassigned"),
   start: () => look("tool", "warning", "Work started"),

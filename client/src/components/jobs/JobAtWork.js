@@ -15,6 +15,7 @@ import { PhotoTiles } from "../photos/PhotoPicker";
 import { Button, DraftNotice, Screen, TextField, useToast } from "../shared";
 import GettingInCard from "../visits/GettingInCard";
 import CantDoModal from "./CantDoModal";
+import HolderCard from "./HolderCard";
 import JobSummary from "./JobSummary";
 import OtherJobsCard from "./OtherJobsCard";
 import WorkBar from "./WorkBar";
@@ -81,6 +82,7 @@ export default function JobAtWork({ job, notes, onRefresh }) {
   return (
     <Screen scrollRef={scroller} footer={bar} onRefresh={onRefresh}>
       <RefusalNotice id={job.id} />
+      <HolderCard job={job} />
       <JobSummary job={job} notes={notes} showPlace={false} onPhotosLayout={onPhotosLayout}>
         <DraftNotice form={proof} disabled={proof.picking.preparing > 0} />
         <PhotoTiles

@@ -4,22 +4,25 @@ import { formatDay } from "handover-rules/dates";
 import { placeOf } from "handover-rules/unitRefs";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../services/styles/tokens";
+import { colors, spacing } from "../../services/styles/tokens";
 import { defectPhotosOf } from "../caseParts/jobHistory";
 import PendingBadge from "../outbox/PendingBadge";
 import Photo from "../photos/Photo";
 import DueLabel from "../caseParts/DueLabel";
 import StatusChip from "../caseParts/StatusChip";
-import { Card, Row, Stack, Text } from "../shared";
+import { Card, Chip, Icon, Row, Stack, Text } from "../shared";
 import JobChips, { marksOf } from "./JobChips";
 import { areaOf, isNamedByNote, titleLinesOf, titleOf } from "../caseParts/jobWords";
 
-function JobCard({ job, onOpen }) {
+/** While jobs are being selected, `selected` is true or false and the card is a checkbox. */
+function JobCard({ job, crew, selected, onOpen }) {
+  const holder = crew?.holderOf(job);
+  const asCheckbox = selected !== undefined && { role: "checkbox", "aria-checked": selected };
   const marks = marksOf(job);
   const started = job.status === "inProgress";
 
   return (
-    <Card onPress={() => onOpen(job.id)} style={styles.card}>
+    <Card onPress={() => onOpen(job.id)} style={styles.card} {...asCheckbox}>
       <Row top gap="md">
         <View aria-hidden>
           <Photo photo={defectPhotosOf(job)[0]} size={80} />
@@ -38,6 +41,9 @@ function JobCard({ job, onOpen }) {
             {placeOf(job)} · Case {job.caseNumber}
           </Text>
         </Stack>
+        {asCheckbox && (
+          <Icon name={selected ? "check-square" : "square"} size={24} color={selected ? colors.primary[700] : colors.slate[500]} />
+        )}
       </Row>
       <Row wrap between>
         <DueLabel defect={job} />
@@ -45,8 +51,9 @@ function JobCard({ job, onOpen }) {
           {formatDay(job.targetDate, "[Target] D MMM")}
         </Text>
       </Row>
-      {started || marks.length > 0 || job.pending || job.refused ? (
+      {holder || started || marks.length > 0 || job.pending || job.refused ? (
         <Row wrap>
+          {holder && <Chip {...holder} />}
           {started && <StatusChip status={job.status} />}
           <JobChips job={job} />
           <PendingBadge row={job} />

@@ -1,10 +1,10 @@
-// Narrows the contractor's list by words, site, block and lateness.
+// Narrows the contractor's list by words, site, firm, block and lateness.
 
 import { Pill, Row, SearchField, Select } from "../shared";
 
-export const NO_FILTERS = { search: "", site: null, block: null, overdue: false };
+export const NO_FILTERS = { search: "", site: null, block: null, firmId: null, overdue: false };
 
-export default function JobFilters({ filters, onChange, sites, blocks, offerOverdue }) {
+export default function JobFilters({ filters, onChange, sites, blocks, firms, offerOverdue, children }) {
   const change = (changed) => onChange({ ...filters, ...changed });
   return (
     <>
@@ -22,6 +22,16 @@ export default function JobFilters({ filters, onChange, sites, blocks, offerOver
             value={filters.site}
             options={sites.map((site) => ({ value: site, label: site }))}
             onChange={(site) => change({ site, block: null })}
+          />
+        ) : null}
+        {firms.length > 0 || filters.firmId ? (
+          <Select
+            pill
+            label="Firm"
+            clearLabel="All firms"
+            value={filters.firmId}
+            options={firms.map(({ id, name }) => ({ value: id, label: name }))}
+            onChange={(firmId) => change({ firmId })}
           />
         ) : null}
         <Select
@@ -42,6 +52,7 @@ export default function JobFilters({ filters, onChange, sites, blocks, offerOver
             onPress={() => change({ overdue: !filters.overdue })}
           />
         )}
+        {children}
       </Row>
     </>
   );

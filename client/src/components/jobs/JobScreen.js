@@ -8,6 +8,8 @@ import { isToDo } from "./jobOrder";
 import DraftCard from "../outbox/DraftCard";
 import RefusalNotice from "../outbox/RefusalNotice";
 import { EmptyState, Loading, Notice, QueryState, Screen } from "../shared";
+import HolderCard from "./HolderCard";
+import useCrew from "./useCrew";
 import JobAtWork from "./JobAtWork";
 import JobSummary from "./JobSummary";
 import { judgeOf } from "../caseParts/jobWords";
@@ -32,6 +34,7 @@ function Outcome({ job }) {
 
 function JobView({ id, navigation }) {
   const { query, job, notes } = useJob(id);
+  const crew = useCrew();
   const title = job ? placeOf(job) : "Job";
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -42,7 +45,7 @@ function JobView({ id, navigation }) {
       </Screen>
     );
   }
-  if (job && isToDo(job)) {
+  if (job && isToDo(job) && !crew.isOverseen(job)) {
     return <JobAtWork job={job} notes={notes} onRefresh={query.refetch} />;
   }
   return (
@@ -50,14 +53,14 @@ function JobView({ id, navigation }) {
       <RefusalNotice id={id} />
       {job ? (
         <>
-          <Outcome job={job} />
+          {isToDo(job) ? <HolderCard job={job} /> : <Outcome job={job} />}
           <JobSummary job={job} notes={notes} showPlace={false} />
         </>
       ) : (
         <EmptyState
           icon="user-x"
           title="This job is not yours now"
-          hint="Staff may have given it to someone else. You need do nothing more on it."
+          hint="It may have gone to another firm. You need do nothing more on it."
           action={{ title: "Back to jobs", onPress: () => navigation.goBack() }}
         />
       )}

@@ -5,13 +5,18 @@ import useJobList from "./useJobList";
 import useJobsAtHand from "./useJobsAtHand";
 import useWide from "../../hooks/useWide";
 import { VIEWS } from "./jobOrder";
-import { EmptyState, ExportButton, Notice, PagedList, Screen } from "../shared";
+import { EmptyState, ExportButton, Notice, PagedList, Pill, Screen } from "../shared";
 import JobCard from "./JobCard";
 import JobFilters, { NO_FILTERS } from "./JobFilters";
 import JobQuestionsCard from "./JobQuestionsCard";
+import JobSelectionBar from "./JobSelectionBar";
 import JobViewBar from "./JobViewBar";
 import LeftPhotosNotice from "./LeftPhotosNotice";
 import StopHeading from "./StopHeading";
+import useCrew from "./useCrew";
+import useJobSelection from "./useJobSelection";
+import useMineOnly from "./useMineOnly";
+import WhoseJobs from "./WhoseJobs";
 
 const EMPTY = {
   toDo: {
@@ -32,6 +37,12 @@ const EMPTY = {
   closed: { icon: "archive", title: "No closed jobs yet", hint: "Confirmed jobs are kept here." },
 };
 
+const NONE_OF_MINE = {
+  icon: "user",
+  title: "None of these are yours",
+  hint: "Take one of the firm's jobs, or start it, and it appears here.",
+};
+
 const kindOf = (row) => (row.jobs ? "stop" : "job");
 
 const exportControl = () => (
@@ -45,10 +56,14 @@ const exportControl = () => (
   />
 );
 
-function JobList({ navigation }) {
+function JobList({ navigation, route: { params = {} } }) {
   const [view, setView] = useState("toDo");
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const { query, stops, partial, sites, blocks, countOf } = useJobList(view, filters);
+  const [filters, setFilters] = useState({ ...NO_FILTERS, firmId: params.firmId ?? null, overdue: Boolean(params.overdue) });
+  const crew = useCrew();
+  const [mine, setMine] = useMineOnly(crew, params);
+  const workerId = mine ? crew.userId : undefined;
+  const { query, stops, partial, sites, blocks, countOf } = useJobList(view, { ...filters, workerId });
+  const selection = useJobSelection(stops);
   useJobsAtHand();
   useLayoutEffect(() => navigation.setOptions({ headerRight: exportControl }), [navigation]);
 
@@ -58,10 +73,11 @@ function JobList({ navigation }) {
   const open = useCallback((id) => navigation.navigate("Job", { id }), [navigation]);
   const offerOverdue = view !== "closed";
   const filtered =
-    filters.search.trim() || filters.site || filters.block || (offerOverdue && filters.overdue);
+    filters.search.trim() || filters.site || filters.firmId || filters.block || (offerOverdue && filters.overdue);
 
   function show(next) {
     setView(next);
+    selection.end();
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -69,23 +85,29 @@ function JobList({ navigation }) {
   const views = <JobViewBar view={view} onChange={show} countOf={countOf} />;
 
   return (
-    <Screen scroll={false} footer={wide ? null : views}>
+    <Screen scroll={false} footer={selection.active ? <JobSelectionBar {...{ selection, crew, partial }} /> : wide ? null : views}>
       <PagedList
         ref={list}
         query={query}
         items={rows}
+        extraData={selection.ids ?? crew}
         getItemType={kindOf}
         renderItem={({ item }) =>
           item.jobs ? (
             <StopHeading jobs={item.jobs} showSite={sites.length > 1} showCount={!partial} />
           ) : (
-            <JobCard job={item} onOpen={open} />
+            <JobCard job={item} crew={crew} selected={selection.ids?.has(item.id)} onOpen={selection.active ? selection.toggle : open} />
           )
         }
         header={
           <>
             {wide && views}
-            <JobFilters {...{ filters, sites, blocks, offerOverdue }} onChange={setFilters} />
+            <WhoseJobs crew={crew} mine={mine} onChange={setMine} />
+            <JobFilters {...{ filters, sites, blocks, offerOverdue }} firms={crew.isMain ? crew.firms : []} onChange={setFilters}>
+              {!crew.isAlone && (selection.active || selection.listed.length > 0) && (
+                <Pill icon="check-square" label="Select" selected={selection.active} onPress={selection.active ? selection.end : selection.selectNone} />
+              )}
+            </JobFilters>
             <LeftPhotosNotice />
             <JobQuestionsCard onOpen={open} />
             {partial && (
@@ -101,6 +123,8 @@ function JobList({ navigation }) {
               hint={`Nothing under ${VIEWS[view].label} fits this search and these filters.`}
               action={{ title: "Clear filters", onPress: () => setFilters(NO_FILTERS) }}
             />
+          ) : mine ? (
+            <EmptyState {...NONE_OF_MINE} action={{ title: "Show the firm's jobs", onPress: () => setMine(false) }} />
           ) : (
             <EmptyState {...EMPTY[view]} />
           )
@@ -110,7 +134,7 @@ function JobList({ navigation }) {
   );
 }
 
-/** Another screen opens the list with no search or filter by passing a new `opened`. */
+/** Another screen opens the list afresh by passing a new `opened`, and perhaps `firmId` and `overdue`. */
 export default function JobsScreen(props) {
   return <JobList key={props.route.params?.opened} {...props} />;
 }

@@ -30,10 +30,12 @@ const inWorkOrder = (a, b) =>
   byVisitThenTarget(a, b) || earlier(a.room ?? "", b.room ?? "") || a.caseNumber - b.caseNumber;
 
 /** @param {Record<string, string>} [today] The date in each timezone, to tell what is overdue. */
-export function filterJobs(jobs, { site, block, overdue, search = "" }, today) {
+export function filterJobs(jobs, { site, block, firmId, workerId, overdue, search = "" }, today) {
   return searchRows(jobs, search).filter(
     (job) =>
       (!site || job.developmentName === site) &&
+      (!firmId || job.firmId === firmId) &&
+      (!workerId || job.contractorId === workerId) &&
       (!block || blockOf(job) === block) &&
       (!overdue || isOverdue(job, today[job.timezone])),
   );
@@ -59,11 +61,12 @@ export function stopsInWorkOrder(jobs) {
   );
 }
 
-/** What else is to do at `job`'s stop, starting after it and coming round to those passed over. */
+/** What else its firm has to do at `job`'s stop, starting after it and coming round to those passed over. */
 export function othersAtStop(job, jobs) {
   const stop = stopOf(job);
   const others = jobs
     .filter((other) => other.id !== job.id && isToDo(other) && stopOf(other) === stop)
+    .filter((other) => other.firmId === job.firmId)
     .sort(inWorkOrder);
   const passed = others.filter((other) => inWorkOrder(other, job) < 0);
   return [...others.slice(passed.length), ...passed];

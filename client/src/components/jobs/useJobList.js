@@ -9,18 +9,18 @@ import useOpenJobs from "./useOpenJobs";
 import { useTodays } from "../../hooks/useToday";
 
 /** The server searches all closed jobs. Until it answers, or if it cannot, the saved ones serve. */
-function useClosedStops(wanted, { site, block, search }) {
+function useClosedStops(wanted, { site, block, firmId, workerId, search }) {
   const { memberships } = useUser();
   const q = useDebounced(search.trim());
   const developmentId = memberships.find((each) => each.developmentName === site)?.developmentId;
   const saved = useClosedJobs();
   const found = useClosedJobs(
-    wanted ? { developmentId, block: block ?? undefined, q: q || undefined } : {},
+    wanted ? { developmentId, block: block ?? undefined, firmId: firmId ?? undefined, mine: workerId && true, q: q || undefined } : {},
   );
   const answered = Boolean(found.query.data);
   const stops = useMemo(
-    () => stopsOf(answered ? found.jobs : filterJobs(saved.jobs, { site, block, search })),
-    [answered, found.jobs, saved.jobs, site, block, search],
+    () => stopsOf(answered ? found.jobs : filterJobs(saved.jobs, { site, block, firmId, workerId, search })),
+    [answered, found.jobs, saved.jobs, site, block, firmId, workerId, search],
   );
   return { query: found.query, stops, saved: saved.jobs };
 }
@@ -31,10 +31,10 @@ export default function useJobList(view, filters) {
   const open = useOpenJobs({ firstPage: true });
   const closed = useClosedStops(view === "closed", filters);
 
-  const { site, block, overdue, search } = filters;
+  const { site, block, firmId, workerId, overdue, search } = filters;
   const matching = useMemo(
-    () => filterJobs(open.jobs, { site, block, overdue, search }, today),
-    [open.jobs, site, block, overdue, search, today],
+    () => filterJobs(open.jobs, { site, block, firmId, workerId, overdue, search }, today),
+    [open.jobs, site, block, firmId, workerId, overdue, search, today],
   );
   const stops = useMemo(
     () => stopsInWorkOrder(matching.filter(VIEWS[view].holds)),

@@ -28,6 +28,8 @@ const LOOKS = {
   digest: ["clock", "warning"],
   cantDo: ["slash", "danger"],
   returned: ["rotate-ccw", "danger"],
+  unnamed: ["user-plus", "warning"],
+  workmate: ["users", "neutral"],
   reopened: ["rotate-ccw", "warning"],
 };
 

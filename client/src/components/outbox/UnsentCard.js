@@ -14,6 +14,8 @@ const ACTION_LABELS = {
   lodge: "New defect",
   signInspection: "Signed joint inspection",
   assign: "Assign",
+  passOn: "Pass on",
+  giveTo: "Give to a worker",
   start: "Start work",
   markDone: "Mark done",
   cantDo: "Can’t do",

@@ -52,7 +52,7 @@ const AssignFields = (props) => (
     <ContractorField
       site={props.site}
       defect={props.defect}
-      {...props.form.choice("contractorId")}
+      form={props.form}
     />
     <OptionalTarget {...props} />
     {props.form.values.targetDate ? (

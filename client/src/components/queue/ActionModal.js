@@ -10,16 +10,29 @@ import { FormDialog, Loading, Notice, Text } from "../shared";
 import actionDraft from "./actionDraft";
 import ActionFields from "./ActionFields";
 import { appliesTo, STAFF_ACTIONS, USUAL } from "./staffActions";
-import { useContractorOptions, useUsualContractors } from "./useContractors";
+import { useFirmOptions, useUsualContractors } from "./useContractors";
 import useJobsInUnit from "./useJobsInUnit";
 
 function suggestions(defect, usual, timezone) {
-  if (!defect) return { contractorId: usual?.size ? USUAL : null };
-  const { category, contractorId, visitAt } = defect;
+  if (!defect) return { firmId: usual?.any ? USUAL : null };
+  const { status, visitAt } = defect;
+  const choice = status === "lodged" ? usual?.choiceFor(defect) : null;
   return {
-    contractorId: contractorId ? null : usual?.get(category),
+    firmId: choice?.firmId,
+    workerId: choice?.contractorId,
     ...(visitAt && { day: dayOf(visitAt, timezone), time: timeOf(visitAt, timezone) }),
     wholeUnit: true,
+  };
+}
+
+/** The worker to name, who in a firm with only one is that one, and the names to show meanwhile. */
+function chosenHolder(firms, { firmId, workerId }) {
+  const firm = firms?.find(({ value }) => value === firmId);
+  if (!firm) return {};
+  const named = firm.workers.find(({ value }) => firm.workers.length === 1 || value === workerId);
+  return {
+    worker: { contractorId: named?.value ?? null },
+    names: { contractorName: firm.label, workerName: named?.label },
   };
 }
 
@@ -32,7 +45,7 @@ export default function ActionModal({ action, cases, site, send, onSent, onDismi
   const { defect, ids, rows = [] } = cases;
   const { heading, problems, request, shown } = STAFF_ACTIONS[action];
   const clock = { timezone, today: useToday(timezone) };
-  const contractors = useContractorOptions(developmentId).data;
+  const firms = useFirmOptions(developmentId).data;
   const usual = useUsualContractors(developmentId).data;
   const { idsInUnit, counting } = useJobsInUnit(action, defect);
   const jobsInUnit = idsInUnit.length;
@@ -42,15 +55,11 @@ export default function ActionModal({ action, cases, site, send, onSent, onDismi
     initial: { note: "", ...suggestions(defect, usual, timezone) },
     check: (values) => problems(values, clock),
     save(values) {
-      const fields = request(values, clock);
-      const contractorName = contractors?.find(({ value }) => value === fields.contractorId)?.label;
+      const { worker, names } = action === "assign" ? chosenHolder(firms, values) : {};
+      const fields = { ...request(values, clock), ...worker };
       const wholeUnit = jobsInUnit > 1 && values.wholeUnit;
       const subject = wholeUnit ? { ids: idsInUnit } : cases;
-      return send(
-        subject,
-        fields,
-        contractorName ? { contractorName } : shown?.(values) || undefined,
-      );
+      return send(subject, fields, names ?? (shown?.(values) || undefined));
     },
     onSaved: onSent,
   });

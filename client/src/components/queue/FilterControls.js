@@ -6,7 +6,7 @@ import { Pill, Select } from "../shared";
 
 const LISTS = {
   waitingOn: { label: "Waiting for", clearLabel: "Anyone" },
-  contractorId: { label: "Contractor", clearLabel: "All contractors" },
+  firmId: { label: "Contractor", clearLabel: "All contractors" },
   block: { label: "Block", clearLabel: "All blocks" },
   unitId: { label: "Unit", clearLabel: "All units" },
   room: { label: "Room", clearLabel: "All rooms" },

@@ -54,7 +54,7 @@ export const CONTRACTOR_FLAGS = {
 const FLAGS = { ...SWITCHES, ...CONTRACTOR_FLAGS };
 
 /** The filters whose values mean nothing in another development. */
-export const LOCAL_FILTERS = ["contractorId", "unitId", "block", "room", "category"];
+export const LOCAL_FILTERS = ["firmId", "contractorId", "unitId", "block", "room", "category"];
 
 const listed = (options) => (value) => options.some((option) => option.value === value);
 
@@ -106,6 +106,6 @@ export function labelOfFilter(name, value, choices) {
   if (FLAGS[name]) return FLAGS[name];
   if (name === "messageId") return "From a message";
   if (name === "age") return `Age: ${AGE_LABELS[value].toLowerCase()}`;
-  const unnamed = { contractorId: "One contractor", unitId: "One unit", block: `Blk ${value}` };
+  const unnamed = { firmId: "One contractor", contractorId: "One worker", unitId: "One unit", block: `Blk ${value}` };
   return choices[name].find((option) => option.value === value)?.label ?? unnamed[name] ?? value;
 }

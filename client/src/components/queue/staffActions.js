@@ -23,13 +23,13 @@ export const STAFF_ACTIONS = {
     icon: "user-plus",
     heading: (cases) => `Assign ${cases}`,
     result: (cases) => `Assigned ${cases}`,
-    problems: ({ contractorId, targetDate, note }, { today }) => ({
-      contractorId: needed(contractorId, "Choose a contractor."),
+    problems: ({ firmId, targetDate, note }, { today }) => ({
+      firmId: needed(firmId, "Choose a contractor."),
       targetDate: pastProblem(targetDate, today),
       note: targetDate ? reasonProblem(note) : null,
     }),
-    request: ({ contractorId, targetDate, note }) => ({
-      ...(contractorId === USUAL ? { usual: true } : { contractorId }),
+    request: ({ firmId, targetDate, note }) => ({
+      ...(firmId === USUAL ? { usual: true } : { firmId }),
       ...(targetDate && { targetDate, note: note.trim(), explainsTarget: true }),
     }),
   },
@@ -144,10 +144,11 @@ export function readersOfNote(action, defect) {
 }
 
 /** The filters for all that a case's contractor still has to do in its unit. */
-export const sameVisitFilters = ({ developmentId, unitId, contractorId }) => ({
+export const sameVisitFilters = ({ developmentId, unitId, firmId, contractorId }) => ({
   developmentId,
   unitId,
-  contractorId,
+  // A read that the first release saved has only the contractor.
+  ...(firmId ? { firmId } : { contractorId }),
   status: "underRepair",
 });
 

@@ -5,7 +5,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import useBulkRun from "./useBulkRun";
-import { useContractorOptions, useUsualContractors } from "./useContractors";
+import { useFirmOptions, useUsualContractors } from "./useContractors";
 import useDebounced from "../../hooks/useDebounced";
 import useHolidays from "../../hooks/useHolidays";
 import useOutbox from "../../hooks/useOutbox";
@@ -37,7 +37,7 @@ export default function useCaseActions(site, { resumes, onTaken } = {}) {
   });
 
   // Read ahead, so that the dialogs have their choices without a connection.
-  useContractorOptions(site.developmentId);
+  useFirmOptions(site.developmentId);
   useUsualContractors(site.developmentId);
   useHolidays(site.developmentId);
 

@@ -1,46 +1,54 @@
-// The contractors that a development's work can go to, and each category's usual one.
+// The firms that a development's work can go to, and the usual one for each category or item.
 
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import {
-  chooseUsualContractor,
-  fetchContractors,
-  fetchUsualContractors,
-} from "../../services/api/contractors";
+import useFirms from "../../hooks/useFirms";
+import { chooseUsualFirm, fetchUsualFirms, setAssigningAtLodgement } from "../../services/api/firms";
 
-const meta = { follows: ["member"] };
-const usualKey = (developmentId) => ["usualContractors", developmentId];
+const usualKey = (developmentId) => ["usualFirms", developmentId];
 
-const asOptions = (contractors) =>
-  contractors.map(({ id, displayName, companyName }) => ({
-    value: id,
-    label: companyName ?? displayName,
-    detail: companyName ? displayName : undefined,
-  }));
+const asOptions = (firms) =>
+  firms
+    .filter(({ workers }) => workers.length > 0)
+    .map(({ id, name, named, workers }) => ({
+      value: id,
+      label: name,
+      detail: named ? workers.map(({ displayName }) => displayName).join(", ") : undefined,
+      workers: workers.map((worker) => ({ value: worker.id, label: worker.displayName })),
+    }));
 
-const byCategory = (choices) => new Map(choices.map((each) => [each.category, each.contractorId]));
+const withLookup = ({ usualContractors: byCategory, byItem, atLodgement }) => ({
+  byCategory,
+  byItem,
+  atLodgement,
+  any: byCategory.length + byItem.length > 0,
+  choiceFor: ({ category, item }) =>
+    byItem.find((each) => each.category === category && each.item === item) ??
+    byCategory.find((each) => each.category === category),
+});
 
-/** Its data is the options of a Select. */
-export const useContractorOptions = (developmentId) =>
-  useQuery({
-    queryKey: ["contractors", developmentId],
-    queryFn: () => fetchContractors(developmentId),
-    select: asOptions,
-    meta,
-  });
+/** Its data is the options of a Select, each with the options for its `workers`. */
+export const useFirmOptions = (developmentId) => useFirms(developmentId, asOptions);
 
-/** Its data is a Map from category to contractor id. */
+/** Its data's `choiceFor(defect)` gives the usual `{ firmId, contractorId }`, if there is one. */
 export const useUsualContractors = (developmentId) =>
   useQuery({
     queryKey: usualKey(developmentId),
-    queryFn: () => fetchUsualContractors(developmentId),
-    select: byCategory,
-    meta,
+    queryFn: () => fetchUsualFirms(developmentId),
+    select: withLookup,
+    meta: { follows: ["member"] },
   });
 
-export function useChooseUsualContractor(developmentId, category) {
+function useUsualChange(developmentId, mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (contractorId) => chooseUsualContractor({ developmentId, category, contractorId }),
+    mutationFn,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: usualKey(developmentId) }),
   });
 }
+
+/** Takes `{ category, item?, firmId }`. */
+export const useChooseUsualFirm = (developmentId) =>
+  useUsualChange(developmentId, (choice) => chooseUsualFirm({ developmentId, ...choice }));
+
+export const useAssigningAtLodgement = (developmentId) =>
+  useUsualChange(developmentId, (on) => setAssigningAtLodgement(developmentId, on));

@@ -7,7 +7,7 @@ import { fetchWordingInUse } from "../../services/api/queue";
 import { categoriesOf, roomsOf } from "../../utils/catalogueChoices";
 import { STATUS_OPTIONS, WAITING_OPTIONS } from "./queueFilters";
 import useCatalogue from "../../hooks/useCatalogue";
-import { useContractorOptions } from "./useContractors";
+import { useFirmOptions } from "./useContractors";
 import useUnits from "../../hooks/useUnits";
 
 const NONE = [];
@@ -18,7 +18,7 @@ const plain = (values, more = NONE) =>
 export default function useQueueChoices(developmentId) {
   const units = useUnits(developmentId).data ?? NONE;
   const catalogue = useCatalogue(developmentId).data ?? NONE;
-  const contractors = useContractorOptions(developmentId).data ?? NONE;
+  const firms = useFirmOptions(developmentId).data ?? NONE;
   // Cases keep their wording when the catalogue's is changed or archived.
   const inUse = useQuery({
     queryKey: ["wordingInUse", developmentId],
@@ -29,7 +29,8 @@ export default function useQueueChoices(developmentId) {
     () => ({
       status: STATUS_OPTIONS,
       waitingOn: WAITING_OPTIONS,
-      contractorId: contractors,
+      firmId: firms,
+      contractorId: firms.flatMap(({ workers }) => workers),
       block: [...new Set(units.map(({ block }) => block))].map((value) => ({
         value,
         label: `Blk ${value}`,
@@ -38,6 +39,6 @@ export default function useQueueChoices(developmentId) {
       room: plain(roomsOf(catalogue), inUse?.rooms),
       category: plain([...categoriesOf(catalogue), SOMETHING_ELSE], inUse?.categories),
     }),
-    [units, catalogue, contractors, inUse],
+    [units, catalogue, firms, inUse],
   );
 }

@@ -9,15 +9,15 @@ import FormScreen from "./FormScreen";
 import InviteModal from "./InviteModal";
 import { NAME_FIELD } from "./setupWords";
 
-export default function OneInviteForm({ site, role, units = [], unitId, intro }) {
+export default function OneInviteForm({ site, role, units = [], unitId, company, intro }) {
   const { developmentId } = site;
   const [made, setMade] = useState(null);
   const isOwner = role === "owner";
   const isContractor = role === "contractor";
   const invite = useCreateInvite().mutateAsync;
   const form = useForm({
-    draft: { name: `oneInvite:${developmentId}:${unitId ?? ""}`, title: "Invite" },
-    initial: { unitId, name: "", email: "", companyName: "" },
+    draft: { name: `oneInvite:${developmentId}:${unitId ?? company ?? ""}`, title: "Invite" },
+    initial: { unitId, name: "", email: "", companyName: company ?? "" },
     check: (values) => ({
       unitId: isOwner && !values.unitId ? "Choose the owner's unit." : null,
       email: emailProblem(values.email.trim()),
@@ -64,7 +64,7 @@ export default function OneInviteForm({ site, role, units = [], unitId, intro })
         {...form.text("name")}
       />
       {isContractor && (
-        <TextField label="Company (optional)" {...NAME_FIELD} {...form.text("companyName")} />
+        <TextField label="Company (optional)" hint="People with the same company name share its jobs." {...NAME_FIELD} {...form.text("companyName")} />
       )}
       {made && <InviteModal invite={made} site={site} onDismiss={() => setMade(null)} />}
     </FormScreen>

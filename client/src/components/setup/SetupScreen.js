@@ -30,11 +30,12 @@ const MENU = {
       title: "People with access",
       detail: "Contact details, and ending access",
     },
+    { screen: "Firms", icon: "briefcase", title: "Firms", detail: "Workers and main contractors" },
     {
       screen: "UsualContractors",
       icon: "tool",
       title: "Usual contractors",
-      detail: "Who gets each category of work",
+      detail: "Who gets each category or item",
     },
   ],
   Appointments: [

@@ -10,6 +10,7 @@ import {
   fetchArchivedItems,
 } from "../../services/api/catalogue";
 import { changeDevelopment, createDevelopment } from "../../services/api/developments";
+import { changeFirm, mergeFirm } from "../../services/api/firms";
 import {
   changeInvite,
   createInvite,
@@ -78,4 +79,6 @@ export const useImportInvites = (developmentId, role) =>
 export const useRetryMail = (developmentId) => useChange(() => retryInviteMail(developmentId));
 export const useIssueResetLink = (id) => useChange(() => issueResetLink(id));
 export const useChangeInvite = (id) => useChange((action) => changeInvite(id, action));
+export const useChangeFirm = (id) => useChange((changes) => changeFirm(id, changes));
+export const useMergeFirm = (id) => useChange((intoId) => mergeFirm(id, intoId));
 export const useEndMembership = () => useChange(endMembership);

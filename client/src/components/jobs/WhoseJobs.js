@@ -1,0 +1,38 @@
+// Above the list of a contractor who is not alone: their own jobs or everyone's, and for a main
+// contractor the way to its firms.
+
+import { useNavigation } from "@react-navigation/native";
+import { Card, FilterPills, ListRow } from "../shared";
+import useWorkload from "./useWorkload";
+
+const figure = (count) => count.toLocaleString("en-SG");
+
+function FirmsRow() {
+  const navigation = useNavigation();
+  const { data } = useWorkload();
+  const total = (name) => figure(data.reduce((sum, firm) => sum + firm[name], 0));
+  return (
+    <Card flush>
+      <ListRow
+        icon="briefcase"
+        title="Your firms"
+        detail={data && `${total("open")} to do, ${total("overdue")} overdue`}
+        onPress={() => navigation.navigate("Workload")}
+      />
+    </Card>
+  );
+}
+
+export default function WhoseJobs({ crew, mine, onChange }) {
+  if (crew.isAlone) return null;
+  const options = [
+    { value: false, label: crew.isMain ? "All firms' jobs" : "The firm's jobs" },
+    { value: true, label: "My jobs" },
+  ];
+  return (
+    <>
+      {crew.isMain && <FirmsRow />}
+      <FilterPills wrap label="Whose jobs" options={options} value={mine} onChange={onChange} />
+    </>
+  );
+}
