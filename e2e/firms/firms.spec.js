@@ -1,7 +1,14 @@
-const { test, expect, button, expectAccessible, pickPhotos, shown, DESK, PHONE } = require("../support/fixtures");
+const {
+  test,
+  expect,
+  button,
+  expectAccessible,
+  pickPhotos,
+  shown,
+  DESK,
+  PHONE,
+} = require("../support/fixtures");
 const { inDays } = require("../staff/steps");
-
-const shot = (page, name) => page.waitForTimeout(400).then(() => page.screenshot({ path: `/tmp/w5/${name}.png` })); // SHOT
 
 const reread = async (site, { id }) => (await site.staff.get(`/defects/${id}`)).defect;
 const firmOf = (person) => person.memberships[0].firmId;
@@ -13,7 +20,10 @@ async function choose(page, field, option) {
   await page.getByRole("radio", { name: option }).last().click();
 }
 
-test("staff merge a misspelt firm, put it under a main contractor and assign to it", async ({ site, pageOf }) => {
+test("staff merge a misspelt firm, put it under a main contractor and assign to it", async ({
+  site,
+  pageOf,
+}) => {
   const workmate = await addWorker(site, "Rahim Uddin", "Ace Tilng");
   const main = await addWorker(site, "Bernard Loh", "Keystone Builders");
   const defect = await site.lodge();
@@ -22,21 +32,17 @@ test("staff merge a misspelt firm, put it under a main contractor and assign to 
   await button(page, /^Ace Tilng/).click();
   await button(page, "Merge").click();
   await choose(page, /^Into/, "Ace Tiling");
-  await shot(page, "merge"); // SHOT
   await button(page, "Merge firms").click();
   await button(page, /^Ace Tiling.*Rahim Uddin, Ravi Kumar/).click();
   await choose(page, /^Works under/, "Keystone Builders");
   await expectAccessible(page);
-  await shot(page, "firm"); // SHOT
   await button(page, "Save").click();
   await expect(shown(page, "Main contractor of 1 firm")).toBeVisible();
-  await shot(page, "firms"); // SHOT
 
   await page.goto(`/cases/${defect.id}`);
   await button(page, "Assign").click();
   await choose(page, /^Contractor/, /^Ace Tiling/);
   await choose(page, /^Worker/, "Rahim Uddin");
-  await shot(page, "assign"); // SHOT
   await button(page, "Assign case 1").click();
   await expect.poll(async () => (await reread(site, defect)).contractorId).toBe(workmate.id);
 
@@ -49,7 +55,6 @@ test("staff merge a misspelt firm, put it under a main contractor and assign to 
   await expect(button(page, /^Rocking tile.*Keystone Builders/)).toBeVisible();
   await page.getByRole("checkbox", { name: "Assign each defect as it is lodged" }).click();
   await expect(shown(page, "recorded as assigned by Priya Nair")).toBeVisible();
-  await shot(page, "usual"); // SHOT
   expect(await site.lodge({ status: "assigned" })).toMatchObject({ firmId: firmOf(main) });
 
   await page.goto("/cases");
@@ -58,7 +63,10 @@ test("staff merge a misspelt firm, put it under a main contractor and assign to 
   await expect(shown(page, "1 case matches")).toBeVisible();
 });
 
-test("a worker takes a job and gives one away, and finishes one that a workmate also did", async ({ site, pageOf }) => {
+test("a worker takes a job and gives one away, and finishes one that a workmate also did", async ({
+  site,
+  pageOf,
+}) => {
   const workmate = await addWorker(site, "Rahim Uddin", "ace tiling");
   const ravis = await site.lodge({ status: "assigned", locationNote: "By the hob" });
   const anyones = await site.lodge({ locationNote: "By the door" });
@@ -67,10 +75,8 @@ test("a worker takes a job and gives one away, and finishes one that a workmate 
 
   await expect(button(page, /By the hob.*Ravi Kumar/)).toBeVisible();
   await expectAccessible(page);
-  await shot(page, "jobs"); // SHOT
   await button(page, /By the door.*No worker/).click();
   await expect(button(page, "Take it")).toBeVisible();
-  await shot(page, "job"); // SHOT
   await button(page, "Take it").click();
   await expect(shown(page, "This job is yours")).toBeVisible();
   await button(page, "Back").click();
@@ -98,7 +104,10 @@ test("a worker takes a job and gives one away, and finishes one that a workmate 
   await expect.poll(async () => (await reread(site, ravis)).photos.length).toBe(3);
 });
 
-test("a main contractor sees each firm's overdue work and passes it all on", async ({ site, pageOf }) => {
+test("a main contractor sees each firm's overdue work and passes it all on", async ({
+  site,
+  pageOf,
+}) => {
   const main = await addWorker(site, "Bernard Loh", "Keystone Builders");
   const joiner = await addWorker(site, "Alvin Quek", "Meranti Joinery");
   for (const person of [site.contractor, joiner]) {
@@ -111,17 +120,16 @@ test("a main contractor sees each firm's overdue work and passes it all on", asy
   const page = await pageOf(main, { viewport: PHONE });
 
   await expect(button(page, /^Your firms.*22 to do, 21 overdue/)).toBeVisible();
-  await shot(page, "main"); // SHOT
   await button(page, /^Your firms/).click();
   await expectAccessible(page);
-  await shot(page, "workload"); // SHOT
   await button(page, "Ace Tiling: 21 Overdue").click();
   await page.getByRole("checkbox", { name: "Select", exact: true }).click();
-  await page.getByRole("checkbox", { name: /^Rocking tile/ }).first().click();
+  await page
+    .getByRole("checkbox", { name: /^Rocking tile/ })
+    .first()
+    .click();
   await expect(shown(page, "1 job selected")).toBeVisible();
   await expectAccessible(page);
-  await shot(page, "select"); // SHOT
-  await page.setViewportSize(DESK); await shot(page, "selectDesk"); await page.setViewportSize(PHONE); // SHOT
   await button(page, "Select all 21").click();
   await button(page, "Pass on").click();
   await choose(page, /^Firm(?!:)|^Firm: Choose/, "Meranti Joinery");
@@ -134,5 +142,4 @@ test("a main contractor sees each firm's overdue work and passes it all on", asy
   await button(page, /By the hob.*Ace Tiling/).click();
   await expect(button(page, "Pass on")).toBeVisible();
   await expect(button(page, "Mark done")).toHaveCount(0);
-  await shot(page, "overseen"); // SHOT
 });

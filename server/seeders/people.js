@@ -37,6 +37,7 @@ const firm = (name, categories, workers) => ({
   id: idFor(name),
   name,
   categories,
+  items: [],
   workers: Object.entries(workers).map(([email, displayName]) =>
     person("contractor", email, displayName, { companyName: name, firmId: idFor(name) }),
   ),
@@ -49,7 +50,7 @@ const MAIN_CONTRACTOR = firm("Keystone Builders", [], {
 
 const underMain = (each) => ({ ...each, parentId: MAIN_CONTRACTOR.id });
 
-/** `categories` are those of which each is the usual firm. */
+/** `categories` and `items` are those of which each is the usual firm. */
 const FIRMS = [
   MAIN_CONTRACTOR,
   ...[
@@ -69,6 +70,13 @@ const FIRMS = [
     "services@demo.example": "Joseph Pereira",
     "electrician@demo.example": "Muthu Velu",
   }),
+  {
+    ...firm("Coolflow Aircon", [], { "aircon@demo.example": "Jeffrey Sim" }),
+    items: ["Aircon not cooling", "Aircon dripping", "Aircon noisy"].map((item) => ({
+      category: "M&E fittings",
+      item,
+    })),
+  },
 ];
 
 const CONTRACTORS = FIRMS.flatMap(({ workers }) => workers);

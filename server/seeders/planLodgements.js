@@ -10,6 +10,7 @@ const { HISTORY_DAYS, SHOWCASE, COMMON_FEEDBACK, storyFor, locationNoteFor } = r
 const SPREAD = 1 / 8;
 const MOST_COMMON_PROPERTY = 60;
 const USUAL = new Map(FIRMS.flatMap((firm) => firm.categories.map((name) => [name, firm])));
+const USUAL_FOR_ITEM = new Map(FIRMS.flatMap((firm) => firm.items.map(({ item }) => [item, firm])));
 
 /** How many days ago the unit at `index` of `count` had its keys, at the latest. */
 const daysWithKeys = (index, count) => HISTORY_DAYS * (1 - index / count + SPREAD) + 1;
@@ -18,7 +19,7 @@ function inUnit(unit, { id, room, category, item, repairDays }, chance, wording)
   const { ref: unitRef, block, level } = unit.parts;
   return {
     lodger: unit.owner,
-    firm: USUAL.get(category),
+    firm: USUAL_FOR_ITEM.get(item) ?? USUAL.get(category),
     repairDays,
     subject: {
       isCommon: false,

@@ -40,7 +40,12 @@ export const SCREENS = {
   },
   Jobs: { component: JobsScreen, title: "Jobs", path: "jobs", roles: ["contractor"] },
   Day: { component: DayScreen, title: "Day", path: "day", roles: ["contractor"] },
-  Workload: { component: WorkloadScreen, title: "Your firms", path: "firms", roles: ["contractor"] },
+  Workload: {
+    component: WorkloadScreen,
+    title: "Your firms",
+    path: "firms",
+    roles: ["contractor"],
+  },
   Job: { component: JobScreen, title: "Job", path: "jobs/:id", roles: ["contractor"] },
   Lodge: {
     component: LodgeScreen,

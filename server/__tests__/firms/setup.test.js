@@ -106,13 +106,16 @@ test("an item's usual firm comes before its category's, while it has workers", a
   expect(await usualFor()).toMatchObject({ firmName: "Ace Tiling", contractorId: workmate.id });
 
   await choose({ item: "Hollow tile", firmId: sibling.firmId });
+  await staff.patch(`/catalogue/${site.item.id}`, { item: "Drummy tile" }).expect(200);
   expect(await usualFor()).toMatchObject({ firmName: "Meranti Joinery", contractorId: null });
-  for (const { membershipId } of [sibling, workmate]) await staff.delete(`/memberships/${membershipId}`);
+  for (const { membershipId } of [sibling, workmate])
+    await staff.delete(`/memberships/${membershipId}`);
   expect(await usualFor()).toMatchObject({ firmName: "Ace Tiling", contractorId: null });
 });
 
 test("assigning at lodgement is off until staff turn it on, and is recorded against them", async () => {
-  const turn = (on) => staff.put("/usual-contractors/at-lodgement", { developmentId, on }).expect(200);
+  const turn = (on) =>
+    staff.put("/usual-contractors/at-lodgement", { developmentId, on }).expect(200);
   await choose({ firmId: contractor.firmId });
   expect((await lodge(site)).status).toBe("lodged");
 
@@ -125,7 +128,9 @@ test("assigning at lodgement is off until staff turn it on, and is recorded agai
     detail: { automatic: true },
   });
   expect(await jobIdsOf(workmate)).toEqual([defect.id]);
-  expect((await lodge(site, { catalogueItemId: undefined, room: "Kitchen" })).status).toBe("lodged");
+  expect((await lodge(site, { catalogueItemId: undefined, room: "Kitchen" })).status).toBe(
+    "lodged",
+  );
 
   await turn(false);
   expect((await lodge(site)).status).toBe("lodged");

@@ -102,8 +102,14 @@ test("the markers are there to be found, by the unit's owner and the development
 
 test.each([
   ["a caller with no session", () => [api()]],
-  ["another firm on the site", () => [site.otherContractor, { firmId: site.otherContractor.firmId }]],
-  ["another firm under the same main contractor", () => [site.sibling, { firmId: site.sibling.firmId }]],
+  [
+    "another firm on the site",
+    () => [site.otherContractor, { firmId: site.otherContractor.firmId }],
+  ],
+  [
+    "another firm under the same main contractor",
+    () => [site.sibling, { firmId: site.sibling.firmId }],
+  ],
   ["a former worker of the job's firm", () => [site.formerWorker]],
   ["another unit's owner", () => [site.otherOwner]],
   ["another development's owner", () => [elsewhere.owner, { unitId: elsewhere.unit.id }]],
@@ -159,7 +165,10 @@ test("the job's own contractor reads the repair, and nothing of the owners, on a
   expect(await walk(site.contractor, [...IDENTITY, ...privateIds()])).toEqual([]);
 });
 
-test.each([["a workmate", "workmate"], ["the main contractor", "main"]])("%s reads the same, and nothing of the owners, on any route", async (_name, who) => {
+test.each([
+  ["a workmate", "workmate"],
+  ["the main contractor", "main"],
+])("%s reads the same, and nothing of the owners, on any route", async (_name, who) => {
   const { body } = await site[who].get(`/jobs/${site.job.id}`).expect(200);
   expect(body.job.locationNote).toContain(REPAIR_WORDS);
 
@@ -167,7 +176,14 @@ test.each([["a workmate", "workmate"], ["the main contractor", "main"]])("%s rea
 });
 
 test("the changes feed tells outsiders nothing of the unit, and the contractor only of their job", async () => {
-  const outsiders = [site.otherContractor, site.sibling, site.formerWorker, site.otherOwner, elsewhere.owner, elsewhere.staff];
+  const outsiders = [
+    site.otherContractor,
+    site.sibling,
+    site.formerWorker,
+    site.otherOwner,
+    elsewhere.owner,
+    elsewhere.staff,
+  ];
   const [contractor, ...others] = await Promise.all(
     [site.contractor, ...outsiders].map((person) => follow(person, { slots: true })),
   );

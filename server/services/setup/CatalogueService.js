@@ -38,6 +38,16 @@ function placeAmong(items, wording) {
   return { room: spelling("room"), category: spelling("category") };
 }
 
+/** An item's usual firm is kept by its wording, and cases already lodged still have the old one. */
+const keepUsualFirm = (earlier, { developmentId, category, item }) =>
+  db.rows(
+    `INSERT INTO usual_contractors (development_id, category, item, firm_id, contractor_id)
+     SELECT development_id, $category, $item, firm_id, contractor_id FROM usual_contractors
+     WHERE development_id = $developmentId AND category = $oldCategory AND item = $oldItem
+     ON CONFLICT DO NOTHING`,
+    { ...earlier, developmentId, category, item },
+  );
+
 function changeCatalogue(caller, developmentId, work) {
   caller.siteOf(developmentId);
   return withNamedLock(`catalogue:${developmentId}`, work);
@@ -79,7 +89,10 @@ class CatalogueService {
       // Twins that the first release let in can still have their repair days changed.
       const problem = (item.archivedAt || !sameItem(item, wanted)) && twinProblem(wanted, others);
       if (problem) throw conflict("itemExists", problem);
-      return item.update({ ...changes, ...placeAmong(others, wanted) });
+      const earlier = { oldCategory: item.category, oldItem: item.item };
+      await item.update({ ...changes, ...placeAmong(others, wanted) });
+      await keepUsualFirm(earlier, item);
+      return item;
     });
   }
 

@@ -27,4 +27,6 @@ export const judgeOf = (job) => (job.unitRef ? "the owner" : "staff");
 
 /** "Ace Tiling (Ravi Kumar)", or the one name of a firm of one. Only staff are sent these. */
 export const holderOf = ({ contractorName, workerName }) =>
-  workerName && workerName !== contractorName ? `${contractorName} (${workerName})` : contractorName;
+  workerName && workerName !== contractorName
+    ? `${contractorName} (${workerName})`
+    : contractorName;

@@ -64,7 +64,8 @@ const LOOKS = {
     look("corner-down-right", "primary", `Passed on to ${detail.contractorName ?? "another firm"}`),
   giveTo: ({ detail: { workerName } }) =>
     look("user", "neutral", workerName ? `Given to ${workerName}` : "Left to anyone in the firm"),
-  workerLeft: () => look("user-minus", "neutral", "Its worker left the site, and the firm keeps it"),
+  workerLeft: () =>
+    look("user-minus", "neutral", "Its worker left the site, and the firm keeps it"),
   addProof: () => look("camera", "accent", "A second worker added photos of the repair"),
   release: () =>
     look("user-x", "warning", "The contractor left the site, so it is to be reassigned"),

@@ -28,7 +28,8 @@ const WAYS = {
       { value: ANYONE, label: "Anyone in the firm" },
     ],
     request: (value) => ({ contractorId: value === ANYONE ? null : value }),
-    done: (jobs, name) => `Gave ${jobs} to ${name}`,
+    done: (jobs, name, value) =>
+      value === ANYONE ? `Left ${jobs} to anyone in the firm` : `Gave ${jobs} to ${name}`,
   },
   passOn: {
     title: (jobs) => `Pass on ${jobs}`,
@@ -67,7 +68,7 @@ export default function HandOverModal({ action, jobs, crew, onDone, onDismiss })
 
   async function save({ to }) {
     const name = options.find(({ value }) => value === to).label;
-    const words = (count) => way.done(countOf(count, "job"), name);
+    const words = (count) => way.done(countOf(count, "job"), name, to);
     if (jobs.length <= MOST_QUEUED) {
       return announce(await moveAll(jobs, action, way.request(to)), words(jobs.length));
     }

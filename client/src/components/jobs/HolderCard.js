@@ -33,7 +33,13 @@ export default function HolderCard({ job }) {
         <Row wrap>
           {mayTake && <Button compact variant="grey" title="Take it" onPress={take} />}
           {crew.workersFor(job).length > 0 && (
-            <Button compact variant="grey" title="Give to" label="Give to a workmate" onPress={() => setAction("giveTo")} />
+            <Button
+              compact
+              variant="grey"
+              title="Give to"
+              label="Give to a workmate"
+              onPress={() => setAction("giveTo")}
+            />
           )}
           {crew.firmsFor(job).length > 0 && (
             <Button compact variant="grey" title="Pass on" onPress={() => setAction("passOn")} />

@@ -42,7 +42,11 @@ function JobCard({ job, crew, selected, onOpen }) {
           </Text>
         </Stack>
         {asCheckbox && (
-          <Icon name={selected ? "check-square" : "square"} size={24} color={selected ? colors.primary[700] : colors.slate[500]} />
+          <Icon
+            name={selected ? "check-square" : "square"}
+            size={24}
+            color={selected ? colors.primary[700] : colors.slate[500]}
+          />
         )}
       </Row>
       <Row wrap between>

@@ -4,7 +4,7 @@ import { Pill, Row, SearchField, Select } from "../shared";
 
 export const NO_FILTERS = { search: "", site: null, block: null, firmId: null, overdue: false };
 
-export default function JobFilters({ filters, onChange, sites, blocks, firms, offerOverdue, children }) {
+export default function JobFilters({ filters, onChange, sites, blocks, firms, offerOverdue }) {
   const change = (changed) => onChange({ ...filters, ...changed });
   return (
     <>
@@ -52,7 +52,6 @@ export default function JobFilters({ filters, onChange, sites, blocks, firms, of
             onPress={() => change({ overdue: !filters.overdue })}
           />
         )}
-        {children}
       </Row>
     </>
   );

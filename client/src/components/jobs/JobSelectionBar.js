@@ -9,7 +9,11 @@ import HandOverModal from "./HandOverModal";
 /** Whether all these jobs have somewhere to go, and the same places. */
 function allAlike(jobs, placesFor) {
   const ofEachFirm = [...new Map(jobs.map((job) => [job.firmId, job])).values()];
-  const lists = ofEachFirm.map((job) => placesFor(job).map(({ id }) => id).join());
+  const lists = ofEachFirm.map((job) =>
+    placesFor(job)
+      .map(({ id }) => id)
+      .join(),
+  );
   return Boolean(lists[0]) && new Set(lists).size === 1;
 }
 
@@ -41,7 +45,13 @@ export default function JobSelectionBar({ selection, crew, partial }) {
         />
       </Row>
       <Row wrap>
-        <Button compact variant="grey" title="Cancel" onPress={selection.end} style={styles.button} />
+        <Button
+          compact
+          variant="grey"
+          title="Cancel"
+          onPress={selection.end}
+          style={styles.button}
+        />
         {crew.firms.some(({ workers }) => workers.length > 1) &&
           button("giveTo", "Give to", crew.workersFor)}
         {crew.isMain && button("passOn", "Pass on", crew.firmsFor)}

@@ -5,7 +5,7 @@ import useJobList from "./useJobList";
 import useJobsAtHand from "./useJobsAtHand";
 import useWide from "../../hooks/useWide";
 import { VIEWS } from "./jobOrder";
-import { EmptyState, ExportButton, Notice, PagedList, Pill, Screen } from "../shared";
+import { EmptyState, ExportButton, Notice, PagedList, Screen } from "../shared";
 import JobCard from "./JobCard";
 import JobFilters, { NO_FILTERS } from "./JobFilters";
 import JobQuestionsCard from "./JobQuestionsCard";
@@ -58,11 +58,18 @@ const exportControl = () => (
 
 function JobList({ navigation, route: { params = {} } }) {
   const [view, setView] = useState("toDo");
-  const [filters, setFilters] = useState({ ...NO_FILTERS, firmId: params.firmId ?? null, overdue: Boolean(params.overdue) });
+  const [filters, setFilters] = useState({
+    ...NO_FILTERS,
+    firmId: params.firmId ?? null,
+    overdue: Boolean(params.overdue),
+  });
   const crew = useCrew();
   const [mine, setMine] = useMineOnly(crew, params);
   const workerId = mine ? crew.userId : undefined;
-  const { query, stops, partial, sites, blocks, countOf } = useJobList(view, { ...filters, workerId });
+  const { query, stops, partial, sites, blocks, countOf } = useJobList(view, {
+    ...filters,
+    workerId,
+  });
   const selection = useJobSelection(stops);
   useJobsAtHand();
   useLayoutEffect(() => navigation.setOptions({ headerRight: exportControl }), [navigation]);
@@ -73,7 +80,11 @@ function JobList({ navigation, route: { params = {} } }) {
   const open = useCallback((id) => navigation.navigate("Job", { id }), [navigation]);
   const offerOverdue = view !== "closed";
   const filtered =
-    filters.search.trim() || filters.site || filters.firmId || filters.block || (offerOverdue && filters.overdue);
+    filters.search.trim() ||
+    filters.site ||
+    filters.firmId ||
+    filters.block ||
+    (offerOverdue && filters.overdue);
 
   function show(next) {
     setView(next);
@@ -85,7 +96,16 @@ function JobList({ navigation, route: { params = {} } }) {
   const views = <JobViewBar view={view} onChange={show} countOf={countOf} />;
 
   return (
-    <Screen scroll={false} footer={selection.active ? <JobSelectionBar {...{ selection, crew, partial }} /> : wide ? null : views}>
+    <Screen
+      scroll={false}
+      footer={
+        selection.active ? (
+          <JobSelectionBar {...{ selection, crew, partial }} />
+        ) : wide ? null : (
+          views
+        )
+      }
+    >
       <PagedList
         ref={list}
         query={query}
@@ -96,18 +116,23 @@ function JobList({ navigation, route: { params = {} } }) {
           item.jobs ? (
             <StopHeading jobs={item.jobs} showSite={sites.length > 1} showCount={!partial} />
           ) : (
-            <JobCard job={item} crew={crew} selected={selection.ids?.has(item.id)} onOpen={selection.active ? selection.toggle : open} />
+            <JobCard
+              job={item}
+              crew={crew}
+              selected={selection.ids?.has(item.id)}
+              onOpen={selection.active ? selection.toggle : open}
+            />
           )
         }
         header={
           <>
             {wide && views}
-            <WhoseJobs crew={crew} mine={mine} onChange={setMine} />
-            <JobFilters {...{ filters, sites, blocks, offerOverdue }} firms={crew.isMain ? crew.firms : []} onChange={setFilters}>
-              {!crew.isAlone && (selection.active || selection.listed.length > 0) && (
-                <Pill icon="check-square" label="Select" selected={selection.active} onPress={selection.active ? selection.end : selection.selectNone} />
-              )}
-            </JobFilters>
+            <WhoseJobs crew={crew} mine={mine} onChange={setMine} selection={selection} />
+            <JobFilters
+              {...{ filters, sites, blocks, offerOverdue }}
+              firms={crew.isMain ? crew.firms : []}
+              onChange={setFilters}
+            />
             <LeftPhotosNotice />
             <JobQuestionsCard onOpen={open} />
             {partial && (
@@ -124,7 +149,10 @@ function JobList({ navigation, route: { params = {} } }) {
               action={{ title: "Clear filters", onPress: () => setFilters(NO_FILTERS) }}
             />
           ) : mine ? (
-            <EmptyState {...NONE_OF_MINE} action={{ title: "Show the firm's jobs", onPress: () => setMine(false) }} />
+            <EmptyState
+              {...NONE_OF_MINE}
+              action={{ title: "Show the firm's jobs", onPress: () => setMine(false) }}
+            />
           ) : (
             <EmptyState {...EMPTY[view]} />
           )

@@ -1,8 +1,8 @@
-// Above the list of a contractor who is not alone: their own jobs or everyone's, and for a main
-// contractor the way to its firms.
+// Above the list of a contractor who is not alone: their own jobs or everyone's, selecting
+// several, and for a main contractor the way to its firms.
 
 import { useNavigation } from "@react-navigation/native";
-import { Card, FilterPills, ListRow } from "../shared";
+import { Card, FilterPills, ListRow, Pill, Row } from "../shared";
 import useWorkload from "./useWorkload";
 
 const figure = (count) => count.toLocaleString("en-SG");
@@ -23,16 +23,25 @@ function FirmsRow() {
   );
 }
 
-export default function WhoseJobs({ crew, mine, onChange }) {
+export default function WhoseJobs({ crew, mine, onChange, selection }) {
   if (crew.isAlone) return null;
   const options = [
-    { value: false, label: crew.isMain ? "All firms' jobs" : "The firm's jobs" },
+    { value: false, label: crew.isMain ? "All firms" : "Firm's jobs" },
     { value: true, label: "My jobs" },
   ];
   return (
     <>
       {crew.isMain && <FirmsRow />}
-      <FilterPills wrap label="Whose jobs" options={options} value={mine} onChange={onChange} />
+      <Row wrap between>
+        <FilterPills wrap label="Whose jobs" options={options} value={mine} onChange={onChange} />
+        {(selection.active || selection.listed.length > 0) && (
+          <Pill
+            label="Select"
+            selected={selection.active}
+            onPress={selection.active ? selection.end : selection.selectNone}
+          />
+        )}
+      </Row>
     </>
   );
 }

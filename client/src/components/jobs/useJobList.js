@@ -15,11 +15,22 @@ function useClosedStops(wanted, { site, block, firmId, workerId, search }) {
   const developmentId = memberships.find((each) => each.developmentName === site)?.developmentId;
   const saved = useClosedJobs();
   const found = useClosedJobs(
-    wanted ? { developmentId, block: block ?? undefined, firmId: firmId ?? undefined, mine: workerId && true, q: q || undefined } : {},
+    wanted
+      ? {
+          developmentId,
+          block: block ?? undefined,
+          firmId: firmId ?? undefined,
+          mine: workerId && true,
+          q: q || undefined,
+        }
+      : {},
   );
   const answered = Boolean(found.query.data);
   const stops = useMemo(
-    () => stopsOf(answered ? found.jobs : filterJobs(saved.jobs, { site, block, firmId, workerId, search })),
+    () =>
+      stopsOf(
+        answered ? found.jobs : filterJobs(saved.jobs, { site, block, firmId, workerId, search }),
+      ),
     [answered, found.jobs, saved.jobs, site, block, firmId, workerId, search],
   );
   return { query: found.query, stops, saved: saved.jobs };

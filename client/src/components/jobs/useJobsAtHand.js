@@ -64,7 +64,10 @@ export default function useJobsAtHand() {
     Promise.allSettled([
       dropAllBut(queryClient, [...open.data.jobs, ...closed.jobs], notes),
       // A main contractor does not go to the jobs that it only oversees.
-      fetchPhotosAhead({ ...open.data, jobs: open.data.jobs.filter((job) => !crew.isOverseen(job)) }),
+      fetchPhotosAhead({
+        ...open.data,
+        jobs: open.data.jobs.filter((job) => !crew.isOverseen(job)),
+      }),
     ]);
   });
 }

@@ -49,11 +49,7 @@ function OptionalTarget(props) {
 
 const AssignFields = (props) => (
   <>
-    <ContractorField
-      site={props.site}
-      defect={props.defect}
-      form={props.form}
-    />
+    <ContractorField site={props.site} defect={props.defect} form={props.form} />
     <OptionalTarget {...props} />
     {props.form.values.targetDate ? (
       <NoteField {...props} label="Reason for the new target" />

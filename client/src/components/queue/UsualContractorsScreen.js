@@ -54,7 +54,9 @@ function CategoryField({ developmentId, category, choice, options }) {
 
 function ItemsCard({ choices, firms, ...shared }) {
   const [editing, setEditing] = useState(null);
-  const add = <Button compact variant="text" icon="plus" title="Add item" onPress={() => setEditing({})} />;
+  const add = (
+    <Button compact variant="text" icon="plus" title="Add item" onPress={() => setEditing({})} />
+  );
   return (
     <Card flush title="Items with their own contractor" action={add}>
       {choices.length === 0 && (

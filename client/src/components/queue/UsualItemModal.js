@@ -38,7 +38,9 @@ export default function UsualItemModal({ developmentId, catalogue, firms, choice
     <FormDialog
       form={form}
       title={choice?.item ?? "An item with its own contractor"}
-      extra={choice && <Button variant="text" title="Remove" onPress={() => form.submit("remove")} />}
+      extra={
+        choice && <Button variant="text" title="Remove" onPress={() => form.submit("remove")} />
+      }
       onDismiss={onDismiss}
     >
       {!choice && <Select label="Item" options={itemOptions(catalogue)} {...form.choice("key")} />}

@@ -106,6 +106,11 @@ export function labelOfFilter(name, value, choices) {
   if (FLAGS[name]) return FLAGS[name];
   if (name === "messageId") return "From a message";
   if (name === "age") return `Age: ${AGE_LABELS[value].toLowerCase()}`;
-  const unnamed = { firmId: "One contractor", contractorId: "One worker", unitId: "One unit", block: `Blk ${value}` };
+  const unnamed = {
+    firmId: "One contractor",
+    contractorId: "One worker",
+    unitId: "One unit",
+    block: `Blk ${value}`,
+  };
   return choices[name].find((option) => option.value === value)?.label ?? unnamed[name] ?? value;
 }

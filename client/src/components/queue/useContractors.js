@@ -2,7 +2,11 @@
 
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import useFirms from "../../hooks/useFirms";
-import { chooseUsualFirm, fetchUsualFirms, setAssigningAtLodgement } from "../../services/api/firms";
+import {
+  chooseUsualFirm,
+  fetchUsualFirms,
+  setAssigningAtLodgement,
+} from "../../services/api/firms";
 
 const usualKey = (developmentId) => ["usualFirms", developmentId];
 

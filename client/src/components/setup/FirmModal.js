@@ -46,7 +46,9 @@ export default function FirmModal({ firm, firms, onInvite, onDismiss }) {
       form={form}
       title={firm.name}
       extra={
-        others.length > 0 && <Button variant="text" title="Merge" onPress={() => setMerging(true)} />
+        others.length > 0 && (
+          <Button variant="text" title="Merge" onPress={() => setMerging(true)} />
+        )
       }
       onDismiss={onDismiss}
     >

@@ -66,7 +66,11 @@ function FirmsScreen({ site, navigation }) {
               jobs.
             </Text>
             {(firms.length >= SEARCH_FROM || search !== "") && (
-              <SearchField label="Search firms and workers" value={search} onChangeText={setSearch} />
+              <SearchField
+                label="Search firms and workers"
+                value={search}
+                onChangeText={setSearch}
+              />
             )}
           </>
         }
@@ -83,7 +87,12 @@ function FirmsScreen({ site, navigation }) {
         }
       />
       {opened && (
-        <FirmModal firm={opened} firms={firms} onInvite={invite} onDismiss={() => setOpenedId(null)} />
+        <FirmModal
+          firm={opened}
+          firms={firms}
+          onInvite={invite}
+          onDismiss={() => setOpenedId(null)}
+        />
       )}
     </Screen>
   );

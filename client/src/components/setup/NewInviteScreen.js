@@ -15,7 +15,8 @@ const WAYS = [
 
 const ACCESS = {
   owner: (site) => `An owner sees only their own unit at ${site}.`,
-  contractor: (site) => `A contractor sees only their firm's jobs at ${site}, and never who owns a unit.`,
+  contractor: (site) =>
+    `A contractor sees only their firm's jobs at ${site}, and never who owns a unit.`,
   staff: (site) => `Staff see and manage everything at ${site}.`,
 };
 
@@ -76,7 +77,14 @@ function NewInviteScreen({ site, navigation, route: { params = {} } }) {
   }
   if (way === "one") {
     return (
-      <OneInviteForm site={site} role={role} units={units} unitId={params.unitId} company={params.company} intro={intro} />
+      <OneInviteForm
+        site={site}
+        role={role}
+        units={units}
+        unitId={params.unitId}
+        company={params.company}
+        intro={intro}
+      />
     );
   }
   return (

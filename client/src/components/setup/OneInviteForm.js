@@ -64,7 +64,12 @@ export default function OneInviteForm({ site, role, units = [], unitId, company,
         {...form.text("name")}
       />
       {isContractor && (
-        <TextField label="Company (optional)" hint="People with the same company name share its jobs." {...NAME_FIELD} {...form.text("companyName")} />
+        <TextField
+          label="Company (optional)"
+          hint="People with the same company name share its jobs."
+          {...NAME_FIELD}
+          {...form.text("companyName")}
+        />
       )}
       {made && <InviteModal invite={made} site={site} onDismiss={() => setMade(null)} />}
     </FormScreen>

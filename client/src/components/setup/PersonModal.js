@@ -7,7 +7,8 @@ import { placeOfPerson } from "./setupWords";
 
 const CONSEQUENCES = {
   owner: "They lose access to this unit at once. Its defects and bookings stay.",
-  contractor: "They lose access at once. Their firm keeps its jobs. If they are its last worker, the unfinished ones come back to you to assign.",
+  contractor:
+    "They lose access at once. Their firm keeps its jobs. If they are its last worker, the unfinished ones come back to you to assign.",
   staff:
     "They lose access to this development at once, and every invite or reset link that they were shown stops working. What they did stays on record.",
 };
