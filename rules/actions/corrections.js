@@ -3,7 +3,8 @@
 const { isAsLodged, mergedPhotos, photosIn } = require("../photos");
 const { STATUSES, only } = require("./terms");
 
-const IN_A_UNIT = ["locationNote", "severity", "catalogueItemId", "room", "category", "item"];
+const ITEM = ["catalogueItemId", "room", "category", "item"];
+const IN_A_UNIT = ["locationNote", "severity", "pin", "plan", ...ITEM];
 const ON_COMMON_PROPERTY = ["locationNote", "block", "commonArea", "level"];
 
 /** The names of the fields that a correction changes. */
@@ -15,8 +16,10 @@ const correctedFields = (defect, facts) =>
 /** `photos` with `wanted`, some kept and some new, in place of those that it was lodged with. */
 function withLodged(photos, wanted, seenKeys) {
   const lodged = mergedPhotos(photos.filter(isAsLodged), wanted, seenKeys);
-  const kept = ({ storageKey }) =>
-    storageKey && photos.find((each) => each.storageKey === storageKey);
+  function kept({ storageKey, marks }) {
+    const photo = storageKey && photos.find((each) => each.storageKey === storageKey);
+    return photo && marks ? { ...photo, marks } : photo;
+  }
   return [
     ...photosIn("before", 1, lodged).map((photo) => kept(photo) || photo),
     ...photos.filter((photo) => !isAsLodged(photo)),

@@ -8,6 +8,8 @@ module.exports = (sequelize, DataTypes) => {
     unitNo: DataTypes.TEXT,
     ref: DataTypes.TEXT,
     handoverStatus: DataTypes.TEXT,
+    unitTypeId: DataTypes.UUID,
+    mirrored: DataTypes.BOOLEAN,
     liabilityEndsOn: DataTypes.DATEONLY,
   });
 

@@ -8,12 +8,14 @@ const { FLAG_FILTERS, STATUS_GROUPS } = require("../services/defects/defectFilte
 const ACTION_FIELDS = require("./actionFields");
 const { level, oneOf, photos, remark, severity } = require("./defectFields");
 const { id, day, instant, label, note, flag, search } = require("./fields");
+const { photoMarks, pinFields } = require("./pointFields");
 
 const lodged = {
   id,
   receivedOn: day.nullish(),
   locationNote: note.default(""),
   photoKeys: photos("before").prefault([]),
+  photoMarks,
 };
 const lodgement = z.discriminatedUnion("isCommon", [
   z.object({
@@ -22,6 +24,7 @@ const lodgement = z.discriminatedUnion("isCommon", [
     unitId: id,
     catalogueItemId: id.nullish(),
     room: label.nullish(),
+    ...pinFields,
     severity,
   }),
   z.object({
@@ -70,7 +73,7 @@ module.exports = {
   level,
   filters,
   lodgement,
-  transition: anyAction(onOne, { round: z.int32().min(1).optional() }),
+  transition: anyAction(onOne, { round: z.int32().min(1).optional(), photoMarks }),
   bulk: anyAction(onMany, { ids: z.array(id).min(1).max(LIMITS.bulkDefects) }),
   chase: z.object({ requestId: id.optional(), note: remark }),
   amendment: z.object({

@@ -21,6 +21,8 @@ const OWNER_FIELDS = [
   "category",
   "item",
   "locationNote",
+  "pin",
+  "plan",
   "severity",
   "status",
   "round",

@@ -22,6 +22,8 @@ const JOB_FIELDS = [
   "round",
   "targetDate",
   "visitAt",
+  "pin",
+  "plan",
 ];
 const FACT_FIELDS = [
   "firmId",
@@ -40,7 +42,8 @@ class JobSerializer {
 
   static job(job, caller) {
     const photos = job.photos.map((photo) => PhotoSerializer.forReader(photo, caller));
-    return { ...pick(job, JOB_FIELDS), photos };
+    const planUrl = job.plan && PhotoSerializer.links(job.plan.storageKey, caller).url;
+    return { ...pick(job, JOB_FIELDS), planUrl, photos };
   }
 
   /** How the job stands, beyond its status. */

@@ -8,8 +8,9 @@ class PhotoSerializer {
     return { url, thumbnailUrl };
   }
 
-  static forReader({ storageKey, phase, round }, caller) {
-    return { storageKey, phase, round, ...PhotoSerializer.links(storageKey, caller) };
+  static forReader({ storageKey, phase, round, marks }, caller) {
+    const links = PhotoSerializer.links(storageKey, caller);
+    return { storageKey, phase, round, ...links, ...(marks && { marks }) };
   }
 
   /** For owners and staff, with what is kept from the contractor. */

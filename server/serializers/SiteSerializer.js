@@ -21,6 +21,8 @@ class SiteSerializer {
       "level",
       "unitNo",
       "handoverStatus",
+      "unitTypeId",
+      "mirrored",
       "liabilityEndsOn",
     ]);
   }

@@ -15,6 +15,7 @@ const PERMANENT_RECORDS = [
   "memberships",
   "owner_names",
   "photos",
+  "plans",
   // The id of each request that made one of these records. Its reply is pruned.
   "receipts",
   "word_choices",
@@ -40,6 +41,7 @@ const BOUNDED = {
   secrets: "one row a secret",
   slot_templates: "what staff set up",
   unit_people: "the people that each unit lists",
+  unit_types: "what staff set up",
   units: "what staff set up",
   unread_photos: "one row a photo, until it is read",
   users: "the people invited",

@@ -8,6 +8,7 @@ const { accept, invite, PASSWORD } = require("../support/access");
 const { book, dayAhead, openSlot } = require("../support/bookings");
 const { lodge, move, picture, repair, reread, sendPhoto, upload } = require("../support/defects");
 const { makeSiteWithFirms } = require("../support/firms");
+const { addUnitType } = require("../support/plans");
 const { api } = require("../support/server");
 const { addPerson } = require("../support/site");
 const { photoSaying } = require("../support/writing");
@@ -66,7 +67,7 @@ async function markedJob(site) {
   const label = await photoSaying([OWNER.name, OWNER.phone]);
   const photoKeys = [await upload(owner, label), await uploadMarked(owner)];
   const fields = { catalogueItemId: undefined, room: `${OWNER.name}'s room`, locationNote: TEXT };
-  const defect = await lodge(site, { ...fields, photoKeys });
+  const defect = await lodge(site, { ...fields, photoKeys, pin: { x: 0.2, y: 0.7 } });
   const act = (person, action, more) =>
     move(person, defect, action, { note: TEXT, ...more }).expect(200);
 
@@ -131,7 +132,8 @@ async function makeMarkedSite() {
     { email: OWNER.email, name: NAME_ON_INVITE },
     { displayName: FORMER_NAME, phone: OWNER.phone, credential: { password: PASSWORD } },
   );
-  const site = { ...plain, owner };
+  const unitType = await addUnitType(plain, { plan: await markedPhoto() });
+  const site = { ...plain, owner, unitType };
 
   const { job, shownKey, hiddenKeys } = await markedJob(site);
   const reworded = await lodge(site, { photoKeys: [await uploadMarked(owner)] });

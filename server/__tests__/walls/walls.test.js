@@ -120,6 +120,7 @@ test.each([
 ])("%s learns nothing of the unit and changes nothing, on any route", async (_who, outsider) => {
   const [person, ownRecords] = outsider();
   const markers = [...IDENTITY, REPAIR_WORDS, site.job.id, site.shownKey, ...privateIds()];
+  markers.push(site.unitType.plan.storageKey);
   const before = await markedRows();
 
   expect(await walk(person, markers, { overrides: [{}, ownRecords ?? {}] })).toEqual([]);

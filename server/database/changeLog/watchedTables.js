@@ -99,6 +99,7 @@ const WATCHED = {
   passkeys: [tell("account", to.user("r.user_id"))],
   password_resets: [],
   photos: [partOfCase(allSides)],
+  plans: [],
   receipts: [],
   scheduled_work: [],
   secrets: [],
@@ -107,6 +108,7 @@ const WATCHED = {
   slots: [tell("slot", staff, to.slotWatchers("r.development_id"))],
   try_counts: [],
   unit_people: [tell("unitPeople", unitsPeople)],
+  unit_types: [tell("unitType", staff, allOwners)],
   units: [tell("unit", staff, to.unitOwners("r.id")), ofJobsInUnit],
   unread_photos: [],
   users: [

@@ -2,6 +2,7 @@
 
 const { level, optionalPhotos, photos, remark, severity } = require("../defectFields");
 const { id, label, note } = require("../fields");
+const { pinFields } = require("../pointFields");
 
 const ofAnyCase = { catalogueItemId: id.nullish(), severity, note: remark };
 
@@ -10,6 +11,7 @@ module.exports = {
     fields: {
       ...ofAnyCase,
       room: label.nullish(),
+      ...pinFields,
       locationNote: note.optional(),
       block: label.toUpperCase().nullish(),
       commonArea: label.optional(),

@@ -61,6 +61,7 @@ class CaseBatch {
     this.#change(before, { ...after, ...copies });
     this.#addPhotos(after, ACTIONS[action].addsPhotos, facts);
     if (write) this.#writes.push(write);
+    if (facts.photoMarks) this.#writes.push(() => DefectPhotos.mark(this.#caller, after.id, facts));
     if (!effect.unaudited) this.#audit(before, after, { action, note, detail });
     await this.#tell(before, after, action, effect);
   }

@@ -13,10 +13,10 @@ const photosWith = (columns, condition) => `(SELECT coalesce(json_agg(photo), '[
   WHERE p.comment_id = c.id AND ${condition} ORDER BY position) photo) AS photos`;
 
 const ORIGINALS = photosWith(
-  `storage_key AS "storageKey", m.withheld, m.covers, m.reading = 'failed' AS unreadable`,
+  `storage_key AS "storageKey", marks, m.withheld, m.covers, m.reading = 'failed' AS unreadable`,
   "true",
 );
-const COPIES = photosWith(`m.copy_key AS "storageKey"`, "NOT m.withheld");
+const COPIES = photosWith(`m.copy_key AS "storageKey", marks`, "NOT m.withheld");
 
 // A writer's own words come back as they were typed. Masked, they would show which are names.
 const CONTRACTORS_TEXT = `CASE

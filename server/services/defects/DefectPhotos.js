@@ -2,6 +2,7 @@
 
 const db = require("../../database");
 const { insertRecords } = require("../../database/records");
+const { invalid } = require("../../errors");
 const flagHidden = require("../covers/flagHidden");
 const ReadingQueue = require("../covers/ReadingQueue");
 const MediaService = require("../media/MediaService");
@@ -26,6 +27,22 @@ class DefectPhotos {
       })),
     );
     if (keys.length > 0) await ReadingQueue.addCases([defectId]);
+  }
+
+  /** Sets the marks of a request's own `photoKeys`: the caller's photos, or the lodged ones. */
+  static async mark(caller, defectId, { photoKeys = [], photoMarks = {} }) {
+    const keys = Object.keys(photoMarks);
+    if (keys.length === 0) return;
+    if (!keys.every((key) => photoKeys.includes(key))) {
+      throw invalid("Marks can be sent only for the photos in photoKeys.");
+    }
+    await db.rows(
+      `UPDATE photos p SET marks = nullif(given.value, '[]')
+       FROM jsonb_each($marks::jsonb) given, media m
+       WHERE p.defect_id = $defectId AND m.storage_key = p.storage_key
+         AND given.key::uuid IN (m.storage_key, m.copy_key) AND (m.uploaded_by = $id OR ${LODGED})`,
+      { defectId, id: caller.id, marks: JSON.stringify(photoMarks) },
+    );
   }
 
   /** The keys of the photos that the defect was lodged with, as corrected since. */

@@ -31,11 +31,12 @@ const FIELDS = `${KEY}, ${CLOCKS}, d.is_common, d.unit_id, d.unit_ref, d.block, 
   d.questions, d.disputed_at,
   (SELECT json_build_object('id', o.id, 'caseNumber', o.case_number, 'unitId', o.unit_id)
     FROM defects o WHERE o.id = d.duplicate_of) AS original,
+  d.pin, d.plan,
   (SELECT name FROM firms WHERE id = d.firm_id) AS firm_name,
   (SELECT display_name FROM users WHERE id = d.contractor_id) AS worker_name`;
 
 const PHOTOS = `(SELECT json_agg(photo) FROM (
-  SELECT storage_key AS "storageKey", phase, round, m.withheld, m.covers,
+  SELECT storage_key AS "storageKey", phase, round, marks, m.withheld, m.covers,
     m.reading = 'failed' AS unreadable
   FROM photos JOIN media m USING (storage_key)
   WHERE defect_id = d.id AND removed_at IS NULL AND comment_id IS NULL

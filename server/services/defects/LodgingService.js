@@ -8,6 +8,7 @@ const db = require("../../database");
 const { insertRecords } = require("../../database/records");
 const { conflict, forbidden } = require("../../errors");
 const announce = require("../messages/announce");
+const PlanService = require("../plans/PlanService");
 const auditEntry = require("./auditEntry");
 const { requirePlace } = require("./commonPlaces");
 const DefectPhotos = require("./DefectPhotos");
@@ -27,7 +28,8 @@ async function inUnit(caller, request) {
   );
   caller.inScope(unit, "unit");
   const description = await describeDefect(unit.developmentId, request);
-  return { ...unit, ...description, isCommon: false, severity: request.severity };
+  const pinned = { pin: request.pin, plan: await PlanService.underPin(unit, request) };
+  return { ...unit, ...description, ...pinned, isCommon: false, severity: request.severity };
 }
 
 async function onCommonProperty(caller, { developmentId, block, commonArea, level }) {
@@ -78,6 +80,7 @@ async function lodge(caller, request) {
   if (!saved) throw conflict("idTaken", "That id is already in use. Send a new one.");
 
   await DefectPhotos.add(caller, defect, "before", request.photoKeys);
+  await DefectPhotos.mark(caller, defect.id, request);
   const entry = { action: "lodge", detail: { targetDate: defect.targetDate } };
   await insertRecords("audit_entries", [auditEntry(caller, defect, now, entry)]);
   await announce([{ to: "staff", kind: "lodged", defect }], { actorId: caller.id });

@@ -1,7 +1,8 @@
-// Decides who may see a photo or a signature.
+// Decides who may see a photo, a signature or a plan.
 
 const db = require("../../database");
 const { notFound } = require("../../errors");
+const PlanService = require("../plans/PlanService");
 const CommentService = require("./CommentService");
 const EarlierOwners = require("./EarlierOwners");
 const JobService = require("./JobService");
@@ -10,6 +11,7 @@ const find = (key) =>
   db.row(
     `SELECT m.storage_key <> $key AS is_copy, m.attached, m.uploaded_by, p.defect_id, p.comment_id,
        m.copy_key = $key AND NOT m.withheld AS is_for_contractors,
+       (SELECT development_id FROM plans WHERE storage_key = m.storage_key) AS plan_of,
        coalesce(p.taken_at, i.signed_at) AS at,
        coalesce(d.development_id, u.development_id) AS development_id,
        coalesce(d.unit_id, u.id) AS unit_id
@@ -25,6 +27,7 @@ const find = (key) =>
 
 async function maySee(caller, media, key) {
   if (!media.attached) return media.uploadedBy === caller.id;
+  if (media.planOf) return PlanService.maySee(caller, key, media.planOf);
   if (media.commentId && !(await CommentService.mayRead(caller, media.commentId))) return false;
   if (EarlierOwners.precedes(caller, media.unitId, media.at)) {
     return Boolean(media.defectId) && media.isForContractors;

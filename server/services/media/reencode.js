@@ -69,29 +69,29 @@ async function open(bytes) {
   return sharp(Buffer.from(data), { raw: { width, height, channels: 4 } });
 }
 
-async function copiesOf(bytes) {
-  const full = await shrink(await open(bytes), LIMITS.photoEdge, 82);
+async function copiesOf(bytes, edge) {
+  const full = await shrink(await open(bytes), edge, 82);
   return { full, thumbnail: await thumbnailOf(full) };
 }
 
 /** Each turn reads into a buffer that is used again: new ones pile up faster than they are freed. */
-async function withBytes(image, use) {
-  if (Buffer.isBuffer(image)) return use(image);
+async function withBytes(image, use, edge) {
+  if (Buffer.isBuffer(image)) return use(image, edge);
   const buffer = spareBuffers.pop() ?? Buffer.allocUnsafe(LIMITS.imageBytes);
   try {
-    return await use(await image.read(buffer));
+    return await use(await image.read(buffer), edge);
   } finally {
     spareBuffers.push(buffer);
   }
 }
 
-const copiesIfLight = async (bytes) =>
-  (await weigh(bytes)) <= MOST_LIGHT_BYTES ? copiesOf(bytes) : null;
+const copiesIfLight = async (bytes, edge) =>
+  (await weigh(bytes)) <= MOST_LIGHT_BYTES ? copiesOf(bytes, edge) : null;
 
 /** @param {Buffer | object} image its bytes, or a `req.file`, which is read when its turn comes */
-module.exports = async function reencode(image) {
-  const copies = await inLightTurn(withBytes, image, copiesIfLight);
-  return copies ?? inHeavyTurn(withBytes, image, copiesOf);
+module.exports = async function reencode(image, edge = LIMITS.photoEdge) {
+  const copies = await inLightTurn(withBytes, image, copiesIfLight, edge);
+  return copies ?? inHeavyTurn(withBytes, image, copiesOf, edge);
 };
 
 module.exports.thumbnailOf = thumbnailOf;

@@ -5,6 +5,7 @@ const { sameItem, sameLabel, twinProblem } = require("../../../rules/catalogue")
 const db = require("../../database");
 const withNamedLock = require("../../database/withNamedLock");
 const { conflict, notFound } = require("../../errors");
+const UnitTypeService = require("../plans/UnitTypeService");
 const { noteRename } = require("./formerRooms");
 
 const inRoom = (developmentId, room) => ({ where: { developmentId, room, archivedAt: null } });
@@ -117,6 +118,7 @@ class CatalogueService {
       await requireFreeName(developmentId, name, room);
       await db.models.CatalogueItem.update({ room: name }, { where: { developmentId, room } });
       await noteRename(developmentId, room, name);
+      await UnitTypeService.renameRoom(developmentId, room, name);
     });
   }
 

@@ -7,6 +7,7 @@ const db = require("../../database");
 const { insertRecords } = require("../../database/records");
 const withNamedLock = require("../../database/withNamedLock");
 const { conflict, invalid } = require("../../errors");
+const UnitTypeService = require("../plans/UnitTypeService");
 const refuseBadLines = require("./refuseBadLines");
 
 const insert = (developmentId, units) =>
@@ -17,6 +18,19 @@ const insert = (developmentId, units) =>
   );
 
 const findUnit = async (caller, id) => caller.inScope(await db.models.Unit.findByPk(id), "unit");
+
+/** Gives a list's units the types that it names, and returns those units. */
+async function giveTypes(caller, developmentId, records) {
+  const byRef = async () =>
+    new Map((await UnitService.list(caller, developmentId)).map((unit) => [unit.ref, unit]));
+  const before = await byRef();
+  await UnitTypeService.setByName(
+    developmentId,
+    records.filter(({ type }) => type).map((record) => ({ ...record, id: before.get(record.ref).id })),
+  );
+  const after = await byRef();
+  return records.map(({ ref }) => after.get(ref));
+}
 
 class UnitService {
   /** Staff get every unit and an owner their own, with block 2 before block 10. */
@@ -29,7 +43,7 @@ class UnitService {
     );
   }
 
-  /** Adds every unit on a pasted list, or none. */
+  /** Adds every unit on a pasted list, or none. One that is there already can be given a type. */
   static async importList(caller, developmentId, text) {
     const units = await withNamedLock(`units:${developmentId}`, async () => {
       const { records, problems } = parseUnitList(
@@ -37,7 +51,12 @@ class UnitService {
         await UnitService.list(caller, developmentId),
       );
       refuseBadLines(problems);
-      return insert(developmentId, records);
+      const added = await insert(
+        developmentId,
+        records.filter(({ exists }) => !exists),
+      );
+      if (!records.some(({ type }) => type)) return added;
+      return giveTypes(caller, developmentId, records);
     });
     // The embedded database would otherwise plan for an empty table until its next upkeep.
     await db.rows("ANALYZE units");
@@ -56,8 +75,14 @@ class UnitService {
     return unit;
   }
 
-  static async update(caller, id, changes) {
-    return (await findUnit(caller, id)).update(changes);
+  static update(caller, id, { unitTypeId, mirrored, ...changes }) {
+    return db.transaction(async () => {
+      const unit = await findUnit(caller, id);
+      if (unitTypeId !== undefined || mirrored !== undefined) {
+        await UnitTypeService.setOfUnit(unit, { unitTypeId, mirrored });
+      }
+      return unit.update(changes);
+    });
   }
 
   /** Removes a unit that was added by mistake, with any invites to it that were revoked. */

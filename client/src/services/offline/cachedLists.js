@@ -21,7 +21,8 @@ export function changePages(queryClient, list, change) {
 
 /** For JSON.stringify. A photo's links are signed anew for each read, and expire in minutes. */
 export function withoutPhotoLinks(key, value) {
-  return (key === "url" || key === "thumbnailUrl") && this.storageKey ? undefined : value;
+  const isLink = (key === "url" || key === "thumbnailUrl") && this.storageKey;
+  return isLink || key === "planUrl" ? undefined : value;
 }
 
 /** Opening a case seldom brings news, and a patched list is sorted, drawn and saved again. */

@@ -36,9 +36,11 @@ test("the view and the job hold exactly the agreed fields, and no table of peopl
     "round",
     "targetDate",
     "visitAt",
+    "pin",
+    "plan",
     "photos",
   ];
-  expect(Object.keys(job)).toEqual(fields);
+  expect(Object.keys(job).sort()).toEqual([...fields, "planUrl"].sort());
   expect(Object.keys(job.photos[0])).toEqual([
     "storageKey",
     "phase",

@@ -11,6 +11,7 @@ module.exports = [
   require("./firmsRouter"),
   require("./developmentsRouter"),
   require("./unitsRouter"),
+  require("./unitTypesRouter"),
   require("./catalogueRouter"),
   require("./mediaRouter"),
   require("./defectRouter"),

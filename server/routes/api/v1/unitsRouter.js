@@ -6,7 +6,7 @@ const SiteSerializer = require("../../../serializers/SiteSerializer");
 const TransferService = require("../../../services/access/TransferService");
 const UnitService = require("../../../services/setup/UnitService");
 const { email } = require("../../accessFields");
-const { byId, day, inDevelopment, label } = require("../../fields");
+const { byId, day, id, inDevelopment, label } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
 const { listIn, pastedList } = require("../../pastedList");
 
@@ -55,10 +55,13 @@ router.post(
 router.patch(
   "/units/:id",
   {
-    summary: "Set or clear the day that a unit's own liability period ends",
+    summary: "Set a unit's type, or the day that its own liability period ends",
     roles,
     params: byId,
-    body: z.object({ liabilityEndsOn: day.nullable() }),
+    body: z
+      .object({ liabilityEndsOn: day.nullable(), unitTypeId: id.nullable(), mirrored: z.boolean() })
+      .partial()
+      .refine((changes) => Object.keys(changes).length > 0, "Send something to change."),
   },
   ({ caller, params, body }) => one(UnitService.update(caller, params.id, body)),
 );

@@ -3,6 +3,7 @@
 const { photosProblem } = require("../../../../rules/inputs");
 const { mergedPhotos } = require("../../../../rules/photos");
 const { invalid } = require("../../../errors");
+const PlanService = require("../../plans/PlanService");
 const { requirePlace } = require("../commonPlaces");
 const DefectPhotos = require("../DefectPhotos");
 const { requireDescription } = require("../describeDefect");
@@ -36,7 +37,8 @@ module.exports = {
         isSameItem || defect.isCommon
           ? defect
           : await lookups.description(defect.developmentId, facts);
-      return { catalogueItemId, room, category, item };
+      const plan = facts.pin === undefined ? undefined : await PlanService.underPin(defect, facts);
+      return { catalogueItemId, room, category, item, plan };
     },
 
     async follow({ before, after, facts }, { caller, lookups }) {
