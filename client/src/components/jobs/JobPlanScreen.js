@@ -1,0 +1,35 @@
+// The plan of a job's unit, with the contractor's own open jobs there.
+
+import { placeOf } from "handover-rules/unitRefs";
+import { useLayoutEffect, useMemo } from "react";
+import PlanAndList from "../plans/PlanAndList";
+import { EmptyState, Loading, QueryState } from "../shared";
+import { stopOf } from "./jobOrder";
+import useJob from "./useJob";
+import useOpenJobs from "./useOpenJobs";
+
+export default function JobPlanScreen({ route, navigation }) {
+  const { id } = route.params;
+  const { query, job } = useJob(id);
+  const { jobs } = useOpenJobs();
+  const rows = useMemo(
+    () => job && [job, ...jobs.filter((each) => each.id !== id && stopOf(each) === stopOf(job))],
+    [id, job, jobs],
+  );
+  const title = job ? placeOf(job) : "Floor plan";
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  if (job === undefined) return <QueryState query={query}>{() => <Loading />}</QueryState>;
+  if (!job) {
+    return (
+      <EmptyState
+        icon="user-x"
+        title="This job is not yours now"
+        hint="Staff may have given it to someone else. You need do nothing more on it."
+      />
+    );
+  }
+  return (
+    <PlanAndList rows={rows} at={id} onOpen={(other) => navigation.popTo("Job", { id: other })} />
+  );
+}

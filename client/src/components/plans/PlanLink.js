@@ -1,0 +1,20 @@
+// A button that opens a unit's plan. It shows only where there is one.
+
+import { useNavigation } from "@react-navigation/native";
+import { useUnitType } from "../../hooks/useUnitTypes";
+import { Button } from "../shared";
+
+export default function PlanLink({ developmentId, unitId, defects = [] }) {
+  const { navigate } = useNavigation();
+  const { plan } = useUnitType(developmentId, unitId);
+  if (!plan && !defects.some((defect) => defect.plan)) return null;
+  return (
+    <Button
+      compact
+      variant="grey"
+      icon="map"
+      title="Floor plan"
+      onPress={() => navigate("UnitPlan", { unitId })}
+    />
+  );
+}
