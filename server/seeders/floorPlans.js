@@ -26,7 +26,10 @@ const UNIT_TYPES = [
       "Master bathroom": [10.6, 5.6, 3, 2.4, "top", 0.4],
       "AC ledge": [8, 8, 3.6, 1.2],
     },
-    halls: [[4.4, 4.4, 5.6, 1.2], [4.4, 5.6, 1.4, 1.2]],
+    halls: [
+      [4.4, 4.4, 5.6, 1.2],
+      [4.4, 5.6, 1.4, 1.2],
+    ],
   },
   {
     name: "B2 (2-bedroom)",
@@ -42,7 +45,10 @@ const UNIT_TYPES = [
       "Master bathroom": [7.6, 5.4, 2.8, 2.2, "top", 0.4],
       "AC ledge": [5.2, 7.6, 3.4, 1],
     },
-    halls: [[4, 4.2, 3, 1.2], [4, 5.4, 1.2, 0.6]],
+    halls: [
+      [4, 4.2, 3, 1.2],
+      [4, 5.4, 1.2, 0.6],
+    ],
   },
   {
     name: "A1 (1-bedroom)",
@@ -86,7 +92,10 @@ function door([x, y, , depth, wall, along]) {
 }
 
 const windowOf = ([x, y, width]) =>
-  rect([x + width * 0.2, y - 0.06, width * 0.6, 0.12], `fill="#cfe6f5" stroke="${INK}" stroke-width=".02"`);
+  rect(
+    [x + width * 0.2, y - 0.06, width * 0.6, 0.12],
+    `fill="#cfe6f5" stroke="${INK}" stroke-width=".02"`,
+  );
 
 function drawing({ rooms, halls }) {
   const named = Object.entries(rooms);
@@ -96,7 +105,9 @@ function drawing({ rooms, halls }) {
   return [
     ...open.map((box) => rect(box, `stroke="${INK}" stroke-width=".2"`)),
     ...open.map((box) => rect(box, floorOf("hall"))),
-    ...closed.map(([name, box]) => rect(box, `${floorOf(name)} stroke="${INK}" stroke-width=".12"`)),
+    ...closed.map(([name, box]) =>
+      rect(box, `${floorOf(name)} stroke="${INK}" stroke-width=".12"`),
+    ),
     ...named.filter(([name]) => /bedroom/i.test(name)).map(([, box]) => windowOf(box)),
     ...named.map(([, box]) => door(box)),
   ].join("");

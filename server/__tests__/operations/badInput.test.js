@@ -60,6 +60,7 @@ beforeAll(async () => {
     // A transfer ends its owner's access.
     units: otherUnit.id,
     catalogue: site.item.id,
+    "unit-types": await idFrom(staff.post("/unit-types", { developmentId, name: "B2" })),
   };
 });
 

@@ -35,7 +35,8 @@ function planPdf(...sizes) {
 /** Whether a picture is blue at a point, given in fractions. */
 async function isBlueAt(picture, { x, y }) {
   const { data, info } = await sharp(picture).raw().toBuffer({ resolveWithObject: true });
-  const at = (Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * info.channels;
+  const at =
+    (Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * info.channels;
   return data[at] < 80 && data[at + 2] > 180;
 }
 

@@ -24,7 +24,9 @@ class PlanService {
     // A plan comes from staff and names nobody, so it is its own contractor's copy.
     const copy = { copyKey: storageKey, reading: "done" };
     await db.transaction(async () => {
-      await insertRecords("media", [{ storageKey, uploadedBy: caller.id, attached: true, ...copy }]);
+      await insertRecords("media", [
+        { storageKey, uploadedBy: caller.id, attached: true, ...copy },
+      ]);
       await insertRecords("plans", [{ storageKey, developmentId, width, height }]);
     });
     return storageKey;

@@ -72,7 +72,8 @@ async function giveUnits(type, { unitIds = type.unitIds, mirroredUnitIds }) {
   await db.rows(
     `UPDATE units SET unit_type_id = CASE WHEN id = ANY($ids::uuid[]) THEN $id::uuid END,
        mirrored = id = ANY($mirrored::uuid[])
-     WHERE unit_type_id = $id::uuid OR id = ANY($ids::uuid[])`,
+     WHERE (unit_type_id = $id::uuid OR id = ANY($ids::uuid[])) AND NOT (id = ANY($ids::uuid[])
+       AND unit_type_id IS NOT DISTINCT FROM $id::uuid AND mirrored = (id = ANY($mirrored::uuid[])))`,
     { id, ids, mirrored },
   );
 }

@@ -26,7 +26,9 @@ async function giveTypes(caller, developmentId, records) {
   const before = await byRef();
   await UnitTypeService.setByName(
     developmentId,
-    records.filter(({ type }) => type).map((record) => ({ ...record, id: before.get(record.ref).id })),
+    records
+      .filter(({ type }) => type)
+      .map((record) => ({ ...record, id: before.get(record.ref).id })),
   );
   const after = await byRef();
   return records.map(({ ref }) => after.get(ref));

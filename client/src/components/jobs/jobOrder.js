@@ -18,7 +18,7 @@ export const VIEWS = {
 const blockOf = (job) => job.unitRef && blockOfRef(job.unitRef);
 
 // Two sites may both have a Blk 12 #05-34.
-const stopOf = (job) => `${job.developmentName}\n${placeOf(job)}`;
+export const stopOf = (job) => `${job.developmentName}\n${placeOf(job)}`;
 
 const naturally = new Intl.Collator("en", { numeric: true }).compare;
 

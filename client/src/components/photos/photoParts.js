@@ -1,7 +1,7 @@
-// The nine parts of a photo by name, for covering without a drag and for saying where a cover is.
+// The nine parts of a photo or a plan by name, for pointing without a touch and for saying where.
 
 import { boxAround } from "handover-rules/covers";
-import { boxAt } from "../photos/photoPoints";
+import { boxAt } from "./photoPoints";
 
 const NAMES = [
   ["top left", "top middle", "top right"],
@@ -10,12 +10,18 @@ const NAMES = [
 ];
 
 export const PARTS = NAMES.flatMap((row, down) =>
-  row.map((name, across) => ({ name, box: boxAt([(across + 0.5) / 3, (down + 0.5) / 3], 1 / 3) })),
+  row.map((name, across) => {
+    const [x, y] = [(across + 0.5) / 3, (down + 0.5) / 3];
+    return { name, middle: { x, y }, box: boxAt([x, y], 1 / 3) };
+  }),
 );
+
+const third = (position) => Math.min(Math.max(Math.floor(position * 3), 0), 2);
+
+export const partAt = ({ x, y }) => NAMES[third(y)][third(x)];
 
 /** The name of the part that holds the middle of a shape. */
 export function partHolding(corners) {
   const { x, y, width, height } = boxAround(corners);
-  const third = (position) => Math.min(Math.max(Math.floor(position * 3), 0), 2);
-  return NAMES[third(y + height / 2)][third(x + width / 2)];
+  return partAt({ x: x + width / 2, y: y + height / 2 });
 }

@@ -23,7 +23,10 @@ function statusOptions(rows) {
     label,
     count: rows.filter(({ status }) => status === value).length,
   }));
-  return [{ value: ALL, label: "All", count: rows.length }, ...counted.filter(({ count }) => count)];
+  return [
+    { value: ALL, label: "All", count: rows.length },
+    ...counted.filter(({ count }) => count),
+  ];
 }
 
 /** `current` is the plan that the unit has now, where that is known. */
@@ -59,7 +62,13 @@ export default function PlanAndList({ rows, current, at, onOpen }) {
         <>
           {!wide && plan}
           {options.length > 2 && (
-            <FilterPills wrap={wide} label="Pins to show" {...{ options }} value={status} onChange={setChosen} />
+            <FilterPills
+              wrap={wide}
+              label="Pins to show"
+              {...{ options }}
+              value={status}
+              onChange={setChosen}
+            />
           )}
           {pinned.length > 0 && pinned.length < rows.length && (
             <Text variant="small" tone="muted">
@@ -108,7 +117,13 @@ export default function PlanAndList({ rows, current, at, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: "row", alignSelf: "center", width: "100%", maxWidth: widths.wide },
+  columns: {
+    flex: 1,
+    flexDirection: "row",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: widths.wide,
+  },
   plan: { flex: 2, paddingLeft: spacing.lg, paddingTop: spacing.lg },
   list: { flex: 1 },
 });

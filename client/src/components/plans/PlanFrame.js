@@ -22,7 +22,9 @@ export default function PlanFrame({ plan, share, children }) {
 
   return (
     // A browser gives a covered screen no width.
-    <View onLayout={({ nativeEvent }) => nativeEvent.layout.width && setWidth(nativeEvent.layout.width)}>
+    <View
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width && setWidth(nativeEvent.layout.width)}
+    >
       {uri ? children({ uri, layout }) : null}
       {uri === undefined && (
         <View style={[styles.waiting, { height: layout.frame.height }]}>

@@ -32,7 +32,9 @@ export function keptInFrame(view, { frame, sheet }) {
 
 /** The point of the plan under a touch on the frame. It is outside 0 to 1 in the margin. */
 export const pointUnder = (touch, view, { frame, sheet }) =>
-  bothWays((axis, side) => view[axis] + (touch[axis] - frame[side] / 2) / (sheet[side] * view.zoom));
+  bothWays(
+    (axis, side) => view[axis] + (touch[axis] - frame[side] / 2) / (sheet[side] * view.zoom),
+  );
 
 /** Where in the frame a point of the plan is. */
 export const placeInFrame = (point, view, { frame, sheet }) =>

@@ -5,10 +5,10 @@ import { LIMITS } from "handover-rules/limits";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import useOutbox from "../../hooks/useOutbox";
+import { PARTS, partHolding } from "../photos/photoParts";
 import PhotoSurface from "../photos/PhotoSurface";
 import { Button, Dialog, ErrorNotice, Notice, Pill, Row, Text, useConfirm } from "../shared";
 import CoverShape from "./CoverShape";
-import { PARTS, partHolding } from "./photoParts";
 import useCoverChanges from "./useCoverChanges";
 
 function PartsByName({ changes, mayUncover }) {

@@ -7,7 +7,16 @@ import { useState } from "react";
 import useForm from "../../hooks/useForm";
 import { uploadPlan } from "../../services/api/unitTypes";
 import PlanPreview from "../plans/PlanPreview";
-import { Button, Card, ErrorNotice, FilterPills, FormDialog, Text, TextField, useToast } from "../shared";
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  FilterPills,
+  FormDialog,
+  Text,
+  TextField,
+  useToast,
+} from "../shared";
 import useUnitTypeChange from "./useUnitTypeChange";
 
 const PICKING = { type: ["application/pdf", "image/*"], base64: false };
@@ -21,7 +30,9 @@ const isPdf = ({ name, mimeType }) => mimeType === "application/pdf" || /\.pdf$/
 function PageDialog({ name, save, onDismiss }) {
   const form = useForm({
     initial: { page: "1" },
-    check: ({ page }) => ({ page: /^[1-9]\d{0,3}$/.test(page.trim()) ? null : "Enter a page number." }),
+    check: ({ page }) => ({
+      page: /^[1-9]\d{0,3}$/.test(page.trim()) ? null : "Enter a page number.",
+    }),
     save: ({ page }) => save(Number(page)),
     onSaved: onDismiss,
   });
@@ -56,13 +67,20 @@ export default function PlanCard({ type }) {
   const plan = mirrored ? type.mirroredPlan : type.plan;
   let advice = "Owners tap it to show where a defect is. Use an image or a PDF of up to 15 MB.";
   if (plan) advice = "Defects that are pinned already keep the plan that they were pinned on.";
-  if (mirrored) advice = "This is flipped for you. If its words read backwards, choose a mirrored drawing.";
+  if (mirrored)
+    advice = "This is flipped for you. If its words read backwards, choose a mirrored drawing.";
 
   return (
     <Card title="Floor plan">
       {plan && (
         <>
-          <FilterPills wrap label="Way round" options={WAYS} value={mirrored} onChange={setMirrored} />
+          <FilterPills
+            wrap
+            label="Way round"
+            options={WAYS}
+            value={mirrored}
+            onChange={setMirrored}
+          />
           <PlanPreview plan={plan} label={`Floor plan of ${type.name}`} />
         </>
       )}
@@ -77,7 +95,13 @@ export default function PlanCard({ type }) {
         loading={upload.isPending}
         onPress={choosing.mutate}
       />
-      {pdf && <PageDialog name={pdf.name} save={(page) => save(pdf, page)} onDismiss={() => setPdf(null)} />}
+      {pdf && (
+        <PageDialog
+          name={pdf.name}
+          save={(page) => save(pdf, page)}
+          onDismiss={() => setPdf(null)}
+        />
+      )}
     </Card>
   );
 }

@@ -33,7 +33,12 @@ function RoomsField({ all, value, error, onChange }) {
     <Field label="Rooms" hint="Owners are offered only these." error={error}>
       <Row wrap>
         {all.map((room) => (
-          <Pill key={room} label={room} selected={value.includes(room)} onPress={() => onChange(toggle(room))} />
+          <Pill
+            key={room}
+            label={room}
+            selected={value.includes(room)}
+            onPress={() => onChange(toggle(room))}
+          />
         ))}
       </Row>
     </Field>
@@ -49,7 +54,12 @@ function TypeForm({ type, others, units, allRooms, navigation }) {
     await removeUnitType(id);
     navigation.goBack();
   });
-  const initial = { name, rooms: type.rooms.length > 0 ? type.rooms : allRooms, unitIds, mirroredUnitIds };
+  const initial = {
+    name,
+    rooms: type.rooms.length > 0 ? type.rooms : allRooms,
+    unitIds,
+    mirroredUnitIds,
+  };
   const form = useForm({
     draft: { name: `unitType:${id}`, title: "Unit type", detail: name },
     initial,
@@ -59,7 +69,9 @@ function TypeForm({ type, others, units, allRooms, navigation }) {
     }),
     save: (values) =>
       saving.mutateAsync(
-        Object.fromEntries(Object.entries(values).filter(([field, value]) => value !== initial[field])),
+        Object.fromEntries(
+          Object.entries(values).filter(([field, value]) => value !== initial[field]),
+        ),
       ),
     onSaved() {
       toast("Unit type saved");
@@ -69,7 +81,9 @@ function TypeForm({ type, others, units, allRooms, navigation }) {
 
   async function remove() {
     const message = "Its units will be offered every room, and no plan. Defects keep their pins.";
-    if (await confirm({ title: `Remove ${name}?`, message, confirmTitle: "Remove", danger: true })) {
+    if (
+      await confirm({ title: `Remove ${name}?`, message, confirmTitle: "Remove", danger: true })
+    ) {
       removal.mutate();
     }
   }
@@ -80,14 +94,23 @@ function TypeForm({ type, others, units, allRooms, navigation }) {
       <RoomsField all={allRooms} {...form.choice("rooms")} />
       <StacksField units={units} others={others} values={form.values} onChange={form.edit} />
       <ErrorNotice error={removal.error} />
-      <Button variant="text" title="Remove this type" loading={removal.isPending} onPress={remove} />
+      <Button
+        variant="text"
+        title="Remove this type"
+        loading={removal.isPending}
+        onPress={remove}
+      />
       {confirmDialog}
     </FormScreen>
   );
 }
 
 function UnitTypeScreen({ site: { developmentId }, route, navigation }) {
-  const queries = [useUnitTypes(developmentId), useUnits(developmentId), useCatalogue(developmentId)];
+  const queries = [
+    useUnitTypes(developmentId),
+    useUnits(developmentId),
+    useCatalogue(developmentId),
+  ];
   const [types, units, catalogue] = queries.map(({ data }) => data);
   const type = types?.find(({ id }) => id === route.params.id);
   const title = type?.name ?? "Unit type";
@@ -95,7 +118,8 @@ function UnitTypeScreen({ site: { developmentId }, route, navigation }) {
 
   const waiting = queries.find((query) => !hasShowableData(query));
   if (waiting) return <QueryState query={waiting} />;
-  if (!type) return <EmptyState icon="search" title="Not found" hint="This unit type has been removed." />;
+  if (!type)
+    return <EmptyState icon="search" title="Not found" hint="This unit type has been removed." />;
   return (
     <TypeForm
       {...{ type, units, navigation }}

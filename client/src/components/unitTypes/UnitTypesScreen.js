@@ -54,7 +54,12 @@ function UnitTypesScreen({ site: { developmentId }, navigation }) {
         query={query}
         items={types}
         renderItem={({ item }) => (
-          <RowCard icon="map" title={item.name} detail={detailOf(item)} onPress={() => open(item)} />
+          <RowCard
+            icon="map"
+            title={item.name}
+            detail={detailOf(item)}
+            onPress={() => open(item)}
+          />
         )}
         header={
           types.length > 0 &&
@@ -69,7 +74,11 @@ function UnitTypesScreen({ site: { developmentId }, navigation }) {
         }
       />
       {adding && (
-        <NewTypeDialog developmentId={developmentId} onAdded={open} onDismiss={() => setAdding(false)} />
+        <NewTypeDialog
+          developmentId={developmentId}
+          onAdded={open}
+          onDismiss={() => setAdding(false)}
+        />
       )}
     </Screen>
   );

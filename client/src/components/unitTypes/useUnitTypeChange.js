@@ -9,6 +9,7 @@ export default function useUnitTypeChange(developmentId, mutationFn) {
   const keys = [unitTypesQuery(developmentId).queryKey, queryKeys.units(developmentId)];
   return useMutation({
     mutationFn,
-    onSuccess: () => Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
+    onSuccess: () =>
+      Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
   });
 }

@@ -19,7 +19,10 @@ export const PLAN_STYLE = markup`
 /** The plans that these defects are pinned on, each with the `url` of its picture. */
 export const linkedPlansOf = (defects) =>
   Promise.all(
-    plansOf(defects).map(async (plan) => ({ ...plan, ...(await fetchPhotoLinks(plan.storageKey)) })),
+    plansOf(defects).map(async (plan) => ({
+      ...plan,
+      ...(await fetchPhotoLinks(plan.storageKey)),
+    })),
   );
 
 function tag(status, text) {
@@ -31,7 +34,9 @@ const pin = ({ pin: { x, y }, status, caseNumber }) =>
   markup`<span class="pin" style="left: ${percent(x)}; top: ${percent(y)}">${tag(status, caseNumber)}</span>`;
 
 function printPlan(plan, title, defects) {
-  const statuses = Object.keys(PIN_LOOKS).filter((each) => defects.some(({ status }) => status === each));
+  const statuses = Object.keys(PIN_LOOKS).filter((each) =>
+    defects.some(({ status }) => status === each),
+  );
   return markup`<div class="whole">
     <h2>${title}</h2>
     <figure class="plan"><img alt="${title}" src="${plan.src}" />${defects.map(pin)}</figure>
@@ -42,5 +47,9 @@ function printPlan(plan, title, defects) {
 /** Each plan's `src` is a data URL. The page's style must hold PLAN_STYLE. */
 export const printPlans = (plans, defects) =>
   plans.map((plan, index) =>
-    printPlan(plan, index === 0 ? "Floor plan" : "Earlier floor plan", defects.filter(isOnPlan(plan))),
+    printPlan(
+      plan,
+      index === 0 ? "Floor plan" : "Earlier floor plan",
+      defects.filter(isOnPlan(plan)),
+    ),
   );
