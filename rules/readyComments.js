@@ -20,6 +20,7 @@ const READY_COMMENTS = {
     from: ["owner", "staff"],
   },
   howLong: asks("owner", ["contractor"], "How long will the work take?"),
+  whichSpot: asks("staff", ["owner"], "Where exactly is it?"),
   stillHappening: asks("staff", ["owner"], "Is this still happening?"),
 
   yes: answers("Yes."),

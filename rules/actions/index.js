@@ -22,6 +22,7 @@ module.exports = {
   ...require("./redaction"),
   ...require("./repair"),
   ...require("./schedule"),
+  ...require("./triage"),
   ...require("./visits"),
   ...require("./wording"),
 };

@@ -5,6 +5,7 @@ const terms = require("../../rules/defectTerms");
 const { LIMITS } = require("../../rules/limits");
 const { STATUSES } = require("../../rules/statusFlow");
 const { FLAG_FILTERS, STATUS_GROUPS } = require("../services/defects/defectFilters");
+const { SORTS } = require("../services/defects/queueOrders");
 const ACTION_FIELDS = require("./actionFields");
 const { level, oneOf, photos, remark, severity } = require("./defectFields");
 const { id, day, instant, label, note, flag, search } = require("./fields");
@@ -62,6 +63,7 @@ const filters = z
     firmId: id,
     contractorId: id,
     waitingOn: z.enum(["staff", "contractor", "owner"]),
+    severity: oneOf(terms.SEVERITY_LABELS),
     age: oneOf(terms.AGE_BANDS),
     messageId: id,
     q: search,
@@ -72,8 +74,13 @@ const filters = z
 module.exports = {
   level,
   filters,
+  sort: z.enum(["urgent", ...SORTS]).optional(),
   lodgement,
-  transition: anyAction(onOne, { round: z.int32().min(1).optional(), photoMarks }),
+  transition: anyAction(onOne, {
+    round: z.int32().min(1).optional(),
+    ifNew: z.boolean().optional(),
+    photoMarks,
+  }),
   bulk: anyAction(onMany, { ids: z.array(id).min(1).max(LIMITS.bulkDefects) }),
   chase: z.object({ requestId: id.optional(), note: remark }),
   amendment: z.object({

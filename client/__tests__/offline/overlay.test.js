@@ -54,6 +54,7 @@ const REQUESTS = {
     photos: pick([true, false]) ? await photos(1) : undefined,
   }),
   withdraw: () => ({}),
+  takeBack: () => ({}),
   close: ({ pick }) => ({ note: "Seen on site", reason: pick([undefined, "duplicate"]) }),
   reopen: ({ pick }) => ({ note: "It is back", targetDate: pick([undefined, inDays(5)]) }),
   setTarget: ({ pick }) => ({ targetDate: inDays(pick([-3, 0, 20])) }),

@@ -10,6 +10,7 @@ const CaseBatch = require("./CaseBatch");
 const EFFECTS = require("./effects");
 const finishedByWorkmate = require("./finishedByWorkmate");
 const { idsAround, jobsAround } = require("./wholeUnit");
+const requireNew = require("./requireNew");
 const once = require("../../database/once");
 
 const NOT_YOUR_FIRM =
@@ -36,6 +37,7 @@ async function planAllowed(batch, caller, defect, request) {
   if (caller.role === "contractor" && !caller.worksFor(defect.firmId)) {
     if (!ACTIONS[action].byMainContractor) throw forbidden(NOT_YOUR_FIRM);
   }
+  if (request.ifNew && caller.role === "staff" && !(await requireNew(defect, request))) return;
   if (refusal === "round") {
     throw conflict(
       "earlierRound",

@@ -5,6 +5,7 @@ const db = require("../../database");
 const { readCursor, pageOf } = require("../../database/cursors");
 const { filterClause, matching } = require("./defectFilters");
 const EarlierOwners = require("./EarlierOwners");
+const { readSorted } = require("./queueOrders");
 
 const ORDER = "d.due_on, d.case_number, d.development_id";
 const SORT_KEY = z.tuple([
@@ -48,7 +49,10 @@ const TIMELINE = `(SELECT json_agg(entry) FROM (
     name_at(actor_id, at) AS "actorName"
   FROM audit_entries WHERE defect_id = d.id ORDER BY seq) entry) AS timeline`;
 
-async function readPage(fields, caller, { limit, cursor, ...filters }) {
+async function readPage(fields, caller, query) {
+  const { sort = "urgent", limit, cursor, ...filters } = query;
+  if (sort !== "urgent") return readSorted(fields, () => matching(caller, filters), query);
+
   const where = matching(caller, filters);
   if (cursor) {
     const key = readCursor(cursor, SORT_KEY);
@@ -68,10 +72,18 @@ async function readPage(fields, caller, { limit, cursor, ...filters }) {
 }
 
 class DefectReadService {
-  /** One page, most urgent first and closed cases last. */
+  /** One page, most urgent first unless there is a `sort`, and closed cases last. */
   static async page(caller, query) {
     const page = await readPage(`${FIELDS}, ${PHOTOS}`, caller, query);
     return { ...page, rows: await EarlierOwners.defectsFor(caller, page.rows) };
+  }
+
+  /** The rows of those of these defects that the caller can reach. */
+  static async among(caller, ids) {
+    if (ids.length === 0) return [];
+    const sql = `SELECT ${FIELDS}, ${PHOTOS} FROM defects d WHERE d.id = ANY($ids::uuid[])`;
+    const rows = await db.rows(sql, { ids });
+    return EarlierOwners.defectsFor(caller, rows.filter(caller.reaches, caller));
   }
 
   /** The same page with ids alone, for acting on all that match. */

@@ -128,6 +128,11 @@ class JobService {
     return findWhere(new Conditions().equals("j.id", defectId));
   }
 
+  /** The same for several. */
+  static previews(ids) {
+    return db.rows("SELECT * FROM contractor_jobs WHERE id = ANY($ids::uuid[])", { ids });
+  }
+
   /** The masked notes of jobs that came from this service, oldest first. */
   static notesOf(jobs) {
     return db.rows(

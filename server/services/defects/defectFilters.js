@@ -47,6 +47,8 @@ const FLAGS = {
   nearMonth: (day) => `${IS_OPEN} AND d.rectify_by BETWEEN ${day(0)} AND ${day(NEAR_MONTH_DAYS)}`,
   pastMonth: (day) => `${IS_OPEN} AND d.rectify_by < ${day(0)}`,
   underNotice: () => `${IS_OPEN} AND d.notice_on IS NOT NULL`,
+  // Saying that it is open or closed lets the two defects_…_by_age indexes serve it together.
+  newToday: (day) => `d.lodged_on = ${day(0)} AND (${IS_OPEN} OR ${STATUS_GROUPS.closed})`,
   rework: () => "d.round > 1",
   isCommon: () => "d.is_common",
   cantDo: () => "d.blocked_reason IS NOT NULL",
@@ -94,6 +96,9 @@ function filterClause(where, sites, filters, text = "d.search_text") {
   }
   for (const [name, sql] of Object.entries(FLAGS)) {
     if (name in filters) clauses.push(filters[name] ? sql(day) : `(${sql(day)}) IS NOT TRUE`);
+  }
+  if (filters.severity) {
+    clauses.push(`severity_rank(d.severity) = severity_rank(${where.value(filters.severity)})`);
   }
   if (filters.room) clauses.push(inRoom(where, sites, filters.room));
   if (status) {

@@ -69,6 +69,7 @@ const LOOKS = {
   addProof: () => look("camera", "accent", "A second worker added photos of the repair"),
   release: () =>
     look("user-x", "warning", "The contractor left the site, so it is to be reassigned"),
+  takeBack: () => look("corner-up-left", "neutral", "Taken back, for staff to decide again"),
   start: () => look("tool", "warning", "Work started"),
   markDone: () => look("camera", "accent", "Work marked done"),
   cantDo: ({ detail }) =>

@@ -55,7 +55,9 @@ function Strip() {
   const unsent = useUnsent();
   const online = useIsOnline();
   const hasWaiting = unsent.waiting.length > 0;
-  const isSlow = useDebounced(hasWaiting, QUIET_MS) && hasWaiting;
+  // What is kept back for Undo is not slow, and in triage something always is.
+  const isDue = Boolean(unsent.progress) || unsent.waiting.some(({ undoable }) => !undoable);
+  const isSlow = useDebounced(isDue, QUIET_MS) && isDue;
   const state = stateOf(unsent, online, isSlow);
   if (!state) return null;
 

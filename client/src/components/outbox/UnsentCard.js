@@ -16,6 +16,7 @@ const ACTION_LABELS = {
   assign: "Assign",
   passOn: "Pass on",
   giveTo: "Give to a worker",
+  takeBack: "Take back",
   start: "Start work",
   markDone: "Mark done",
   cantDo: "Can’t do",

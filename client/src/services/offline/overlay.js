@@ -41,7 +41,8 @@ function afterEntry(row, entry, role) {
   const { action, round, refusal } = entry;
   if (refusal) return { ...row, refused: refusal.message };
   // A move that no longer fits is one that the server has already taken, or is about to refuse.
-  const fits = action !== "lodge" && !refusalFor(action, role, row, round);
+  const overtaken = entry.fields?.ifNew && row.status !== "lodged";
+  const fits = action !== "lodge" && !overtaken && !refusalFor(action, role, row, round);
   return {
     ...(fits ? readAfterAction(row, action, factsOf(entry, row, role)) : row),
     pending: true,

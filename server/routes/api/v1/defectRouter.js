@@ -7,7 +7,7 @@ const JobService = require("../../../services/defects/JobService");
 const LodgingService = require("../../../services/defects/LodgingService");
 const wordingInUse = require("../../../services/defects/wordingInUse");
 const { caseReply, jobReply, requireCase } = require("../../caseReplies");
-const { filters, lodgement } = require("../../defectSchemas");
+const { filters, lodgement, sort } = require("../../defectSchemas");
 const { byId, paging } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
 
@@ -25,7 +25,7 @@ router.post(
 
 router.get(
   "/defects",
-  { summary: "List defects, most urgent first", roles, query: filters.extend(paging) },
+  { summary: "List defects, most urgent first", roles, query: filters.extend({ sort, ...paging }) },
   async ({ caller, query }) => {
     const { rows, nextCursor } = await DefectReadService.page(caller, query);
     return { defects: DefectSerializer.rows(rows, caller), nextCursor };

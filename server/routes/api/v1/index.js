@@ -16,6 +16,7 @@ module.exports = [
   require("./mediaRouter"),
   require("./defectRouter"),
   require("./transitionRouter"),
+  require("./triageRouter"),
   require("./jobRouter"),
   require("./privacyRouter"),
   require("./messageRouter"),

@@ -1,0 +1,3 @@
+// The request that makes a case new again.
+
+module.exports = { takeBack: { fields: {} } };
