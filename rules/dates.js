@@ -28,6 +28,12 @@ const daysBetween = (fromDay, toDay) => (Date.parse(toDay) - Date.parse(fromDay)
 /** 1 is Monday and 7 is Sunday. */
 const weekdayOf = (day) => new Date(day).getUTCDay() || 7;
 
+/** The day that `text` spells exactly in one of moment's `patterns`, or null. */
+function parseDay(text, patterns) {
+  const parsed = moment.utc(text, patterns, true);
+  return parsed.isValid() ? parsed.format(DAY) : null;
+}
+
 /** "20 Jan 2027", or another moment pattern. */
 const formatDay = (day, pattern = "D MMM YYYY") => moment.utc(day, DAY).format(pattern);
 
@@ -49,6 +55,7 @@ module.exports = {
   addMonths,
   daysBetween,
   weekdayOf,
+  parseDay,
   formatDay,
   formatInstant,
   formatAge,

@@ -4,7 +4,7 @@
 const { LIMITS } = require("./limits");
 const { readTable } = require("./pastedTable");
 const { PERSON_COLUMNS, isPhoneCell, readPeople } = require("./personCells");
-const { UNIT_HEADINGS, nameUnitCells, readUnit } = require("./unitCells");
+const { UNIT_HEADINGS, knownUnitReader, nameUnitCells, readUnit } = require("./unitCells");
 
 const needsHeader = (columns) => ({
   error: `It is not clear which column is which. Add a header row: ${columns}.`,
@@ -32,21 +32,11 @@ const teamFormat = {
 };
 
 function ownerFormat(units) {
-  const byRef = new Map(units.map((unit) => [unit.ref, unit]));
-  // "#05-34" is enough where only one block has such a unit.
-  const onlyBlocks = new Map();
-  const doorOf = (level, unitNo) => `${Number(level)}-${Number(unitNo)}`;
-  for (const { block, level, unitNo } of units) {
-    const door = doorOf(level, unitNo);
-    onlyBlocks.set(door, onlyBlocks.has(door) ? "" : block);
-  }
-  const blockOf = (level, unitNo) => onlyBlocks.get(doorOf(level, unitNo));
+  const readKnownUnit = knownUnitReader(units);
 
   function read(fields) {
-    const { value: parts, error } = readUnit(fields, blockOf);
+    const { unit, error } = readKnownUnit(fields);
     if (error) return { error };
-    const unit = byRef.get(parts.ref);
-    if (!unit) return { error: `${parts.ref} is not in this development. Add the unit first.` };
     const people = readPeople({ ...fields, company: "" });
     if (people.error) return people;
     return { value: people.value.map((each) => ({ ...each, unitId: unit.id, unitRef: unit.ref })) };

@@ -76,6 +76,26 @@ function readUnit(cells, blockOf = () => "") {
   return { value: normaliseUnit(parts) };
 }
 
+/** A reader of cells that must name one of `units`. It gives `{ unit }` or `{ error }`. */
+function knownUnitReader(units) {
+  const byRef = new Map(units.map((unit) => [unit.ref, unit]));
+  // "#05-34" is enough where only one block has such a unit.
+  const onlyBlocks = new Map();
+  const doorOf = (level, unitNo) => `${Number(level)}-${Number(unitNo)}`;
+  for (const { block, level, unitNo } of units) {
+    const door = doorOf(level, unitNo);
+    onlyBlocks.set(door, onlyBlocks.has(door) ? "" : block);
+  }
+  const blockOf = (level, unitNo) => onlyBlocks.get(doorOf(level, unitNo));
+
+  return (cells) => {
+    const { value: parts, error } = readUnit(cells, blockOf);
+    if (error) return { error };
+    const unit = byRef.get(parts.ref);
+    return unit ? { unit } : { error: `${parts.ref} is not in this development. Add the unit first.` };
+  };
+}
+
 /** Names the one to three cells of a unit in a list with no header. */
 function nameUnitCells(cells) {
   if (cells.length === 3) return { block: cells[0], level: cells[1], unit: cells[2] };
@@ -84,4 +104,4 @@ function nameUnitCells(cells) {
   return { block, unit };
 }
 
-module.exports = { UNIT_HEADINGS, readUnit, nameUnitCells };
+module.exports = { UNIT_HEADINGS, readUnit, knownUnitReader, nameUnitCells };

@@ -63,6 +63,7 @@ async function statesOf(server, viewer) {
     BookSlot: [{ unitId: signedUnit, kind: "jointInspection" }],
     Bookings: [{}, { flagged: true }],
     UnitHandover: [{ unitId }],
+    UnitHistory: [{ unitId }],
     InspectionRun: [{ unitId }],
     SignOff: [{ id: inspections[0].id }],
     Report: [{ unitId }],

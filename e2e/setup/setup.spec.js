@@ -131,7 +131,7 @@ test("a unit is added by hand and removed again", async ({ page, site }) => {
 
   await button(page, "Back").click();
   await button(page, /^Blk 3A #02-01/).click();
-  await button(page, "Remove unit").click();
+  await button(page, /^Remove unit/).click();
   await button(page, "Remove").click();
   await expect(shown(page, "2 units in 2 blocks")).toBeVisible();
 });

@@ -12,7 +12,7 @@ test("staff transfer a unit to two buyers, and get a link for each", async () =>
   await type("New owner’s email", "siti@example.com");
   await press("Add a joint owner");
   await type("Joint owner’s email", "aziz@example.com");
-  await press("Transfer unit");
+  await press("Transfer");
 
   await screen.findByText("Invite for siti@example.com");
   await press("Done");

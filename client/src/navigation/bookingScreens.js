@@ -5,10 +5,11 @@ import BookingsScreen from "../components/bookings/BookingsScreen";
 import BookSlotScreen from "../components/bookings/BookSlotScreen";
 import HolidaysScreen from "../components/bookings/HolidaysScreen";
 import SlotTemplatesScreen from "../components/bookings/SlotTemplatesScreen";
-import UnitHandoverScreen from "../components/bookings/UnitHandoverScreen";
 import InspectionRunScreen from "../components/inspections/InspectionRunScreen";
 import SignOffScreen from "../components/inspections/SignOffScreen";
 import ReportScreen from "../components/reports/ReportScreen";
+import UnitHistoryScreen from "../components/reports/UnitHistoryScreen";
+import UnitScreen from "../components/unit/UnitScreen";
 
 const screenFor =
   (...roles) =>
@@ -19,7 +20,8 @@ export const BOOKING_SCREENS = {
   Appointments: owner(AppointmentsScreen, "Appointments", "appointments"),
   BookSlot: both(BookSlotScreen, "Book", "book"),
   Bookings: staff(BookingsScreen, "Bookings", "bookings"),
-  UnitHandover: staff(UnitHandoverScreen, "Unit handover", "units/:unitId"),
+  UnitHandover: staff(UnitScreen, "Unit", "units/:unitId"),
+  UnitHistory: both(UnitHistoryScreen, "Unit history", "units/:unitId/history"),
   SlotTemplates: staff(SlotTemplatesScreen, "Weekly slots", "setup/slots"),
   Holidays: staff(HolidaysScreen, "Holidays", "setup/holidays"),
   InspectionRun: {

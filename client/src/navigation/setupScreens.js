@@ -7,6 +7,7 @@ import CatalogueScreen from "../components/setup/CatalogueScreen";
 import DevelopmentScreen from "../components/setup/DevelopmentScreen";
 import FirmsScreen from "../components/setup/FirmsScreen";
 import InvitesScreen from "../components/setup/InvitesScreen";
+import LiabilityDatesScreen from "../components/setup/LiabilityDatesScreen";
 import NewDevelopmentScreen from "../components/setup/NewDevelopmentScreen";
 import NewInviteScreen from "../components/setup/NewInviteScreen";
 import PeopleScreen from "../components/setup/PeopleScreen";
@@ -21,6 +22,7 @@ export const SETUP_SCREENS = {
   Development: screen(DevelopmentScreen, "Settings", "setup/settings"),
   Units: screen(UnitsScreen, "Units", "setup/units"),
   AddUnits: screen(AddUnitsScreen, "Add units", "setup/units/add"),
+  LiabilityDates: screen(LiabilityDatesScreen, "Liability dates", "setup/units/liability"),
   Catalogue: screen(CatalogueScreen, "Defect catalogue", "setup/catalogue"),
   CatalogueRoom: screen(CatalogueRoomScreen, "Catalogue room", "setup/catalogue/room"),
   ArchivedItems: screen(ArchivedItemsScreen, "Archived items", "setup/catalogue/archived"),

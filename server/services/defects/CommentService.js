@@ -49,7 +49,7 @@ class CommentService {
     const comments = await db.rows(
       `SELECT ${SHARED}, c.text, c.author_id, ${ORIGINALS},
          (SELECT name FROM firms WHERE id = c.firm_id) AS firm_name,
-         (SELECT display_name FROM users WHERE id = c.author_id) AS author_name
+         name_at(c.author_id, c.at) AS author_name
        FROM comments c WHERE c.defect_id = $defectId AND ${readBy(caller)}
        ORDER BY c.at, c.id`,
       { defectId: defect.id, readerId: caller.id },

@@ -1,10 +1,11 @@
 // A development's units: added from a list or by hand, and removed while nothing refers to them.
 
 const { ForeignKeyConstraintError } = require("sequelize");
+const { parseLiabilityList } = require("../../../rules/liabilityList");
 const { parseUnitList } = require("../../../rules/unitList");
 const { normaliseUnit, unitProblem } = require("../../../rules/unitRefs");
 const db = require("../../database");
-const { insertRecords } = require("../../database/records");
+const { insertRecords, updateRecords } = require("../../database/records");
 const withNamedLock = require("../../database/withNamedLock");
 const { conflict, invalid } = require("../../errors");
 const UnitTypeService = require("../plans/UnitTypeService");
@@ -63,6 +64,21 @@ class UnitService {
     // The embedded database would otherwise plan for an empty table until its next upkeep.
     await db.rows("ANALYZE units");
     return units;
+  }
+
+  /** Gives every unit on a pasted list its own liability date, or none. */
+  static setLiabilityDates(caller, { developmentId, order }, text) {
+    return withNamedLock(`units:${developmentId}`, async () => {
+      const units = await UnitService.list(caller, developmentId);
+      const { records, problems } = parseLiabilityList(text, units, order);
+      refuseBadLines(problems, "changed");
+      const dates = new Map(records.map((each) => [each.unitId, each.liabilityEndsOn]));
+      const listed = units
+        .filter(({ id }) => dates.has(id))
+        .map((unit) => ({ ...unit, liabilityEndsOn: dates.get(unit.id) }));
+      await updateRecords("units", ["liabilityEndsOn"], listed);
+      return listed;
+    });
   }
 
   static async add(caller, { developmentId, ...parts }) {

@@ -4,9 +4,9 @@ const { countOf } = require("../../../rules/wording");
 const { invalid } = require("../../errors");
 
 /** Does nothing when there are no problems. */
-module.exports = function refuseBadLines(problems) {
+module.exports = function refuseBadLines(problems, done = "added") {
   if (problems.length === 0) return;
-  throw invalid(`Nothing was added. Fix ${countOf(problems.length, "line")} and try again.`, {
+  throw invalid(`Nothing was ${done}. Fix ${countOf(problems.length, "line")} and try again.`, {
     code: "badLines",
     problems: problems.toSorted((a, b) => a.line - b.line),
   });

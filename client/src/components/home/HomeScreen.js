@@ -10,6 +10,7 @@ import withOwnUnit from "../defects/withOwnUnit";
 import { QueryState, Row, Screen, Tile } from "../shared";
 import UnitAccessCard from "../visits/UnitAccessCard";
 import VisitOffers from "../visits/VisitOffers";
+import HistoryCard from "./HistoryCard";
 import LiabilityNotice from "./LiabilityNotice";
 import NeedsYouCard from "./NeedsYouCard";
 import NextVisitCard from "./NextVisitCard";
@@ -44,6 +45,7 @@ function HomeScreen({ membership }) {
       {counts.open > 0 && <UnitAccessCard unitId={membership.unitId} />}
       <LiabilityNotice endsOn={membership.liabilityEndsOn} today={today} />
       <HandoverChecklistCard membership={membership} />
+      {counts.all > 0 && <HistoryCard unitId={membership.unitId} />}
       <OtherUnitsCard />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { formatInstant } from "handover-rules/dates";
 import { UNAPPLIED_LABELS, itemLabel } from "handover-rules/inspections";
 import { StyleSheet } from "react-native";
 import { colors } from "../../services/styles/tokens";
+import UnitLink from "../caseParts/UnitLink";
 import Photo from "../photos/Photo";
 import { Button, Card, Fact, ListRow, Notice } from "../shared";
 import OutcomeChip from "./OutcomeChip";
@@ -81,6 +82,7 @@ export default function SigningCard({ inspection }) {
             onPress={() => navigation.navigate("Report", { unitId })}
           />
         )}
+        <UnitLink unitId={unitId} unitRef={inspection.unitRef} />
       </Card>
       {unapplied?.length > 0 && <Unapplied unapplied={unapplied} />}
     </>

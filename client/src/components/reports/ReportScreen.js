@@ -1,70 +1,31 @@
 // Makes the sign-off report for a unit or, for staff, for common property.
 
 import { useMembership, useUser } from "../../context/SessionContext";
-import { useUnitBookings } from "../../hooks/bookingQueries";
-import useReport from "./useReport";
 import useUnits from "../../hooks/useUnits";
-import { PRINT_LABEL } from "../../services/device/print";
+import { gatherReport } from "../../services/reports/gatherReport";
+import { reportHtml } from "../../services/reports/reportHtml";
 import inDevelopment from "../setup/inDevelopment";
-import {
-  Button,
-  Card,
-  ErrorNotice,
-  Notice,
-  ProgressBar,
-  QueryState,
-  Screen,
-  Select,
-  Text,
-} from "../shared";
+import { Screen, Select } from "../shared";
+import OfUnit from "./OfUnit";
+import PrintCard from "./PrintCard";
 
 const COMMON = "Common property";
 
 function ReportCard({ site, unitId, subject }) {
-  const { mutate, isPending, progress, error, data } = useReport({ site, unitId, subject });
+  async function make(page, options) {
+    const report = await gatherReport({ developmentId: site.developmentId, unitId }, options);
+    return (report.defects.length > 0 || report.inspection) && reportHtml({ ...report, ...page });
+  }
   return (
-    <Card title={subject}>
-      <Text tone="muted">
-        {`Every defect that has moved past lodged, grouped by ${unitId ? "room" : "area"}, with its before and after photos and columns for sign-off and date.`}
-      </Text>
-      {isPending && progress ? (
-        <>
-          <ProgressBar label="Photos loaded" value={progress.done / progress.total} />
-          <Text variant="small">{`Loading photos: ${progress.done} of ${progress.total}`}</Text>
-        </>
-      ) : null}
-      {data?.printed === false && (
-        <Notice title="Nothing to report yet">
-          A defect is listed once it is assigned or closed.
-        </Notice>
-      )}
-      <ErrorNotice error={error} />
-      <Button
-        icon="file-text"
-        title={PRINT_LABEL}
-        disabled={isPending}
-        loading={isPending && !progress}
-        onPress={mutate}
-      />
-    </Card>
+    <PrintCard {...{ site, subject, make }} name="sign-off" ifEmpty="A defect is listed once it is assigned or closed.">
+      {`Every defect that has moved past lodged, grouped by ${unitId ? "room" : "area"}, with its before and after photos and columns for sign-off and date.`}
+    </PrintCard>
   );
 }
 
-function UnitReport({ unitId }) {
-  const { memberships } = useMembership();
-  const query = useUnitBookings(unitId);
-  return (
-    <QueryState query={query}>
-      {({ unit }) => (
-        <ReportCard
-          site={memberships.find((each) => each.developmentId === unit.developmentId)}
-          unitId={unitId}
-          subject={unit.ref}
-        />
-      )}
-    </QueryState>
-  );
-}
+const UnitReport = ({ unitId }) => (
+  <OfUnit unitId={unitId}>{(about) => <ReportCard {...about} />}</OfUnit>
+);
 
 function StaffReport({ site, route, navigation }) {
   const unitId = route.params?.unitId;

@@ -2,7 +2,8 @@
 
 import { useState } from "react";
 import { useChangeInvite, useInvites } from "./useSetup";
-import { Button, Dialog, ErrorNotice, Stack, Text, useConfirm } from "../shared";
+import { Button, Dialog, ErrorNotice, Row, Stack, Text, useConfirm } from "../shared";
+import UnitLink from "../caseParts/UnitLink";
 import { describeInvite } from "./inviteWords";
 import LinkToPassOn from "./LinkToPassOn";
 import { placeOfPerson } from "./setupWords";
@@ -66,7 +67,10 @@ export default function InviteModal({
       }
     >
       <Stack gap="xs">
-        <Text variant="strong">{placeOfPerson(invite)}</Text>
+      <Row between wrap>
+<Text variant="strong">{placeOfPerson(invite)}</Text>
+{linksToUnit && <UnitLink unitId={invite.unitId} unitRef={invite.unitRef} onLeave={onDismiss} />}
+</Row>
         {invite.name ? <Text>{invite.email}</Text> : null}
         <Text variant="small" tone="muted" aria-live="polite">
           {describeInvite(invite, timezone)}

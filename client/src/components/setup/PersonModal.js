@@ -1,7 +1,8 @@
 // One member's contact details, resetting their password, and ending their access.
 
 import { useEndMembership } from "./useSetup";
-import { Button, Dialog, ErrorNotice, Fact, Text, useConfirm, useToast } from "../shared";
+import { Button, Dialog, ErrorNotice, Fact, Row, Text, useConfirm, useToast } from "../shared";
+import UnitLink from "../caseParts/UnitLink";
 import ResetLinkMaker from "./ResetLinkMaker";
 import { placeOfPerson } from "./setupWords";
 
@@ -49,7 +50,10 @@ export default function PersonModal({ person, timezone, onDismiss }) {
         </>
       }
     >
-      <Text variant="strong">{placeOfPerson(person)}</Text>
+      <Row between wrap>
+<Text variant="strong">{placeOfPerson(person)}</Text>
+<UnitLink unitId={person.unitId} unitRef={person.unitRef} onLeave={onDismiss} />
+</Row>
       <Fact label="Email">
         <Text selectable>{person.email}</Text>
       </Fact>

@@ -38,6 +38,7 @@ export default function TransferUnitModal({ site, unit, onDismiss }) {
       <InviteModal
         key={invite.id}
         invite={invite}
+        linksToUnit={false}
         site={site}
         onDismiss={() => showInvites(later)}
       />
@@ -48,7 +49,7 @@ export default function TransferUnitModal({ site, unit, onDismiss }) {
       danger
       form={form}
       title={`Transfer ${unit.ref}`}
-      action="Transfer unit"
+      action="Transfer"
       onDismiss={onDismiss}
     >
       <Text variant="small" tone="muted">

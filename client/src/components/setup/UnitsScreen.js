@@ -4,6 +4,7 @@ import { HANDOVER_LABELS } from "handover-rules/bookings";
 import { formatDay } from "handover-rules/dates";
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import useUnits from "../../hooks/useUnits";
 import { matching } from "../../utils/matching";
 import { joinDetails } from "../../utils/words";
@@ -11,7 +12,6 @@ import { Button, EmptyState, PagedList, Pill, Row, Screen, SearchField, Text } f
 import inDevelopment from "./inDevelopment";
 import NoMatches from "./NoMatches";
 import RowCard from "./RowCard";
-import UnitModal from "./UnitModal";
 
 const detailOf = ({ handoverStatus, liabilityEndsOn }) =>
   joinDetails(
@@ -22,7 +22,6 @@ const detailOf = ({ handoverStatus, liabilityEndsOn }) =>
 function UnitsScreen({ site, route, navigation }) {
   const query = useUnits(site.developmentId);
   const [search, setSearch] = useState("");
-  const [opened, setOpened] = useState(null);
   const units = query.data ?? [];
   const handedOver = route.params?.handedOver === "true";
   const listed = handedOver ? units.filter((unit) => unit.handoverStatus !== "pending") : units;
@@ -33,14 +32,19 @@ function UnitsScreen({ site, route, navigation }) {
     <Screen
       scroll={false}
       footer={
-        <Button icon="plus" title="Add units" onPress={() => navigation.navigate("AddUnits")} />
+        <Row wrap>
+          {units.length > 0 && (
+            <Button variant="grey" icon="shield" title="Liability dates" onPress={() => navigation.navigate("LiabilityDates")} style={styles.button} />
+          )}
+          <Button icon="plus" title="Add units" onPress={() => navigation.navigate("AddUnits")} style={styles.button} />
+        </Row>
       }
     >
       <PagedList
         query={query}
         items={shown}
         renderItem={({ item }) => (
-          <RowCard title={item.ref} detail={detailOf(item)} onPress={() => setOpened(item)} />
+          <RowCard title={item.ref} detail={detailOf(item)} onPress={() => navigation.navigate("UnitHandover", { unitId: item.id })} />
         )}
         header={
           units.length > 0 && (
@@ -73,9 +77,10 @@ function UnitsScreen({ site, route, navigation }) {
           )
         }
       />
-      {opened && <UnitModal site={site} unit={opened} onDismiss={() => setOpened(null)} />}
     </Screen>
   );
 }
 
 export default inDevelopment(UnitsScreen);
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

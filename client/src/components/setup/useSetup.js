@@ -26,6 +26,7 @@ import {
   changeUnit,
   importUnits,
   removeUnit,
+  setLiabilityDates,
   transferUnit,
 } from "../../services/api/units";
 
@@ -61,6 +62,8 @@ export const useChangeDevelopment = (id) => useChange((changes) => changeDevelop
 
 export const useImportUnits = (developmentId) =>
   useChange((text) => importUnits(developmentId, text));
+export const useSetLiabilityDates = (developmentId, order) =>
+  useChange((text) => setLiabilityDates({ developmentId, order }, text));
 export const useAddUnit = () => useChange(addUnit);
 export const useChangeUnit = (id) => useChange((changes) => changeUnit(id, changes));
 export const useTransferUnit = (id) => useChange((owners) => transferUnit(id, owners));

@@ -9,6 +9,8 @@ export const fetchUnits = async (developmentId) =>
 export const importUnits = (developmentId, text) =>
   sendList("/units/import", { developmentId }, text);
 
+export const setLiabilityDates = (params, text) => sendList("/units/liability", params, text);
+
 export const addUnit = async (fields) => (await api.post("/units", fields)).unit;
 
 export const changeUnit = (id, changes) => api.patch(`/units/${id}`, changes, { repeatable: true });

@@ -2,7 +2,9 @@
 
 import { File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
+import { withFaces } from "../reports/printFaces";
 import giveUpAfter from "./giveUpAfter";
+import printFonts from "./printFonts";
 import { shareFile } from "./share";
 
 export const PRINT_LABEL = "Share PDF";
@@ -23,7 +25,7 @@ export async function printPdf({ html, filename }) {
   const { base64 } = await giveUpAfter(
     PATIENCE_MS,
     STUCK,
-    printToFileAsync({ html, ...PAPER, base64: true }),
+    printToFileAsync({ html: withFaces(html, await printFonts()), ...PAPER, base64: true }),
   );
   const named = new File(Paths.cache, filename);
   named.write(base64, { encoding: "base64" });

@@ -1,5 +1,8 @@
 // Opens the browser's print dialog on a page of HTML. expo-print would print the app's own screen.
 
+import { withFaces } from "../reports/printFaces";
+import printFonts from "./printFonts";
+
 export const PRINT_LABEL = "Print or save as PDF";
 
 // It stays until the next is printed: Android Chrome says "afterprint" before it has read the page.
@@ -7,8 +10,9 @@ let frame;
 
 /** The browser names a saved PDF after the page's title. */
 export async function printPdf({ html }) {
+  const srcdoc = withFaces(html, await printFonts());
   frame?.remove();
-  frame = Object.assign(document.createElement("iframe"), { srcdoc: html, tabIndex: -1 });
+  frame = Object.assign(document.createElement("iframe"), { srcdoc, tabIndex: -1 });
   frame.setAttribute("sandbox", "allow-same-origin allow-modals");
   frame.setAttribute("aria-hidden", "true");
   // As wide as the paper: with no width, every letter would first be laid out on a line of its own.
@@ -17,5 +21,6 @@ export async function printPdf({ html }) {
     frame.addEventListener("load", resolve);
     document.body.append(frame);
   });
+  await Promise.allSettled([...frame.contentDocument.fonts].map((face) => face.load()));
   frame.contentWindow.print();
 }

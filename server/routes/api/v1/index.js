@@ -12,6 +12,7 @@ module.exports = [
   require("./developmentsRouter"),
   require("./unitsRouter"),
   require("./unitTypesRouter"),
+  require("./unitHistoryRouter"),
   require("./catalogueRouter"),
   require("./mediaRouter"),
   require("./defectRouter"),

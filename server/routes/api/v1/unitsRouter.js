@@ -1,6 +1,7 @@
 // A development's units.
 
 const { z } = require("zod");
+const { DAY_ORDERS } = require("../../../../rules/dayCells");
 const PeopleSerializer = require("../../../serializers/PeopleSerializer");
 const SiteSerializer = require("../../../serializers/SiteSerializer");
 const TransferService = require("../../../services/access/TransferService");
@@ -39,6 +40,17 @@ router.post(
   },
   ({ caller, query, req }) =>
     many(UnitService.importList(caller, query.developmentId, listIn(req))),
+);
+
+router.post(
+  "/units/liability",
+  {
+    summary: "Set the liability date of every unit on a pasted list, or of none",
+    roles,
+    query: inDevelopment.extend({ order: z.enum(DAY_ORDERS).optional() }),
+    ...pastedList,
+  },
+  ({ caller, query, req }) => many(UnitService.setLiabilityDates(caller, query, listIn(req))),
 );
 
 router.post(
