@@ -12,7 +12,8 @@ const DATE_HEADINGS = [`(${PERIOD}${ENDS}|endof${PERIOD})`, `${PERIOD}(date)?`, 
   (pattern) => new RegExp(`^${pattern}$`),
 );
 
-const NEEDS_HEADER = "It is not clear which column is which. Add a header row: Unit, Liability ends.";
+const NEEDS_HEADER =
+  "It is not clear which column is which. Add a header row: Unit, Liability ends.";
 const NO_COLUMN = "No column has the dates. Head it Liability ends.";
 const ORDER_WORDS = { dayFirst: "day first", monthFirst: "month first" };
 

@@ -92,7 +92,9 @@ function knownUnitReader(units) {
     const { value: parts, error } = readUnit(cells, blockOf);
     if (error) return { error };
     const unit = byRef.get(parts.ref);
-    return unit ? { unit } : { error: `${parts.ref} is not in this development. Add the unit first.` };
+    return unit
+      ? { unit }
+      : { error: `${parts.ref} is not in this development. Add the unit first.` };
   };
 }
 

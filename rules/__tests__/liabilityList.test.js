@@ -50,7 +50,8 @@ test("the order of day and month is given, or settled by another line, and never
 });
 
 test("a sheet's other dates are left alone", () => {
-  const sheet = (heading) => `Handover\nDate,Block,Level,Unit,${heading}\n3 Jan 2027,12,5,34,3 Jan 2028`;
+  const sheet = (heading) =>
+    `Handover\nDate,Block,Level,Unit,${heading}\n3 Jan 2027,12,5,34,3 Jan 2028`;
   expect(daysIn(sheet("DLP expiry"))).toEqual(["2028-01-03"]);
   expect(parse("Unit,Keys collected\n#05-34,3 Jan 2027").problems[0].error).toContain("No column");
 });

@@ -35,21 +35,24 @@ function WalkInButton({ unit, bookings }) {
 
 export default function UnitAppointments({ unit, bookings }) {
   const navigation = useNavigation();
-  return (<><AppointmentCard
-              kind="keyCollection"
-              unit={unit}
-              bookings={bookings}
-              otherwise={<UndoKeysButton unit={unit} bookings={bookings} />}
-            >
-              <WalkInButton unit={unit} bookings={bookings} />
-            </AppointmentCard>
-            <AppointmentCard kind="jointInspection" unit={unit} bookings={bookings}>
-              <Button
-                variant="grey"
-                icon="clipboard"
-                title="Run joint inspection"
-                onPress={() => navigation.navigate("InspectionRun", { unitId: unit.id })}
-              />
-            </AppointmentCard>
-            </>);
+  return (
+    <>
+      <AppointmentCard
+        kind="keyCollection"
+        unit={unit}
+        bookings={bookings}
+        otherwise={<UndoKeysButton unit={unit} bookings={bookings} />}
+      >
+        <WalkInButton unit={unit} bookings={bookings} />
+      </AppointmentCard>
+      <AppointmentCard kind="jointInspection" unit={unit} bookings={bookings}>
+        <Button
+          variant="grey"
+          icon="clipboard"
+          title="Run joint inspection"
+          onPress={() => navigation.navigate("InspectionRun", { unitId: unit.id })}
+        />
+      </AppointmentCard>
+    </>
+  );
 }

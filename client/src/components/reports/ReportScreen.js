@@ -17,7 +17,11 @@ function ReportCard({ site, unitId, subject }) {
     return (report.defects.length > 0 || report.inspection) && reportHtml({ ...report, ...page });
   }
   return (
-    <PrintCard {...{ site, subject, make }} name="sign-off" ifEmpty="A defect is listed once it is assigned or closed.">
+    <PrintCard
+      {...{ site, subject, make }}
+      name="sign-off"
+      ifEmpty="A defect is listed once it is assigned or closed."
+    >
       {`Every defect that has moved past lodged, grouped by ${unitId ? "room" : "area"}, with its before and after photos and columns for sign-off and date.`}
     </PrintCard>
   );

@@ -47,7 +47,11 @@ function eventsOf({ timeline, comments, timezone }) {
   const moves = timeline.filter(({ action }) => !isSaid(action));
   return [
     ...moves.map((entry) => ({ ...entry, ...lookOf(entry, timezone), role: entry.actorRole })),
-    ...comments.map((each) => ({ ...each, ...commentEntry(each, timezone), role: each.authorRole })),
+    ...comments.map((each) => ({
+      ...each,
+      ...commentEntry(each, timezone),
+      role: each.authorRole,
+    })),
   ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 }
 

@@ -67,10 +67,12 @@ export default function InviteModal({
       }
     >
       <Stack gap="xs">
-      <Row between wrap>
-<Text variant="strong">{placeOfPerson(invite)}</Text>
-{linksToUnit && <UnitLink unitId={invite.unitId} unitRef={invite.unitRef} onLeave={onDismiss} />}
-</Row>
+        <Row between wrap>
+          <Text variant="strong">{placeOfPerson(invite)}</Text>
+          {linksToUnit && (
+            <UnitLink unitId={invite.unitId} unitRef={invite.unitRef} onLeave={onDismiss} />
+          )}
+        </Row>
         {invite.name ? <Text>{invite.email}</Text> : null}
         <Text variant="small" tone="muted" aria-live="polite">
           {describeInvite(invite, timezone)}

@@ -51,9 +51,9 @@ export default function PersonModal({ person, timezone, onDismiss }) {
       }
     >
       <Row between wrap>
-<Text variant="strong">{placeOfPerson(person)}</Text>
-<UnitLink unitId={person.unitId} unitRef={person.unitRef} onLeave={onDismiss} />
-</Row>
+        <Text variant="strong">{placeOfPerson(person)}</Text>
+        <UnitLink unitId={person.unitId} unitRef={person.unitRef} onLeave={onDismiss} />
+      </Row>
       <Fact label="Email">
         <Text selectable>{person.email}</Text>
       </Fact>

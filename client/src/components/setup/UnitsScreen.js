@@ -34,9 +34,20 @@ function UnitsScreen({ site, route, navigation }) {
       footer={
         <Row wrap>
           {units.length > 0 && (
-            <Button variant="grey" icon="shield" title="Liability dates" onPress={() => navigation.navigate("LiabilityDates")} style={styles.button} />
+            <Button
+              variant="grey"
+              icon="shield"
+              title="Liability dates"
+              onPress={() => navigation.navigate("LiabilityDates")}
+              style={styles.button}
+            />
           )}
-          <Button icon="plus" title="Add units" onPress={() => navigation.navigate("AddUnits")} style={styles.button} />
+          <Button
+            icon="plus"
+            title="Add units"
+            onPress={() => navigation.navigate("AddUnits")}
+            style={styles.button}
+          />
         </Row>
       }
     >
@@ -44,7 +55,11 @@ function UnitsScreen({ site, route, navigation }) {
         query={query}
         items={shown}
         renderItem={({ item }) => (
-          <RowCard title={item.ref} detail={detailOf(item)} onPress={() => navigation.navigate("UnitHandover", { unitId: item.id })} />
+          <RowCard
+            title={item.ref}
+            detail={detailOf(item)}
+            onPress={() => navigation.navigate("UnitHandover", { unitId: item.id })}
+          />
         )}
         header={
           units.length > 0 && (

@@ -14,7 +14,18 @@ import DueLabel from "../caseParts/DueLabel";
 import { titleLinesOf, titleOf } from "../caseParts/jobWords";
 import { inView } from "../defects/defectViews";
 import Photo from "../photos/Photo";
-import { Button, Card, Divider, ListRow, QueryState, Row, Stack, Text, Tile, Touchable } from "../shared";
+import {
+  Button,
+  Card,
+  Divider,
+  ListRow,
+  QueryState,
+  Row,
+  Stack,
+  Text,
+  Tile,
+  Touchable,
+} from "../shared";
 
 const MOST_SHOWN = 5;
 

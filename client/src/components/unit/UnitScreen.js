@@ -47,7 +47,7 @@ function Unit({ unit, bookings, site, wide }) {
   const work = (
     <>
       <UnitDefectsCard unit={unit} site={site} {...overview} />
-      <UnitVisitsCard defects={overview.defects} timezone={unit.timezone} />
+      <UnitVisitsCard defects={overview.defects} />
     </>
   );
   const people = (

@@ -29,7 +29,12 @@ function RemoveRow({ unit }) {
 
   async function remove() {
     const message = "A unit can be removed only while it has no invite, booking or defect.";
-    const question = { title: `Remove ${unit.ref}?`, message, confirmTitle: "Remove", danger: true };
+    const question = {
+      title: `Remove ${unit.ref}?`,
+      message,
+      confirmTitle: "Remove",
+      danger: true,
+    };
     if (!(await confirm(question))) return;
     try {
       await removal.mutateAsync(unit.id);
@@ -89,5 +94,7 @@ function Settings({ unit, site }) {
 export default function UnitSettingsCard({ unitId, site }) {
   const query = useUnits(site.developmentId);
   const unit = query.data?.find(({ id }) => id === unitId);
-  return <QueryState query={query}>{() => unit && <Settings unit={unit} site={site} />}</QueryState>;
+  return (
+    <QueryState query={query}>{() => unit && <Settings unit={unit} site={site} />}</QueryState>
+  );
 }

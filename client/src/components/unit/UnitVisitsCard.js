@@ -1,35 +1,33 @@
-// The contractors' visits that are set for a unit. Each opens the first of its cases.
+// Each firm at work in a unit, and where its visit stands. A row opens the case to act on.
 
 import { useNavigation } from "@react-navigation/native";
-import { formatInstant } from "handover-rules/dates";
-import { hasPassed, visitsOf } from "handover-rules/visits";
 import { countOf } from "handover-rules/wording";
 import { useNow } from "../../hooks/useToday";
 import { joinDetails } from "../../utils/words";
-import { Card, Chip, ListRow } from "../shared";
+import { Card, ListRow } from "../shared";
+import { arrangementsOf, timeOf } from "../visits/arrangements";
 
-const listOf = (defects, field) => [...new Set(defects.map((each) => each[field]))].join(", ");
+function standingOf({ visitAt, times, wanted, lapsed, lead }) {
+  if (times.length > 0) return `${countOf(times.length, "time")} offered to the owner`;
+  if (visitAt) return `Visit ${timeOf(visitAt, lead)}`;
+  if (wanted) return "The owner asked for other times";
+  return lapsed ? "The times offered have passed" : "No visit set";
+}
 
-export default function UnitVisitsCard({ defects, timezone }) {
+export default function UnitVisitsCard({ defects }) {
   const navigation = useNavigation();
-  const now = useNow();
-  const visits = visitsOf(defects);
-  if (visits.length === 0) return null;
+  const arrangements = arrangementsOf(defects, useNow());
+  if (arrangements.length === 0) return null;
 
   return (
-    <Card flush title="Contractor visits">
-      {visits.map(({ visitAt, defects: visited }) => (
+    <Card flush title="Contractors’ visits">
+      {arrangements.map(({ lead, jobs, ...arrangement }) => (
         <ListRow
-          key={visitAt}
-          icon="calendar"
-          title={formatInstant(visitAt, timezone, "ddd D MMM, h:mm a")}
-          detail={joinDetails(
-            listOf(visited, "firmName"),
-            countOf(visited.length, "defect"),
-            listOf(visited, "room"),
-          )}
-          right={hasPassed({ visitAt }, now) && <Chip label="Passed" tone="warning" />}
-          onPress={() => navigation.navigate("Case", { id: visited[0].id })}
+          key={lead.id}
+          icon={arrangement.visitAt ? "calendar" : "tool"}
+          title={lead.firmName ?? "A contractor"}
+          detail={joinDetails(standingOf({ lead, ...arrangement }), countOf(jobs.length, "job"))}
+          onPress={() => navigation.navigate("Case", { id: lead.id })}
         />
       ))}
     </Card>

@@ -38,7 +38,8 @@ test("staff and the owner get every case in order, with only what the owner may 
       "Thank you",
     ]);
     expect(text).not.toMatch(/SECRET|Test staff/);
-    for (const photo of first.defects[0].photos) await request().get(photo.thumbnailUrl).expect(200);
+    for (const photo of first.defects[0].photos)
+      await request().get(photo.thumbnailUrl).expect(200);
   }
   await historyOf(site.otherOwner, site).expect(404);
   await historyOf(contractor, site).expect(403);

@@ -20,7 +20,11 @@ router.get(
     query: z.object(paging),
   },
   async ({ caller, params, query }) => {
-    const { unit, ids, nextCursor, reader } = await UnitHistoryService.page(caller, params.id, query);
+    const { unit, ids, nextCursor, reader } = await UnitHistoryService.page(
+      caller,
+      params.id,
+      query,
+    );
     const defects = [];
     // One at a time, so that other requests get their turns in between.
     for (const id of ids) defects.push((await caseReply(reader, id)).defect);
