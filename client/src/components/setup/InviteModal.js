@@ -25,6 +25,7 @@ const QUESTIONS = {
 export default function InviteModal({
   invite: first,
   site: { developmentId, timezone },
+  linksToUnit = true,
   onDismiss,
 }) {
   const [held, setHeld] = useState(first);
