@@ -2,7 +2,7 @@
 
 import { File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
-import { withFaces } from "../reports/printFaces";
+import { withFaces } from "./printFaces";
 import giveUpAfter from "./giveUpAfter";
 import printFonts from "./printFonts";
 import { shareFile } from "./share";

@@ -1,6 +1,6 @@
 // Opens the browser's print dialog on a page of HTML. expo-print would print the app's own screen.
 
-import { withFaces } from "../reports/printFaces";
+import { withFaces } from "./printFaces";
 import printFonts from "./printFonts";
 
 export const PRINT_LABEL = "Print or save as PDF";

@@ -2,7 +2,7 @@
 
 import { Asset } from "expo-asset";
 import { File } from "expo-file-system";
-import { PRINT_FACES, fontFace } from "../reports/printFaces";
+import { PRINT_FACES, fontFace } from "./printFaces";
 
 async function inlined([weight, module]) {
   const { localUri } = await Asset.fromModule(module).downloadAsync();
