@@ -6,6 +6,10 @@ const holderOf = (c) =>
   `ARRAY(SELECT firm_id FROM defects holder WHERE holder.id = ${c}.defect_id)`;
 
 module.exports = {
+  /** For a row `p` of photos: false if it came with a comment that no contractor reads. */
+  reachesContractors: (p) => `(${p}.comment_id IS NULL OR EXISTS (
+    SELECT FROM comments c WHERE c.id = ${p}.comment_id AND ${isParty("c", "contractor")}))`,
+
   staff: () => "true",
   owner: (c) => isParty(c, "owner"),
   // What a firm tells staff is read by no other firm. `firmIds` is SQL for the reader's own.

@@ -3,6 +3,7 @@
 
 const { UNDER_REPAIR } = require("../../../rules/statusFlow");
 const db = require("../../database");
+const { reachesContractors } = require("../../database/commentReaders");
 
 const [ASKED_FOR, ASSIGNED, UNASSIGNED] = [0, 1, 2];
 /** An owner who is lodging has the server to themselves, unless a contractor needs the photo. */
@@ -25,7 +26,7 @@ class ReadingQueue {
     await join(
       `SELECT storage_key, CASE WHEN d.status = ANY($statuses) THEN ${ASSIGNED} ELSE ${UNASSIGNED} END
        FROM defects d JOIN photos p ON p.defect_id = d.id JOIN media USING (storage_key)
-       WHERE d.id = ANY($ids::uuid[]) AND p.removed_at IS NULL`,
+       WHERE d.id = ANY($ids::uuid[]) AND p.removed_at IS NULL AND ${reachesContractors("p")}`,
       { ids, statuses: UNDER_REPAIR },
     );
   }

@@ -1,29 +1,50 @@
-// The questions that wait for this user's answer, at the top of a case or a job.
+// What waits for this user at the top of a case or a job: each question to answer, and the last word
+// said to them.
 
 import { askersOf } from "handover-rules/conversation";
 import { useUser } from "../../context/SessionContext";
 import { Notice } from "../shared";
-import { ASKS, textOf } from "./conversationWords";
+import { ASKS, WROTE, textOf } from "./conversationWords";
 import { questionFrom } from "./questions";
 import useWriting from "./useWriting";
 
-function wordsOf(question) {
-  if (!question) return "The question shows here once it has loaded.";
-  return textOf(question) || "See the photo below.";
+function wordsOf(comment) {
+  if (!comment) return "The question shows here once it has loaded.";
+  return textOf(comment) || "See the photo below.";
+}
+
+/** The latest comment, if it is to this side and the case has not closed or begun again since. */
+function lastWordTo(role, { round, status, closedAt, pending }, comments = []) {
+  const last = comments.at(-1);
+  if (pending || last?.kind !== "comment" || last.to !== role || last.authorRole === role) return null;
+  const isCurrent = status === "closed" ? closedAt && last.at > closedAt : last.round === round;
+  return isCurrent ? last : null;
 }
 
 export default function QuestionNotices({ defect, comments }) {
   const { role } = useUser();
   const { begin } = useWriting(defect);
-  return askersOf(defect, role).map((from) => (
-    <Notice
-      key={from}
-      tone="accent"
-      icon="help-circle"
-      title={ASKS[role][from]}
-      action={{ title: "Answer", variant: "primary", onPress: () => begin(from) }}
-    >
-      {wordsOf(questionFrom(from, role, comments))}
-    </Notice>
-  ));
+  const askers = askersOf(defect, role);
+  const last = lastWordTo(role, defect, comments);
+  const isAsked = last?.question && askers.includes(last.authorRole);
+  return (
+    <>
+      {askers.map((from) => (
+        <Notice
+          key={from}
+          tone="accent"
+          icon="help-circle"
+          title={ASKS[role][from]}
+          action={{ title: "Answer", variant: "primary", onPress: () => begin(from) }}
+        >
+          {wordsOf(questionFrom(from, role, comments))}
+        </Notice>
+      ))}
+      {last && !isAsked ? (
+        <Notice icon="message-circle" title={WROTE[role][last.authorRole]}>
+          {wordsOf(last)}
+        </Notice>
+      ) : null}
+    </>
+  );
 }

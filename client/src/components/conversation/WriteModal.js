@@ -32,6 +32,9 @@ function draftOf(defect, to) {
   return { ...draft, subject: to, route: { ...route, params: { ...route.params, writing: to } } };
 }
 
+/** Until the writer says, a question mark does. */
+const isQuestion = ({ question, note }) => question ?? /[?？]/.test(note);
+
 function ReadyWords({ form, role, answering }) {
   const { to, ready } = form.values;
   const fitting = readyKeysFor(role, to, answering);
@@ -60,19 +63,20 @@ function WriteForm({ defect, comments, opened, onClose }) {
   const preparing = usePreparingPhotos();
   const form = useForm({
     draft: draftOf(defect, opened),
-    initial: { to: opened, note: "", ready: null, question: false, photos: [] },
+    initial: { to: opened, note: "", ready: null, question: null, photos: [] },
     check: ({ photos, ...words }) => ({
       note: commentProblem({ ...words, photoCount: photos.length }),
     }),
     save: ({ note, ready, photos, ...fields }) =>
       moveAll([defect], "comment", {
         ...fields,
+        question: isQuestion({ note, ...fields }),
         note: note.trim(),
         ...(ready && { ready }),
         ...(photos.length > 0 && { photos }),
       }),
-    onSaved(entries, { question }) {
-      announce(entries, question ? "Question sent" : "Comment sent");
+    onSaved(entries, sent) {
+      announce(entries, isQuestion(sent) ? "Question sent" : "Comment sent");
       onClose();
     },
   });
@@ -102,7 +106,7 @@ function WriteForm({ defect, comments, opened, onClose }) {
             options={sides.map((value) => ({ value, label: ADDRESSEE_LABELS[role][value] }))}
             value={to}
             onChange={(side) =>
-              form.edit({ to: side, ...(ready && { ready: null, note: "", question: false }) })
+              form.edit({ to: side, ...(ready && { ready: null, note: "", question: null }) })
             }
           />
         </Field>
@@ -118,7 +122,7 @@ function WriteForm({ defect, comments, opened, onClose }) {
         onChangeText={(typed) => form.edit({ note: typed, ready: null })}
       />
       {!hasOwnWords && <ReadyWords form={form} role={role} answering={answering} />}
-      <Checkbox label="I need an answer" {...form.tick("question")} />
+      <Checkbox label="I need an answer" {...form.tick("question")} checked={isQuestion(form.values)} />
       <PhotoPicker label="Photos (optional)" {...form.photos("photos")} />
       {clearsCantDo ? (
         <Text variant="small" tone="muted">

@@ -16,17 +16,17 @@ export const ADDRESSEE_LABELS = {
 export const READERS = {
   owner: {
     contractor:
-      "The contractor and your managing agent read this. Names, numbers and writing in photos are hidden from the contractor.",
+      "The contractor and your managing agent read this. Names, phone numbers and writing in photos are hidden from the contractor.",
     staff: "Your managing agent reads this. The contractor does not.",
   },
   contractor: {
-    owner: "The owner and staff read this. The owner sees your firm's name, not yours.",
+    owner: "The owner and staff read this. The owner sees it under your firm's name.",
     staff: "Staff read this. The owner does not, nor does any other firm.",
   },
   staff: {
     owner: "The owner and staff read this. The contractor does not.",
     contractor:
-      "The contractor and staff read this. Names, numbers and writing in photos are hidden from the contractor. The owner does not see it.",
+      "The contractor and staff read this. Names, phone numbers and writing in photos are hidden from the contractor. The owner does not see it.",
     staff: "Only staff read this.",
   },
 };
@@ -64,4 +64,11 @@ export const ASKS = {
     contractor: "The contractor asks",
     staff: "A question among staff",
   },
+};
+
+/** By who reads, and then who wrote. */
+export const WROTE = {
+  owner: { contractor: "The contractor wrote", staff: "Your managing agent wrote" },
+  contractor: { owner: "The owner wrote", staff: "Staff wrote" },
+  staff: { owner: "The owner wrote", contractor: "The contractor wrote" },
 };

@@ -18,6 +18,8 @@ const STANDING = {
   staff: "Reopen the case, or uphold the closure with a reason.",
 };
 
+const DISPUTE_LABELS = { owner: "Your dispute", staff: "The owner's dispute" };
+
 export const wasClosedByStaff = ({ closedHow }) => closedHow in HEADINGS;
 
 /** The latest words of each kind since the case last closed, this device's unsent ones included. */
@@ -46,7 +48,7 @@ export default function ClosureCard({ defect, role, onDispute }) {
 
   const facts = Object.entries({
     "Reason given by staff": byStaff && wordsOf("close"),
-    "The owner's dispute": (disputedAt || upheld) && wordsOf("dispute"),
+    [DISPUTE_LABELS[role]]: (disputedAt || upheld) && wordsOf("dispute"),
     "Why it stays closed": upheld,
   }).filter(([, words]) => words);
   const mayDispute = byStaff && !disputedAt && mayAct("dispute", role, defect);
@@ -72,7 +74,7 @@ export default function ClosureCard({ defect, role, onDispute }) {
               onPress={() => navigation.push("Case", { id: duplicateOf })}
             />
           ) : null}
-          {mayDispute && <Button compact variant="grey" title="Dispute this" onPress={onDispute} />}
+          {mayDispute && <Button compact variant="grey" title={upheld ? "Dispute again" : "Dispute this"} onPress={onDispute} />}
         </Row>
       ) : null}
     </Card>
