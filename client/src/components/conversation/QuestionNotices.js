@@ -16,7 +16,8 @@ function wordsOf(comment) {
 /** The latest comment, if it is to this side and the case has not closed or begun again since. */
 function lastWordTo(role, { round, status, closedAt, pending }, comments = []) {
   const last = comments.at(-1);
-  if (pending || last?.kind !== "comment" || last.to !== role || last.authorRole === role) return null;
+  if (pending || last?.kind !== "comment" || last.to !== role || last.authorRole === role)
+    return null;
   const isCurrent = status === "closed" ? closedAt && last.at > closedAt : last.round === round;
   return isCurrent ? last : null;
 }

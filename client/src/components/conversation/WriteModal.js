@@ -122,7 +122,11 @@ function WriteForm({ defect, comments, opened, onClose }) {
         onChangeText={(typed) => form.edit({ note: typed, ready: null })}
       />
       {!hasOwnWords && <ReadyWords form={form} role={role} answering={answering} />}
-      <Checkbox label="I need an answer" {...form.tick("question")} checked={isQuestion(form.values)} />
+      <Checkbox
+        label="I need an answer"
+        {...form.tick("question")}
+        checked={isQuestion(form.values)}
+      />
       <PhotoPicker label="Photos (optional)" {...form.photos("photos")} />
       {clearsCantDo ? (
         <Text variant="small" tone="muted">

@@ -74,7 +74,14 @@ export default function ClosureCard({ defect, role, onDispute }) {
               onPress={() => navigation.push("Case", { id: duplicateOf })}
             />
           ) : null}
-          {mayDispute && <Button compact variant="grey" title={upheld ? "Dispute again" : "Dispute this"} onPress={onDispute} />}
+          {mayDispute && (
+            <Button
+              compact
+              variant="grey"
+              title={upheld ? "Dispute again" : "Dispute this"}
+              onPress={onDispute}
+            />
+          )}
         </Row>
       ) : null}
     </Card>

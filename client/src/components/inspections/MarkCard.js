@@ -19,7 +19,10 @@ export default function MarkCard({ defect, mark, changed, onMark }) {
   const photosOf = (phase) => defect.photos.filter((photo) => photo.phase === phase);
   return (
     <Card>
-      <DefectSummary defect={defect} chip={<StatusChip status={defect.status} closedHow={defect.closedHow} />} />
+      <DefectSummary
+        defect={defect}
+        chip={<StatusChip status={defect.status} closedHow={defect.closedHow} />}
+      />
       <Row gap="md">
         {PHASES.map(
           ([phase, title]) =>

@@ -152,6 +152,7 @@ test("what a firm tells staff stays in that firm, and an answer reaches whoever 
 });
 
 test("a question holds the case until its addressee answers the asker, and the target stays", async () => {
+  for (const person of [owner, contractor]) await person.post("/messages/read").expect(200);
   const defect = await defectIn(site, "assigned");
   await ask("contractor", defect, "owner");
   expect(await waitsOn(defect)).toBe("owner");
