@@ -33,7 +33,7 @@ test("staff record an owner's notice and move a target, and the owner prints it 
   await button(page, "Record notice").click();
   await expect(shown(page, "Owner’s notice recorded")).toBeVisible();
 
-  await button(page, `Open unit ${unit.ref}`).click();
+  await button(page, new RegExp(`^Open unit ${unit.ref}`)).click();
   await expect(shown(page, owner.displayName)).toBeVisible();
   await expectAccessible(page);
   await button(page, "Past one month: 1").click();

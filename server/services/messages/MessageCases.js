@@ -1,13 +1,15 @@
 // The cases that each message is about. A message that asks for something stops counting a case
 // once that is done. These rows are written only under their defect's lock, or with the defect.
 
+const { NOTICE_DAYS } = require("../../../rules/clocks");
 const db = require("../../database");
 
 /** For message `m`, defect `d` and the row `c` that joins them. */
 const IS_SETTLED = `CASE
   WHEN m.kind = 'targetNear' THEN d.status = 'done' OR d.due_on <> (c.detail ->> 'endsOn')::date
   WHEN m.kind = 'monthNear' THEN d.status = 'closed'
-  WHEN m.kind = 'noticeNear' THEN d.status = 'closed' OR d.notice_on IS NULL
+  WHEN m.kind = 'noticeNear' THEN d.status = 'closed'
+    OR d.notice_on + ${NOTICE_DAYS} IS DISTINCT FROM (c.detail ->> 'endsOn')::date
   WHEN m.kind = 'visitOffered' THEN d.offered_times IS NULL
   WHEN m.kind = 'otherTimes' THEN d.wanted_times IS NULL
   WHEN m.kind IN ('done', 'reminder') THEN d.status <> 'done'

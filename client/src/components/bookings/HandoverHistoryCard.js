@@ -22,7 +22,7 @@ export default function HandoverHistoryCard({ unit }) {
       : HANDOVER_LABELS[toStatus];
 
   return (
-    <Card flush title="History">
+    <Card flush title="Handover history">
       {[...changes].reverse().map((change) => (
         <ListRow
           key={change.id}

@@ -2,9 +2,8 @@
 
 import { SEVERITY_LABELS } from "handover-rules/defectTerms";
 import { placeOf } from "handover-rules/unitRefs";
-import { StyleSheet } from "react-native";
 import { areaOf, isNamedByNote, titleOf } from "../caseParts/jobWords";
-import { Card, Chip, Divider, Row, Stack, Text } from "../shared";
+import { Card, Chip, Divider, Stack, Text } from "../shared";
 import DefectChips from "../caseParts/DefectChips";
 import UnitLink from "../caseParts/UnitLink";
 import CaseClocks from "./CaseClocks";
@@ -17,12 +16,9 @@ export default function CaseSummaryCard({ defect }) {
   return (
     <Card>
       <Stack gap="xs">
-        <Row between wrap gap="xs">
-          <Text variant="label" tone="primary" style={styles.place}>
-            {[placeOf(defect), areaOf(defect)].join(" · ")}
-          </Text>
-          <UnitLink unitId={defect.unitId} unitRef={defect.unitRef} />
-        </Row>
+        <UnitLink unitId={defect.unitId} variant="label" tone="primary">
+          {[placeOf(defect), areaOf(defect)].join(" · ")}
+        </UnitLink>
         <Text selectable variant={namedByNote ? "strong" : "heading"}>
           {titleOf(defect)}
         </Text>
@@ -43,5 +39,3 @@ export default function CaseSummaryCard({ defect }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ place: { flexShrink: 1 } });

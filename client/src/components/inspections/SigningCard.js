@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native";
 import { colors } from "../../services/styles/tokens";
 import UnitLink from "../caseParts/UnitLink";
 import Photo from "../photos/Photo";
-import { Button, Card, Fact, ListRow, Notice } from "../shared";
+import { Button, Card, Fact, ListRow, Notice, Row } from "../shared";
 import OutcomeChip from "./OutcomeChip";
 
 const WORTH_SAYING_MS = 60_000;
@@ -56,7 +56,15 @@ export default function SigningCard({ inspection }) {
   return (
     <>
       {pending && <UnsentNotice refused={inspection.refused} />}
-      <Card title={inspection.unitRef} action={<OutcomeChip outcome={inspection.outcome} />}>
+      <Card>
+        <Row between wrap>
+          <UnitLink unitId={unitId} variant="heading">
+            {inspection.unitRef}
+          </UnitLink>
+          <Row>
+            <OutcomeChip outcome={inspection.outcome} />
+          </Row>
+        </Row>
         {inspection.signature && (
           <Photo
             full
@@ -82,7 +90,6 @@ export default function SigningCard({ inspection }) {
             onPress={() => navigation.navigate("Report", { unitId })}
           />
         )}
-        <UnitLink unitId={unitId} unitRef={inspection.unitRef} />
       </Card>
       {unapplied?.length > 0 && <Unapplied unapplied={unapplied} />}
     </>

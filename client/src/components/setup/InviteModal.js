@@ -2,7 +2,7 @@
 
 import { useState } from "react";
 import { useChangeInvite, useInvites } from "./useSetup";
-import { Button, Dialog, ErrorNotice, Row, Stack, Text, useConfirm } from "../shared";
+import { Button, Dialog, ErrorNotice, Stack, Text, useConfirm } from "../shared";
 import UnitLink from "../caseParts/UnitLink";
 import { describeInvite } from "./inviteWords";
 import LinkToPassOn from "./LinkToPassOn";
@@ -68,12 +68,9 @@ export default function InviteModal({
       }
     >
       <Stack gap="xs">
-        <Row between wrap>
-          <Text variant="strong">{placeOfPerson(invite)}</Text>
-          {linksToUnit && (
-            <UnitLink unitId={invite.unitId} unitRef={invite.unitRef} onLeave={onDismiss} />
-          )}
-        </Row>
+        <UnitLink unitId={linksToUnit && invite.unitId} variant="strong" onLeave={onDismiss}>
+          {placeOfPerson(invite)}
+        </UnitLink>
         {invite.name ? <Text>{invite.email}</Text> : null}
         <Text variant="small" tone="muted" aria-live="polite">
           {describeInvite(invite, timezone)}

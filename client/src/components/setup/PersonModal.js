@@ -1,7 +1,7 @@
 // One member's contact details, resetting their password, and ending their access.
 
 import { useEndMembership } from "./useSetup";
-import { Button, Dialog, ErrorNotice, Fact, Row, Text, useConfirm, useToast } from "../shared";
+import { Button, Dialog, ErrorNotice, Fact, Text, useConfirm, useToast } from "../shared";
 import UnitLink from "../caseParts/UnitLink";
 import ResetLinkMaker from "./ResetLinkMaker";
 import { placeOfPerson } from "./setupWords";
@@ -50,10 +50,9 @@ export default function PersonModal({ person, timezone, onDismiss }) {
         </>
       }
     >
-      <Row between wrap>
-        <Text variant="strong">{placeOfPerson(person)}</Text>
-        <UnitLink unitId={person.unitId} unitRef={person.unitRef} onLeave={onDismiss} />
-      </Row>
+      <UnitLink unitId={person.unitId} variant="strong" onLeave={onDismiss}>
+        {placeOfPerson(person)}
+      </UnitLink>
       <Fact label="Email">
         <Text selectable>{person.email}</Text>
       </Fact>

@@ -79,10 +79,10 @@ function Unit({ unit, bookings, site, wide }) {
       <Stack gap="lg" style={styles.main}>
         {work}
         {appointments}
-        {record}
       </Stack>
       <Stack gap="lg" style={styles.side}>
         {people}
+        {record}
       </Stack>
     </Row>
   );

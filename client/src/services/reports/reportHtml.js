@@ -17,7 +17,7 @@ import { signOffHtml } from "./signOffHtml";
 const STYLE = markup`
   .area > * > tr > * { padding: 0; }
   .area th:has(h2) { background: none; }
-  .row, .heads { display: grid; grid-template-columns: 7fr 4fr 4fr 3fr 2.4fr; }
+  .row, .heads { display: grid; grid-template-columns: 6.4fr 4fr 4fr 3fr 3fr; }
   .row > div, .heads > div { min-width: 0; padding: 4pt 5pt; }
   .row > .signed { border-left: 0.75pt solid ${colors.border}; }
   .row img { max-height: 27mm; }
