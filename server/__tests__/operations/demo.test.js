@@ -33,6 +33,18 @@ test("it has the size asked for, about 30% open and many of those overdue", asyn
   expect(dashboard.bookingsPerDay.some(({ count }) => count > 0)).toBe(true);
 });
 
+test("it shows keys at the office, and visits at each stage of agreeing", async () => {
+  const { jobs, facts } = (await people.contractor.get("/jobs", { limit: 200 })).body;
+  expect(facts.map(({ access }) => access)).toEqual(
+    expect.arrayContaining(["appointment", "keyAtOffice"]),
+  );
+  expect(facts.some(({ offeredTimes }) => offeredTimes)).toBe(true);
+  expect(facts.some(({ wantedTimes }) => wantedTimes)).toBe(true);
+  expect(jobs.some(({ visitAt }) => visitAt)).toBe(true);
+  const { defects } = (await people.owner.get("/defects", { limit: 200 })).body;
+  expect(defects.some(({ offeredTimes }) => offeredTimes)).toBe(true);
+});
+
 test("the owner and the contractor have something in every state", async () => {
   const { defects } = (await people.owner.get("/defects", { limit: 200 })).body;
   expect(statusesOf(defects)).toEqual([...OPEN, "closed"].sort());

@@ -97,6 +97,17 @@ test("nothing is mailed that was read or overtaken, or to someone who opted out 
   expect(await recipients()).toEqual([staff.email]);
 });
 
+test("news that joins an overtaken message still waits its hour", async () => {
+  await contractor.patch("/me", { mailNotices: false }).expect(200);
+  await defectIn(site, "closed");
+  await anHourLater();
+  expect(await mail()).toEqual([]);
+  await defectIn(site, "done");
+  expect(await mail()).toEqual([]);
+  await anHourLater();
+  expect(await recipients()).toEqual([owner.email]);
+});
+
 test("a mail waits for the morning, even one that an outage held into the night", async () => {
   await defectIn(site, "assigned");
   await anHourLater();

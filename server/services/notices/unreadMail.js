@@ -14,8 +14,20 @@ const readerOf = require("./readerOf");
 
 const UNMAILED = "m.unmailed_since IS NOT NULL AND m.read_at IS NULL";
 
+/** A locked message is gaining news, which a later mail will carry. */
+const markMailed = (where, bind) =>
+  db.rows(
+    `UPDATE messages SET unmailed_since = NULL WHERE id IN (
+       SELECT id FROM messages m WHERE ${UNMAILED} AND ${where} FOR NO KEY UPDATE SKIP LOCKED)`,
+    bind,
+  );
+
 /** Queues a mail to each user with news at a development that is an hour old, and no mail today. */
 async function queueUnread({ id: developmentId, timezone }) {
+  // What has been overtaken needs no mail, and news that joins it later gets a full hour.
+  await markMailed(`m.development_id = $developmentId AND NOT (${MessageCases.IS_NEWS})`, {
+    developmentId,
+  });
   const due = await db.rows(
     `SELECT DISTINCT m.user_id FROM messages m JOIN users u ON u.id = m.user_id AND u.mail_notices
      WHERE ${UNMAILED} AND m.development_id = $developmentId AND ${MessageCases.IS_NEWS}
@@ -26,12 +38,7 @@ async function queueUnread({ id: developmentId, timezone }) {
   );
   if (due.length === 0) return;
   const userIds = due.map(({ userId }) => userId);
-  // A locked message is gaining news, which tomorrow's mail will carry.
-  await db.rows(
-    `UPDATE messages SET unmailed_since = NULL WHERE id IN (SELECT id FROM messages m
-       WHERE ${UNMAILED} AND m.user_id = ANY($userIds::uuid[]) FOR NO KEY UPDATE SKIP LOCKED)`,
-    { userIds },
-  );
+  await markMailed("m.user_id = ANY($userIds::uuid[])", { userIds });
   await MailQueue.add("notices", userIds);
 }
 

@@ -15,8 +15,9 @@ import WriteModal from "../conversation/WriteModal";
 import RefusalNotice from "../outbox/RefusalNotice";
 import StaffActions from "../queue/StaffActions";
 import { Loading, Notice, QueryState, Row, Screen, Stack } from "../shared";
+import AgreedVisitActions from "../visits/AgreedVisitActions";
 import OwnersVisit from "../visits/OwnersVisit";
-import StaffsVisit from "../visits/StaffsVisit";
+import StaffsVisit, { AboutTheUnit } from "../visits/StaffsVisit";
 import CaseMenuCard from "./CaseMenuCard";
 import CaseSummaryCard from "./CaseSummaryCard";
 import { caseNameOf } from "../caseParts/caseWords";
@@ -70,10 +71,12 @@ function Case({ defect, query, onWithdraw }) {
   const nextMove = (
     <NextMoveCard defect={defect} role={role}>
       {role === "staff" && !defect.unsent && <StaffActions defect={defect} />}
+      {role === "owner" && <AgreedVisitActions defect={defect} />}
     </NextMoveCard>
   );
   const Visit = role === "staff" ? StaffsVisit : OwnersVisit;
   const visit = !defect.unsent && <Visit defect={defect} />;
+  const unit = role === "staff" && !defect.unsent && <AboutTheUnit defect={defect} />;
   const earlier = earlierRoundsOf(defect).map((round) => (
     <RoundCard key={round} defect={defect} round={round} />
   ));
@@ -105,6 +108,7 @@ function Case({ defect, query, onWithdraw }) {
             {summary}
             {photos}
             {earlier}
+            {unit}
             {menu}
           </Stack>
           <Stack gap="lg" style={styles.side}>
@@ -118,11 +122,11 @@ function Case({ defect, query, onWithdraw }) {
           {summary}
           {mayJudge && photos}
           {nextMove}
-          {role === "owner" && visit}
+          {visit}
           {!mayJudge && photos}
-          {role === "staff" && visit}
           {menu}
           {timeline}
+          {unit}
           {earlier}
         </>
       )}

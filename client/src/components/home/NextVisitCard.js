@@ -33,7 +33,7 @@ export default function NextVisitCard({ unitId, defects, today }) {
       title="Next contractor visit"
       action={isToday && <Chip label="Today" tone="accent" />}
     >
-      <Stack gap="xs" style={styles.when}>
+      <Stack gap="sm" style={styles.when}>
         <Text variant="strong">{formatInstant(visitAt, timezone, "dddd D MMMM, h:mm a")}</Text>
         <Text variant="small" tone="muted">
           For {countOf(visited.length, "defect")} ({rooms}).{" "}

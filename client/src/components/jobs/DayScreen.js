@@ -1,43 +1,23 @@
 // Where a contractor can work on one day, unit by unit.
 
-import { addDays, formatDay, formatInstant } from "handover-rules/dates";
-import { placeOf } from "handover-rules/unitRefs";
-import { countOf } from "handover-rules/wording";
-import { useMemo } from "react";
+import { addDays, formatDay } from "handover-rules/dates";
+import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useUser } from "../../context/SessionContext";
 import useToday from "../../hooks/useToday";
 import { spacing } from "../../services/styles/tokens";
-import { joinDetails } from "../../utils/words";
-import DueLabel from "../caseParts/DueLabel";
-import { Card, EmptyState, FilterPills, PagedList, Row, Screen, Stack, Text } from "../shared";
-import AccessChips from "../visits/AccessChips";
+import { EmptyState, FilterPills, PagedList, Screen, Stack, Text } from "../shared";
+import OfferModal from "../visits/OfferModal";
 import dayPlan from "./dayPlan";
+import DayStopCard from "./DayStopCard";
+import useCrew from "./useCrew";
+import useMineOnly from "./useMineOnly";
 import useOpenJobs from "./useOpenJobs";
 
-function StopCard({ stop: { jobs, visitAt, dueOn }, showSite, onOpen }) {
-  const first = jobs.find((job) => visitAt && job.visitAt === visitAt) ?? jobs[0];
-  const rooms = [...new Set(jobs.map(({ room }) => room).filter(Boolean))].join(", ");
-  return (
-    <Card onPress={() => onOpen(first)} style={styles.card}>
-      <Row wrap between>
-        <Text variant="strong">{placeOf(first)}</Text>
-        {visitAt ? (
-          <Text variant="strong" tone="primary">
-            {formatInstant(visitAt, first.timezone, "h:mm a")}
-          </Text>
-        ) : null}
-      </Row>
-      <Text variant="small" tone="muted" preview={2}>
-        {joinDetails(showSite && first.developmentName, countOf(jobs.length, "job"), rooms)}
-      </Text>
-      <Row wrap>
-        <DueLabel defect={jobs.find(({ targetDate }) => targetDate === dueOn)} />
-        <AccessChips job={first} />
-      </Row>
-    </Card>
-  );
-}
+const WHOSE = [
+  { value: false, label: "Firm's jobs" },
+  { value: true, label: "My jobs" },
+];
 
 const Heading = ({ title, hint }) => (
   <Stack gap="xs" style={styles.heading}>
@@ -56,7 +36,7 @@ const section = (title, hint, stops) =>
 function rowsOf({ visits, withKey, toArrange }, day) {
   const others = [
     ...section("Key at the office", "Go at any time.", withKey),
-    ...section("No visit set", "Open one to offer its owner times.", toArrange),
+    ...section("No visit set", "These need a time that the owner has agreed.", toArrange),
   ];
   if (visits.size === 0 && others.length === 0) return [];
   const hint = visits.has(day) ? null : "None is set for this day.";
@@ -67,11 +47,15 @@ export default function DayScreen({ route, navigation }) {
   const { memberships } = useUser();
   const today = useToday(memberships[0]?.timezone);
   const { query, jobs } = useOpenJobs();
+  const crew = useCrew();
+  const [mine, setMine] = useMineOnly(crew, { opened: route.params?.date });
+  const workerId = mine ? crew.userId : undefined;
+  const [offering, setOffering] = useState(null);
   const plan = useMemo(() => {
     // A main contractor also reads the jobs of the firms under it, but does not go to them.
     const own = jobs.filter((job) => memberships.some(({ firmId }) => firmId === job.firmId));
-    return dayPlan(own, today);
-  }, [jobs, memberships, today]);
+    return dayPlan(own, today, workerId);
+  }, [jobs, memberships, today, workerId]);
 
   const names = { [today]: "Today", [addDays(today, 1)]: "Tomorrow" };
   const days = [...new Set([...Object.keys(names), ...plan.visits.keys()])].sort();
@@ -87,22 +71,38 @@ export default function DayScreen({ route, navigation }) {
         getItemType={(row) => (row.jobs ? "stop" : "heading")}
         renderItem={({ item }) =>
           item.jobs ? (
-            <StopCard stop={item} showSite={memberships.length > 1} onOpen={open} />
+            <DayStopCard
+              onOffer={setOffering}
+              stop={item}
+              showSite={memberships.length > 1}
+              onOpen={open}
+            />
           ) : (
             <Heading title={item.title} hint={item.hint} />
           )
         }
         header={
-          <FilterPills
-            label="Day"
-            value={day}
-            options={days.map((each) => ({
-              value: each,
-              label: names[each] ?? formatDay(each, "ddd D MMM"),
-              count: plan.visits.get(each)?.length,
-            }))}
-            onChange={(date) => navigation.setParams({ date })}
-          />
+          <>
+            <FilterPills
+              label="Day"
+              value={day}
+              options={days.map((each) => ({
+                value: each,
+                label: names[each] ?? formatDay(each, "ddd D MMM"),
+                count: plan.visits.get(each)?.length,
+              }))}
+              onChange={(date) => navigation.setParams({ date })}
+            />
+            {!crew.isAlone && (
+              <FilterPills
+                wrap
+                label="Whose jobs"
+                options={WHOSE}
+                value={mine}
+                onChange={setMine}
+              />
+            )}
+          </>
         }
         empty={
           <EmptyState
@@ -112,11 +112,11 @@ export default function DayScreen({ route, navigation }) {
           />
         }
       />
+      {offering && <OfferModal arrangement={offering} onDismiss={() => setOffering(null)} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md, gap: spacing.xs },
   heading: { paddingTop: spacing.sm },
 });

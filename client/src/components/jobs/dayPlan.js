@@ -10,12 +10,14 @@ const visitDayOf = ({ visitAt, timezone }) => visitAt && dayOf(visitAt, timezone
 const byTarget = (a, b) => a.dueOn.localeCompare(b.dueOn);
 
 /**
+ * @param {string} [workerId] Leaves out the units in which this worker has no job.
  * @returns `visits` by day. The `withKey` and `toArrange` units have no visit from today on, and the
  *   soonest target comes first. A stop is `{ id, jobs, dueOn, visitAt? }`.
  */
-export default function dayPlan(jobs, today) {
+export default function dayPlan(jobs, today, workerId) {
   const [visits, withKey, toArrange] = [new Map(), [], []];
   for (const { id, jobs: all } of stopsInWorkOrder(jobs.filter(isToDo))) {
+    if (workerId && !all.some(({ contractorId }) => contractorId === workerId)) continue;
     const stop = { id, jobs: all, dueOn: all.map(({ targetDate }) => targetDate).sort()[0] };
     const visited = all.filter((job) => job.visitAt && visitDayOf(job) >= today);
     for (const [visitAt, job] of new Map(visited.map((each) => [each.visitAt, each]))) {

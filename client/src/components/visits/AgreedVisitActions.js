@@ -1,7 +1,9 @@
 // What an owner can do about a visit that is set: note it in their calendar, or call it off.
 
+import { hasPassed, visitsOf } from "handover-rules/visits";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { useNow } from "../../hooks/useToday";
 import AddToCalendarButton from "../calendar/AddToCalendarButton";
 import PendingBadge from "../outbox/PendingBadge";
 import { Button, Row } from "../shared";
@@ -9,14 +11,12 @@ import OtherTimesModal from "./OtherTimesModal";
 
 export default function AgreedVisitActions({ defect }) {
   const [asking, setAsking] = useState(false);
+  const now = useNow();
+  if (visitsOf([defect]).every((visit) => hasPassed(visit, now))) return null;
   if (defect.speaksForUnit) return <PendingBadge row={defect} />;
   return (
     <Row wrap>
-      <AddToCalendarButton
-        label="Add the visit to your calendar"
-        path={`/defects/${defect.id}/visit.ics`}
-        style={styles.action}
-      />
+      <AddToCalendarButton path={`/defects/${defect.id}/visit.ics`} style={styles.action} />
       <Button
         compact
         variant="grey"

@@ -83,7 +83,7 @@ export default function OfferModal({ arrangement: { jobs, lead, visitAt, wanted 
     >
       <Text tone="muted">
         {jobs.length > 1
-          ? `The owner takes one time, for all ${jobs.length} of your firm's jobs at ${lead.unitRef}.`
+          ? `The owner takes one time, for your firm's ${jobs.length} jobs at ${lead.unitRef}.`
           : `The owner takes one time, for your job at ${lead.unitRef}.`}
       </Text>
       {wanted?.length > 0 && <Text>{`The owner can be home: ${wantedOf(wanted)}.`}</Text>}

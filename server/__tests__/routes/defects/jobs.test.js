@@ -49,13 +49,25 @@ test("the view and the job hold exactly the agreed fields, and no table of peopl
     "thumbnailUrl",
   ]);
   expect(Object.keys(await db.row("SELECT * FROM contractor_jobs")).sort()).toEqual(
-    [...fields, "firmId", "contractorId", "developmentId", "blockedReason", "chasedAt"].sort(),
+    [
+      ...fields,
+      "firmId",
+      "contractorId",
+      "developmentId",
+      "blockedReason",
+      "chasedAt",
+      "access",
+      "offeredTimes",
+      "wantedTimes",
+      "closedHow",
+      "questions",
+    ].sort(),
   );
   const { tables } = await db.row(
     `SELECT json_agg(table_name ORDER BY table_name) AS tables
      FROM information_schema.view_table_usage WHERE view_name = 'contractor_jobs'`,
   );
-  expect(tables).toEqual(["defects", "developments", "media", "photos"]);
+  expect(tables).toEqual(["defects", "developments", "media", "photos", "units"]);
 });
 
 test("a name learnt later is masked in all that was written before, and cannot be searched", async () => {
