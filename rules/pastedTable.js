@@ -132,4 +132,4 @@ function readTable(text, format) {
 /** A cell as a message quotes it. */
 const quoted = (cell) => `"${cell.length > 40 ? `${cell.match(/^.{0,40}/su)[0]}…` : cell}"`;
 
-module.exports = { readTable, quoted, NOT_UTF8 };
+module.exports = { readTable, splitRows, tidy, quoted, NOT_UTF8 };

@@ -18,13 +18,17 @@ function searchedText({ unitRef, block, level }, words) {
   return ` ${place.filter(Boolean).join(" ")} ${folded}`;
 }
 
+/** Its brackets let a sticker be found whole, apart from other numbers. */
+const onSticker = (sticker) => `[${sticker.replace(DASHES, "")}]`;
+
 const textsOfCases = new WeakMap();
 
 /** Kept for each row, since a contractor searches thousands of jobs at every key. */
 function searchedTextOfCase(row) {
   if (!textsOfCases.has(row)) {
-    const { commonArea, room, category, item, locationNote } = row;
-    textsOfCases.set(row, searchedText(row, [commonArea, room, category, item, locationNote]));
+    const { commonArea, room, category, item, locationNote, sticker } = row;
+    const words = [commonArea, room, category, item, locationNote, sticker && onSticker(sticker)];
+    textsOfCases.set(row, searchedText(row, words));
   }
   return textsOfCases.get(row);
 }
@@ -46,9 +50,13 @@ const alone = (pattern) => new RegExp(`(?:^| )(?:${pattern})(?= |$)`, "g");
 // Each takes its phrase out of the search, in this order, and gives what may stand for it.
 const PHRASES = [
   [alone("case ?#? ?(\\d{1,9})"), (number) => [Number(number)]],
-  [/^# ?(\d{1,9})$/g, (number) => [Number(number)]],
+  [
+    alone("sticker ?(?:no\\.? ?)?#? ?((?=[a-z./-]*\\d)[a-z\\d./-]{1,6})"),
+    (sticker) => [onSticker(sticker), `sticker ${sticker.replace(DASHES, "")}`],
+  ],
+  [/^# ?(\d{1,9})$/g, (number) => [Number(number), onSticker(number)]],
   // One or two digits are in nearly every unit ref, and would bury the case.
-  [/^(\d{1,9})$/g, (number) => (number.length < 3 ? [Number(number)] : [Number(number), number])],
+  [/^(\d{1,9})$/g, (number) => [Number(number), number.length < 3 ? onSticker(number) : number]],
   [alone(`${BLOCK_WORD} ?([a-z\\d]{1,4})(?:[- ]|(?=#))${UNIT}`), (...unit) => [atUnit(...unit)]],
   [alone(`(?:(\\d[a-z\\d]{0,3})(?:[- ]|(?=#)))?${UNIT}`), (...unit) => [atUnit(...unit)]],
   [alone(NAMED_BLOCK), (block) => [inBlock(block)]],

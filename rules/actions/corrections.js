@@ -4,8 +4,8 @@ const { isAsLodged, mergedPhotos, photosIn } = require("../photos");
 const { STATUSES, only } = require("./terms");
 
 const ITEM = ["catalogueItemId", "room", "category", "item"];
-const IN_A_UNIT = ["locationNote", "severity", "pin", "plan", ...ITEM];
-const ON_COMMON_PROPERTY = ["locationNote", "block", "commonArea", "level"];
+const IN_A_UNIT = ["locationNote", "sticker", "severity", "pin", "plan", ...ITEM];
+const ON_COMMON_PROPERTY = ["locationNote", "sticker", "block", "commonArea", "level"];
 
 /** The names of the fields that a correction changes. */
 const correctedFields = (defect, facts) =>

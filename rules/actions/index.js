@@ -18,6 +18,7 @@ module.exports = {
   ...require("./conversation"),
   ...require("./corrections"),
   ...require("./covers"),
+  ...require("./latePhotos"),
   ...require("./notice"),
   ...require("./redaction"),
   ...require("./repair"),

@@ -18,14 +18,18 @@ async function spool({ res }, { stream }) {
   await file.writeFile(stream.iterator({ destroyOnReturn: false }));
   const { size } = await file.stat();
 
-  async function read(into = Buffer.allocUnsafe(size)) {
+  function opened() {
     // Its sender has left.
     if (res.closed) throw uploadCut();
-    const { bytesRead } = await file.read(into, 0, size, 0);
+    return file;
+  }
+
+  async function readPart(start, length, into = Buffer.allocUnsafe(length)) {
+    const { bytesRead } = await opened().read(into, 0, length, start);
     return into.subarray(0, bytesRead);
   }
-  return { size, read };
+  return { size, read: (into) => readPart(0, size, into), readPart, descriptor: () => opened().fd };
 }
 
-/** Gives `req.file` a `size`, and `read(into?)`, which works until the reply is sent. */
+/** Gives `req.file` a `size`, and ways to read it that work until the reply is sent. */
 module.exports = { _handleFile: callbackify(spool), _removeFile: (req, file, done) => done() };

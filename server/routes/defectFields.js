@@ -4,6 +4,7 @@ const { z } = require("zod");
 const { SEVERITY_LABELS } = require("../../rules/defectTerms");
 const { photosProblem } = require("../../rules/inputs");
 const { LIMITS } = require("../../rules/limits");
+const { stickerProblem, tidySticker } = require("../../rules/stickers");
 const { obeying, id, note, requiredNote } = require("./fields");
 
 const oneOf = (labels) => z.enum(Object.keys(labels));
@@ -16,6 +17,11 @@ module.exports = {
   oneOf,
   photos: (phase) => keys.check(obeying(({ length }) => photosProblem(length, phase))),
   optionalPhotos: keys.max(LIMITS.photosPerPhase).optional(),
+  sticker: z
+    .union([z.string().max(LIMITS.labelLength), z.int().min(0)], "must be text")
+    .transform((typed) => tidySticker(String(typed)))
+    .check(obeying(stickerProblem))
+    .nullish(),
   severity: oneOf(SEVERITY_LABELS).nullish(),
   level: z
     .int()

@@ -7,14 +7,14 @@ const { STATUSES } = require("../../rules/statusFlow");
 const { FLAG_FILTERS, STATUS_GROUPS } = require("../services/defects/defectFilters");
 const { SORTS } = require("../services/defects/queueOrders");
 const ACTION_FIELDS = require("./actionFields");
-const { level, oneOf, photos, remark, severity } = require("./defectFields");
+const { level, oneOf, photos, remark, severity, sticker } = require("./defectFields");
 const { id, day, instant, label, note, flag, search } = require("./fields");
 const { photoMarks, pinFields } = require("./pointFields");
 
 const lodged = {
   id,
   receivedOn: day.nullish(),
-  locationNote: note.default(""),
+  locationNote: note.default(""), sticker,
   photoKeys: photos("before").prefault([]),
   photoMarks,
 };

@@ -21,7 +21,10 @@ const failure = z
   .meta({ id: "Failure" });
 
 function requestBodyOf({ body, consumes }) {
-  if (consumes) return { content: { [consumes]: { schema: OTHER_BODIES[consumes] } } };
+  if (consumes) {
+    const types = [consumes].flat().map((type) => [type, { schema: OTHER_BODIES[type] }]);
+    return { content: Object.fromEntries(types) };
+  }
   return body && { content: { "application/json": { schema: body } } };
 }
 

@@ -21,6 +21,7 @@ const OWNER_FIELDS = [
   "category",
   "item",
   "locationNote",
+  "sticker",
   "pin",
   "plan",
   "severity",

@@ -16,6 +16,7 @@ const JOB_FIELDS = [
   "level",
   "room",
   "locationNote",
+  "sticker",
   "category",
   "item",
   "status",

@@ -88,6 +88,7 @@ const fillers = () => ({
   words: ["outsider"],
   textId: randomUUID(),
   marks: [],
+  rows: [{ room: "Kitchen", locationNote: "Outsider" }],
   user: randomUUID(),
   expires: 4_000_000_000,
   signature: "forged",

@@ -1,6 +1,6 @@
 // Requests that correct what was lodged.
 
-const { level, optionalPhotos, photos, remark, severity } = require("../defectFields");
+const { level, optionalPhotos, photos, remark, severity, sticker } = require("../defectFields");
 const { id, label, note } = require("../fields");
 const { pinFields } = require("../pointFields");
 
@@ -13,6 +13,7 @@ module.exports = {
       room: label.nullish(),
       ...pinFields,
       locationNote: note.optional(),
+      sticker,
       block: label.toUpperCase().nullish(),
       commonArea: label.optional(),
       level: level.optional(),

@@ -9,6 +9,7 @@ const once = require("../../database/once");
 const { Refusal, tooLarge } = require("../../errors");
 const LodgingService = require("../defects/LodgingService");
 const MediaService = require("../media/MediaService");
+const UnitTypeService = require("../plans/UnitTypeService");
 const CatalogueService = require("../setup/CatalogueService");
 const refuseBadLines = require("../setup/refuseBadLines");
 const readCheckerList = require("./readCheckerList");
@@ -25,7 +26,9 @@ async function read(caller, unitId, list) {
   );
   caller.inScope(unit, "unit");
   const catalogue = await CatalogueService.list(caller, { developmentId: unit.developmentId });
-  return readCheckerList(list, catalogue);
+  const rooms = await UnitTypeService.roomsOf(unitId);
+  const isOffered = ({ room }) => rooms.length === 0 || rooms.includes(room);
+  return readCheckerList(list, catalogue.filter(isOffered));
 }
 
 /** The rows with their pictures uploaded as `photoKeys`, and a `photoProblem` for any that was not. */

@@ -11,11 +11,14 @@ const LODGED = "defect_id = $defectId AND phase = 'before' AND round = 1 AND rem
 
 class DefectPhotos {
   /** Only a fresh upload of the caller's own can be added, so no photo is proof twice. */
-  static async add(caller, { id: defectId, round, commentId }, phase, keys) {
-    await MediaService.attach(caller, keys);
+  static add(caller, defect, phase, keys) {
+    return DefectPhotos.addToAll(caller, phase, [{ ...defect, keys }]);
+  }
+
+  /** The same for several defects, each with its `keys`. */
+  static async addToAll(caller, phase, defects) {
     const takenAt = new Date();
-    await insertRecords(
-      "photos",
+    const photos = defects.flatMap(({ id: defectId, round, commentId, keys }) =>
       keys.map((storageKey, position) => ({
         defectId,
         commentId,
@@ -26,7 +29,9 @@ class DefectPhotos {
         takenAt,
       })),
     );
-    if (keys.length > 0) await ReadingQueue.addCases([defectId]);
+    await MediaService.attach(caller, photos.map(({ storageKey }) => storageKey));
+    await insertRecords("photos", photos);
+    await ReadingQueue.addCases([...new Set(photos.map(({ defectId }) => defectId))]);
   }
 
   /** Sets the marks of a request's own `photoKeys`: the caller's photos, or the lodged ones. */

@@ -25,7 +25,7 @@ const KEY = "d.id, d.status, d.target_date, d.case_number, d.development_id";
 const CLOCKS = "d.first_target_date, d.received_on, d.rectify_by, d.notice_on, d.notice_cents";
 
 const FIELDS = `${KEY}, ${CLOCKS}, d.is_common, d.unit_id, d.unit_ref, d.block, d.common_area, d.level,
-  d.catalogue_item_id, d.room, d.category, d.item, d.location_note, d.severity, d.round,
+  d.catalogue_item_id, d.room, d.category, d.item, d.location_note, d.sticker, d.severity, d.round,
   d.offered_times, d.wanted_times,
   d.firm_id, d.contractor_id, d.visit_at, d.blocked_reason, d.lodged_at, d.waiting_since, d.closed_at,
   d.closed_how, d.chased_at, d.contractor_note, d.after_liability,
@@ -134,6 +134,15 @@ class DefectReadService {
     );
     const sql = `SELECT json_build_array(${counts}) AS counts FROM defects d WHERE ${where}`;
     return (await db.row(sql, where.bind)).counts;
+  }
+
+  /** Those of these defects that the caller reaches, as list rows, in the order of their lodging. */
+  static async findAll(caller, ids) {
+    const defects = await db.rows(
+      `SELECT ${FIELDS}, ${PHOTOS} FROM defects d WHERE d.id = ANY($ids::uuid[]) ORDER BY d.case_number`,
+      { ids },
+    );
+    return EarlierOwners.defectsFor(caller, defects.filter(caller.reaches, caller));
   }
 
   /** One defect with its photos and timeline, or null if the caller cannot reach it. */

@@ -18,7 +18,7 @@ const bought = (caller) => caller.memberships.filter(({ ownedFrom }) => ownedFro
 async function copiesOf(caller, ids) {
   if (bought(caller).length === 0) return new Map();
   const copies = await db.rows(
-    `SELECT d.id, d.development_id, d.unit_id, d.masked_room,
+    `SELECT d.id, d.development_id, d.unit_id, d.masked_room, d.masked_sticker,
        CASE WHEN ${noteIsEarlier("unit.since")} THEN d.masked_note END AS masked_note,
        (SELECT coalesce(json_object_agg(storage_key, CASE WHEN NOT m.withheld THEN m.copy_key END), '{}')
          FROM photos JOIN media m USING (storage_key)
@@ -38,7 +38,7 @@ async function copiesOf(caller, ids) {
 
 const wordingIn = (row, copy) => ({
   ...row,
-  ...(copy && { room: copy.maskedRoom, locationNote: copy.maskedNote ?? row.locationNote }),
+  ...(copy && { room: copy.maskedRoom, sticker: copy.maskedSticker, locationNote: copy.maskedNote ?? row.locationNote }),
 });
 
 const photosIn = (photos, { copyKeys }) =>
@@ -132,7 +132,8 @@ class EarlierOwners {
     );
     if (earlier.length === 0) return "d.search_text";
     return `CASE WHEN ${earlier.join(" OR ")} THEN searched_text(d.unit_ref, d.block, d.level,
-      d.masked_room, d.category, d.item, d.masked_note) ELSE d.search_text END`;
+      d.masked_room, d.category, d.item, d.masked_note, '[' || d.masked_sticker || ']')
+      ELSE d.search_text END`;
   }
 }
 

@@ -23,7 +23,7 @@ const SORT_KEY = z.tuple([
 const SEARCHED = {
   caseNumber: "j.case_number",
   text: `searched_text(j.unit_ref, j.block, j.level,
-    j.common_area, j.room, j.category, j.item, j.location_note)`,
+    j.common_area, j.room, j.category, j.item, j.location_note, '[' || j.sticker || ']')`,
 };
 
 const sortKeyOf = (job) => [

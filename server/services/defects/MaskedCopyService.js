@@ -14,7 +14,7 @@ const FROM_THE_START = { developmentId: "00000000-0000-0000-0000-000000000000", 
 
 const CASES = `SELECT id, development_id, case_number, unit_id, common_area, room, category, item,
     location_note, contractor_note, masked_common_area, masked_room, masked_category, masked_item,
-    masked_note, notes_hidden
+    masked_note, sticker, masked_sticker, notes_hidden
   FROM defects`;
 const STORED = [...MASKED_FIELDS, "notesHidden"];
 

@@ -6,6 +6,7 @@ const MASKED_FIELDS = [
   "maskedCategory",
   "maskedItem",
   "maskedNote",
+  "maskedSticker",
 ];
 
 const maskedCopy = (defect, masker) => ({
@@ -14,6 +15,7 @@ const maskedCopy = (defect, masker) => ({
   maskedCategory: masker.mask(defect.category),
   maskedItem: masker.mask(defect.item),
   maskedNote: masker.mask(defect.contractorNote ?? defect.locationNote),
+  maskedSticker: masker.maskSticker(defect.sticker, defect.contractorNote ?? defect.locationNote),
 });
 
 module.exports = { MASKED_FIELDS, maskedCopy };

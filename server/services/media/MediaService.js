@@ -10,6 +10,10 @@ const firstCopy = require("./firstCopy");
 const MediaStore = require("./MediaStore");
 const reencode = require("./reencode");
 
+async function removeFiles(rows) {
+  for (const { storageKey } of rows) await MediaStore.remove(storageKey);
+}
+
 class MediaService {
   /** Stores an image under a random key. The files are stored before the row names them. */
   static async upload(caller, image) {
@@ -55,7 +59,18 @@ class MediaService {
        RETURNING storage_key`,
       { days: LIMITS.unattachedPhotoDays },
     );
-    for (const { storageKey } of swept) await MediaStore.remove(storageKey);
+    await removeFiles(swept);
+  }
+
+  /** Deletes those of these uploads that are the caller's own and unused. */
+  static async discard(caller, keys) {
+    await removeFiles(
+      await db.rows(
+        `DELETE FROM media WHERE storage_key = ANY($keys::uuid[]) AND uploaded_by = $id
+           AND NOT attached RETURNING storage_key`,
+        { keys, id: caller.id },
+      ),
+    );
   }
 }
 

@@ -10,6 +10,7 @@ const People = require("./People");
 const siteOf = require("./siteOf");
 
 const HIDDEN = "[hidden]";
+const FEWEST_TELLING_DIGITS = 4;
 const NO_SITE = siteOf();
 const NOBODY = { people: new People(), neighbours: new People() };
 
@@ -84,6 +85,24 @@ class Masker {
       ...own.map((span) => [...folded.sourceOf(span), true]),
       ...[...doubtful, ...findPhrases(folded, hide)].map(folded.sourceOf),
     ]);
+  }
+
+  /** A sticker is too short to look like a number to call or a code, but it can be part of one. */
+  stickerPieces(sticker, note) {
+    const digits = sticker.replace(/\D/g, "");
+    const whole = [{ text: sticker, hidden: true, own: true }];
+    if (digits.length < FEWEST_TELLING_DIGITS) return this.pieces(sticker);
+    if (this.#known.people.hasNumberWith(digits)) return whole;
+    const [after, before] = [`${note} ${sticker}`, `${sticker} ${note}`].map((text) => this.pieces(text));
+    const joinsNote = after.at(-1).hidden || before[0].hidden;
+    const pieces = this.pieces(sticker);
+    return joinsNote && !pieces.some(({ hidden }) => hidden) ? whole : pieces;
+  }
+
+  /** The sticker or null, and "[hidden]" if any of it is. */
+  maskSticker(sticker, note) {
+    if (!sticker) return null;
+    return this.stickerPieces(sticker, note).some(({ hidden }) => hidden) ? HIDDEN : sticker;
   }
 
   /** The text, which may be null, with "[hidden]" in place of whatever may identify a person. */

@@ -73,6 +73,10 @@ class People {
       .map(({ 0: handle, index }) => [index, index + handle.length]);
   }
 
+  hasNumberWith(digits) {
+    return this.#numbers.some((phone) => digitsOf(phone).includes(digits));
+  }
+
   /** `[start, end]` of each phone number, even where it reads as sizes. */
   findNumbers({ lower }) {
     const digits = digitsOf(lower);

@@ -113,6 +113,7 @@ const LOOKS = {
       calledOff ? "Visit called off, and other times asked for" : "Other times asked for",
     ),
   correct: correction,
+  addPhotos: "A photo was added",
   reword: () => look("message-square", "neutral", "Note for the contractor changed"),
   rewordText: () => look("message-square", "neutral", "Words for the contractor changed"),
   hideWords: () => look("eye-off", "neutral", "Words hidden from the contractor"),

@@ -37,6 +37,7 @@ const ACTION_LABELS = {
   acceptVisit: "Take a time for a visit",
   askOtherTimes: "Ask for other times",
   correct: "Correction",
+  addPhotos: "Add a photo",
   reword: "Reword the note",
   rewordText: "Reword for the contractor",
   hideWords: "Hide words",

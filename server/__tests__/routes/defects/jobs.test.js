@@ -30,6 +30,7 @@ test("the view and the job hold exactly the agreed fields, and no table of peopl
     "level",
     "room",
     "locationNote",
+    "sticker",
     "category",
     "item",
     "status",

@@ -15,6 +15,7 @@ module.exports = [
   require("./unitHistoryRouter"),
   require("./catalogueRouter"),
   require("./mediaRouter"),
+  require("./listsRouter"),
   require("./defectRouter"),
   require("./transitionRouter"),
   require("./triageRouter"),

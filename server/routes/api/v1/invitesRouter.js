@@ -43,7 +43,7 @@ router.post(
     status: 201,
   },
   async ({ caller, query, req }) => {
-    const { invites, skipped } = await InviteService.importList(caller, query, listIn(req));
+    const { invites, skipped } = await InviteService.importList(caller, query, await listIn(req));
     return { invites: invites.map(PeopleSerializer.invite), skipped };
   },
 );

@@ -38,8 +38,8 @@ router.post(
     ...pastedList,
     status: 201,
   },
-  ({ caller, query, req }) =>
-    many(UnitService.importList(caller, query.developmentId, listIn(req))),
+  async ({ caller, query, req }) =>
+    many(UnitService.importList(caller, query.developmentId, await listIn(req))),
 );
 
 router.post(
