@@ -1,0 +1,41 @@
+// A defect's sticker number. Most have none, so the field stays closed until it is wanted.
+
+import { LIMITS } from "handover-rules/limits";
+import { typedSticker } from "handover-rules/stickers";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { Button, TextField } from "../shared";
+
+export default function StickerField({ value, error, onChange }) {
+  const [opened, setOpened] = useState(false);
+  if (!opened && !value) {
+    return (
+      <Button
+        compact
+        variant="text"
+        icon="tag"
+        title="Add a sticker number"
+        onPress={() => setOpened(true)}
+        style={styles.opener}
+      />
+    );
+  }
+  return (
+    <TextField
+      label="Sticker number (optional)"
+      hint="As written on the sticker or tape at the spot. The contractor sees it."
+      autoFocus={opened}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      maxLength={LIMITS.stickerLength}
+      value={value ?? ""}
+      error={error}
+      onChangeText={(typed) => {
+        setOpened(true);
+        onChange({ sticker: typedSticker(typed) });
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ opener: { alignSelf: "flex-start" } });
