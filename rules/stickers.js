@@ -2,7 +2,7 @@
 
 const { LIMITS } = require("./limits");
 
-const STICKER = /^[A-Z\d]+([-./][A-Z\d]+)*$/;
+const STICKER = /^[A-Z\d./-]+$/;
 
 /** " #a 12. " is "A12". Nothing typed is null. */
 const tidySticker = (typed) =>
@@ -12,6 +12,9 @@ const tidySticker = (typed) =>
     .replace(/[\u2010-\u2015]/g, "-")
     .replace(/\s+/g, "")
     .replace(/^#|[.)]$/g, "") || null;
+
+/** What is kept of a field as it is typed in, which is always a sticker or null. */
+const typedSticker = (typed) => typed.toUpperCase().replace(/[^A-Z\d./-]/g, "") || null;
 
 /** Takes a tidied sticker, or none. */
 const stickerProblem = (sticker) =>
@@ -55,4 +58,4 @@ function stickerMatcher(rows) {
   };
 }
 
-module.exports = { tidySticker, stickerProblem, stickerMatcher };
+module.exports = { tidySticker, typedSticker, stickerProblem, stickerMatcher };

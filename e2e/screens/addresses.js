@@ -60,6 +60,7 @@ async function statesOf(server, viewer) {
     MessageCases: [{ id: messages.find(({ hasCases }) => hasCases)?.id ?? randomUUID() }],
     UnitPeople: [{ unitId }],
     Lodge: [{ unitId }],
+    CheckerList: [{ unitId }],
     BookSlot: [{ unitId: signedUnit, kind: "jointInspection" }],
     Bookings: [{}, { flagged: true }],
     UnitHandover: [{ unitId }],

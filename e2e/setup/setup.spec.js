@@ -8,6 +8,7 @@ const {
   shown,
   expectAccessible,
 } = require("../support/fixtures");
+const { workbookOf } = require("../../server/__tests__/support/workbooks");
 const { apiOf } = require("../support/api");
 const { PASSWORD } = require("../support/site");
 
@@ -20,7 +21,7 @@ const previewOf = (server, link) => apiOf(server).post("/invites/preview", { cod
 async function chooseFile(page, name, text) {
   const [chooser] = await Promise.all([
     page.waitForEvent("filechooser"),
-    button(page, "Choose a CSV file").click(),
+    button(page, "Choose a CSV or XLSX file").click(),
   ]);
   await chooser.setFiles({ name, mimeType: "text/csv", buffer: Buffer.from(text) });
 }
@@ -82,8 +83,11 @@ test("2,200 units come from a file, and can be searched and given a liability da
   );
   await signIn(page, site.staff, "/setup/units");
   await button(page, "Add units").click();
-  await chooseFile(page, "units.xlsx", "PK");
-  await expect(shown(page, "That is not a CSV file.")).toBeVisible();
+  await chooseFile(page, "units.xlsx", "PK\x03\x04");
+  await expect(shown(page, "That workbook is damaged.")).toBeVisible();
+  const rows = [["Block", "Level", "Unit"], [7, 3, 1], [7, 3, 2]];
+  await chooseFile(page, "units.xlsx", await workbookOf({ rows }));
+  await expect(button(page, "Add 2 units")).toBeVisible();
   await chooseFile(page, "units.csv", `\ufeffBlock,Level,Unit\r\n${lines.join("\r\n")}`);
   await button(page, "Add 2,200 units").click();
   await expect(shown(page, "2,202 units in 12 blocks")).toBeVisible();

@@ -71,6 +71,7 @@ const REQUESTS = {
       ? [row.photos[0], ...(await photos(1))].slice(pick([0, 1]))
       : undefined,
   }),
+  addPhotos: async ({ photos, row }) => row.photos.length < 3 && { photos: await photos(1) },
   reword: ({ pick }) => ({ note: pick(["", "Left of the hob"]) }),
   hideWords: () => ({ words: ["hob"] }),
   uncoverWords: () => ({ words: ["hob"] }),

@@ -23,7 +23,7 @@ test("a unit list is read from a file on the phone", async () => {
   });
 
   await world.openApp(site.staff, "/setup/units/add");
-  await press("Choose a CSV file");
+  await press("Choose a CSV or XLSX file");
   await press("Add 2 units");
   await screen.findByText("2 units added");
   const { units } = await site.staff.get("/units", { developmentId: site.developmentId });

@@ -6,6 +6,7 @@ import DayScreen from "../components/jobs/DayScreen";
 import JobScreen from "../components/jobs/JobScreen";
 import JobsScreen from "../components/jobs/JobsScreen";
 import WorkloadScreen from "../components/jobs/WorkloadScreen";
+import CheckerListScreen from "../components/lodging/checkerList/CheckerListScreen";
 import CommonFeedbackScreen from "../components/lodging/CommonFeedbackScreen";
 import CorrectScreen from "../components/lodging/CorrectScreen";
 import LodgeScreen from "../components/lodging/LodgeScreen";
@@ -51,6 +52,12 @@ export const SCREENS = {
     component: LodgeScreen,
     title: "Lodge a defect",
     path: "lodge",
+    roles: ["owner", "staff"],
+  },
+  CheckerList: {
+    component: CheckerListScreen,
+    title: "A checker’s list",
+    path: "lodge/list",
     roles: ["owner", "staff"],
   },
   Correct: {

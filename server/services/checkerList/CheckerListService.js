@@ -27,8 +27,8 @@ async function read(caller, unitId, list) {
   caller.inScope(unit, "unit");
   const catalogue = await CatalogueService.list(caller, { developmentId: unit.developmentId });
   const rooms = await UnitTypeService.roomsOf(unitId);
-  const isOffered = ({ room }) => rooms.length === 0 || rooms.includes(room);
-  return readCheckerList(list, catalogue.filter(isOffered));
+  const own = catalogue.filter(({ room }) => rooms.includes(room));
+  return readCheckerList(list, own.length > 0 ? own : catalogue);
 }
 
 /** The rows with their pictures uploaded as `photoKeys`, and a `photoProblem` for any that was not. */

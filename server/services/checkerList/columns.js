@@ -41,11 +41,12 @@ const isNumbering = (cell) =>
 /** How many of a row's cells are headings, if it is a header, and otherwise 0. */
 function headerStrength(cells) {
   const filled = cells.filter(Boolean);
+  if (filled.some(isNumbering)) return 0;
   // "Room 2", "Issue 4" and "Defect 7" are a row's own words.
   const fields = filled.map((cell) => (/\d/.test(cell) ? undefined : fieldOf(cell))).filter(Boolean);
   const has = (...wanted) => fields.some((field) => wanted.includes(field));
   const isTable = has(...SAYS_WHAT) || (has("room", "location") && has("sticker", "number"));
-  if (!isTable || filled.some(isNumbering)) return 0;
+  if (!isTable) return 0;
   return fields.length > 1 || filled.length === 1 ? fields.length : 0;
 }
 

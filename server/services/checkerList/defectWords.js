@@ -76,7 +76,7 @@ const stem = (word) =>
     ? word
     : word
         .replace(/(?<=.{3})(?:ing|ed|es|(?<!s)s|e)$/, "")
-        .replace(/([pbm])\1$/, "$1");
+        .replace(/([pbmg])\1$/, "$1");
 
 const meanings = new Map(
   Object.entries({ ...FAULTS, ...THINGS }).flatMap(([meaning, words]) =>

@@ -28,9 +28,10 @@ module.exports = function itemFinder(entries) {
     const terms = termsOf(text);
     const said = new Set(terms);
     const count = (wanted) => wanted.filter((term) => said.has(term)).length;
+    const isUnsaid = (wanted) => wanted.length > 0 && count(wanted) === 0;
     const subject = termsOf(ON.exec(text)?.[1] ?? "").find(isSubject) ?? terms.find(isSubject);
-    // "Cracked hob" is no cracked tile, even where the catalogue has no word for a hob.
-    const isBare = !subject && terms.every(isFault);
+    // "Cracked hob" is no cracked tile, even where the catalogue has no word for a hob. Only a floor ponds.
+    const isBare = (!subject && terms.every(isFault)) || said.has("pond");
 
     const [best, next] = items
       .filter((item) => {
@@ -41,8 +42,8 @@ module.exports = function itemFinder(entries) {
       })
       .map((item) => ({
         entry: item.entry,
-        // Among equals, the item that claims the least that was not said.
-        score: count(item.terms) + count(item.category) - (item.things.length > count(item.things) && count(item.things) === 0 ? 0.5 : 0),
+        // Among equals, an item loses if it names a thing of which nothing was said.
+        score: count(item.terms) + count(item.category) - (isUnsaid(item.things) ? 0.5 : 0),
       }))
       .sort((a, b) => b.score - a.score);
     return best ? { entry: best.entry, isSure: best.score !== next?.score } : null;

@@ -15,6 +15,7 @@ const readRows = require("./readRows");
 const roomFinder = require("./rooms");
 
 const MOST = LIMITS.checkerRows;
+const MOST_COLUMNS = 200;
 const SEVERITIES = {
   low: /^(low|minor|cosmetic|l)$/i,
   medium: /^(medium|med|moderate|normal|m)$/i,
@@ -26,13 +27,17 @@ const NO_DEFECTS =
 const tooMany = () =>
   tooLarge(`That list is over the limit of ${countOf(MOST, "row")}. Split it in two.`);
 
+const badLine = ({ line }, error, code = "badLines") => invalid(error, { code, problems: [{ line, error }] });
+
 async function sheetsOf(list) {
   const { text, sheets } = await openList(list, { mostRows: MOST, withPictures: true });
   if (sheets) return sheets;
   if (text.includes("\0")) throw notAList(NOT_UTF8);
   const rows = splitRows(text, MOST * 2);
   if (rows.length > MOST * 2) throw tooMany();
-  return [{ rows }];
+  const broken = rows.find(({ badQuotes }) => badQuotes);
+  if (broken) throw badLine(broken, `A quotation mark on line ${broken.line} is not closed.`);
+  return [{ rows: rows.map(({ line, cells }) => ({ line, cells: cells.slice(0, MOST_COLUMNS) })) }];
 }
 
 /**
@@ -62,7 +67,7 @@ function matcherFor(catalogue, findRoom) {
   );
 
   return (found) => {
-    const { line, sheet, images, error, parts = [], sticker: typed = "" } = found;
+    const { line, sheet, images, parts = [], sticker: typed = "" } = found;
     const { room, extra, words } = placeOf(found, findRoom);
     const { entry, isSure = true } = finders.get(room)?.(words) ?? {};
     const severity = Object.keys(SEVERITIES).find((each) => SEVERITIES[each].test(found.severity));
@@ -89,7 +94,7 @@ function matcherFor(catalogue, findRoom) {
       isSure: isSure && finders.has(room),
       images,
     };
-    return { ...row, unreadable: error, error: error ?? rowProblem(row) };
+    return { ...row, error: rowProblem(row) };
   };
 }
 
@@ -99,7 +104,7 @@ function requireOneUnit(found) {
   const other = units.find((row) => digits(row) !== digits(units[0]));
   if (!other) return;
   const error = `That list is for more than one unit: line ${other.line} has ${quoted(other.unit)}. Bring in each unit's rows by themselves.`;
-  throw invalid(error, { code: "badLines", problems: [{ line: other.line, error }] });
+  throw badLine(other, error);
 }
 
 /**
@@ -127,15 +132,8 @@ module.exports = async function readCheckerList(list, catalogue) {
   };
   const lists = read.filter(isList);
   const rows = lists.flatMap((each) => each.rows);
-  if (rows.length === 0) {
-    throw invalid(NO_DEFECTS, { code: "notAList", problems: [{ line: 1, error: NO_DEFECTS }] });
-  }
+  if (rows.length === 0) throw badLine({ line: 1 }, NO_DEFECTS, "notAList");
   if (rows.length > MOST) throw tooMany();
-  const broken = rows.find(({ unreadable }) => unreadable);
-  if (broken) {
-    const { line, error } = broken;
-    throw invalid(`Line ${line}: ${error}`, { code: "badLines", problems: [{ line, error }] });
-  }
   requireOneUnit(lists.flatMap(({ found }) => found));
 
   const leftOut = [

@@ -3,132 +3,113 @@
 
 const { quoted } = require("../../../rules/pastedTable");
 const { columnsOf, headerStrength, isNumbering } = require("./columns");
+const { byLooks, underHeader } = require("./rowFields");
 
 const SIGNING_OFF =
-  /^((grand |sub-? ?)?totals?\b(?!ly)|(checked|inspected|prepared|signed|verified|acknowledged|reported) by\b|signature|page \d|end of (the )?(report|list)|disclaimer|(date|name|legend|printed)\b.{0,12}:)/i;
+  /^((grand |sub-? ?)?totals?\b|(checked|inspected|prepared|signed|verified|acknowledged|reported) by\b|signature|page \d|end of (the )?(report|list)|disclaimer|(date|name|legend|printed)\b.{0,12}:)/i;
 const NOTHING_WRONG = /^(nil|none|n\.?\/?a\.?|ok|pass(ed)?|no (defects?|issues?)( found)?\.?|\P{L}*)$/iu;
-const DITTO = /^(["”〃-]|''|-?do-?|ditto|same|(same )?as above)$/i;
-const LEADING_NUMBER = /^(#?\d{1,4})[.):] +(?=\S)/;
+const DITTO = /^(["”〃]|''|-?do-?|ditto|same|(same )?as above)$/i;
 /** "B. Kitchen (5 items):" is the heading "Kitchen". */
 const AROUND_A_HEADING = /^(?:[a-z]|\d+(?:\.0)?)[.)] +|^(?:room|area|location) ?: ?|\(\d+[^)]*\)$|:$/gi;
+const SECTION_NUMBER = /^([A-Z]|[\d.]+)[.)]?$/;
 const MOST_HEADING_WORDS = 4;
 
-/** A row under a header, as `{ sticker, room, said, … }`. */
-function underHeader({ cells, repeated = [] }, columns) {
-  const at = (column) => cells[column] ?? "";
-  const own = columns.said.filter((column) => at(column) && !repeated.includes(column));
-  const overflow = cells.slice(columns.width).filter(Boolean);
-  return {
-    sticker: at(columns.sticker),
-    isOnlyNumbered: columns.isOnlyNumbered,
-    room: at(columns.room),
-    unit: at(columns.unit),
-    severity: at(columns.severity),
-    said: [...columns.said.map(at), ...overflow].filter(Boolean),
-    parts: columns.parts.map(at),
-    // The later rows of a defect whose cells are merged downwards.
-    carriesOn: repeated.length > 0 && (!at(columns.sticker) || repeated.includes(columns.sticker)),
-    more: [...own.map(at), ...overflow],
-    saysAgain: columns.said.some((column) => repeated.includes(column) && !columns.parts.includes(column)),
-  };
-}
+const filledIn = ({ cells }) => cells.filter(Boolean);
+const textOf = (row) => filledIn(row).join(" ");
 
-/** The same for a row with no header, whose cells are known by their looks. */
-function byLooks({ cells }, findRoom) {
-  const said = cells.filter(Boolean);
-  const numbered = LEADING_NUMBER.exec(said[0]);
-  if (numbered) said.splice(0, 1, numbered[1], said[0].slice(numbered[0].length));
-  const take = (at) => (at < 0 ? "" : said.splice(at, 1)[0]);
-  const isRoom = (cell) => findRoom(cell)?.isWhole;
-  // "B2" is a bedroom only where no other cell is a room.
-  const named = said.findIndex((cell) => !isNumbering(cell) && isRoom(cell));
-  const room = take(named >= 0 ? named : said.findLastIndex(isRoom));
-  return { sticker: take(said.findIndex(isNumbering)), isOnlyNumbered: true, room, said, parts: [] };
-}
-
-/** The room that a row announces, if that is all that it does. */
-function headingOf(row, fields, findRoom) {
-  const filled = [...new Set(row.cells.filter(Boolean))];
-  const [text, ...others] = filled.length === 2 && /^([A-Z]|[\d.]+)[.)]?$/.test(filled[0]) ? filled.slice(1) : filled;
-  if (others.length > 0) return null;
-  const name = text.replace(AROUND_A_HEADING, "").trim();
-  if (findRoom(name)?.isWhole) return name;
+/** The room that a row announces, if that is all that it does. `next` is the next row's fields. */
+function headingOf(row, fields, next, findRoom) {
+  const filled = [...new Set(filledIn(row))];
+  const isNumbered = filled.length === 2 && SECTION_NUMBER.test(filled[0]);
+  if (filled.length > 1 && !isNumbered) return null;
+  // Among rows that each name their room, a number and a room are a defect that lacks its words.
+  if (isNumbered && fields.sticker && fields.room && /^\d+$/.test(filled[0]) && next?.room !== "") return null;
+  const name = filled.at(-1).replace(AROUND_A_HEADING, "").trim();
+  if (findRoom(name)?.isWhole && !(isNumbering(name) && fields.sticker === name)) return name;
   const isShort = name.split(" ").length <= MOST_HEADING_WORDS && /^\p{L}[^:]+$/u.test(name);
-  return isShort && fields.said.length === 0 && !isNumbering(name) && !SIGNING_OFF.test(name) ? name : null;
+  const isOutsideWords = fields.said.length === 0 && !isNumbering(name);
+  return isShort && isOutsideWords && !SIGNING_OFF.test(name) ? name : null;
 }
 
-/** Where the header is: the first row of several headings, or failing that of one. */
-function headerAt(rows) {
+/** Which rows are headers: each of several headings, or failing those the first of one. */
+function headersIn(rows) {
   const strengths = rows.map(({ cells }) => headerStrength(cells));
-  const several = strengths.findIndex((strength) => strength > 1);
-  if (several >= 0) return several;
-  // Above a table, one such word is its title.
-  const isNarrow = rows.every(({ cells }) => cells.filter(Boolean).length === 1);
-  return isNarrow ? strengths.indexOf(1) : -1;
+  const several = [...strengths.keys()].filter((at) => strengths[at] > 1);
+  // Above a wider table, one such word is its title.
+  const isNarrow = rows.every((row) => filledIn(row).length === 1);
+  return several.length === 0 && isNarrow && strengths.includes(1) ? [strengths.indexOf(1)] : several;
 }
+
+/** Each row's fields, which a header has none of, and the headings whose columns are not read. */
+function fieldsOf(rows, headers, findRoom) {
+  const fields = rows.slice(0, headers[0]).map((row) => byLooks(row, findRoom));
+  const unread = headers.flatMap((at, nth) => {
+    const { cells } = rows[at];
+    const below = rows.slice(at + 1, headers[nth + 1]);
+    const full = below.filter((row) => filledIn(row).length > 1 || filledIn(rows[at]).length === 1);
+    const columns = columnsOf(cells, full.map((row) => row.cells));
+    fields.push(null, ...below.map((row) => underHeader(row, columns)));
+    return columns.unread;
+  });
+  return { fields, unread };
+}
+
+/** With no header, the list begins at its first row that has a number or a room. */
+const beginsList = (row, { room, sticker, said }, findRoom) =>
+  Boolean(room || (sticker && said.length > 0)) ||
+  (Boolean(findRoom(said[0] ?? "")) && !/\b(list|report)\b/i.test(textOf(row)));
+
+/** A template's spare row, or one that says "Nil". One with only a number and a room is a mistake. */
+const isEmpty = ({ said, room, sticker }) =>
+  said.length > 0
+    ? said.every((cell) => NOTHING_WRONG.test(cell) && !DITTO.test(cell))
+    : !(room && sticker);
 
 /**
- * @returns `found`, the defects as `{ line, sticker, room, said, images, … }`; `leftOut`, the rows
- *   that are no defect, as `{ line, text }`; and the `unread` headings
+ * @returns `found`, the defects as `{ line, sticker, room, said, images, … }` with the `heading` and
+ *   the room `above` them; `leftOut`, other rows as `{ line, text }`; and the `unread` headings
  */
 module.exports = function readRows({ name = "", rows, pictures = [] }, findRoom) {
-  const first = headerAt(rows);
-  const [found, leftOut, unread] = [[], [], new Set()];
-  const owners = [];
+  const headers = headersIn(rows);
+  const { fields: all, unread } = fieldsOf(rows, headers, findRoom);
+  const pictured = new Set(pictures.map(({ line }) => line));
+  const [found, leftOut, defectAt] = [[], [], []];
   let heading = findRoom(name)?.isWhole ? name : "";
-  let [columns, above] = [null, ""];
+  let above = "";
 
   for (const [at, row] of rows.entries()) {
-    const { line, cells, badQuotes } = row;
-    const text = cells.filter(Boolean).join(" ");
-    const owner = { line };
-    if (at === first || (columns && headerStrength(cells) > 1)) {
-      const next = rows.findIndex((each, index) => index > at && headerStrength(each.cells) > 1);
-      const below = rows.slice(at + 1, next < 0 ? undefined : next).map((each) => each.cells);
-      columns = columnsOf(cells, below.filter((each) => each.filter(Boolean).length > 1 || cells.length === 1));
-      columns.unread.forEach((each) => unread.add(each));
-      owners.push(owner);
-      continue;
-    }
-    const fields = columns ? underHeader(row, columns) : byLooks(row, findRoom);
-    const announced = headingOf(row, fields, findRoom);
-    const last = found.at(-1);
-    const hasPicture = pictures.some((picture) => picture.line === line);
-    const isBlank = fields.said.every((cell) => NOTHING_WRONG.test(cell) && !DITTO.test(cell));
-    const isTitle =
-      at < first || (!columns && !last && !fields.room && !heading && !fields.sticker && !(cells.filter(Boolean).length === 1 && findRoom(text) && !/:|\b(list|report)\b/i.test(text)));
+    const [fields, last, { line }] = [all[at], found.at(-1), row];
+    if (!fields) continue;
+    const announced = !(pictured.has(line) && fields.sticker) && headingOf(row, fields, all[at + 1], findRoom);
+    const isTitle = at < headers[0] || (headers.length === 0 && !last && !heading && !beginsList(row, fields, findRoom));
 
-    if (announced && !(hasPicture && fields.sticker)) {
+    if (announced) {
       [heading, above] = [announced, ""];
-    } else if (last && fields.carriesOn && (fields.saysAgain || fields.sticker || fields.more.length === 0)) {
+    } else if (last && fields.more) {
       last.said.push(...fields.more);
-      owner.defect = last;
-    } else if (badQuotes) {
-      found.push({ line, said: [], images: [], error: "A quotation mark on this line is not closed." });
-    } else if (isTitle) {
-      if (first < 0) leftOut.push({ line, text });
-    } else if (SIGNING_OFF.test(text) || (isBlank && !hasPicture && !(fields.room && fields.sticker && fields.said.length === 0))) {
-      if (!isNumbering(text)) leftOut.push({ line, text });
+      defectAt[at] = last;
+    } else if (isTitle || SIGNING_OFF.test(textOf(row)) || (isEmpty(fields) && !pictured.has(line))) {
+      if (!(at < headers[0]) && !isNumbering(textOf(row))) leftOut.push({ line, text: textOf(row) });
     } else {
-      const said = fields.said.flatMap((cell) => (DITTO.test(cell) ? (cell === "-" ? [] : (last?.said ?? [])) : [cell]));
-      const room = DITTO.test(fields.room) ? "" : fields.room;
-      owner.defect = { ...fields, line, said, room, heading, above, images: [] };
+      const said = fields.said.flatMap((cell) => (DITTO.test(cell) ? (last?.said ?? []) : [cell]));
+      const room = DITTO.test(fields.room) || fields.room === "-" ? "" : fields.room;
+      const words = said.filter((cell) => /[\p{L}\p{N}]/u.test(cell));
+      defectAt[at] = { ...fields, line, said: words, room, heading, above, images: [] };
       above = room || above;
-      found.push(owner.defect);
+      found.push(defectAt[at]);
     }
-    owners.push(owner);
   }
 
   // A picture belongs to the row that it is on, or to the nearest above if that row is empty.
   for (const { line, image } of pictures) {
-    const owner = owners.findLast((each) => each.line <= line);
-    if (owner?.defect) owner.defect.images.push(image);
-    else if (line > (rows[first]?.line ?? found[0]?.line)) leftOut.push({ line, text: "A picture" });
+    const defect = defectAt[rows.findLastIndex((row) => row.line <= line)];
+    if (defect) defect.images.push(image);
+    else if (line > (rows[headers[0]] ?? found[0])?.line) leftOut.push({ line, text: "A picture" });
   }
   return {
-    hasHeader: first >= 0,
+    hasHeader: headers.length > 0,
     found,
     leftOut: leftOut.map(({ line, text }) => ({ line, text: quoted(text) })),
-    unread: [...unread],
+    unread,
   };
 };

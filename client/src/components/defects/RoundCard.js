@@ -2,8 +2,10 @@
 
 import { defectPhotosOf, photosOf } from "../caseParts/jobHistory";
 import DefectPhotos from "../caseParts/DefectPhotos";
+import { lacksPhoto } from "../caseParts/stickerMarks";
 import BeforeAfter from "../photos/BeforeAfter";
 import { Card, Fact, Stack, Text } from "../shared";
+import MissingPhoto from "./MissingPhoto";
 
 const RETURNS = { reject: "Sent back because", reopen: "Reopened because" };
 
@@ -24,7 +26,7 @@ function RoundPhotos({ defect, round }) {
       <Text variant="label" tone="muted">
         {before[0]?.round > 1 ? "Sent back with the rejection" : "Before"}
       </Text>
-      <DefectPhotos photos={before} />
+      {lacksPhoto(defect) && round === defect.round ? <MissingPhoto defect={defect} /> : <DefectPhotos photos={before} />}
     </Stack>
   );
 }

@@ -9,6 +9,7 @@ const CORRECTED_FIELDS = {
   room: "room",
   item: "item",
   locationNote: "note",
+  sticker: "sticker",
   severity: "severity",
   block: "block",
   commonArea: "area",
@@ -16,7 +17,7 @@ const CORRECTED_FIELDS = {
   photoKeys: "photos",
 };
 
-const WORDED = ["room", "item", "commonArea", "locationNote", "severity"];
+const WORDED = ["room", "item", "commonArea", "locationNote", "sticker", "severity"];
 
 const look = (icon, tone, title) => ({ icon, tone, title });
 
@@ -113,7 +114,7 @@ const LOOKS = {
       calledOff ? "Visit called off, and other times asked for" : "Other times asked for",
     ),
   correct: correction,
-  addPhotos: "A photo was added",
+  addPhotos: () => look("camera", "neutral", "Photos of the defect added"),
   reword: () => look("message-square", "neutral", "Note for the contractor changed"),
   rewordText: () => look("message-square", "neutral", "Words for the contractor changed"),
   hideWords: () => look("eye-off", "neutral", "Words hidden from the contractor"),

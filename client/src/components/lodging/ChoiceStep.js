@@ -15,6 +15,7 @@ import {
 } from "../../utils/catalogueChoices";
 import { joinDetails } from "../../utils/words";
 import { Card, Chip, ListRow, SearchField, Text } from "../shared";
+import CommonestItems from "./CommonestItems";
 
 const MOST_MATCHES = 25;
 
@@ -58,6 +59,14 @@ export default function ChoiceStep({ draft, catalogue, defects, onChoose }) {
         value={search}
         onChangeText={setSearch}
       />
+      {draft.step === "category" && !search && (
+        <CommonestItems
+          title="Likely in this room"
+          room={draft.room}
+          {...{ catalogue, defects }}
+          onChoose={(choice) => onChoose({ ...choice, step: "note" })}
+        />
+      )}
       {rows.length === 0 && (
         <Text tone="muted">
           Nothing matches. Try another word, or choose {inRoom ? "" : "the room and then "}“

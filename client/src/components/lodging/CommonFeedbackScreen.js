@@ -40,11 +40,11 @@ function Feedback({ membership: { developmentId, developmentName, timezone }, na
     initial: { ...BLANK, developmentId, ...place },
     check: (values) => defectProblems(values, blocks),
     async save(values) {
-      const { isCommon, locationNote, photos } = values;
+      const { isCommon, locationNote, sticker, photos } = values;
       const id = randomUUID();
       const fields = { ...placeFields(values), locationNote: locationNote.trim() };
       await lodge(
-        { id, developmentId, isCommon, ...fields, photos },
+        { id, developmentId, isCommon, ...fields, ...(sticker && { sticker }), photos },
         { timezone, category: COMMON_PROPERTY, item: COMMON_PROPERTY },
       );
       return { ...values, id };

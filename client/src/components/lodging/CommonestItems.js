@@ -15,6 +15,8 @@ export default function CommonestItems({ title, catalogue, room, defects, onChoo
         {choices.map((choice) => (
           <Pill
             key={choice.catalogueItemId}
+            role="button"
+            aria-checked={undefined}
             label={`${choice.category} › ${choice.item}`}
             onPress={() => onChoose(choice)}
           />

@@ -31,10 +31,12 @@ function Correction({ defect, navigation }) {
       // A place that was lodged before places were checked need not be mended with the rest.
       const { request } = correctionOf(defect, values);
       const moves = "block" in request || "level" in request;
-      return defectProblems(
+      const problems = defectProblems(
         { ...values, photos: correctedPhotos(defect, values) },
         moves ? blocks : undefined,
       );
+      // One from a checker's list may have come without a photo.
+      return "photos" in request || defect.unsent ? problems : { ...problems, photos: null };
     },
     async save(values) {
       const { request, shown } = correctionOf(defect, values);

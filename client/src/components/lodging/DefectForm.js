@@ -10,6 +10,7 @@ import CommonFields from "./CommonFields";
 import ItemFields from "./ItemFields";
 import NoteFields from "./NoteFields";
 import PrivacyLine from "./PrivacyLine";
+import StickerField from "./StickerField";
 
 export const defectProblems = (form, blocks) => ({
   ...(form.isCommon ? placeProblems(form, blocks) : { item: form.item ? null : "Choose an item." }),
@@ -40,7 +41,10 @@ export default function DefectForm({ form, photoField, submitTitle, children }) 
       <DraftNotice form={form} disabled={preparing} />
       <Card>
         {values.isCommon ? (
-          <CommonFields form={values} errors={errors} onChange={edit} />
+          <>
+<CommonFields form={values} errors={errors} onChange={edit} />
+<StickerField value={values.sticker} onChange={edit} />
+</>
         ) : (
           <>
             <ItemFields form={values} error={errors.item} onChange={edit} />

@@ -1,13 +1,13 @@
 // A lodged defect's room and item, as two fields.
 
-import useCatalogue from "../../hooks/useCatalogue";
+import useUnitCatalogue from "../../hooks/useUnitCatalogue";
 import { choiceOf, choicesIn, roomsOf, somethingElseIn } from "../../utils/catalogueChoices";
 import { ErrorNotice, Select } from "../shared";
 
 const keyOf = ({ category, item }) => `${category}\n${item}`;
 
 export default function ItemFields({ form, error, onChange }) {
-  const query = useCatalogue(form.developmentId);
+  const query = useUnitCatalogue(form.developmentId, form.unitId);
   const catalogue = query.data ?? [];
   const offeredIn = (room) => [...choicesIn(catalogue, room), somethingElseIn(room)];
   const sameIn = (choices) => choices.find((choice) => keyOf(choice) === keyOf(form));
@@ -15,7 +15,7 @@ export default function ItemFields({ form, error, onChange }) {
   // A defect keeps the wording it was lodged with, which the catalogue may no longer offer.
   const offered = offeredIn(form.room);
   const choices = form.item && !sameIn(offered) ? [choiceOf(form), ...offered] : offered;
-  const rooms = roomsOf([...catalogue, form]);
+  const rooms = roomsOf([...catalogue, form]).filter(Boolean);
 
   function moveTo(room) {
     if (room === form.room) return;

@@ -1,4 +1,5 @@
-// Settles which unit a defect is for and where the wizard starts, and then opens the wizard.
+// Settles which unit a defect is for and where the wizard starts, and then opens the wizard, or
+// another `Form` for lodging in a unit.
 
 import { useMembership, useUser } from "../../context/SessionContext";
 import useCatalogue from "../../hooks/useCatalogue";
@@ -8,13 +9,13 @@ import { EmptyState, QueryState } from "../shared";
 import LodgeWizard from "./LodgeWizard";
 import UnitChooser from "./UnitChooser";
 
-function UnitWizard({ membership: { developmentId, timezone }, unitId, unitRef, start }) {
+function UnitWizard({ membership: { developmentId, timezone }, unitId, unitRef, start, Form = LodgeWizard }) {
   const catalogue = useCatalogue(developmentId);
   return (
     <QueryState query={catalogue}>
       {(items) =>
         items.length > 0 ? (
-          <LodgeWizard
+          <Form
             key={unitId}
             unit={{ unitId, unitRef, developmentId, timezone }}
             start={start}
@@ -32,14 +33,14 @@ function UnitWizard({ membership: { developmentId, timezone }, unitId, unitRef, 
   );
 }
 
-function StaffLodging({ membership, unitId, start, onChooseUnit }) {
+function StaffLodging({ membership, unitId, onChooseUnit, ...form }) {
   const units = useUnits(membership.developmentId);
   const unit = units.data?.find(({ id }) => id === unitId);
   if (!unit) return <UnitChooser query={units} onChoose={onChooseUnit} />;
-  return <UnitWizard membership={membership} unitId={unit.id} unitRef={unit.ref} start={start} />;
+  return <UnitWizard membership={membership} unitId={unit.id} unitRef={unit.ref} {...form} />;
 }
 
-function Lodging({ unitId, start, navigation }) {
+function Lodging({ unitId, navigation, ...form }) {
   const { role } = useUser();
   const { membership, memberships } = useMembership();
   if (!membership) {
@@ -53,10 +54,10 @@ function Lodging({ unitId, start, navigation }) {
   }
   if (role === "staff") {
     const onChooseUnit = (id) => navigation.setParams({ unitId: id });
-    return <StaffLodging {...{ membership, unitId, start, onChooseUnit }} />;
+    return <StaffLodging {...{ membership, unitId, onChooseUnit }} {...form} />;
   }
   const own = memberships.find((each) => each.unitId === unitId) ?? membership;
-  return <UnitWizard membership={own} unitId={own.unitId} unitRef={own.unitRef} start={start} />;
+  return <UnitWizard membership={own} unitId={own.unitId} unitRef={own.unitRef} {...form} />;
 }
 
 function SameAgain({ id, navigation }) {
@@ -65,8 +66,8 @@ function SameAgain({ id, navigation }) {
   return <Lodging unitId={defect.unitId} start={{ sameAs: defect }} navigation={navigation} />;
 }
 
-export default function LodgeScreen({ route, navigation }) {
+export default function LodgeScreen({ route, navigation, Form }) {
   const { unitId, room, sameAs } = route.params ?? {};
   if (sameAs) return <SameAgain id={sameAs} navigation={navigation} />;
-  return <Lodging unitId={unitId} start={{ room }} navigation={navigation} />;
+  return <Lodging unitId={unitId} start={{ room }} Form={Form} navigation={navigation} />;
 }

@@ -5,6 +5,7 @@ import { useState } from "react";
 import useLodgeWizard from "./useLodgeWizard";
 import useUnitDefects from "../../hooks/useUnitDefects";
 import { Button, Screen, Stack } from "../shared";
+import CommonestItems from "./CommonestItems";
 import LodgedCard from "./LodgedCard";
 import WizardStep from "./WizardStep";
 
@@ -33,6 +34,12 @@ export default function LodgeWizard({ unit, start, catalogue }) {
   return (
     <Screen>
       <LodgedCard id={lodged.id} />
+      <CommonestItems
+        title="Next in this room"
+        room={lodged.room}
+        {...{ catalogue, defects }}
+        onChoose={(choice) => lodgeNext({ choice })}
+      />
       <Stack gap="sm">
         <Button
           icon="plus"

@@ -1,9 +1,10 @@
-// A unit defect's note, and how serious it is.
+// A unit defect's note, how serious it is, and its sticker.
 
 import { SEVERITY_LABELS } from "handover-rules/defectTerms";
 import { Field, Pill, Row, TextField } from "../shared";
+import StickerField from "./StickerField";
 
-export default function NoteFields({ form, error, onChange }) {
+export default function NoteFields({ form, error, stickerError, onChange }) {
   const listed = Boolean(form.catalogueItemId);
   return (
     <>
@@ -30,6 +31,7 @@ export default function NoteFields({ form, error, onChange }) {
           ))}
         </Row>
       </Field>
+      <StickerField value={form.sticker} error={stickerError} onChange={onChange} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 // One step of the lodging wizard, in its frame: progress, the question, and the way on or back.
 
+import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { photosProblem } from "handover-rules/inputs";
 import { useState } from "react";
@@ -42,6 +43,7 @@ const stepBefore = ({ step, catalogueItemId }) =>
 export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitted }) {
   const { draft, change, goTo } = wizard;
   const { step } = draft;
+  const navigation = useNavigation();
   const [tried, setTried] = useState(false);
   const [confirm, confirmDialog] = useConfirm();
   const preparing = usePreparingPhotos();
@@ -114,6 +116,16 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
           {step === "note" && !draft.catalogueItemId ? QUESTIONS.item : QUESTIONS[step]}
         </Text>
       </Stack>
+      {step === "room" && (
+        <Button
+          compact
+          variant="text"
+          icon="file-text"
+          title="Lodge a checker’s list instead"
+          onPress={() => navigation.replace("CheckerList", { unitId: unit.unitId })}
+          style={styles.aside}
+        />
+      )}
       {!FORWARD_TITLES[step] && (
         <ChoiceStep draft={draft} catalogue={catalogue} defects={defects} onChoose={change} />
       )}
@@ -146,4 +158,4 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
   );
 }
 
-const styles = StyleSheet.create({ forward: { flex: 1 } });
+const styles = StyleSheet.create({ forward: { flex: 1 }, aside: { alignSelf: "flex-start" } });

@@ -9,6 +9,7 @@ export const formOf = (defect) => ({
   ...defect,
   ...(defect.isCommon && placeFormOf(defect)),
   locationNote: defect.locationNote ?? "",
+  sticker: defect.sticker ?? null,
   addedPhotos: [],
   removedPhotos: [],
 });
@@ -40,6 +41,7 @@ export function correctionOf(defect, form) {
   const before = formOf(defect);
   const wanted = {
     locationNote: form.locationNote.trim(),
+    sticker: form.sticker,
     ...(defect.isCommon ? placeFields(form) : { severity: form.severity }),
   };
   const newItem = !isSameChoice(form, before);

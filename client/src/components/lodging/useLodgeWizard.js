@@ -11,9 +11,10 @@ export const STEPS = ["room", "category", "item", "note", "photos", "review"];
 
 export const lodgeDraftName = (unitId) => `lodge:${unitId}`;
 
-/** A draft that starts from nothing, from a `room`, or from a defect to be lodged again. */
-function freshDraft({ room, sameAs }) {
+/** A draft that starts from nothing, from a `room`, from a `choice` of item, or from a defect to be lodged again. */
+function freshDraft({ room, choice, sameAs }) {
   const blank = { id: randomUUID(), step: "room", locationNote: "", severity: null, photos: [] };
+  if (choice) return { ...blank, ...choice, step: "note" };
   if (!sameAs) return room ? { ...blank, room, step: "category" } : blank;
   // A note says where, which differs the second time, unless it is all that says what is wrong.
   const locationNote = sameAs.catalogueItemId ? "" : sameAs.locationNote;
@@ -58,6 +59,7 @@ export default function useLodgeWizard(unit, start) {
         ...choiceFields(draft),
         locationNote: locationNote.trim(),
         severity,
+        ...(draft.sticker && { sticker: draft.sticker }),
         photos,
         ...(receivedOn && { receivedOn }),
       },

@@ -119,7 +119,8 @@ export default function PastedListForm({
                 compact
                 variant="grey"
                 icon="upload"
-                title="Choose a CSV file"
+                title="Choose a CSV or XLSX file"
+ loading={file.reading}
                 onPress={file.choose}
                 style={styles.file}
               />

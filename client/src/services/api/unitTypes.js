@@ -1,6 +1,7 @@
 // A development's unit types and their floor plans.
 
 import { api } from "./http";
+import pickedForm from "./pickedForm";
 
 const UPLOAD_MS = 180_000;
 
@@ -14,10 +15,7 @@ export const changeUnitType = (id, changes) =>
 
 export const removeUnitType = (id) => api.delete(`/unit-types/${id}`);
 
-/** `picked` is what the document picker gave: a browser's has a `file`, and a phone's a `uri`. */
+/** `picked` is what the document picker gave. */
 export function uploadPlan(id, { picked, ...params }) {
-  const { file, uri, name, mimeType = "application/octet-stream" } = picked;
-  const form = new FormData();
-  form.append("file", file ?? { uri, name, type: mimeType });
-  return api.post(`/unit-types/${id}/plan`, form, { params, timeout: UPLOAD_MS });
+  return api.post(`/unit-types/${id}/plan`, pickedForm(picked), { params, timeout: UPLOAD_MS });
 }

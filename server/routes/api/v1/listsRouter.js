@@ -11,6 +11,7 @@ const { optionalPhotos, severity, sticker } = require("../../defectFields");
 const { day, id, label, note } = require("../../fields");
 const { guardedRouter } = require("../../guardedRouter");
 const { listIn, pastedList, sentList } = require("../../pastedList");
+const { photoMarks } = require("../../pointFields");
 
 const router = guardedRouter();
 const roles = ["owner", "staff"];
@@ -24,6 +25,7 @@ const row = z.object({
   sticker,
   severity,
   photoKeys: optionalPhotos.default([]),
+  photoMarks,
 });
 const rows = z
   .array(row)
