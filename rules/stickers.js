@@ -25,9 +25,13 @@ const stickerProblem = (sticker) =>
 const withoutPadding = (text) => text.replace(/(?<!\d)0+(?=\d)/g, "");
 
 /** "A-03" and "a3" are one sticker, but "1.2" and "12" are two. */
-const keyOf = (sticker) => withoutPadding(sticker).replace(/(?<=[A-Z])[-./]/g, "").replace(/[./]/g, "-");
+const keyOf = (sticker) =>
+  withoutPadding(sticker)
+    .replace(/(?<=[A-Z])[-./]/g, "")
+    .replace(/[./]/g, "-");
 
-const CAMERA_NAME = /^(IMG|DSC[NF]?|PXL|MVIMG|GOPR|SCREENSHOT|WHATSAPP|PHOTO-\d{4}-)[-_ ]?(IMAGE)?[-_ ]?\d{2,}/;
+const CAMERA_NAME =
+  /^(IMG|DSC[NF]?|PXL|MVIMG|GOPR|SCREENSHOT|WHATSAPP|PHOTO-\d{4}-)[-_ ]?(IMAGE)?[-_ ]?\d{2,}/;
 const LABEL = /^(STICKER|DEFECT|ITEM|TAG|NO|PHOTO|PIC)?[-_ .#]*/;
 
 /**
@@ -44,7 +48,8 @@ function stickerMatcher(rows) {
     const name = fileName.toUpperCase().replace(/( ?\(\d+\))?\.[A-Z]{3,4}$/, "");
     if (CAMERA_NAME.test(name)) return [];
     const bare = name.replace(LABEL, "");
-    const [start = ""] = /^[A-Z]{0,4}[-_ ]?\d+([-._]\d+)?[A-Z]?(?![A-Z\d])|^[A-Z\d]+/.exec(bare) ?? [];
+    const [start = ""] =
+      /^[A-Z]{0,4}[-_ ]?\d+([-._]\d+)?[A-Z]?(?![A-Z\d])|^[A-Z\d]+/.exec(bare) ?? [];
     const numbers = bare.match(/[A-Z]*\d+[A-Z]?/g) ?? [];
     const forms = [
       start,

@@ -1,10 +1,18 @@
 // A checker's list in the browser, and how many taps lodging takes.
 
 const { checkerWorkbook } = require("../../server/__tests__/support/workbooks");
-const { button, DESK, expectAccessible, PHONE, pickPhotos, shown, signIn } = require("../support/browser");
+const {
+  button,
+  DESK,
+  expectAccessible,
+  PHONE,
+  pickPhotos,
+  shown,
+  signIn,
+} = require("../support/browser");
 const { lodgeRockingTile } = require("../support/lodging");
 const { makePhoto, makePhotos } = require("../support/photos");
-const { expect, test } = require("../support/server");
+const { expect, test } = require("../support/fixtures");
 
 /** Gives a function for the taps on the page since. A file dialog or a shutter counts as one more. */
 async function countTaps(page) {
@@ -18,49 +26,65 @@ async function countTaps(page) {
 }
 
 async function chooseFiles(page, trigger, files) {
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(page, trigger).click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    button(page, trigger).click(),
+  ]);
   await chooser.setFiles(
-    Object.entries(files).map(([name, buffer]) => ({ name, mimeType: "application/octet-stream", buffer })),
+    Object.entries(files).map(([name, buffer]) => ({
+      name,
+      mimeType: "application/octet-stream",
+      buffer,
+    })),
   );
 }
 
-const shot = (page, name) => process.env.SHOTS && page.screenshot({ path: `${process.env.SHOTS}/${name}.png` }); // SHOT
-
-test("150 rows with 150 pictures go from file to lodged in under ten taps", async ({ page, site }) => {
+test("150 rows with 150 pictures go from file to lodged in under ten taps", async ({
+  page,
+  site,
+}) => {
   test.slow();
   const workbook = await checkerWorkbook(await makePhotos(150));
   await page.setViewportSize(PHONE);
   await signIn(page, site.owner);
   const taps = await countTaps(page);
   await button(page, "Lodge a defect").click();
-  await expect(button(page, "Kitchen")).toBeVisible(); await shot(page, "1-room"); // SHOT
   await button(page, "Lodge a checker’s list instead").click();
-  await expect(button(page, "Choose a file")).toBeVisible(); await shot(page, "2-source"); // SHOT
   await chooseFiles(page, "Choose a file", { "Report.xlsx": workbook });
   await expect(shown(page, "Check 150 rows")).toBeVisible({ timeout: 90_000 });
   await expectAccessible(page);
-  await shot(page, "3-preview"); // SHOT
   await button(page, "Lodge 150 defects").click();
   await expect(shown(page, "150 defects lodged")).toBeVisible({ timeout: 60_000 });
   expect(await taps()).toBe(5);
-  await shot(page, "4-lodged"); // SHOT
 
   const { defects } = await site.owner.get("/defects", { limit: 200 });
   expect(defects.filter(({ photos }) => photos.length === 1)).toHaveLength(150);
   await button(page, "See the defects").click();
-  await page.getByRole("searchbox").or(page.getByLabel(/^Search/)).first().fill("sticker 142");
+  await page
+    .getByRole("searchbox")
+    .or(page.getByLabel(/^Search/))
+    .first()
+    .fill("sticker 142");
   await expect(shown(page, "Sticker 142")).toBeVisible();
-  await shot(page, "5-found"); // SHOT
 });
 
-test("staff paste a list, mend it, add photos by name, and a missing one comes later", async ({ page, site }) => {
+test("staff paste a list, mend it, add photos by name, and a missing one comes later", async ({
+  page,
+  site,
+}) => {
   test.slow();
   const twin = await site.lodge({ sticker: "1", locationNote: "Rocking tile" });
   await page.setViewportSize(DESK);
   await signIn(page, site.staff, `/lodge/list?unitId=${site.unit.id}`);
   await chooseFiles(page, "Choose a file", { "Report.pdf": Buffer.from("%PDF-1.7") });
   await expect(shown(page, "That is a PDF.")).toBeVisible();
-  const rows = ["Tag\tRoom\tDefect\tStatus", "1\tKitchen\tRocking tile\tOpen", "2\tToilet\tTap leaking", "3\t\tOdd smell", "TOOLONG4\tMBR\tWall crack"];
+  const rows = [
+    "Tag\tRoom\tDefect\tStatus",
+    "1\tKitchen\tRocking tile\tOpen",
+    "2\tToilet\tTap leaking",
+    "3\t\tOdd smell",
+    "TOOLONG4\tMBR\tWall crack",
+  ];
   await page.getByLabel("Copied cells").fill(rows.join("\n"));
   await button(page, "Read the rows").click();
   await expect(shown(page, `Like open case ${twin.caseNumber}`)).toBeVisible();
@@ -75,13 +99,15 @@ test("staff paste a list, mend it, add photos by name, and a missing one comes l
   await button(page, /^Item/).click();
   await page.getByLabel("Search", { exact: true }).fill("pipe leaking");
   await page.getByRole("radio", { name: /Tap or pipe leaking/ }).click();
-  await shot(page, "6-mend"); // SHOT
   await button(page, "Save").click();
 
   const [photo, other] = await makePhotos(2);
-  await chooseFiles(page, "Add a batch of photos", { "02.jpg": photo, "4 (1).jpg": other, "IMG_0003.jpg": photo });
+  await chooseFiles(page, "Add a batch of photos", {
+    "02.jpg": photo,
+    "4 (1).jpg": other,
+    "IMG_0003.jpg": photo,
+  });
   await expect(shown(page, "2 photos of 3 matched a row.")).toBeVisible();
-  await shot(page, "7-desk"); // SHOT
   await page.reload();
   await expect(shown(page, "This is the list that you were checking earlier.")).toBeVisible();
   await expectAccessible(page);
@@ -90,7 +116,13 @@ test("staff paste a list, mend it, add photos by name, and a missing one comes l
 
   const { defects } = await site.staff.get("/defects", { unitId: site.unit.id });
   const bySticker = Object.fromEntries(defects.map((defect) => [defect.sticker, defect]));
-  expect([2, 3, 4].map((each) => [bySticker[each].room, bySticker[each].item, bySticker[each].photos.length])).toEqual([
+  expect(
+    [2, 3, 4].map((each) => [
+      bySticker[each].room,
+      bySticker[each].item,
+      bySticker[each].photos.length,
+    ]),
+  ).toEqual([
     ["Common bathroom", "Tap or pipe leaking", 1],
     ["Common bathroom", "Something else", 0],
     ["Master bedroom", "Hairline crack", 1],
@@ -101,7 +133,6 @@ test("staff paste a list, mend it, add photos by name, and a missing one comes l
   await page.goto(`/cases/${bySticker[3].id}`);
   await expect(shown(page, /^No photo$/)).toBeVisible();
   await pickPhotos(page, [await makePhoto()]);
-  await button(page, "Add to the case").scrollIntoViewIfNeeded(); await shot(page, "8-add"); // SHOT
   await button(page, "Add to the case").click();
   await expect(shown(page, "Added to the case")).toBeVisible();
   const { job } = await site.contractor.get(`/jobs/${bySticker[3].id}`);
@@ -112,10 +143,8 @@ test("the next defect in a room takes six taps", async ({ page, site }) => {
   await page.setViewportSize(PHONE);
   await signIn(page, site.owner, "/lodge");
   await lodgeRockingTile(page);
-  await shot(page, "9-next"); // SHOT
   const taps = await countTaps(page);
   await button(page, "Wall › Hollow tile").click();
-  await expect(button(page, "Next")).toBeVisible(); await shot(page, "a-note"); // SHOT
   await button(page, "Next").click();
   await pickPhotos(page, 1, button(page, "Take photo"));
   await expect(button(page, "Remove photo 1")).toBeVisible();
@@ -123,5 +152,4 @@ test("the next defect in a room takes six taps", async ({ page, site }) => {
   await button(page, "Submit").click();
   await expect(shown(page, "Lodged as case 2")).toBeVisible();
   expect(await taps()).toBe(6);
-  await button(page, "Lodge another in this room").click(); await expect(button(page, "Floor")).toBeVisible(); await shot(page, "b-category"); // SHOT
 });

@@ -85,7 +85,11 @@ test("2,200 units come from a file, and can be searched and given a liability da
   await button(page, "Add units").click();
   await chooseFile(page, "units.xlsx", "PK\x03\x04");
   await expect(shown(page, "That workbook is damaged.")).toBeVisible();
-  const rows = [["Block", "Level", "Unit"], [7, 3, 1], [7, 3, 2]];
+  const rows = [
+    ["Block", "Level", "Unit"],
+    [7, 3, 1],
+    [7, 3, 2],
+  ];
   await chooseFile(page, "units.xlsx", await workbookOf({ rows }));
   await expect(button(page, "Add 2 units")).toBeVisible();
   await chooseFile(page, "units.csv", `\ufeffBlock,Level,Unit\r\n${lines.join("\r\n")}`);

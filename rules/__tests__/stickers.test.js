@@ -25,8 +25,14 @@ test.each([
 });
 
 test("the device finds a sticker", () => {
-  const found = (typed) => searchRows(rows.map((row) => ({ ...row, caseNumber: 99 })), typed);
-  expect(["12", "sticker a-03", "#2"].map((typed) => found(typed).map(({ sticker }) => sticker))).toEqual([["12"], ["A-03"], ["2"]]);
+  const found = (typed) =>
+    searchRows(
+      rows.map((row) => ({ ...row, caseNumber: 99 })),
+      typed,
+    );
+  expect(
+    ["12", "sticker a-03", "#2"].map((typed) => found(typed).map(({ sticker }) => sticker)),
+  ).toEqual([["12"], ["A-03"], ["2"]]);
 });
 
 test("twins are open, in one room, and not told apart by their stickers", () => {

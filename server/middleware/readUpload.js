@@ -21,7 +21,8 @@ module.exports = function readUpload(thing, mostBytes) {
       if (error?.code === "LIMIT_FILE_SIZE" || req.file?.size > mostBytes) next(overLimit());
       else if (error?.message === "Unexpected end of form") next(uploadCut());
       else if (error?.syscall) next(error);
-      else if (error || !req.file) next(invalid(`Send one ${thing} as the multipart field "file".`));
+      else if (error || !req.file)
+        next(invalid(`Send one ${thing} as the multipart field "file".`));
       else next();
     });
   };

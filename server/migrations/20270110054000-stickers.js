@@ -2,7 +2,7 @@
 
 exports.up = (run) =>
   run(`
-    DROP INDEX jobs_search;
+    DROP INDEX jobs_search, defects_hidden;
     ALTER TABLE defects DROP search_text, ADD sticker text, ADD masked_sticker text;
     ALTER TABLE defects ADD search_text text GENERATED ALWAYS AS (searched_text(unit_ref, block,
       level, common_area, room, category, item, location_note, '[' || sticker || ']')) STORED;
@@ -14,5 +14,10 @@ exports.up = (run) =>
       masked_common_area, masked_room, masked_category, masked_item, masked_note,
       '[' || masked_sticker || ']') gin_trgm_ops)
       WITH (gin_pending_list_limit = 256) WHERE firm_id IS NOT NULL;
+    -- This must match the queue's "hidden" filter.
+    CREATE INDEX defects_hidden ON defects (development_id, due_on, case_number)
+      WHERE photo_hidden OR notes_hidden OR strpos(masked_note || masked_category || masked_item
+        || coalesce(masked_room, masked_common_area, '') || coalesce(masked_sticker, ''),
+        '[hidden]') > 0;
     ANALYZE defects;
   `);

@@ -14,7 +14,8 @@ const { photoMarks, pinFields } = require("./pointFields");
 const lodged = {
   id,
   receivedOn: day.nullish(),
-  locationNote: note.default(""), sticker,
+  locationNote: note.default(""),
+  sticker,
   photoKeys: photos("before").prefault([]),
   photoMarks,
 };

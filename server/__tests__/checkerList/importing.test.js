@@ -85,7 +85,10 @@ describe("a checker's list", () => {
     await lodging(randomUUID()).expect(404);
     expect(await count()).toBe(0);
     const { defects } = (await lodging(site.item.id).expect(201)).body;
-    expect(defects.map(({ room, photos }) => `${room} ${photos.length}`)).toEqual(["Kitchen 1", "Kitchen 0"]);
+    expect(defects.map(({ room, photos }) => `${room} ${photos.length}`)).toEqual([
+      "Kitchen 1",
+      "Kitchen 0",
+    ]);
     await site.owner.post("/defects/import/discard", { photoKeys }).expect(200);
     expect((await reread(site, defects[0])).photos).toHaveLength(1);
   });
@@ -97,8 +100,16 @@ describe("a checker's list", () => {
     await send(site.otherOwner, list).expect(404);
     await send(contractor, list).expect(403);
     await send(site.owner, list, { receivedOn }).expect(403);
-    await db.models.UsualContractor.create({ developmentId, category: "Floor", item: "", firmId: contractor.firmId });
-    await db.rows("UPDATE developments SET assigns_at_lodgement_by = $id WHERE id = $developmentId", { id: staff.id, developmentId });
+    await db.models.UsualContractor.create({
+      developmentId,
+      category: "Floor",
+      item: "",
+      firmId: contractor.firmId,
+    });
+    await db.rows(
+      "UPDATE developments SET assigns_at_lodgement_by = $id WHERE id = $developmentId",
+      { id: staff.id, developmentId },
+    );
     const { defects } = (await send(staff, list, { receivedOn }).expect(201)).body;
     expect(defects).toMatchObject([{ receivedOn, status: "assigned" }]);
   });
@@ -140,12 +151,17 @@ describe("a checker's list", () => {
 
 describe("a sticker number", () => {
   const found = async (person, path, q) =>
-    Object.values((await person.get(path, { q }).expect(200)).body)[0].map(({ sticker }) => sticker);
+    Object.values((await person.get(path, { q }).expect(200)).body)[0].map(
+      ({ sticker }) => sticker,
+    );
 
   test("is tidied, searched by everyone, and corrected", async () => {
     const defects = [await lodge(site, { sticker: " #k-7" }), await lodge(site, { sticker: "47" })];
     for (const defect of defects) await assign(defect);
-    for (const [person, path] of [[site.staff, "/defects"], [site.contractor, "/jobs"]]) {
+    for (const [person, path] of [
+      [site.staff, "/defects"],
+      [site.contractor, "/jobs"],
+    ]) {
       expect(await found(person, path, "sticker K7")).toEqual(["K-7"]);
       expect(await found(person, path, "47")).toEqual(["47"]);
       expect(await found(person, path, "sticker 4")).toEqual([]);
@@ -183,12 +199,23 @@ describe("a sticker number", () => {
 test("unit and invite lists are read from workbooks, by their rows' numbers", async () => {
   const { staff, developmentId } = site;
   const rows = [["Units"], [], ["Block", "Level", "Unit"], ["7A", 3, 1]];
-  const units = await send(staff, await workbookOf({ rows, formats: { C4: "00" } }), { developmentId }, "/units/import").expect(201);
+  const units = await send(
+    staff,
+    await workbookOf({ rows, formats: { C4: "00" } }),
+    { developmentId },
+    "/units/import",
+  ).expect(201);
   expect(units.body.units.map(({ ref }) => ref)).toEqual(["Blk 7A #03-01"]);
 
   const email = { text: "li@example.com", hyperlink: "mailto:li@example.com" };
   const people = [["Unit", "Name", "Email"], [], ["Blk 7A #03-01", "Li, Na", email]];
-  const invite = async (more) => send(staff, await workbookOf({ rows: [...people, ...more] }), { developmentId }, "/invites/import");
+  const invite = async (more) =>
+    send(
+      staff,
+      await workbookOf({ rows: [...people, ...more] }),
+      { developmentId },
+      "/invites/import",
+    );
   const refused = await invite([[new Date("2027-03-01"), "Raj", "raj@example.com"]]);
   expect(refused.body.problems).toMatchObject([{ line: 4 }]);
   expect((await invite([])).body.invites).toMatchObject([{ email: email.text, name: "Li, Na" }]);

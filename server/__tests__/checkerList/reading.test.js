@@ -14,17 +14,27 @@ const gist = async (list) =>
   (await read(list)).rows.map(({ sticker, room, locationNote }) => [sticker, room, locationNote]);
 const rowOf = async (room, words) => (await read(`Room\tDescription\n${room}\t${words}`)).rows[0];
 
-test.each([
-  ["Master bedroom", "MBR", "M/BR", "Master Bed", "MASTER BEDROOM (MBR)", "Bedroom 1", "主人房"],
-  ["Master bathroom", "MBR toilet", "M. Bath", "Master Bath", "Ensuite", "Bath 1", "Master bedroom toilet"],
-  ["Common bathroom", "C/Toilet", "Common WC", "Bathroom 2", "CB"],
-  ["Bedroom 2", "BR2", "Bed 2", "Room 2", "Bedroom two", "2nd bedroom", "Bedrm 02"],
-  ["Living and dining", "Living", "Living/Dining", "Living & Dining Room", "Dining area", "Hall"],
-  ["Household shelter", "HS", "Bomb shelter"],
-  ["AC ledge", "A/C Ledge", "Aircon ledge"],
-  ["Yard", "Service yard"],
-  ["Foyer", "Entrance", "Main entrance"],
-].map(([room, ...names]) => [room, names]))("%s by its other names", async (room, names) => {
+test.each(
+  [
+    ["Master bedroom", "MBR", "M/BR", "Master Bed", "MASTER BEDROOM (MBR)", "Bedroom 1", "主人房"],
+    [
+      "Master bathroom",
+      "MBR toilet",
+      "M. Bath",
+      "Master Bath",
+      "Ensuite",
+      "Bath 1",
+      "Master bedroom toilet",
+    ],
+    ["Common bathroom", "C/Toilet", "Common WC", "Bathroom 2", "CB"],
+    ["Bedroom 2", "BR2", "Bed 2", "Room 2", "Bedroom two", "2nd bedroom", "Bedrm 02"],
+    ["Living and dining", "Living", "Living/Dining", "Living & Dining Room", "Dining area", "Hall"],
+    ["Household shelter", "HS", "Bomb shelter"],
+    ["AC ledge", "A/C Ledge", "Aircon ledge"],
+    ["Yard", "Service yard"],
+    ["Foyer", "Entrance", "Main entrance"],
+  ].map(([room, ...names]) => [room, names]),
+)("%s by its other names", async (room, names) => {
   for (const name of names) expect([name, (await rowOf(name, "Crack")).room]).toEqual([name, room]);
 });
 
@@ -71,13 +81,31 @@ const THREE = [
 ];
 
 test.each([
-  ["a title", "Defect list\nLocation:,Blk 12\n\nS/N,Area,Findings\n1,Kitchen,Hollow tile\n2,Kitchen,Tap leaking\n3,MBR,Wall crack\nTotal: 3"],
-  ["other columns first", "Remarks;Date;Room;Tag #\nHollow tile;3/1;Kitchen;#1\nTap leaking;3/1;Kitchen;#2\nWall crack;3/1;MBR;#3"],
-  ["heading rows", "No.,Description\nKITCHEN (2 items),\n1,Hollow tile\n2,Tap leaking\nB,Master Bedroom\n3,Wall crack"],
-  ["a room written once", "Item,Room,Defect\n1,Kitchen,Hollow tile\n2,,Tap leaking\n3,MBR,Wall crack\n4,,\n5,Yard,Nil"],
-  ["a header on each page", "No,Room,Issue\n1,Kitchen,Hollow tile\nPage 1 of 2\nNo,Room,Issue\n2,do,Tap leaking\n3,MBR,Wall crack"],
+  [
+    "a title",
+    "Defect list\nLocation:,Blk 12\n\nS/N,Area,Findings\n1,Kitchen,Hollow tile\n2,Kitchen,Tap leaking\n3,MBR,Wall crack\nTotal: 3",
+  ],
+  [
+    "other columns first",
+    "Remarks;Date;Room;Tag #\nHollow tile;3/1;Kitchen;#1\nTap leaking;3/1;Kitchen;#2\nWall crack;3/1;MBR;#3",
+  ],
+  [
+    "heading rows",
+    "No.,Description\nKITCHEN (2 items),\n1,Hollow tile\n2,Tap leaking\nB,Master Bedroom\n3,Wall crack",
+  ],
+  [
+    "a room written once",
+    "Item,Room,Defect\n1,Kitchen,Hollow tile\n2,,Tap leaking\n3,MBR,Wall crack\n4,,\n5,Yard,Nil",
+  ],
+  [
+    "a header on each page",
+    "No,Room,Issue\n1,Kitchen,Hollow tile\nPage 1 of 2\nNo,Room,Issue\n2,do,Tap leaking\n3,MBR,Wall crack",
+  ],
   ["no header", "1\tKitchen\tHollow tile\n2\tKitchen\tTap leaking\n3\tMBR\tWall crack"],
-  ["a typed message", "Defects for our flat\nKitchen:\n1. Hollow tile\n2. Tap leaking\nMBR\n3) Wall crack"],
+  [
+    "a typed message",
+    "Defects for our flat\nKitchen:\n1. Hollow tile\n2. Tap leaking\nMBR\n3) Wall crack",
+  ],
 ])("a list with %s", async (name, text) => {
   expect(await gist(text)).toEqual(THREE);
 });
@@ -88,11 +116,19 @@ test("a workbook with a cover, a sheet for each room, merged cells and a hidden 
     { name: "Cover", rows: [["Ace Checkers"], ["Inspected by", "Someone"]] },
     {
       name: "Kitchen",
-      rows: [header, [7, "Wall", "Hollow tile"], [8, null, "Chipped tile"], [null, null, "by the hob"]],
+      rows: [
+        header,
+        [7, "Wall", "Hollow tile"],
+        [8, null, "Chipped tile"],
+        [null, null, "by the hob"],
+      ],
       merges: ["B2:B4", "A3:A4"],
       formats: { A2: "000" },
     },
-    { name: "MBR", rows: [header, ["a-1", "Ceiling", { richText: [{ text: "Cr" }, { text: "ack" }] }]] },
+    {
+      name: "MBR",
+      rows: [header, ["a-1", "Ceiling", { richText: [{ text: "Cr" }, { text: "ack" }] }]],
+    },
     { name: "Old", state: "hidden", rows: [header, [9, "Wall", "Kitchen crack"]] },
   );
   const { rows, leftOut } = await read(book);

@@ -20,10 +20,9 @@ const PICTURES_AT_ONCE = 3;
 const keysOf = (rows) => rows.flatMap(({ photoKeys }) => photoKeys);
 
 async function read(caller, unitId, list) {
-  const unit = await db.row(
-    "SELECT id AS unit_id, development_id FROM units WHERE id = $unitId",
-    { unitId },
-  );
+  const unit = await db.row("SELECT id AS unit_id, development_id FROM units WHERE id = $unitId", {
+    unitId,
+  });
   caller.inScope(unit, "unit");
   const catalogue = await CatalogueService.list(caller, { developmentId: unit.developmentId });
   const rooms = await UnitTypeService.roomsOf(unitId);

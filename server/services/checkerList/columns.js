@@ -43,7 +43,9 @@ function headerStrength(cells) {
   const filled = cells.filter(Boolean);
   if (filled.some(isNumbering)) return 0;
   // "Room 2", "Issue 4" and "Defect 7" are a row's own words.
-  const fields = filled.map((cell) => (/\d/.test(cell) ? undefined : fieldOf(cell))).filter(Boolean);
+  const fields = filled
+    .map((cell) => (/\d/.test(cell) ? undefined : fieldOf(cell)))
+    .filter(Boolean);
   const has = (...wanted) => fields.some((field) => wanted.includes(field));
   const isTable = has(...SAYS_WHAT) || (has("room", "location") && has("sticker", "number"));
   if (!isTable) return 0;
@@ -63,7 +65,8 @@ function columnsOf(header, below) {
   for (const at of all("item", "words", "")) if (mostly(at, isNumbering)) fields[at] = "number";
   // With no heading that is known to say what is wrong, those that hold phrases do.
   if (all("words").length === 0) {
-    for (const at of all(undefined)) if (mostly(at, (cell) => /\p{L} \p{L}/u.test(cell))) fields[at] = "words";
+    for (const at of all(undefined))
+      if (mostly(at, (cell) => /\p{L} \p{L}/u.test(cell))) fields[at] = "words";
   }
   const inUse = (field) => all(field).find((at) => filledIn(at).length > 0);
   const room = inUse("room") ?? inUse("location");

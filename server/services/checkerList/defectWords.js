@@ -53,7 +53,10 @@ const THINGS = {
 
 /** Phrases that stand for one of the words above. */
 const PHRASES = [
-  [/\b(?:not|no|cannot|cant|doesnt|unable to)(?: be)? (?:work|function|power|turn on)\w*/g, "faulty"],
+  [
+    /\b(?:not|no|cannot|cant|doesnt|unable to)(?: be)? (?:work|function|power|turn on)\w*/g,
+    "faulty",
+  ],
   [/\b(?:not|cannot|cant|doesnt|unable to)(?: be)? (clos|lock|latch|cool|flush|seal)\w*/g, "no$1"],
   [/\bnot (?:align|straight)\w*/g, "misaligned"],
   [/\bnot (?:level|even|flat)\w*/g, "uneven"],
@@ -74,9 +77,7 @@ const FILLER = new Set(
 const stem = (word) =>
   word.length < 4
     ? word
-    : word
-        .replace(/(?<=.{3})(?:ing|ed|es|(?<!s)s|e)$/, "")
-        .replace(/([pbmg])\1$/, "$1");
+    : word.replace(/(?<=.{3})(?:ing|ed|es|(?<!s)s|e)$/, "").replace(/([pbmg])\1$/, "$1");
 
 const meanings = new Map(
   Object.entries({ ...FAULTS, ...THINGS }).flatMap(([meaning, words]) =>

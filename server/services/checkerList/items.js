@@ -9,7 +9,9 @@ const LANDMARK =
 /** What follows these is the thing itself: a paint stain "on the floor". */
 const ON = /\b(?:on|at)\b([^·,;]*)/i;
 /** These are in items' names, but are not what an item is about. */
-const VAGUE = new Set(termsOf("water edge between around left behind open point surface flow main"));
+const VAGUE = new Set(
+  termsOf("water edge between around left behind open point surface flow main"),
+);
 
 function read(entry) {
   const terms = [...new Set(termsOf(entry.item))];
@@ -35,9 +37,11 @@ module.exports = function itemFinder(entries) {
 
     const [best, next] = items
       .filter((item) => {
-        if (item.terms.length > 0 && count(item.terms) === item.terms.length && !subject) return true;
+        if (item.terms.length > 0 && count(item.terms) === item.terms.length && !subject)
+          return true;
         const isAbout = [...item.things, ...item.category].includes(subject);
-        const isWrong = count(item.terms.filter(isFault)) > 0 || count(item.terms) === item.terms.length;
+        const isWrong =
+          count(item.terms.filter(isFault)) > 0 || count(item.terms) === item.terms.length;
         return isWrong && (isAbout || isBare);
       })
       .map((item) => ({

@@ -27,7 +27,8 @@ const NO_DEFECTS =
 const tooMany = () =>
   tooLarge(`That list is over the limit of ${countOf(MOST, "row")}. Split it in two.`);
 
-const badLine = ({ line }, error, code = "badLines") => invalid(error, { code, problems: [{ line, error }] });
+const badLine = ({ line }, error, code = "badLines") =>
+  invalid(error, { code, problems: [{ line, error }] });
 
 async function sheetsOf(list) {
   const { text, sheets } = await openList(list, { mostRows: MOST, withPictures: true });
@@ -51,9 +52,14 @@ function placeOf({ room: cell, heading, above, said }, findRoom) {
   // Under a room's heading, a location such as "Floor" or "Bathroom door" is a spot in that room.
   if (own?.isWhole || (cell && !heading)) {
     const extra = own?.room && !own.isWhole ? [cell] : [];
-    return { room: own?.room ?? cell, extra, words: extra.length ? `${words} · ${own.rest}` : words };
+    return {
+      room: own?.room ?? cell,
+      extra,
+      words: extra.length ? `${words} · ${own.rest}` : words,
+    };
   }
-  if (cell) return { room: named(heading)?.room ?? heading, extra: [cell], words: `${cell} · ${words}` };
+  if (cell)
+    return { room: named(heading)?.room ?? heading, extra: [cell], words: `${cell} · ${words}` };
   const inherited = named(above)?.isWhole || !heading ? above : heading;
   if (inherited) return { room: named(inherited)?.room ?? inherited, extra: [], words };
   const within = named(words);
@@ -71,7 +77,8 @@ function matcherFor(catalogue, findRoom) {
     const { room, extra, words } = placeOf(found, findRoom);
     const { entry, isSure = true } = finders.get(room)?.(words) ?? {};
     const severity = Object.keys(SEVERITIES).find((each) => SEVERITIES[each].test(found.severity));
-    const sticker = /[\p{L}\p{N}]/u.test(typed) && !/^(nil|n\/?a)$/i.test(typed) ? tidySticker(typed) : null;
+    const sticker =
+      /[\p{L}\p{N}]/u.test(typed) && !/^(nil|n\/?a)$/i.test(typed) ? tidySticker(typed) : null;
     // A serial number that cannot be a sticker's is still the checker's name for the defect.
     const isLong = found.isOnlyNumbered && sticker && stickerProblem(sticker);
     const isCategory = (cell) => entry && parts.includes(cell) && sameLabel(cell, entry.category);
@@ -127,8 +134,11 @@ module.exports = async function readCheckerList(list, catalogue) {
   const isList = ({ hasHeader, rows }) => {
     const placed = rows.filter(({ room }) => room && findRoom(room));
     const isMatched = rows.some(({ catalogueItemId }) => catalogueItemId);
-    if (hasHeader) return placed.length > 0 || isMatched || rows.some(({ room, sticker }) => room || sticker);
-    return placed.length * 2 >= rows.length && (isMatched || (sheets.length === 1 && rows.length > 0));
+    if (hasHeader)
+      return placed.length > 0 || isMatched || rows.some(({ room, sticker }) => room || sticker);
+    return (
+      placed.length * 2 >= rows.length && (isMatched || (sheets.length === 1 && rows.length > 0))
+    );
   };
   const lists = read.filter(isList);
   const rows = lists.flatMap((each) => each.rows);

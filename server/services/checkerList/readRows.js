@@ -7,10 +7,12 @@ const { byLooks, underHeader } = require("./rowFields");
 
 const SIGNING_OFF =
   /^((grand |sub-? ?)?totals?\b|(checked|inspected|prepared|signed|verified|acknowledged|reported) by\b|signature|page \d|end of (the )?(report|list)|disclaimer|(date|name|legend|printed)\b.{0,12}:)/i;
-const NOTHING_WRONG = /^(nil|none|n\.?\/?a\.?|ok|pass(ed)?|no (defects?|issues?)( found)?\.?|\P{L}*)$/iu;
+const NOTHING_WRONG =
+  /^(nil|none|n\.?\/?a\.?|ok|pass(ed)?|no (defects?|issues?)( found)?\.?|\P{L}*)$/iu;
 const DITTO = /^(["”〃]|''|-?do-?|ditto|same|(same )?as above)$/i;
 /** "B. Kitchen (5 items):" is the heading "Kitchen". */
-const AROUND_A_HEADING = /^(?:[a-z]|\d+(?:\.0)?)[.)] +|^(?:room|area|location) ?: ?|\(\d+[^)]*\)$|:$/gi;
+const AROUND_A_HEADING =
+  /^(?:[a-z]|\d+(?:\.0)?)[.)] +|^(?:room|area|location) ?: ?|\(\d+[^)]*\)$|:$/gi;
 const SECTION_NUMBER = /^([A-Z]|[\d.]+)[.)]?$/;
 const MOST_HEADING_WORDS = 4;
 
@@ -23,7 +25,8 @@ function headingOf(row, fields, next, findRoom) {
   const isNumbered = filled.length === 2 && SECTION_NUMBER.test(filled[0]);
   if (filled.length > 1 && !isNumbered) return null;
   // Among rows that each name their room, a number and a room are a defect that lacks its words.
-  if (isNumbered && fields.sticker && fields.room && /^\d+$/.test(filled[0]) && next?.room !== "") return null;
+  if (isNumbered && fields.sticker && fields.room && /^\d+$/.test(filled[0]) && next?.room !== "")
+    return null;
   const name = filled.at(-1).replace(AROUND_A_HEADING, "").trim();
   if (findRoom(name)?.isWhole && !(isNumbering(name) && fields.sticker === name)) return name;
   const isShort = name.split(" ").length <= MOST_HEADING_WORDS && /^\p{L}[^:]+$/u.test(name);
@@ -37,7 +40,9 @@ function headersIn(rows) {
   const several = [...strengths.keys()].filter((at) => strengths[at] > 1);
   // Above a wider table, one such word is its title.
   const isNarrow = rows.every((row) => filledIn(row).length === 1);
-  return several.length === 0 && isNarrow && strengths.includes(1) ? [strengths.indexOf(1)] : several;
+  return several.length === 0 && isNarrow && strengths.includes(1)
+    ? [strengths.indexOf(1)]
+    : several;
 }
 
 /** Each row's fields, which a header has none of, and the headings whose columns are not read. */
@@ -47,7 +52,10 @@ function fieldsOf(rows, headers, findRoom) {
     const { cells } = rows[at];
     const below = rows.slice(at + 1, headers[nth + 1]);
     const full = below.filter((row) => filledIn(row).length > 1 || filledIn(rows[at]).length === 1);
-    const columns = columnsOf(cells, full.map((row) => row.cells));
+    const columns = columnsOf(
+      cells,
+      full.map((row) => row.cells),
+    );
     fields.push(null, ...below.map((row) => underHeader(row, columns)));
     return columns.unread;
   });
@@ -80,16 +88,24 @@ module.exports = function readRows({ name = "", rows, pictures = [] }, findRoom)
   for (const [at, row] of rows.entries()) {
     const [fields, last, { line }] = [all[at], found.at(-1), row];
     if (!fields) continue;
-    const announced = !(pictured.has(line) && fields.sticker) && headingOf(row, fields, all[at + 1], findRoom);
-    const isTitle = at < headers[0] || (headers.length === 0 && !last && !heading && !beginsList(row, fields, findRoom));
+    const announced =
+      !(pictured.has(line) && fields.sticker) && headingOf(row, fields, all[at + 1], findRoom);
+    const isTitle =
+      at < headers[0] ||
+      (headers.length === 0 && !last && !heading && !beginsList(row, fields, findRoom));
 
     if (announced) {
       [heading, above] = [announced, ""];
     } else if (last && fields.more) {
       last.said.push(...fields.more);
       defectAt[at] = last;
-    } else if (isTitle || SIGNING_OFF.test(textOf(row)) || (isEmpty(fields) && !pictured.has(line))) {
-      if (!(at < headers[0]) && !isNumbering(textOf(row))) leftOut.push({ line, text: textOf(row) });
+    } else if (
+      isTitle ||
+      SIGNING_OFF.test(textOf(row)) ||
+      (isEmpty(fields) && !pictured.has(line))
+    ) {
+      if (!(at < headers[0]) && !isNumbering(textOf(row)))
+        leftOut.push({ line, text: textOf(row) });
     } else {
       const said = fields.said.flatMap((cell) => (DITTO.test(cell) ? (last?.said ?? []) : [cell]));
       const room = DITTO.test(fields.room) || fields.room === "-" ? "" : fields.room;

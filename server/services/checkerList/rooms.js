@@ -30,7 +30,12 @@ const KINDS = [
 const NUMBERS = { one: 1, two: 2, three: 3, four: 4, five: 5 };
 
 const spaced = (text) =>
-  ` ${(text.toLowerCase().replace(/['’]s/g, "").match(/\p{L}+|\d+/gu) ?? [])
+  ` ${(
+    text
+      .toLowerCase()
+      .replace(/['’]s/g, "")
+      .match(/\p{L}+|\d+/gu) ?? []
+  )
     .map((word) => (Object.hasOwn(NUMBERS, word) ? NUMBERS[word] : word.replace(/^0+(?=\d)/, "")))
     .join(" ")} `;
 

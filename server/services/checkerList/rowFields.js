@@ -8,8 +8,12 @@ function underHeader({ cells, repeated = [] }, columns) {
   const at = (column) => cells[column] ?? "";
   const own = columns.said.filter((column) => at(column) && !repeated.includes(column));
   const overflow = cells.slice(columns.width).filter(Boolean);
-  const saysAgain = columns.said.some((column) => repeated.includes(column) && !columns.parts.includes(column));
-  const carriesOn = at(columns.sticker) ? repeated.includes(columns.sticker) : saysAgain && own.length === 0;
+  const saysAgain = columns.said.some(
+    (column) => repeated.includes(column) && !columns.parts.includes(column),
+  );
+  const carriesOn = at(columns.sticker)
+    ? repeated.includes(columns.sticker)
+    : saysAgain && own.length === 0;
   return {
     sticker: at(columns.sticker),
     isOnlyNumbered: columns.isOnlyNumbered,
@@ -33,7 +37,13 @@ function byLooks({ cells }, findRoom) {
   // "B2" is a bedroom only where no other cell is a room.
   const named = said.findIndex((cell) => !isNumbering(cell) && isRoom(cell));
   const room = take(named >= 0 ? named : said.findLastIndex(isRoom));
-  return { sticker: take(said.findIndex(isNumbering)), isOnlyNumbered: true, room, said, parts: [] };
+  return {
+    sticker: take(said.findIndex(isNumbering)),
+    isOnlyNumbered: true,
+    room,
+    said,
+    parts: [],
+  };
 }
 
 module.exports = { underHeader, byLooks };

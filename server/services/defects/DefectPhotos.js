@@ -29,7 +29,10 @@ class DefectPhotos {
         takenAt,
       })),
     );
-    await MediaService.attach(caller, photos.map(({ storageKey }) => storageKey));
+    await MediaService.attach(
+      caller,
+      photos.map(({ storageKey }) => storageKey),
+    );
     await insertRecords("photos", photos);
     await ReadingQueue.addCases([...new Set(photos.map(({ defectId }) => defectId))]);
   }

@@ -38,7 +38,11 @@ async function copiesOf(caller, ids) {
 
 const wordingIn = (row, copy) => ({
   ...row,
-  ...(copy && { room: copy.maskedRoom, sticker: copy.maskedSticker, locationNote: copy.maskedNote ?? row.locationNote }),
+  ...(copy && {
+    room: copy.maskedRoom,
+    sticker: copy.maskedSticker,
+    locationNote: copy.maskedNote ?? row.locationNote,
+  }),
 });
 
 const photosIn = (photos, { copyKeys }) =>

@@ -104,7 +104,10 @@ async function lodge(caller, list, requests) {
   const notices = defects.map((defect) => ({ to: "staff", kind: "lodged", defect }));
   await announce(notices, { actorId: caller.id });
   const site = { developmentId, timezone, assignsAtLodgementBy };
-  await UsualContractorService.assignAtLodgement(site, defects.map(({ id }) => id));
+  await UsualContractorService.assignAtLodgement(
+    site,
+    defects.map(({ id }) => id),
+  );
 }
 
 class LodgingService {

@@ -56,7 +56,10 @@ class WordingService {
       .slice(1);
     if (defect.sticker) {
       const pieces = masker.stickerPieces(defect.sticker, defect.contractorNote ?? note.text);
-      parts.push({ text: " · Sticker ", state: "gap" }, ...pieces.flatMap((piece) => partsOf(piece, role)));
+      parts.push(
+        { text: " · Sticker ", state: "gap" },
+        ...pieces.flatMap((piece) => partsOf(piece, role)),
+      );
     }
     return [{ id: "place", kind: "place", reworded: false, original: null, parts }, ...written];
   }

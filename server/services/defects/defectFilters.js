@@ -57,7 +57,8 @@ const FLAGS = {
   afterLiability: () => "d.after_liability",
   // The defects_hidden index holds this same expression.
   hidden: () => `d.photo_hidden OR d.notes_hidden OR strpos(d.masked_note || d.masked_category
-    || d.masked_item || coalesce(d.masked_room, d.masked_common_area, ''), '[hidden]') > 0`,
+    || d.masked_item || coalesce(d.masked_room, d.masked_common_area, '')
+    || coalesce(d.masked_sticker, ''), '[hidden]') > 0`,
   doneByTarget: () => "d.done_by_target",
   fixedFirstTime: () => `${STATUS_GROUPS.closed} AND d.round = 1 AND d.done_on IS NOT NULL`,
 };

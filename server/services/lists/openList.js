@@ -12,7 +12,7 @@ const readWorkbook = require("./readWorkbook");
 const WORKBOOK = /^PK/;
 const NOT_READ = [
   [
-    /^\xd0\xcf\x11\xe0/,
+    /^\xd0\xcf.\xe0\xa1\xb1/,
     "That is an old XLS workbook, or one with a password. Save it as XLSX with no password.",
   ],
   [/^%PDF/, "That is a PDF. Ask for the list as XLSX or CSV, or copy its rows and paste them."],

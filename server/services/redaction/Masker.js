@@ -93,7 +93,9 @@ class Masker {
     const whole = [{ text: sticker, hidden: true, own: true }];
     if (digits.length < FEWEST_TELLING_DIGITS) return this.pieces(sticker);
     if (this.#known.people.hasNumberWith(digits)) return whole;
-    const [after, before] = [`${note} ${sticker}`, `${sticker} ${note}`].map((text) => this.pieces(text));
+    const [after, before] = [`${note} ${sticker}`, `${sticker} ${note}`].map((text) =>
+      this.pieces(text),
+    );
     const joinsNote = after.at(-1).hidden || before[0].hidden;
     const pieces = this.pieces(sticker);
     return joinsNote && !pieces.some(({ hidden }) => hidden) ? whole : pieces;

@@ -6,6 +6,7 @@ import { useUser } from "../../context/SessionContext";
 import PendingBadge from "../outbox/PendingBadge";
 import { questionMarksOf } from "./questionMarks";
 import StatusChip from "./StatusChip";
+import { lacksPhoto, NO_PHOTO_MARK, stickerMark } from "./stickerMarks";
 import { Chip, Row } from "../shared";
 
 function marksOf(defect) {
@@ -18,6 +19,7 @@ function marksOf(defect) {
     blockedReason && { label: CANT_DO_LABELS[blockedReason], tone: "warning", icon: "slash" },
     defect.noticeOn && { label: "Owner’s notice", tone: "danger", icon: "file-text" },
     severity === "high" && { label: "High severity", tone: "danger", icon: "alert-triangle" },
+    lacksPhoto(defect) && NO_PHOTO_MARK,
   ].filter(Boolean);
 }
 
@@ -26,9 +28,11 @@ export default function DefectChips({ defect, children }) {
   return (
     <Row wrap gap="xs">
       {!defect.unsent && <StatusChip status={defect.status} closedHow={defect.closedHow} />}
-      {[...questionMarksOf(defect, role), ...marksOf(defect)].map((mark) => (
-        <Chip key={mark.label} {...mark} />
-      ))}
+      {[...questionMarksOf(defect, role), ...marksOf(defect), stickerMark(defect)]
+        .filter(Boolean)
+        .map((mark) => (
+          <Chip key={mark.label} {...mark} />
+        ))}
       <PendingBadge row={defect} />
       {children}
     </Row>

@@ -30,10 +30,17 @@ export default function MissingPhoto({ defect }) {
       {mayAct("addPhotos", role, defect) && (
         <>
           <DraftNotice form={form} disabled={preparing} />
-          <PhotoPicker label="Add one, so that the contractor finds it" {...form.photos("photos")} />
+          <PhotoPicker
+            label="Add one, so that the contractor finds it"
+            {...form.photos("photos")}
+          />
           <ErrorNotice error={form.error} />
           {form.edited && (
-            <Button title="Add to the case" loading={form.saving || preparing} onPress={form.submit} />
+            <Button
+              title="Add to the case"
+              loading={form.saving || preparing}
+              onPress={form.submit}
+            />
           )}
         </>
       )}

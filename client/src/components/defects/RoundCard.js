@@ -26,7 +26,11 @@ function RoundPhotos({ defect, round }) {
       <Text variant="label" tone="muted">
         {before[0]?.round > 1 ? "Sent back with the rejection" : "Before"}
       </Text>
-      {lacksPhoto(defect) && round === defect.round ? <MissingPhoto defect={defect} /> : <DefectPhotos photos={before} />}
+      {lacksPhoto(defect) && round === defect.round ? (
+        <MissingPhoto defect={defect} />
+      ) : (
+        <DefectPhotos photos={before} />
+      )}
     </Stack>
   );
 }

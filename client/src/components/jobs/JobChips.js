@@ -2,14 +2,15 @@
 
 import { isRework } from "handover-rules/statusFlow";
 import { questionMarksOf } from "../caseParts/questionMarks";
+import { stickerMark } from "../caseParts/stickerMarks";
 import { isToDo } from "./jobOrder";
 import { Chip } from "../shared";
 
 export function marksOf(job) {
-  const questions = questionMarksOf(job, "contractor");
-  if (!isToDo(job)) return questions;
+  const always = [stickerMark(job), ...questionMarksOf(job, "contractor")].filter(Boolean);
+  if (!isToDo(job)) return always;
   return [
-    ...questions,
+    ...always,
     isRework(job) && { label: "Rework", tone: "danger", icon: "rotate-ccw" },
     job.blockedReason && { label: "Can't do reported", tone: "neutral", icon: "slash" },
     job.chasedAt && { label: "Chased", tone: "warning", icon: "bell" },

@@ -42,9 +42,9 @@ export default function DefectForm({ form, photoField, submitTitle, children }) 
       <Card>
         {values.isCommon ? (
           <>
-<CommonFields form={values} errors={errors} onChange={edit} />
-<StickerField value={values.sticker} onChange={edit} />
-</>
+            <CommonFields form={values} errors={errors} onChange={edit} />
+            <StickerField value={values.sticker} onChange={edit} />
+          </>
         ) : (
           <>
             <ItemFields form={values} error={errors.item} onChange={edit} />

@@ -9,7 +9,13 @@ import { EmptyState, QueryState } from "../shared";
 import LodgeWizard from "./LodgeWizard";
 import UnitChooser from "./UnitChooser";
 
-function UnitWizard({ membership: { developmentId, timezone }, unitId, unitRef, start, Form = LodgeWizard }) {
+function UnitWizard({
+  membership: { developmentId, timezone },
+  unitId,
+  unitRef,
+  start,
+  Form = LodgeWizard,
+}) {
   const catalogue = useCatalogue(developmentId);
   return (
     <QueryState query={catalogue}>

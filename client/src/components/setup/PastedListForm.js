@@ -120,7 +120,7 @@ export default function PastedListForm({
                 variant="grey"
                 icon="upload"
                 title="Choose a CSV or XLSX file"
- loading={file.reading}
+                loading={file.reading}
                 onPress={file.choose}
                 style={styles.file}
               />

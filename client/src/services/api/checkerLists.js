@@ -14,5 +14,6 @@ export const lodgeRows = async (list) =>
 
 /** The server deletes unused uploads in the end anyway, so a failure is no matter. */
 export async function discardUploads(photoKeys) {
-  if (photoKeys.length > 0) await api.post("/defects/import/discard", { photoKeys }).catch(() => {});
+  if (photoKeys.length > 0)
+    await api.post("/defects/import/discard", { photoKeys }).catch(() => {});
 }

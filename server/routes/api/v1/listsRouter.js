@@ -64,7 +64,10 @@ router.post(
   },
   async ({ caller, query, req }) => {
     const preview = await CheckerListService.preview(caller, query.unitId, sentList(req));
-    return { ...preview, rows: preview.rows.map((each) => CheckerListSerializer.row(each, caller)) };
+    return {
+      ...preview,
+      rows: preview.rows.map((each) => CheckerListSerializer.row(each, caller)),
+    };
   },
 );
 

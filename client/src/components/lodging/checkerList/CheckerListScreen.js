@@ -9,7 +9,11 @@ import useCheckerList from "./useCheckerList";
 function CheckerList({ unit, catalogue }) {
   const list = useCheckerList(unit);
   if (list.lodged) return <LodgedList unit={unit} defects={list.lodged} />;
-  return list.rows ? <ListPreview unit={unit} catalogue={catalogue} list={list} /> : <ListSource unit={unit} list={list} />;
+  return list.rows ? (
+    <ListPreview unit={unit} catalogue={catalogue} list={list} />
+  ) : (
+    <ListSource unit={unit} list={list} />
+  );
 }
 
 export default function CheckerListScreen(props) {

@@ -14,7 +14,10 @@ export default function ListPreview({ unit, catalogue, list }) {
   const { defects } = useUnitDefects(unit.unitId);
   const [chosenView, setView] = useState("all");
   const [openedId, setOpened] = useState(null);
-  const rows = useMemo(() => flagged(list.rows, unit.unitId, defects), [list.rows, unit.unitId, defects]);
+  const rows = useMemo(
+    () => flagged(list.rows, unit.unitId, defects),
+    [list.rows, unit.unitId, defects],
+  );
 
   const views = Object.entries(VIEWS)
     .map(([value, { label, has }]) => ({ value, label, count: rows.filter(has).length }))
@@ -25,14 +28,16 @@ export default function ListPreview({ unit, catalogue, list }) {
 
   const opened = rows.find(({ id }) => id === openedId);
   const isStray = opened && !catalogue.some(({ room }) => room === opened.room);
-  const isRoommate = (row) => isStray && opened.room && row.room === opened.room && row.id !== openedId;
+  const isRoommate = (row) =>
+    isStray && opened.room && row.room === opened.room && row.id !== openedId;
 
   const saveRow = (mended, movesAll) =>
     list.changeRows((row) => {
       if (row.id === mended.id) return mended;
       return movesAll && isRoommate(row) ? { ...row, room: mended.room, isSure: true } : row;
     });
-  const skip = (id, skipped) => list.changeRows((row) => (row.id === id ? { ...row, skipped } : row));
+  const skip = (id, skipped) =>
+    list.changeRows((row) => (row.id === id ? { ...row, skipped } : row));
 
   const footer = (
     <>
@@ -65,7 +70,9 @@ export default function ListPreview({ unit, catalogue, list }) {
         header={
           <>
             <PreviewHeader unit={unit} list={list} rows={rows} />
-            {views.length > 1 && <FilterPills label="Rows to show" options={views} value={view} onChange={setView} />}
+            {views.length > 1 && (
+              <FilterPills label="Rows to show" options={views} value={view} onChange={setView} />
+            )}
           </>
         }
       />

@@ -21,7 +21,8 @@ const marksOf = (row) =>
     stickerMark(row),
     row.skipped && { label: "Left out", icon: "slash" },
     row.twins.length > 0 && { label: twinLabelOf(row.twins), tone: "warning", icon: "copy" },
-    !row.isSure && !row.skipped && { label: "Unsure of the match", tone: "warning", icon: "help-circle" },
+    !row.isSure &&
+      !row.skipped && { label: "Unsure of the match", tone: "warning", icon: "help-circle" },
     row.photos.length === 0 && NO_PHOTO_MARK,
     row.photos.length > 1 && { label: countOf(row.photos.length, "photo"), icon: "image" },
   ].filter(Boolean);
@@ -74,6 +75,12 @@ export default function ListRowCard({ row, disabled, onOpen, onSkip }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", padding: spacing.sm, paddingLeft: 0, gap: 0 },
-  opener: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm, padding: spacing.xs },
+  opener: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    padding: spacing.xs,
+  },
   words: { flex: 1 },
 });

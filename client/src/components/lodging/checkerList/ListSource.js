@@ -3,7 +3,16 @@
 import { useMutation } from "@tanstack/react-query";
 import useForm from "../../../hooks/useForm";
 import { pickList } from "../../../services/device/pickFiles";
-import { Button, Card, DraftNotice, ErrorNotice, Screen, Stack, Text, TextField } from "../../shared";
+import {
+  Button,
+  Card,
+  DraftNotice,
+  ErrorNotice,
+  Screen,
+  Stack,
+  Text,
+  TextField,
+} from "../../shared";
 import ListProgress from "./ListProgress";
 
 export default function ListSource({ unit, list }) {
@@ -31,8 +40,8 @@ export default function ListSource({ unit, list }) {
       </Stack>
       <Card title="From a file">
         <Text variant="small" tone="muted">
-          XLSX or CSV, just as the checker sent it, with up to 1,000 rows. Pictures in a workbook come
-          with their rows.
+          XLSX or CSV, just as the checker sent it, with up to 1,000 rows. Pictures in a workbook
+          come with their rows.
         </Text>
         <Button icon="upload" title="Choose a file" disabled={list.busy} onPress={file.mutate} />
         {!form.saving && <ListProgress progress={list.progress} />}

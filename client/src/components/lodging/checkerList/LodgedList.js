@@ -16,9 +16,14 @@ export default function LodgedList({ unit: { unitId, unitRef }, defects }) {
   return (
     <Screen>
       <Card>
-        <Text variant="title" aria-live="polite">{`${countOf(defects.length, "defect")} lodged`}</Text>
+        <Text
+          variant="title"
+          aria-live="polite"
+        >{`${countOf(defects.length, "defect")} lodged`}</Text>
         <Text tone="muted">
-          {first === last ? `Case ${first} in ${unitRef}` : `Cases ${first} to ${last} in ${unitRef}`}
+          {first === last
+            ? `Case ${first} in ${unitRef}`
+            : `Cases ${first} to ${last} in ${unitRef}`}
         </Text>
       </Card>
       {bare > 0 && (

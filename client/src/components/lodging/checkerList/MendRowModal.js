@@ -15,7 +15,13 @@ import { rowNameOf } from "./ListRowCard";
 const MOST_TWINS = 5;
 
 /** `roommates` counts the other rows whose room has the same name, and is not one of the unit's. */
-export default function MendRowModal({ unit, row: { twins, problem, ...row }, roommates, onSave, onDismiss }) {
+export default function MendRowModal({
+  unit,
+  row: { twins, problem, ...row },
+  roommates,
+  onSave,
+  onDismiss,
+}) {
   const preparing = usePreparingPhotos();
   const form = useForm({
     initial: { ...row, movesAll: true },
@@ -39,11 +45,23 @@ export default function MendRowModal({ unit, row: { twins, problem, ...row }, ro
             .join("\n")}
         </Notice>
       )}
-      <ItemFields form={{ ...unit, ...values }} error={errors.room ?? errors.item} onChange={edit} />
+      <ItemFields
+        form={{ ...unit, ...values }}
+        error={errors.room ?? errors.item}
+        onChange={edit}
+      />
       {roommates > 0 && values.room !== row.room && (
-        <Checkbox label={`Also move the other rows (${roommates}) that had this room`} {...form.tick("movesAll")} />
+        <Checkbox
+          label={`Also move the other rows (${roommates}) that had this room`}
+          {...form.tick("movesAll")}
+        />
       )}
-      <NoteFields form={values} error={errors.locationNote} stickerError={errors.sticker} onChange={edit} />
+      <NoteFields
+        form={values}
+        error={errors.locationNote}
+        stickerError={errors.sticker}
+        onChange={edit}
+      />
       <PhotoPicker {...form.photos("photos")} pickerId={`checkerRow:${unit.unitId}:${row.id}`} />
     </FormDialog>
   );

@@ -18,7 +18,11 @@ const START_AGAIN = {
 /** A notice whose `lines` are a tap away. */
 function ListedNotice({ title, lines, ...notice }) {
   const [open, setOpen] = useState(false);
-  const action = lines.length > 0 && { title: "See which", label: title, onPress: () => setOpen(true) };
+  const action = lines.length > 0 && {
+    title: "See which",
+    label: title,
+    onPress: () => setOpen(true),
+  };
   return (
     <>
       <Notice {...notice} action={action} />
@@ -78,9 +82,12 @@ export default function PreviewHeader({ unit, list, rows }) {
         </ListedNotice>
       )}
       {lacksPhotos && (
-        <Notice icon="image" action={{ title: "Add a batch of photos", disabled: list.busy, onPress: batch.choose }}>
-          Photos that are named by sticker number, such as 12.jpg, go to their rows. You can also add them
-          after lodging.
+        <Notice
+          icon="image"
+          action={{ title: "Add a batch of photos", disabled: list.busy, onPress: batch.choose }}
+        >
+          Photos that are named by sticker number, such as 12.jpg, go to their rows. You can also
+          add them after lodging.
         </Notice>
       )}
       {batch.outcome && <BatchOutcome outcome={batch.outcome} />}

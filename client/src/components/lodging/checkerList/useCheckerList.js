@@ -14,7 +14,8 @@ import { releasePhotos, unsentPhotos } from "../../../services/offline/storedPho
 import { draftRows, photosField, requestRowOf } from "./listRows";
 
 const UPLOADS_AT_ONCE = 2;
-const PHOTO_GONE = "A photo is no longer available, so it was taken off its row. Lodge the list again.";
+const PHOTO_GONE =
+  "A photo is no longer available, so it was taken off its row. Lodge the list again.";
 const ALREADY_LODGED =
   "This list was already lodged, before your last changes. Start again to clear it from here.";
 
@@ -26,12 +27,14 @@ export default function useCheckerList({ unitId, unitRef }) {
   const [progress, setProgress] = useState(null);
 
   /** `change` takes each row and gives it back, changed or not. */
-  const changeRows = (change) => setDraft((now) => (now ? { ...now, rows: now.rows.map(change) } : undefined));
+  const changeRows = (change) =>
+    setDraft((now) => (now ? { ...now, rows: now.rows.map(change) } : undefined));
   const changePhotos = (change) => changeRows((row) => ({ ...row, photos: change(row.photos) }));
 
   const reading = useMutation({
     async mutationFn(list) {
-      const showSent = (share) => setProgress(share < 1 ? { stage: "sending", share } : { stage: "reading" });
+      const showSent = (share) =>
+        setProgress(share < 1 ? { stage: "sending", share } : { stage: "reading" });
       showSent(typeof list === "string" ? 1 : 0);
       const [{ rows, leftOut }, { defects }] = await Promise.all([
         previewList(unitId, list, showSent),
@@ -47,7 +50,10 @@ export default function useCheckerList({ unitId, unitRef }) {
     const waiting = rows.flatMap(({ photos }) => photos).filter(({ storageKey }) => !storageKey);
     const keys = new Map();
     const withKeys = (photos) =>
-      photos.map((photo) => ({ ...photo, storageKey: photo.storageKey ?? keys.get(photo.localName) }));
+      photos.map((photo) => ({
+        ...photo,
+        storageKey: photo.storageKey ?? keys.get(photo.localName),
+      }));
     const inTurn = pLimit(UPLOADS_AT_ONCE);
     let failure;
 
@@ -62,7 +68,9 @@ export default function useCheckerList({ unitId, unitRef }) {
       keys.set(localName, await uploadPhoto(part));
     }
 
-    await Promise.all(waiting.map((photo) => inTurn(() => upload(photo).catch((error) => (failure ??= error)))));
+    await Promise.all(
+      waiting.map((photo) => inTurn(() => upload(photo).catch((error) => (failure ??= error)))),
+    );
     if (keys.size > 0) await changePhotos(withKeys);
     if (failure) throw failure;
     return rows.map((row) => ({ ...row, photos: withKeys(row.photos) }));
@@ -93,7 +101,9 @@ export default function useCheckerList({ unitId, unitRef }) {
       const { requestId, receivedOn } = draft;
       const rows = await uploaded(draft.rows.filter(({ skipped }) => !skipped));
       setProgress({ stage: "lodging" });
-      return lodgeRows({ requestId, unitId, receivedOn, rows: rows.map(requestRowOf) }).catch(explain);
+      return lodgeRows({ requestId, unitId, receivedOn, rows: rows.map(requestRowOf) }).catch(
+        explain,
+      );
     },
     onSuccess() {
       queryClient.invalidateQueries({ queryKey: queryKeys.defectLists });
