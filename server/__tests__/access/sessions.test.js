@@ -103,7 +103,7 @@ describe("a session", () => {
       password: PASSWORD,
       useCookie,
     });
-    expect(Object.keys(body)).toEqual(["accessToken", "user"]);
+    expect(Object.keys(body)).toEqual(["accessToken", "user", "cursor"]);
     const [cookie, ...attributes] = headers["set-cookie"][0].split("; ");
     expect(attributes).toEqual(
       expect.arrayContaining(["HttpOnly", "Secure", "SameSite=Strict", "Path=/api/v1/auth"]),
