@@ -174,6 +174,27 @@ const SCENE_WORDS = [
 
 const sceneFor = (wording) => SCENE_WORDS.find(([words]) => words.test(wording))?.[1] ?? "crack";
 
+/** Where each scene's fault is. */
+const FAULTS = {
+  tile: [0.36, 0.42],
+  crack: [0.45, 0.38],
+  stain: [0.4, 0.55],
+  door: [0.33, 0.7],
+  window: [0.31, 0.82],
+  socket: [0.56, 0.3],
+  tap: [0.49, 0.62],
+  aircon: [0.67, 0.72],
+  ponding: [0.38, 0.44],
+  cabinet: [0.26, 0.67],
+};
+
+/** A "ring" round a scene's fault, or an "arrow" to it. */
+function markOn(scene, kind) {
+  const [x, y] = FAULTS[scene];
+  const from = { x: x < 0.5 ? 0.75 : 0.25, y: y < 0.5 ? 0.75 : 0.3 };
+  return { kind, x, y, ...(kind === "arrow" && { from }) };
+}
+
 const render = (drawing, width, height) =>
   sharp(
     Buffer.from(
@@ -210,4 +231,4 @@ function drawSignature() {
   return render(backdrop("#fff") + stroke(`M70 150${loops}`, "#16213e", 3), 600, 240);
 }
 
-module.exports = { SCENE_NAMES: Object.keys(SCENES), sceneFor, drawPhoto, drawSignature };
+module.exports = { SCENE_NAMES: Object.keys(SCENES), sceneFor, markOn, drawPhoto, drawSignature };

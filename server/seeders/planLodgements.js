@@ -32,6 +32,7 @@ function inUnit(unit, { id, room, category, item, repairDays }, chance, wording)
       room,
       category,
       item,
+      ...unit.pinIn(room),
       locationNote: locationNoteFor(category, unit.owner, chance, wording),
       severity: chance.pick([null, null, "low", "low", "medium", "medium", "high"]),
     },
@@ -83,7 +84,7 @@ function* planLodgements({ units, catalogue }, count) {
       // Folded back at both ends, so that the first and last units get their share.
       const turn = 1 - Math.abs(1 - Math.abs(progress + chance.between(-SPREAD, SPREAD)));
       const unit = occupied[Math.floor(turn * occupied.length)];
-      yield { daysAgo, story, ...inUnit(unit, chance.pick(catalogue), chance) };
+      yield { daysAgo, story, ...inUnit(unit, chance.pick(unit.catalogue), chance) };
     }
   }
   yield* showcase;

@@ -6,6 +6,7 @@ import DefectsScreen from "../components/defects/DefectsScreen";
 import ToConfirmScreen from "../components/defects/ToConfirmScreen";
 import HomeScreen from "../components/home/HomeScreen";
 import UnitPeopleScreen from "../components/privacy/UnitPeopleScreen";
+import UnitPlanScreen from "../components/plans/UnitPlanScreen";
 import useToConfirmCount from "../components/defects/useToConfirmCount";
 
 export const DEFECT_SCREENS = {
@@ -30,6 +31,7 @@ export const DEFECT_SCREENS = {
     path: "cases/:id/contractor-view",
     roles: ["owner", "staff"],
   },
+  UnitPlan: { component: UnitPlanScreen, title: "Floor plan", path: "plan/:unitId", roles: ["owner", "staff"] },
   UnitPeople: {
     component: UnitPeopleScreen,
     title: "People at the unit",

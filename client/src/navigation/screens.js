@@ -3,6 +3,7 @@
 
 import AccountScreen from "../components/account/AccountScreen";
 import DayScreen from "../components/jobs/DayScreen";
+import JobPlanScreen from "../components/jobs/JobPlanScreen";
 import JobScreen from "../components/jobs/JobScreen";
 import JobsScreen from "../components/jobs/JobsScreen";
 import WorkloadScreen from "../components/jobs/WorkloadScreen";
@@ -48,6 +49,7 @@ export const SCREENS = {
     roles: ["contractor"],
   },
   Job: { component: JobScreen, title: "Job", path: "jobs/:id", roles: ["contractor"] },
+  JobPlan: { component: JobPlanScreen, title: "Floor plan", path: "jobs/:id/plan", roles: ["contractor"] },
   Lodge: {
     component: LodgeScreen,
     title: "Lodge a defect",

@@ -13,6 +13,8 @@ import NewInviteScreen from "../components/setup/NewInviteScreen";
 import PeopleScreen from "../components/setup/PeopleScreen";
 import SetupScreen from "../components/setup/SetupScreen";
 import UnitsScreen from "../components/setup/UnitsScreen";
+import UnitTypeScreen from "../components/unitTypes/UnitTypeScreen";
+import UnitTypesScreen from "../components/unitTypes/UnitTypesScreen";
 
 const screen = (component, title, path) => ({ component, title, path, roles: ["staff"] });
 
@@ -23,6 +25,8 @@ export const SETUP_SCREENS = {
   Units: screen(UnitsScreen, "Units", "setup/units"),
   AddUnits: screen(AddUnitsScreen, "Add units", "setup/units/add"),
   LiabilityDates: screen(LiabilityDatesScreen, "Liability dates", "setup/units/liability"),
+  UnitTypes: screen(UnitTypesScreen, "Unit types", "setup/unit-types"),
+  UnitType: screen(UnitTypeScreen, "Unit type", "setup/unit-types/:id"),
   Catalogue: screen(CatalogueScreen, "Defect catalogue", "setup/catalogue"),
   CatalogueRoom: screen(CatalogueRoomScreen, "Catalogue room", "setup/catalogue/room"),
   ArchivedItems: screen(ArchivedItemsScreen, "Archived items", "setup/catalogue/archived"),

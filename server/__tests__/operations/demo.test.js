@@ -67,6 +67,20 @@ test("each role has a question to answer, and staff a dispute to decide", async 
   expect((await people.owner.get("/defects/count", { disputed: true })).body.count).toBe(1);
 });
 
+test("units have types and plans, and defects are pinned and marked in their own rooms", async () => {
+  const { unitTypes } = (await people.staff.get("/unit-types", { developmentId })).body;
+  expect(unitTypes.flatMap(({ unitIds }) => unitIds)).toHaveLength(40);
+  expect(unitTypes.some(({ mirroredUnitIds }) => mirroredUnitIds.length > 0)).toBe(true);
+  const { jobs } = (await people.contractor.get("/jobs", { limit: 200 })).body;
+  await request().get(jobs.find(({ pin }) => pin).planUrl).expect(200);
+  expect(jobs.some(({ photos }) => photos[0]?.marks)).toBe(true);
+  const astray = await db.rows(
+    `SELECT FROM defects d JOIN units u ON u.id = d.unit_id JOIN unit_types t ON t.id = u.unit_type_id
+     WHERE d.room <> ALL(t.rooms)`,
+  );
+  expect(astray).toEqual([]);
+});
+
 test("every history is an unbroken chain, in the past, that ends at the defect's status", async () => {
   const broken = await db.rows(
     `SELECT * FROM (

@@ -13,6 +13,7 @@ import QuestionNotices from "../conversation/QuestionNotices";
 import useWriteInHeader from "../conversation/useWriteInHeader";
 import WriteModal from "../conversation/WriteModal";
 import RefusalNotice from "../outbox/RefusalNotice";
+import PinCard from "../plans/PinCard";
 import StaffActions from "../queue/StaffActions";
 import { Loading, Notice, QueryState, Row, Screen, Stack } from "../shared";
 import AgreedVisitActions from "../visits/AgreedVisitActions";
@@ -107,6 +108,7 @@ function Case({ defect, query, onWithdraw }) {
           <Stack gap="lg" style={styles.main}>
             {summary}
             {photos}
+            <PinCard defect={defect} />
             {earlier}
             {unit}
             {menu}
@@ -124,6 +126,7 @@ function Case({ defect, query, onWithdraw }) {
           {nextMove}
           {visit}
           {!mayJudge && photos}
+          <PinCard defect={defect} />
           {menu}
           {timeline}
           {unit}

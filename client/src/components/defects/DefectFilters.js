@@ -5,6 +5,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { VIEWS } from "./defectViews";
 import { groupByArea } from "../../utils/groupByArea";
+import PlanLink from "../plans/PlanLink";
 import { FilterPills, Row, SearchField, Select } from "../shared";
 
 export const NO_FILTERS = { view: "all", room: null, search: "" };
@@ -43,6 +44,7 @@ export default function DefectFilters({ filters, onChange, defects, counts }) {
           options={rooms}
           onChange={(room) => change({ room })}
         />
+        <PlanLink developmentId={defects[0].developmentId} unitId={defects[0].unitId} defects={defects} />
       </Row>
       <FilterPills
         label="Defects to show"

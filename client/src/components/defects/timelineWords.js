@@ -14,6 +14,7 @@ const CORRECTED_FIELDS = {
   block: "block",
   commonArea: "area",
   level: "level",
+  pin: "pin",
   photoKeys: "photos",
 };
 

@@ -5,6 +5,8 @@ import { useQueries, useQueryClient } from "@tanstack/react-query";
 import { useMembership } from "../../context/SessionContext";
 import { queryKeys } from "../../services/api/queryKeys";
 import { prefetchPhotos } from "../../services/offline/photoCache";
+import { prefetchPlans } from "../../services/offline/planCache";
+import { plansOf } from "../../utils/pins";
 import { isToAnswer, isToConfirm } from "./defectViews";
 import { defectPhotosOf, photosOf } from "../caseParts/jobHistory";
 import { defectQuery, isSameStage } from "../../hooks/useDefect";
@@ -24,6 +26,7 @@ async function detailOf(queryClient, row) {
 async function fetchAhead(queryClient, rows) {
   const toConfirm = rows.filter(isToConfirm);
   await prefetchPhotos([...toConfirm, ...rows].flatMap((row) => row.photos));
+  await prefetchPlans(plansOf(rows));
   const photos = [];
   for (const row of toConfirm.slice(0, REPAIRS_IN_FULL)) {
     const defect = await detailOf(queryClient, row);

@@ -3,6 +3,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import { useRef } from "react";
+import { plansOf } from "../../utils/pins";
+import PinnedPlan from "../plans/PinnedPlan";
 import { Button, DraftNotice, EmptyState, Notice, PagedList, Row, Screen, Text } from "../shared";
 import { areaRows, rowType } from "./areaRows";
 import MarkCard from "./MarkCard";
@@ -12,6 +14,11 @@ export default function MarkStep({ unit, run, query }) {
   const list = useRef(null);
   const { defects, unmarked, listChanged, changed } = run;
   const closed = unmarked.filter((defect) => defect.status === "closed");
+
+  const rows = areaRows(changed.length > 0 ? changed : defects);
+  const plans = plansOf(defects);
+  const showFirst = (isWanted) =>
+    list.current.scrollToIndex({ index: rows.findIndex(isWanted), animated: true });
 
   const header = listChanged ? (
     <Notice tone="warning" title="The list has changed">
@@ -30,6 +37,9 @@ export default function MarkStep({ unit, run, query }) {
         />
       </Row>
       <DraftNotice form={run} />
+      {plans.length > 0 && changed.length === 0 && (
+        <PinnedPlan plans={plans} rows={defects} share={0.35} onOpen={(id) => showFirst((row) => row.id === id)} />
+      )}
       {closed.length > 0 && (
         <Button
           variant="grey"
@@ -40,12 +50,6 @@ export default function MarkStep({ unit, run, query }) {
       )}
     </>
   );
-
-  const rows = areaRows(changed.length > 0 ? changed : defects);
-  function showUnmarked() {
-    const index = rows.findIndex((row) => unmarked.includes(row));
-    list.current.scrollToIndex({ index, animated: true });
-  }
 
   const footer = (
     <>
@@ -58,7 +62,7 @@ export default function MarkStep({ unit, run, query }) {
           variant="text"
           title="Next unmarked"
           disabled={unmarked.length === 0}
-          onPress={showUnmarked}
+          onPress={() => showFirst((row) => unmarked.includes(row))}
         />
       </Row>
       <Button

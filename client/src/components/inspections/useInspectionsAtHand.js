@@ -8,6 +8,8 @@ import useSoonAfter from "../../hooks/useSoonAfter";
 import { useTodays } from "../../hooks/useToday";
 import { unitDefectsQuery } from "../../hooks/useUnitDefects";
 import { prefetchPhotos } from "../../services/offline/photoCache";
+import { prefetchPlans } from "../../services/offline/planCache";
+import { plansOf } from "../../utils/pins";
 
 const LOOK_AGAIN_MS = 5 * 60_000;
 /** Full photos are large. Later visits get theirs as earlier ones are signed. */
@@ -24,6 +26,7 @@ async function fetchAhead(queryClient, bookings) {
     defects.push(...(await read(unitDefectsQuery(unitId))).defects);
   }
   await prefetchPhotos(defects.flatMap(({ photos }) => photos));
+  await prefetchPlans(plansOf(defects));
   const repairs = defects.filter(({ status }) => status === "done").slice(0, REPAIRS_IN_FULL);
   await prefetchPhotos(
     repairs.flatMap(({ photos }) => photos),

@@ -4,6 +4,7 @@ import { useUser } from "../../context/SessionContext";
 import { commentsOf, defectPhotosOf, photosOf } from "../caseParts/jobHistory";
 import QuestionNotices from "../conversation/QuestionNotices";
 import BeforeAfter from "../photos/BeforeAfter";
+import PinCard from "../plans/PinCard";
 import { Card, Stack, Text } from "../shared";
 import DefectPhotos from "../caseParts/DefectPhotos";
 import EarlierAttempts from "./EarlierAttempts";
@@ -39,6 +40,7 @@ export default function JobSummary({ job, notes, showPlace = true, onPhotosLayou
         )}
         {children}
       </Card>
+      <PinCard defect={job} />
       <RemarkNotices job={job} notes={notes} />
       <JobConversationCard job={job} comments={comments} />
       <EarlierAttempts job={job} notes={notes} />

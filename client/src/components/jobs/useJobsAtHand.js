@@ -5,6 +5,8 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { queryKeys } from "../../services/api/queryKeys";
 import { keepOnlyPhotos, prefetchPhotos } from "../../services/offline/photoCache";
+import { prefetchPlans } from "../../services/offline/planCache";
+import { plansOf } from "../../utils/pins";
 import { defectPhotosOf } from "../caseParts/jobHistory";
 import { isToDo, stopsInWorkOrder } from "./jobOrder";
 import useClosedJobs from "./useClosedJobs";
@@ -35,8 +37,9 @@ async function dropAllBut(queryClient, jobs, notes) {
   const shown = queryClient
     .getQueriesData(unlisted)
     .flatMap(([, data]) => [data?.job, ...(data?.notes ?? [])]);
+  const plans = plansOf([...jobs, ...shown].filter(Boolean));
   const photos = photosIn([...jobs, ...notes, ...shown]);
-  await keepOnlyPhotos(photos.map((photo) => photo.storageKey));
+  await keepOnlyPhotos([...photos, ...plans].map((photo) => photo.storageKey));
 }
 
 async function fetchPhotosAhead({ jobs, notes }) {
@@ -47,6 +50,7 @@ async function fetchPhotosAhead({ jobs, notes }) {
     next.flatMap((job) => defectPhotosOf(job)),
     { full: true },
   );
+  await prefetchPlans(plansOf(next));
   await prefetchPhotos(photosIn([...inLine, ...notes.slice(-JOBS_WITH_THUMBNAILS)]));
 }
 

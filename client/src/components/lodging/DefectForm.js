@@ -5,6 +5,7 @@ import usePreparingPhotos from "../photos/usePreparingPhotos";
 import { locationNoteProblem } from "../../utils/catalogueChoices";
 import { placeProblems } from "./commonPlace";
 import PhotoPicker from "../photos/PhotoPicker";
+import PinField from "../plans/PinField";
 import { Button, Card, DraftNotice, ErrorNotice, Notice, Screen, Text } from "../shared";
 import CommonFields from "./CommonFields";
 import ItemFields from "./ItemFields";
@@ -58,6 +59,7 @@ export default function DefectForm({ form, photoField, submitTitle, children }) 
           <PhotoPicker {...photoField} />
         )}
       </Card>
+      {!values.isCommon && <PinField unit={values} form={values} onChange={edit} />}
       <PrivacyLine />
     </Screen>
   );

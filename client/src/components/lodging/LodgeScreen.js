@@ -2,8 +2,8 @@
 // another `Form` for lodging in a unit.
 
 import { useMembership, useUser } from "../../context/SessionContext";
-import useCatalogue from "../../hooks/useCatalogue";
 import useDefect from "../../hooks/useDefect";
+import useUnitCatalogue from "../../hooks/useUnitCatalogue";
 import useUnits from "../../hooks/useUnits";
 import { EmptyState, QueryState } from "../shared";
 import LodgeWizard from "./LodgeWizard";
@@ -16,7 +16,7 @@ function UnitWizard({
   start,
   Form = LodgeWizard,
 }) {
-  const catalogue = useCatalogue(developmentId);
+  const catalogue = useUnitCatalogue(developmentId, unitId);
   return (
     <QueryState query={catalogue}>
       {(items) =>

@@ -1,7 +1,9 @@
 // The wizard's last step: everything that will be lodged, with a way to change each part.
 
 import { StyleSheet } from "react-native";
+import { useUnitType } from "../../hooks/useUnitTypes";
 import PhotoStrip from "../photos/PhotoStrip";
+import PlanPreview from "../plans/PlanPreview";
 import { Button, Card, Divider, Row, Stack, Text } from "../shared";
 import NoteFields from "./NoteFields";
 
@@ -25,7 +27,8 @@ function Part({ label, onChange, children }) {
   );
 }
 
-export default function ReviewStep({ draft, noteError, onChange, onGoTo }) {
+export default function ReviewStep({ unit, draft, noteError, onChange, onGoTo }) {
+  const { plan } = useUnitType(unit.developmentId, unit.unitId);
   return (
     <Card>
       <Part label="Item" onChange={() => onGoTo("room")}>
@@ -38,6 +41,14 @@ export default function ReviewStep({ draft, noteError, onChange, onGoTo }) {
       <Part label="Photos" onChange={() => onGoTo("photos")}>
         <PhotoStrip photos={draft.photos} size={64} />
       </Part>
+      {(plan ?? draft.plan) && (
+        <>
+          <Divider />
+          <Part label="Pin" onChange={() => onGoTo("note")}>
+            {draft.pin ? <PlanPreview plan={draft.plan} pin={draft.pin} share={0.2} /> : <Text>None</Text>}
+          </Part>
+        </>
+      )}
       <Divider />
       <NoteFields form={draft} error={noteError} onChange={onChange} />
     </Card>

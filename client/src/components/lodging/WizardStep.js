@@ -10,6 +10,7 @@ import { STEPS } from "./useLodgeWizard";
 import usePreparingPhotos from "../photos/usePreparingPhotos";
 import { locationNoteProblem } from "../../utils/catalogueChoices";
 import PhotoPicker from "../photos/PhotoPicker";
+import PinField from "../plans/PinField";
 import { Button, Card, ErrorNotice, Notice, Row, Screen, Stack, Text, useConfirm } from "../shared";
 import AlreadyOpenNotice from "./AlreadyOpenNotice";
 import ChoiceStep from "./ChoiceStep";
@@ -135,6 +136,7 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
           <Card>
             <NoteFields form={draft} error={error} onChange={change} />
           </Card>
+          <PinField unit={unit} form={draft} onChange={change} />
         </>
       )}
       {step === "photos" && (
@@ -144,7 +146,7 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
       )}
       {step === "review" && (
         <>
-          <ReviewStep draft={draft} noteError={error} onChange={change} onGoTo={goTo} />
+          <ReviewStep unit={unit} draft={draft} noteError={error} onChange={change} onGoTo={goTo} />
           <ReceivedField
             unit={unit}
             value={draft.receivedOn}

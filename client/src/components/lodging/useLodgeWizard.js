@@ -3,6 +3,7 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { choiceFields, choiceOf } from "../../utils/catalogueChoices";
+import { pinFields } from "../../utils/pins";
 import useDraft from "../../hooks/useDraft";
 import useOutbox from "../../hooks/useOutbox";
 import { holdsWork } from "../../services/offline/drafts";
@@ -57,13 +58,14 @@ export default function useLodgeWizard(unit, start) {
         id,
         unitId,
         ...choiceFields(draft),
+        ...pinFields(draft),
         locationNote: locationNote.trim(),
         severity,
         ...(draft.sticker && { sticker: draft.sticker }),
         photos,
         ...(receivedOn && { receivedOn }),
       },
-      { ...unit, ...choiceOf(draft) },
+      { ...unit, ...choiceOf(draft), plan: draft.plan ?? null },
     );
     return id;
   }

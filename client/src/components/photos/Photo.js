@@ -1,7 +1,10 @@
 // One photo, the server's or one still on this device. It is a thumbnail unless `full`.
+// One with marks is never cropped, so that they all show.
 
 import { Image } from "expo-image";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import MarksOverPhoto from "./MarksOverPhoto";
 import usePhotoUri from "./usePhotoUri";
 import { isUndecoded } from "../../services/offline/storedPhotos";
 import { colors, radius } from "../../services/styles/tokens";
@@ -19,22 +22,31 @@ export default function Photo({
   const { uri, checking } = usePhotoUri(photo, full ? "full" : "thumbnail");
   const awaited = checking ? "Checking photo" : isUndecoded(photo) && "Shows once sent";
   const state = checking ? "being checked" : photo && uri === null && "not available";
+  const isMarked = photo?.marks?.length > 0;
+  const [proportions, setProportions] = useState(null);
+
+  function loaded(event) {
+    if (isMarked) setProportions(event.source);
+    onLoad?.(event);
+  }
+
   return (
     <View
       accessible
       role="img"
-      aria-label={state ? `${label}, ${state}` : label}
+      aria-label={state ? `${label}, ${state}` : isMarked ? `${label}, marked` : label}
       style={[styles.frame, size && { width: size, height: size }, style]}
     >
       {uri ? (
         <Image
+          key={String(isMarked)}
           source={{ uri }}
           recyclingKey={uri}
           accessibilityLabel=""
           cachePolicy="memory"
-          contentFit={contentFit}
+          contentFit={isMarked ? "contain" : contentFit}
           draggable={false}
-          onLoad={onLoad}
+          onLoad={loaded}
           style={StyleSheet.absoluteFill}
         />
       ) : awaited ? (
@@ -44,6 +56,7 @@ export default function Photo({
       ) : (
         <Icon name={photo && uri === null ? "cloud-off" : "image"} color={colors.slate[400]} />
       )}
+      {isMarked && uri ? <MarksOverPhoto marks={photo.marks} proportions={proportions} /> : null}
     </View>
   );
 }

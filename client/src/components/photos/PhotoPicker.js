@@ -6,11 +6,13 @@ import { useState } from "react";
 import { Linking, StyleSheet, View } from "react-native";
 import usePhotoPicking from "./usePhotoPicking";
 import { freePicker } from "../../services/device/camera";
+import { isUndecoded } from "../../services/offline/storedPhotos";
 import { useFontScale } from "../../services/styles/textSize";
 import { colors, radius, spacing, TOUCH } from "../../services/styles/tokens";
 import { photoId } from "./photoId";
-import { Field, Icon, Notice, Row, Spinner, Text, Touchable } from "../shared";
+import { Button, Field, Icon, Notice, Row, Spinner, Text, Touchable } from "../shared";
 import GalleryModal from "./GalleryModal";
+import MarksModal from "./MarksModal";
 import PhotoButton from "./PhotoButton";
 
 const TILE = 92;
@@ -30,6 +32,11 @@ const OBSTACLES = {
 
 const without = (photo) => (photos) => photos.filter((each) => photoId(each) !== photoId(photo));
 
+const remarked = (photo, change) => (photos) =>
+  photos.map((each) =>
+    photoId(each) === photoId(photo) ? { ...each, marks: change(each.marks ?? []) } : each,
+  );
+
 function AddTile({ icon, title, onPress }) {
   const width = TILE * Math.max(useFontScale(), 1);
   return (
@@ -43,7 +50,9 @@ function AddTile({ icon, title, onPress }) {
 }
 
 /** The picker's face, for a screen that holds `picking` itself to offer the camera elsewhere too. */
-export function PhotoTiles({ photos, onChange, picking, label, error }) {
+export function PhotoTiles({ photos, onChange, picking, label, error, markable }) {
+  const [markingId, setMarkingId] = useState(null);
+  const marking = photos.find((photo) => photoId(photo) === markingId);
   const [opened, setOpened] = useState(null);
   const busy = picking.preparing > 0;
 
@@ -71,6 +80,16 @@ export function PhotoTiles({ photos, onChange, picking, label, error }) {
                 <Icon name="x" size={14} color={colors.white} />
               </View>
             </Touchable>
+            {markable && !isUndecoded(photo) && (
+              <Button
+                compact
+                variant="text"
+                icon="edit-2"
+                title="Mark"
+                label={`Mark photo ${index + 1}`}
+                onPress={() => setMarkingId(photoId(photo))}
+              />
+            )}
           </View>
         ))}
         {busy && (
@@ -89,13 +108,21 @@ export function PhotoTiles({ photos, onChange, picking, label, error }) {
         <Notice tone="warning" icon="camera-off" {...OBSTACLES[picking.obstacle]} />
       )}
       <GalleryModal photos={photos} index={opened} onClose={() => setOpened(null)} />
+      {marking && (
+        <MarksModal
+          photo={marking}
+          name={`Mark photo ${photos.indexOf(marking) + 1}`}
+          onChange={(change) => onChange(remarked(marking, change))}
+          onClose={() => setMarkingId(null)}
+        />
+      )}
     </Field>
   );
 }
 
 export default function PhotoPicker({ label = "Photos", pickerId = label, ...field }) {
   const picking = usePhotoPicking({ ...field, pickerId });
-  return <PhotoTiles {...field} label={label} picking={picking} />;
+  return <PhotoTiles markable {...field} label={label} picking={picking} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { countOf } from "handover-rules/wording";
 import { useCallback } from "react";
 import { useImportUnits } from "./useSetup";
 import useUnits from "../../hooks/useUnits";
+import { joinDetails } from "../../utils/words";
 import { FilterPills, Text, useToast } from "../shared";
 import inDevelopment from "./inDevelopment";
 import OneUnitForm from "./OneUnitForm";
@@ -17,7 +18,7 @@ const WAYS = [
 
 const FIELD = {
   label: "Unit list",
-  hint: "Copy the block, level and unit columns from a spreadsheet, or write one unit on each line.",
+  hint: "Copy the block, level and unit columns from a spreadsheet, or write one unit on each line. Type and Mirrored columns are read too.",
   placeholder: "Block, Level, Unit\n12, 5, 34\n12A, 11, 01",
 };
 
@@ -50,10 +51,14 @@ function AddUnitsScreen({ site: { developmentId, developmentName }, navigation, 
       verb="Add"
       noun="unit"
       parse={parse}
-      rowOf={({ ref }) => ({ title: ref })}
+      rowOf={({ ref, type, mirrored }) => ({ title: ref, detail: joinDetails(type, mirrored && "Mirrored") })}
+      skipReasonOf={({ exists }) => exists && "Type only"}
+      actionIfNoneNew="Set their types"
       save={importing.mutateAsync}
       onSaved={(reply) => {
-        toast(`${countOf(reply.units.length, "unit")} added`);
+        const known = new Set(units?.map(({ id }) => id));
+        const verb = reply.units.some(({ id }) => known.has(id)) ? "saved" : "added";
+        toast(`${countOf(reply.units.length, "unit")} ${verb}`);
         navigation.goBack();
       }}
     />

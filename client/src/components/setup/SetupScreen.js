@@ -9,6 +9,7 @@ import { LostLinksNotice, UnsentMailNotice } from "./InviteNotices";
 const MENU = {
   Development: [
     { screen: "Units", icon: "home", title: "Units", detail: "Blocks, levels and unit numbers" },
+    { screen: "UnitTypes", icon: "map", title: "Unit types", detail: "Rooms and floor plans" },
     {
       screen: "Catalogue",
       icon: "list",

@@ -6,6 +6,7 @@ import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import useUnits from "../../hooks/useUnits";
+import useUnitTypes from "../../hooks/useUnitTypes";
 import { matching } from "../../utils/matching";
 import { joinDetails } from "../../utils/words";
 import { Button, EmptyState, PagedList, Pill, Row, Screen, SearchField, Text } from "../shared";
@@ -13,14 +14,17 @@ import inDevelopment from "./inDevelopment";
 import NoMatches from "./NoMatches";
 import RowCard from "./RowCard";
 
-const detailOf = ({ handoverStatus, liabilityEndsOn }) =>
+const detailOf = ({ handoverStatus, liabilityEndsOn, unitTypeId, mirrored }, types = []) =>
   joinDetails(
+    types.find(({ id }) => id === unitTypeId)?.name,
+    mirrored && "Mirrored",
     HANDOVER_LABELS[handoverStatus],
     liabilityEndsOn && `Liability ends ${formatDay(liabilityEndsOn)}`,
   );
 
 function UnitsScreen({ site, route, navigation }) {
   const query = useUnits(site.developmentId);
+  const types = useUnitTypes(site.developmentId).data;
   const [search, setSearch] = useState("");
   const units = query.data ?? [];
   const handedOver = route.params?.handedOver === "true";
@@ -57,7 +61,7 @@ function UnitsScreen({ site, route, navigation }) {
         renderItem={({ item }) => (
           <RowCard
             title={item.ref}
-            detail={detailOf(item)}
+            detail={detailOf(item, types)}
             onPress={() => navigation.navigate("UnitHandover", { unitId: item.id })}
           />
         )}

@@ -22,6 +22,10 @@ async function upload(localName) {
 
 function post({ id, defectId, action, round, fields, photos }) {
   const body = { ...fields, photoKeys: photos?.map((photo) => photo.storageKey) };
+  const marked = (photos ?? []).filter(({ marks }) => marks);
+  if (marked.length > 0) {
+    body.photoMarks = Object.fromEntries(marked.map((photo) => [photo.storageKey, photo.marks]));
+  }
   return action === "lodge"
     ? postLodge({ ...body, id })
     : postMove(defectId, { ...body, action, requestId: id, round });

@@ -7,7 +7,7 @@ export const ENTRY_VERSION = 1;
 /** How long an `undoable` entry is kept back. */
 export const UNDO_MS = 5000;
 
-const photoRecord = ({ localName, storageKey }) => ({ localName, storageKey });
+const photoRecord = ({ localName, storageKey, marks }) => ({ localName, storageKey, marks });
 
 /**
  * @param {object} subject the defect or job, or as much of a new defect as is known
@@ -34,8 +34,10 @@ export const newEntry = (id, subject, action, { photos, ...fields }, shown = {})
 export const localNamesOf = (entries) =>
   entries.flatMap(({ photos = [] }) => photos.map((photo) => photo.localName).filter(Boolean));
 
+const marksOf = ({ photos = [] }) => photos.flatMap(({ marks = [] }) => marks);
+
 const gistOf = (entry) =>
-  JSON.stringify([entry.action, entry.round, entry.fields, localNamesOf([entry])]);
+  JSON.stringify([entry.action, entry.round, entry.fields, localNamesOf([entry]), marksOf(entry)]);
 
 function corrected({ refusal, ...lodge }, { fields, photos, shown }) {
   const { catalogueItemId, room, ...rest } = lodge.fields;

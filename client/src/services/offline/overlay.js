@@ -20,6 +20,8 @@ const NEW_DEFECT = {
   unitRef: null,
   room: null,
   severity: null,
+  pin: null,
+  plan: null,
   isCommon: false,
   overdue: false,
   waitingOn: "staff",

@@ -3,6 +3,7 @@
 import { listAllDefects } from "../api/defects";
 import { fetchInspection, listInspections } from "../api/inspections";
 import { downloadPictures, withPicture } from "./downloadPictures";
+import { linkedPlansOf } from "./printPlans";
 
 const firstOf = (defect, phase) => defect.photos.find((photo) => photo.phase === phase);
 
@@ -19,8 +20,9 @@ export async function gatherReport({ developmentId, unitId }, options) {
   ]);
   const defects = listed.filter(({ status }) => status !== "lodged");
   const photos = defects.flatMap((defect) => [firstOf(defect, "before"), firstOf(defect, "after")]);
+  const plans = await linkedPlansOf(defects);
   const pictures = await downloadPictures(
-    [...photos.map((photo) => photo?.thumbnailUrl), inspection?.signature?.url],
+    [...photos.map((photo) => photo?.thumbnailUrl), ...plans.map(({ url }) => url), inspection?.signature?.url],
     options,
   );
 
@@ -30,6 +32,7 @@ export async function gatherReport({ developmentId, unitId }, options) {
       before: withPicture(firstOf(defect, "before"), pictures),
       after: withPicture(firstOf(defect, "after"), pictures),
     })),
+    plans: plans.map((plan) => ({ ...plan, src: pictures.get(plan.url) })),
     lodgedCount: listed.length - defects.length,
     inspection: inspection && { ...inspection, signature: pictures.get(inspection.signature?.url) },
   };

@@ -10,11 +10,12 @@ import { colors } from "../styles/tokens";
 import { markup } from "./markup";
 import { printPage, printTiles } from "./printPage";
 import { printPhoto } from "./printPhoto";
+import { PLAN_STYLE, printPlans } from "./printPlans";
 import { signOffHtml } from "./signOffHtml";
 
 // Each row is one block in a table of one column. The table's head returns on every page, and a
 // block stays whole even in a print engine that would cut a table's row.
-const STYLE = markup`
+const STYLE = markup`${PLAN_STYLE}
   .area > * > tr > * { padding: 0; }
   .area th:has(h2) { background: none; }
   .row, .heads { display: grid; grid-template-columns: 6.4fr 4fr 4fr 3fr 3fr; }
@@ -71,9 +72,10 @@ function tally(defects, lodgedCount) {
 }
 
 /** `report` is what `gatherReport` gives, and what `printPage` needs. */
-export function reportHtml({ defects, lodgedCount, inspection, ...page }) {
+export function reportHtml({ defects, plans = [], lodgedCount, inspection, ...page }) {
   const body = markup`${tally(defects, lodgedCount)}
     ${lodgedCount > 0 && markup`<p class="muted">The rows leave out ${countOf(lodgedCount, "open defect")} not yet assigned.</p>`}
+    ${printPlans(plans, defects)}
     ${groupByArea(defects).map((group) => section(group, page.timezone))}
     ${inspection && signOffHtml(inspection, page.timezone)}`;
   return printPage({ ...page, title: "Sign-off report", style: STYLE, body });
