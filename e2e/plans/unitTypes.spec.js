@@ -36,6 +36,14 @@ test("staff add a type with its rooms, its stacks and a page of a PDF", async ({
     { plan: { width: 3000, height: 2250 }, mirroredUnitIds: [site.otherUnit.id] },
   ]);
   expect(unitTypes[0].rooms).not.toContain("Bedroom 3");
+
+  await page.goto(`/units/${site.otherUnit.id}`);
+  await button(page, /^Unit type/).click();
+  await tick("Mirrored");
+  await button(page, "Save").click();
+  await expect(button(page, /^Unit type/)).toHaveText(/B2(?! · Mirrored)/);
+  await button(page, /^Floor plan/).click();
+  await expect(shown(page, "No pins yet")).toBeVisible();
 });
 
 test("in a joint inspection, pins on one spot offer a choice that leads to the card", async ({

@@ -1,4 +1,4 @@
-// A unit's liability date and people, and ways to transfer it or to remove one added by mistake.
+// A unit's type, liability date and people, and ways to transfer it or to remove one added by mistake.
 
 import { useNavigation } from "@react-navigation/native";
 import { formatDay } from "handover-rules/dates";
@@ -10,6 +10,7 @@ import UnitPeopleRow from "../privacy/UnitPeopleRow";
 import TransferUnitModal from "../setup/TransferUnitModal";
 import { useRemoveUnit } from "../setup/useSetup";
 import { Card, Divider, ListRow, QueryState, useConfirm, useToast } from "../shared";
+import UnitTypeRows from "../unitTypes/UnitTypeRows";
 import LiabilityModal from "./LiabilityModal";
 
 function liabilityWords(unit, site, today) {
@@ -68,6 +69,7 @@ function Settings({ unit, site }) {
 
   return (
     <Card flush>
+      <UnitTypeRows unit={unit} />
       <ListRow
         icon="shield"
         {...liabilityWords(unit, site, today)}
