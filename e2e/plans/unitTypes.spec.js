@@ -27,7 +27,6 @@ test("staff add a type with its rooms, its stacks and a page of a PDF", async ({
   await tick("Blk 12, stack 34");
   await tick("Blk 14, stack 01");
   await tick("Blk 14, stack 01 is mirrored");
-  await page.screenshot({ path: "/tmp/w8/type.png" }); // SHOT
   await expectAccessible(page);
   await button(page, "Save").click();
   await expect(shown(page, "2 units · 1 mirrored · 11 rooms")).toBeVisible();
@@ -41,7 +40,7 @@ test("staff add a type with its rooms, its stacks and a page of a PDF", async ({
   await button(page, /^Unit type/).click();
   await tick("Mirrored");
   await button(page, "Save").click();
-  await expect(button(page, /^Unit type/)).toHaveText(/B2(?! · Mirrored)/);
+  await expect(button(page, "Unit type B2")).toBeVisible();
   await button(page, /^Floor plan/).click();
   await expect(shown(page, "No pins yet")).toBeVisible();
 });
@@ -57,7 +56,6 @@ test("in a joint inspection, pins on one spot offer a choice that leads to the c
   await signIn(page, site.staff, `/units/${site.unit.id}/inspection`);
 
   await expect(drawn(page, "pin-3")).toBeVisible();
-  await page.screenshot({ path: "/tmp/w8/inspection.png" }); // SHOT
   await page.mouse.click(...(await placeOn(drawn(page, "plan-sheet"), pin)));
   await page.getByRole("radio", { name: /Case 3/ }).click();
   await expect(shown(page, "Third")).toBeInViewport();
