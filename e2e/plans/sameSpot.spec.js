@@ -2,7 +2,16 @@
 
 const { photoSaying } = require("../../server/__tests__/support/writing");
 const { openReport } = require("../bookings/steps");
-const { DESK, test, expect, button, expectAccessible, pickPhotos, shown, signIn } = require("../support/fixtures");
+const {
+  DESK,
+  test,
+  expect,
+  button,
+  expectAccessible,
+  pickPhotos,
+  shown,
+  signIn,
+} = require("../support/fixtures");
 const { chooseRockingTile } = require("../support/lodging");
 const { makePhoto } = require("../support/photos");
 const { addPlan, drawn, expectAt, moveFingers, near, placeOn } = require("./steps");
@@ -46,12 +55,25 @@ test("an owner pins and marks offline in a mirrored unit, zoomed in, and the nex
   const whole = await widthOf(sheet);
   await button(page, "Place it with buttons").scrollIntoViewIfNeeded();
   const [x, y] = await placeOn(sheet, SPOT);
-  await moveFingers(page, [[x - 20, y], [x - 70, y]], [[x + 20, y], [x + 70, y]]);
+  await moveFingers(
+    page,
+    [
+      [x - 20, y],
+      [x - 70, y],
+    ],
+    [
+      [x + 20, y],
+      [x + 70, y],
+    ],
+  );
   await expect.poll(() => widthOf(sheet)).toBeGreaterThan(1.5 * whole);
   const [pinchedX, pinchedY] = await placeOn(sheet, SPOT);
   expect(Math.hypot(pinchedX - x, pinchedY - y)).toBeLessThan(15);
   await expect(button(page, "Zoom out")).toBeEnabled();
-  await moveFingers(page, [[x, y], [x - 40, y - 40]]);
+  await moveFingers(page, [
+    [x, y],
+    [x - 40, y - 40],
+  ]);
   await expect.poll(async () => (await placeOn(sheet, SPOT))[1]).toBeLessThan(pinchedY - 15);
   await expect(page.getByTestId("pin")).toHaveCount(0);
   await page.touchscreen.tap(...(await placeOn(sheet, SPOT)));
@@ -175,10 +197,12 @@ test("a correction pins and marks with buttons alone, and a rejection's photo is
   await button(page, "Move the pin left").press("Enter");
   await expect(shown(page, "48% from the left, 50% from the top")).toBeVisible();
   await button(page, "Save correction").click();
-  await expect.poll(() => read(defect)).toMatchObject({
-    pin: { x: 0.48, y: 0.5 },
-    photos: [{ marks: [{ kind: "ring", x: 0.833, y: 0.167 }] }],
-  });
+  await expect
+    .poll(() => read(defect))
+    .toMatchObject({
+      pin: { x: 0.48, y: 0.5 },
+      photos: [{ marks: [{ kind: "ring", x: 0.833, y: 0.167 }] }],
+    });
 
   const done = await site.lodge({ status: "done" });
   await page.goto(`/cases/${done.id}`);

@@ -42,9 +42,14 @@ const expectAt = (picture, shape, point) =>
 /** Moves fingers, each `[from, to]` on screen, together. */
 async function moveFingers(page, ...fingers) {
   const devtools = await page.context().newCDPSession(page);
-  const send = (type, touchPoints) => devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const send = (type, touchPoints) =>
+    devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
   const at = (share) =>
-    fingers.map(([[x, y], [toX, toY]], id) => ({ id, x: x + (toX - x) * share, y: y + (toY - y) * share }));
+    fingers.map(([[x, y], [toX, toY]], id) => ({
+      id,
+      x: x + (toX - x) * share,
+      y: y + (toY - y) * share,
+    }));
   await send("touchStart", at(0));
   for (let step = 1; step <= 20; step++) await send("touchMove", at(step / 20));
   await send("touchEnd", []);

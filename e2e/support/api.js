@@ -22,7 +22,8 @@ function apiOf(server, accessToken) {
     put: sending("put"),
     patch: sending("patch"),
     delete: sending("delete"),
-    sendFile: (path, bytes) => call("post", path, (request) => request.attach("file", bytes, "file")),
+    sendFile: (path, bytes) =>
+      call("post", path, (request) => request.attach("file", bytes, "file")),
     upload: async (image) =>
       (await call("post", "/media", (request) => request.attach("file", image, "photo.jpg")))
         .storageKey,

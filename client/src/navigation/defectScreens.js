@@ -31,7 +31,12 @@ export const DEFECT_SCREENS = {
     path: "cases/:id/contractor-view",
     roles: ["owner", "staff"],
   },
-  UnitPlan: { component: UnitPlanScreen, title: "Floor plan", path: "plan/:unitId", roles: ["owner", "staff"] },
+  UnitPlan: {
+    component: UnitPlanScreen,
+    title: "Floor plan",
+    path: "plan/:unitId",
+    roles: ["owner", "staff"],
+  },
   UnitPeople: {
     component: UnitPeopleScreen,
     title: "People at the unit",

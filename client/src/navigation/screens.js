@@ -49,7 +49,12 @@ export const SCREENS = {
     roles: ["contractor"],
   },
   Job: { component: JobScreen, title: "Job", path: "jobs/:id", roles: ["contractor"] },
-  JobPlan: { component: JobPlanScreen, title: "Floor plan", path: "jobs/:id/plan", roles: ["contractor"] },
+  JobPlan: {
+    component: JobPlanScreen,
+    title: "Floor plan",
+    path: "jobs/:id/plan",
+    roles: ["contractor"],
+  },
   Lodge: {
     component: LodgeScreen,
     title: "Lodge a defect",

@@ -72,7 +72,9 @@ test("units have types and plans, and defects are pinned and marked in their own
   expect(unitTypes.flatMap(({ unitIds }) => unitIds)).toHaveLength(40);
   expect(unitTypes.some(({ mirroredUnitIds }) => mirroredUnitIds.length > 0)).toBe(true);
   const { jobs } = (await people.contractor.get("/jobs", { limit: 200 })).body;
-  await request().get(jobs.find(({ pin }) => pin).planUrl).expect(200);
+  await request()
+    .get(jobs.find(({ pin }) => pin).planUrl)
+    .expect(200);
   expect(jobs.some(({ photos }) => photos[0]?.marks)).toBe(true);
   const astray = await db.rows(
     `SELECT FROM defects d JOIN units u ON u.id = d.unit_id JOIN unit_types t ON t.id = u.unit_type_id

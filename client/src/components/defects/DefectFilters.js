@@ -44,7 +44,11 @@ export default function DefectFilters({ filters, onChange, defects, counts }) {
           options={rooms}
           onChange={(room) => change({ room })}
         />
-        <PlanLink developmentId={defects[0].developmentId} unitId={defects[0].unitId} defects={defects} />
+        <PlanLink
+          developmentId={defects[0].developmentId}
+          unitId={defects[0].unitId}
+          defects={defects}
+        />
       </Row>
       <FilterPills
         label="Defects to show"

@@ -38,7 +38,12 @@ export default function MarkStep({ unit, run, query }) {
       </Row>
       <DraftNotice form={run} />
       {plans.length > 0 && changed.length === 0 && (
-        <PinnedPlan plans={plans} rows={defects} share={0.35} onOpen={(id) => showFirst((row) => row.id === id)} />
+        <PinnedPlan
+          plans={plans}
+          rows={defects}
+          share={0.35}
+          onOpen={(id) => showFirst((row) => row.id === id)}
+        />
       )}
       {closed.length > 0 && (
         <Button

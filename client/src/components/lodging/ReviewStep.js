@@ -45,7 +45,11 @@ export default function ReviewStep({ unit, draft, noteError, onChange, onGoTo })
         <>
           <Divider />
           <Part label="Pin" onChange={() => onGoTo("note")}>
-            {draft.pin ? <PlanPreview plan={draft.plan} pin={draft.pin} share={0.2} /> : <Text>None</Text>}
+            {draft.pin ? (
+              <PlanPreview plan={draft.plan} pin={draft.pin} share={0.2} />
+            ) : (
+              <Text>None</Text>
+            )}
           </Part>
         </>
       )}

@@ -79,6 +79,7 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
     );
   }
 
+  const pinField = <PinField unit={unit} form={draft} onChange={change} />;
   const footer = step !== "room" && (
     <>
       <ErrorNotice error={submission.error} />
@@ -133,10 +134,12 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
       {step === "note" && (
         <>
           <AlreadyOpenNotice choice={draft} defects={defects} />
+          {/* The plan comes first, unless the note is needed to say what is wrong. */}
+          {draft.catalogueItemId ? pinField : null}
           <Card>
             <NoteFields form={draft} error={error} onChange={change} />
           </Card>
-          <PinField unit={unit} form={draft} onChange={change} />
+          {draft.catalogueItemId ? null : pinField}
         </>
       )}
       {step === "photos" && (

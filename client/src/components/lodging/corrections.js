@@ -66,7 +66,11 @@ export function correctionOf(defect, form) {
   };
   const newItem = !isSameChoice(form, before);
   const newPin = JSON.stringify(pinFields(form)) !== JSON.stringify(pinFields(before));
-  const photoEdits = [...form.addedPhotos, ...form.removedPhotos, ...Object.keys(form.changedMarks)];
+  const photoEdits = [
+    ...form.addedPhotos,
+    ...form.removedPhotos,
+    ...Object.keys(form.changedMarks),
+  ];
   return {
     request: {
       ...Object.fromEntries(

@@ -28,7 +28,15 @@ export default function Pin({ x, y, label, status = "rejected", picked, faint, z
   const look = { backgroundColor: fill, borderColor: picked ? colors.text : edge };
   const place = { left: `${x * 100}%`, top: `${y * 100}%`, transform: [{ scale: 1 / zoom }] };
   return (
-    <View style={[styles.spot, place, picked && styles.picked, faint && styles.faint]}>
+    <View
+      style={[
+        styles.spot,
+        place,
+        status !== "closed" && styles.open,
+        picked && styles.picked,
+        faint && styles.faint,
+      ]}
+    >
       {label ? (
         <View style={styles.above}>
           <View style={[styles.label, look, picked && styles.pickedLabel]}>
@@ -49,7 +57,8 @@ export default function Pin({ x, y, label, status = "rejected", picked, faint, z
 
 const styles = StyleSheet.create({
   spot: { position: "absolute", width: 0, height: 0 },
-  picked: { zIndex: 1 },
+  open: { zIndex: 1 },
+  picked: { zIndex: 2 },
   faint: { opacity: 0.55 },
   dot: {
     position: "absolute",

@@ -15,7 +15,9 @@ import PinnedPlan from "./PinnedPlan";
 
 const ALL = "all";
 
-const byNumber = (a, b) => (a.caseNumber ?? Infinity) - (b.caseNumber ?? Infinity) || 0;
+const isClosed = ({ status }) => status === "closed";
+const openFirst = (a, b) =>
+  isClosed(a) - isClosed(b) || (a.caseNumber ?? Infinity) - (b.caseNumber ?? Infinity) || 0;
 
 function statusOptions(rows) {
   const counted = Object.entries(STATUS_LABELS).map(([value, label]) => ({
@@ -33,7 +35,7 @@ function statusOptions(rows) {
 export default function PlanAndList({ rows, current, at, onOpen }) {
   const wide = useWide();
   const [chosen, setChosen] = useState(ALL);
-  const pinned = useMemo(() => rows.filter(({ plan }) => plan).sort(byNumber), [rows]);
+  const pinned = useMemo(() => rows.filter(({ plan }) => plan).sort(openFirst), [rows]);
   const plans = useMemo(() => plansOf([...pinned, { plan: current }]), [pinned, current]);
   const options = statusOptions(pinned);
   const status = options.some(({ value }) => value === chosen) ? chosen : ALL;
@@ -72,7 +74,7 @@ export default function PlanAndList({ rows, current, at, onOpen }) {
           )}
           {pinned.length > 0 && pinned.length < rows.length && (
             <Text variant="small" tone="muted">
-              {`Not shown, for lack of a pin: ${rows.length - pinned.length}`}
+              {`With no pin, and so not shown: ${rows.length - pinned.length}`}
             </Text>
           )}
         </>
@@ -91,7 +93,7 @@ export default function PlanAndList({ rows, current, at, onOpen }) {
             detail={joinDetails(caseNameOf(item), item.room)}
             right={
               <View>
-                <StatusChip status={item.status} />
+                <StatusChip status={item.status} closedHow={item.closedHow} />
               </View>
             }
             chevron={false}

@@ -51,7 +51,10 @@ function AddUnitsScreen({ site: { developmentId, developmentName }, navigation, 
       verb="Add"
       noun="unit"
       parse={parse}
-      rowOf={({ ref, type, mirrored }) => ({ title: ref, detail: joinDetails(type, mirrored && "Mirrored") })}
+      rowOf={({ ref, type, mirrored }) => ({
+        title: ref,
+        detail: joinDetails(type, mirrored && "Mirrored"),
+      })}
       skipReasonOf={({ exists }) => exists && "Type only"}
       actionIfNoneNew="Set their types"
       save={importing.mutateAsync}

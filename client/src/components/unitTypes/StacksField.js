@@ -52,7 +52,7 @@ export default function StacksField({ units, others, values, onChange }) {
       label="Stacks"
       hint={
         units.length > 0
-          ? `${countOf(unitIds.length, "unit")} of this type. Change a single unit under Units.`
+          ? `${countOf(unitIds.length, "unit")} of this type. Change a single unit on its own page.`
           : "Add the development’s units first."
       }
     >

@@ -22,7 +22,11 @@ export async function gatherReport({ developmentId, unitId }, options) {
   const photos = defects.flatMap((defect) => [firstOf(defect, "before"), firstOf(defect, "after")]);
   const plans = await linkedPlansOf(defects);
   const pictures = await downloadPictures(
-    [...photos.map((photo) => photo?.thumbnailUrl), ...plans.map(({ url }) => url), inspection?.signature?.url],
+    [
+      ...photos.map((photo) => photo?.thumbnailUrl),
+      ...plans.map(({ url }) => url),
+      inspection?.signature?.url,
+    ],
     options,
   );
 
