@@ -201,7 +201,7 @@ test("unit and invite lists are read from workbooks, by their rows' numbers", as
   const rows = [["Units"], [], ["Block", "Level", "Unit"], ["7A", 3, 1]];
   const units = await send(
     staff,
-    await workbookOf({ rows, formats: { C4: "00" } }),
+    await workbookOf({ rows, formats: { C4: "00" } }, { rows: [["Notes"], ["As at 3 January"]] }),
     { developmentId },
     "/units/import",
   ).expect(201);

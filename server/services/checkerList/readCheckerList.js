@@ -76,7 +76,8 @@ function matcherFor(catalogue, findRoom) {
     const { line, sheet, images, parts = [], sticker: typed = "" } = found;
     const { room, extra, words } = placeOf(found, findRoom);
     const { entry, isSure = true } = finders.get(room)?.(words) ?? {};
-    const severity = Object.keys(SEVERITIES).find((each) => SEVERITIES[each].test(found.severity));
+    const rating = found.severity?.normalize("NFKC").replace(/\P{L}/gu, "") ?? "";
+    const severity = Object.keys(SEVERITIES).find((each) => SEVERITIES[each].test(rating));
     const sticker =
       /[\p{L}\p{N}]/u.test(typed) && !/^(nil|n\/?a)$/i.test(typed) ? tidySticker(typed) : null;
     // A serial number that cannot be a sticker's is still the checker's name for the defect.
@@ -86,7 +87,7 @@ function matcherFor(catalogue, findRoom) {
       isLong && typed,
       ...extra,
       ...found.said.filter((cell) => !isCategory(cell)),
-      !severity && /\p{L}/u.test(found.severity ?? "") && found.severity,
+      !severity && rating && found.severity,
     ];
     const row = {
       line,

@@ -5,6 +5,7 @@ const { isUtf8 } = require("node:buffer");
 const Papa = require("papaparse");
 const { LIMITS } = require("../../../rules/limits");
 const { NOT_UTF8 } = require("../../../rules/pastedTable");
+const { parseUnitList } = require("../../../rules/unitList");
 const { invalid, tooLarge } = require("../../errors");
 const formatOf = require("../media/formatOf");
 const readWorkbook = require("./readWorkbook");
@@ -49,10 +50,15 @@ function asPasted({ rows }) {
   return lines.join("\n");
 }
 
-/** A list as text. A workbook's sheets follow one another. */
+const namesAnyone = (text) => /\S@\S|# ?\d/.test(text) || parseUnitList(text).records.length > 0;
+
+/** A list as text. A workbook's sheets follow one another, less any that name no unit or email. */
 async function textOfList(list) {
   const { text, sheets } = await openList(list, { mostRows: LIMITS.unitsPerImport });
-  return text ?? sheets.map(asPasted).join("\n");
+  if (!sheets) return text;
+  const texts = sheets.map(asPasted);
+  const lists = texts.length > 1 ? texts.filter(namesAnyone) : [];
+  return (lists.length > 0 ? lists : texts).join("\n");
 }
 
 module.exports = { openList, textOfList, notAList };

@@ -50,7 +50,8 @@ router.post(
     query: inDevelopment.extend({ order: z.enum(DAY_ORDERS).optional() }),
     ...pastedList,
   },
-  ({ caller, query, req }) => many(UnitService.setLiabilityDates(caller, query, listIn(req))),
+  async ({ caller, query, req }) =>
+    many(UnitService.setLiabilityDates(caller, query, await listIn(req))),
 );
 
 router.post(
