@@ -8,6 +8,7 @@ import { useUser } from "../context/SessionContext";
 import { navigationTheme } from "../services/styles/themes";
 import AppHeader from "./AppHeader";
 import { linksFor } from "./links";
+import RailLayout from "./RailLayout";
 import RoleTabs from "./RoleTabs";
 import { routesFor } from "./routes";
 import ScreenBoundary from "./ScreenBoundary";
@@ -26,6 +27,7 @@ export default function AppNavigator() {
   return (
     <NavigationContainer theme={navigationTheme} {...links} documentTitle={documentTitle}>
       <Stack.Navigator
+        layout={(props) => <RailLayout {...props} tabs={tabs} stack={stack} />}
         screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
         screenOptions={{ header: (props) => <AppHeader {...props} /> }}
       >

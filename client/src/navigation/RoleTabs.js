@@ -1,10 +1,10 @@
-// A role's tabs: along the bottom, or as a side rail at desk width.
+// A role's tabs: along the bottom, unless RailLayout has them at the side.
 
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { useMembership, useUser } from "../context/SessionContext";
+import { useUser } from "../context/SessionContext";
 import useDefectsAtHand from "../components/defects/useDefectsAtHand";
 import useInspectionsAtHand from "../components/inspections/useInspectionsAtHand";
 import useReadyToLodge from "../components/lodging/useReadyToLodge";
@@ -15,6 +15,7 @@ import followChanges from "../services/changes/followChanges";
 import AppHeader from "./AppHeader";
 import ScreenBoundary from "./ScreenBoundary";
 import TabBar from "./TabBar";
+import useTabsAtHand from "./useTabsAtHand";
 
 const Tab = createBottomTabNavigator();
 
@@ -32,11 +33,14 @@ function useFollowChanges() {
   useEffect(() => followChanges(queryClient, role), [queryClient, role]);
 }
 
+function BottomBar({ tabs, state: { routes, index }, navigation, insets }) {
+  const open = (name) =>
+    navigation.navigate(name, routes.find((each) => each.name === name).params);
+  return <TabBar tabs={tabs} selected={routes[index].name} insets={insets} onOpen={open} />;
+}
+
 export default function RoleTabs({ tabs: allTabs }) {
-  // Staff with no development have nothing to see until they create one in Setup.
-  const { membership } = useMembership();
-  const setup = allTabs.find(({ name }) => name === "Setup");
-  const tabs = setup && !membership ? [setup] : allTabs;
+  const tabs = useTabsAtHand(allTabs);
   const rail = useWide();
   const hasOpened = useHasOpened();
   useFollowChanges();
@@ -48,7 +52,7 @@ export default function RoleTabs({ tabs: allTabs }) {
     <Tab.Navigator
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       backBehavior="fullHistory"
-      tabBar={(props) => <TabBar {...props} tabs={tabs} rail={rail} />}
+      tabBar={(props) => !rail && <BottomBar {...props} tabs={tabs} />}
       screenOptions={{ tabBarPosition: rail ? "left" : "bottom" }}
     >
       {tabs.map(({ name, component, title, switcher, drawnAhead }) => (

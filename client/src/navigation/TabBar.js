@@ -43,15 +43,15 @@ function TabItem({ tab, selected, rail, onPress }) {
   );
 }
 
-export default function TabBar({ tabs, rail, state, navigation, insets }) {
+export default function TabBar({ tabs, rail, selected, insets, onOpen }) {
   const largeText = useFontScale() > LARGE_TEXT;
-  const items = tabs.map((tab, index) => (
+  const items = tabs.map((tab) => (
     <TabItem
       key={tab.name}
       tab={tab}
       rail={rail}
-      selected={index === state.index}
-      onPress={() => navigation.navigate(tab.name, state.routes[index].params)}
+      selected={tab.name === selected}
+      onPress={() => onOpen(tab.name)}
     />
   ));
 

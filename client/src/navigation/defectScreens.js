@@ -24,7 +24,7 @@ export const DEFECT_SCREENS = {
     path: "to-confirm",
     roles: ["owner"],
   },
-  Case: { component: CaseScreen, title: "Case", path: "cases/:id", roles: ["owner", "staff"] },
+  Case: { component: CaseScreen, title: "Case", path: "cases/:id", roles: ["owner"] },
   ContractorView: {
     component: ContractorViewScreen,
     title: "What the contractor sees",

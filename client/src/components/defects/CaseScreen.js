@@ -52,9 +52,9 @@ function StaleNotice({ defect, query: { error, refetch } }) {
   );
 }
 
-function Case({ defect, query, onWithdraw }) {
+function Case({ defect, query, narrow, onWithdraw }) {
   const { role } = useUser();
-  const wide = useWide();
+  const wide = useWide() && !narrow;
   const { confirmAll, rejectingId, setRejecting } = useJudging();
   const mayJudge = mayAct("confirm", role, defect);
   const navigation = useNavigation();
@@ -147,7 +147,8 @@ function Case({ defect, query, onWithdraw }) {
   );
 }
 
-export default function CaseScreen({ route, navigation }) {
+/** It is `narrow` when a list beside it leaves no room for two columns. */
+export default function CaseScreen({ route, navigation, narrow }) {
   const { defect, ...query } = useDefect(route.params.id);
   const [withdrawing, setWithdrawing] = useState(false);
   const title = defect ? caseNameOf(defect) : "Case";
@@ -163,7 +164,13 @@ export default function CaseScreen({ route, navigation }) {
   }
   return (
     <>
-      <Case key={defect.id} defect={defect} query={query} onWithdraw={() => setWithdrawing(true)} />
+      <Case
+        key={defect.id}
+        defect={defect}
+        query={query}
+        narrow={narrow}
+        onWithdraw={() => setWithdrawing(true)}
+      />
       {withdrawing && (
         <WithdrawModal
           defect={defect}

@@ -1,4 +1,4 @@
-// The staff's queue: every case of a development, most urgent first, to act on singly or together.
+// The staff's queue: every case of a development, to act on singly or together.
 
 import { useCallback, useEffect, useRef } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -7,7 +7,7 @@ import useCaseSelection from "./useCaseSelection";
 import useQueue from "./useQueue";
 import { useFontScale } from "../../services/styles/textSize";
 import { spacing, widths } from "../../services/styles/tokens";
-import { chosenIn, kindsMatching, LOCAL_FILTERS } from "./queueFilters";
+import { chosenIn, kindsMatching, LOCAL_FILTERS, sortIn } from "./queueFilters";
 import inDevelopment from "../setup/inDevelopment";
 import { EmptyState, PagedList, Screen, columnStyle } from "../shared";
 import CaseCard from "./CaseCard";
@@ -15,6 +15,8 @@ import CaseTableRow, { CaseTableHead } from "./CaseTableRow";
 import MatchCount from "./MatchCount";
 import QueueToolbar from "./QueueToolbar";
 import SelectionBar from "./SelectionBar";
+import SortButton from "./SortButton";
+import TriageButton from "./TriageButton";
 import useCaseActions from "./useCaseActions";
 
 const unset = (names) => Object.fromEntries(names.map((name) => [name, undefined]));
@@ -39,7 +41,8 @@ function NoCases({ filtered, onClear }) {
 function Queue({ site, route, navigation }) {
   const asTable = useWindowDimensions().width >= widths.table * useFontScale();
   const chosen = chosenIn(route.params);
-  const queue = useQueue(site.developmentId, chosen);
+  const sort = sortIn(route.params);
+  const queue = useQueue(site.developmentId, chosen, sort);
   const selection = useCaseSelection(queue);
   const { begin, dialogs, notice } = useCaseActions(site, {
     resumes: true,
@@ -47,15 +50,20 @@ function Queue({ site, route, navigation }) {
   });
 
   const list = useRef(null);
-  const listName = JSON.stringify(queue.filters);
+  const listName = JSON.stringify({ ...chosen, sort });
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [listName]);
 
-  const open = useCallback((id) => navigation.navigate("Case", { id }), [navigation]);
-  const clearFilters = () => navigation.replaceParams({});
+  // The case's address carries the list, which a desk shows beside it.
+  const open = useCallback(
+    (id) => navigation.navigate("Case", { id, ...JSON.parse(listName) }),
+    [navigation, listName],
+  );
+  const clearFilters = () => navigation.replaceParams(sort ? { sort } : {});
   const assignAll = () => selection.selectAll((cases) => begin("assign", cases));
 
+  const triage = <TriageButton developmentId={site.developmentId} chosen={chosen} />;
   const controls = (
     <>
       {notice}
@@ -66,7 +74,11 @@ function Queue({ site, route, navigation }) {
         onChange={(changes) => navigation.setParams(changes)}
         onClear={clearFilters}
       />
-      <MatchCount queue={queue} chosen={chosen} selection={selection} onAssignAll={assignAll} />
+      <MatchCount queue={queue} chosen={chosen} selection={selection} onAssignAll={assignAll}>
+        <SortButton sort={sort} onChange={(order) => navigation.setParams({ sort: order })} />
+        {asTable && triage}
+      </MatchCount>
+      {!asTable && triage}
     </>
   );
   const CaseRow = asTable ? CaseTableRow : CaseCard;

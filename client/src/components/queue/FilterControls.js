@@ -10,10 +10,11 @@ const LISTS = {
   block: { label: "Block", clearLabel: "All blocks" },
   unitId: { label: "Unit", clearLabel: "All units" },
   room: { label: "Room", clearLabel: "All rooms" },
+  severity: { label: "Severity", clearLabel: "Any severity" },
   category: { label: "Category", clearLabel: "All categories" },
 };
 
-export function ListPills({ chosen, choices, onChange }) {
+export function ListPills({ names = Object.keys(LISTS), chosen, choices, onChange }) {
   // A link may name a contractor who has left, or a room that the catalogue has lost.
   function optionsOf(name) {
     const value = chosen[name];
@@ -30,11 +31,11 @@ export function ListPills({ chosen, choices, onChange }) {
         options={choices.status}
         onChange={(status) => onChange({ status })}
       />
-      {Object.entries(LISTS).map(([name, words]) => (
+      {names.map((name) => (
         <Select
           key={name}
           pill
-          {...words}
+          {...LISTS[name]}
           value={chosen[name]}
           options={optionsOf(name)}
           onChange={(value) => onChange({ [name]: value ?? undefined })}
@@ -44,11 +45,11 @@ export function ListPills({ chosen, choices, onChange }) {
   );
 }
 
-export function SwitchPills({ chosen, onChange }) {
-  return Object.entries(SWITCHES).map(([name, label]) => (
+export function SwitchPills({ names = Object.keys(SWITCHES), chosen, onChange }) {
+  return names.map((name) => (
     <Pill
       key={name}
-      label={label}
+      label={SWITCHES[name]}
       selected={Boolean(chosen[name])}
       onPress={() => onChange({ [name]: chosen[name] ? undefined : "true" })}
     />

@@ -1,4 +1,4 @@
-// How many cases match, beside the checkbox that selects them all.
+// How many cases match, beside the checkbox that selects them all, and what to do with the list.
 
 import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
@@ -9,7 +9,13 @@ function wordsFor(count, chosen) {
   return countOf(count, "case matches", "cases match");
 }
 
-export default function MatchCount({ queue: { count, outdated }, chosen, selection, onAssignAll }) {
+export default function MatchCount({
+  queue: { count, outdated },
+  chosen,
+  selection,
+  onAssignAll,
+  children,
+}) {
   if (!count) return null;
   const checked = selection.size === count || (selection.size > 0 && "mixed");
   return (
@@ -26,19 +32,19 @@ export default function MatchCount({ queue: { count, outdated }, chosen, selecti
           {outdated || selection.selecting ? "Counting…" : wordsFor(count, chosen)}
         </Text>
       </Row>
-      {chosen.status === "lodged" && selection.size === 0 ? (
-        <Button
-          compact
-          icon="user-plus"
-          title="Assign all"
-          disabled={outdated}
-          onPress={onAssignAll}
-        />
-      ) : (
-        <Text variant="caption" tone="muted">
-          Most urgent first
-        </Text>
-      )}
+      <Row wrap gap="xs" style={styles.shrink}>
+        {children}
+        {chosen.status === "lodged" && selection.size === 0 && (
+          <Button
+            compact
+            variant="grey"
+            icon="user-plus"
+            title="Assign all"
+            disabled={outdated}
+            onPress={onAssignAll}
+          />
+        )}
+      </Row>
     </Row>
   );
 }

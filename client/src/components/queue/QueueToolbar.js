@@ -1,13 +1,13 @@
-// Search, filters and the queue's other doors. A narrow screen keeps the last two in dialogs.
+// Search, the commonest filters and the queue's other doors. A narrow screen keeps those in a dialog.
 
 import { useNavigation } from "@react-navigation/native";
-import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import useQueueChoices from "./useQueueChoices";
 import { spacing } from "../../services/styles/tokens";
-import { Button, Dialog, ExportButton, Field, IconButton, Pill, Row } from "../shared";
-import { hasNoControl, ListPills, RemovablePills, SwitchPills } from "./FilterControls";
+import { Button, Dialog, ExportButton, IconButton, Pill, Row } from "../shared";
+import { ListPills, RemovablePills, SwitchPills } from "./FilterControls";
+import FiltersDialog from "./FiltersDialog";
 import QueueSearch from "./QueueSearch";
 
 const DOORS = [
@@ -15,6 +15,9 @@ const DOORS = [
   { screen: "CommonFeedback", icon: "plus", title: "Common property feedback" },
   { screen: "UsualContractors", icon: "tool", title: "Usual contractors" },
 ];
+
+/** The filters that a desk shows. Any other shows only while it is on. */
+const AT_HAND = { lists: ["firmId", "block"], switches: ["newToday", "overdue", "cantDo"] };
 
 function Doors({ filters, compact, onLeave }) {
   const navigation = useNavigation();
@@ -47,7 +50,8 @@ function Doors({ filters, compact, onLeave }) {
   );
 }
 
-function SpaciousToolbar({ search, applied, pills, queue, onClear }) {
+function SpaciousToolbar({ search, filtersPill, applied, pills, queue, onClear }) {
+  const onShow = ["status", ...AT_HAND.lists, ...AT_HAND.switches];
   return (
     <>
       <Row wrap gap="xs">
@@ -55,11 +59,10 @@ function SpaciousToolbar({ search, applied, pills, queue, onClear }) {
         <Doors compact filters={queue.filters} />
       </Row>
       <Row wrap>
-        <ListPills {...pills} />
-      </Row>
-      <Row wrap>
-        <SwitchPills {...pills} />
-        <RemovablePills names={applied.filter(hasNoControl)} {...pills} />
+        {filtersPill}
+        <ListPills names={AT_HAND.lists} {...pills} />
+        <SwitchPills names={AT_HAND.switches} {...pills} />
+        <RemovablePills names={applied.filter((name) => !onShow.includes(name))} {...pills} />
         {applied.length > 0 && (
           <Button compact variant="text" title="Clear filters" onPress={onClear} />
         )}
@@ -68,14 +71,9 @@ function SpaciousToolbar({ search, applied, pills, queue, onClear }) {
   );
 }
 
-function NarrowToolbar({ search, applied, pills, queue, onClear }) {
-  const [dialog, setDialog] = useState(null);
-  const close = () => setDialog(null);
-  const counted = queue.count !== undefined && !queue.outdated;
-  const filtersPill = (
-    <Pill opens icon="filter" label="Filters" onPress={() => setDialog("filters")} />
-  );
-
+function NarrowToolbar({ search, filtersPill, applied, pills, queue }) {
+  const [showsDoors, setShowsDoors] = useState(false);
+  const close = () => setShowsDoors(false);
   return (
     <>
       <Row gap="xs">
@@ -83,7 +81,7 @@ function NarrowToolbar({ search, applied, pills, queue, onClear }) {
         <IconButton
           icon="more-vertical"
           label="Lodge, export and more"
-          onPress={() => setDialog("more")}
+          onPress={() => setShowsDoors(true)}
         />
       </Row>
       {applied.length > 0 ? (
@@ -104,32 +102,7 @@ function NarrowToolbar({ search, applied, pills, queue, onClear }) {
           </Row>
         </ScrollView>
       )}
-      <Dialog
-        visible={dialog === "filters"}
-        title="Filters"
-        dismissOutside
-        onDismiss={close}
-        actions={
-          <>
-            <Button variant="text" title="Clear filters" onPress={onClear} />
-            <Button
-              title={counted ? `Show ${countOf(queue.count, "case")}` : "Show cases"}
-              onPress={close}
-            />
-          </>
-        }
-      >
-        <Row wrap>
-          <ListPills {...pills} />
-        </Row>
-        <Field label="Only">
-          <Row wrap>
-            <SwitchPills {...pills} />
-            <RemovablePills names={applied.filter(hasNoControl)} {...pills} />
-          </Row>
-        </Field>
-      </Dialog>
-      <Dialog visible={dialog === "more"} title="Cases" dismissOutside onDismiss={close}>
+      <Dialog visible={showsDoors} title="Cases" dismissOutside onDismiss={close}>
         <Doors filters={queue.filters} onLeave={close} />
       </Dialog>
     </>
@@ -138,19 +111,25 @@ function NarrowToolbar({ search, applied, pills, queue, onClear }) {
 
 export default function QueueToolbar({ spacious, chosen, queue, onChange, onClear }) {
   const choices = useQueueChoices(queue.filters.developmentId);
+  const [filtering, setFiltering] = useState(false);
   const Toolbar = spacious ? SpaciousToolbar : NarrowToolbar;
+  const applied = Object.keys(chosen).filter((name) => name !== "q");
+  const shared = { applied, pills: { chosen, choices, onChange }, queue, onClear };
   return (
-    <Toolbar
-      search={
-        <View style={[styles.search, spacious && styles.roomySearch]}>
-          <QueueSearch value={chosen.q} onChange={(q) => onChange({ q })} />
-        </View>
-      }
-      applied={Object.keys(chosen).filter((name) => name !== "q")}
-      pills={{ chosen, choices, onChange }}
-      queue={queue}
-      onClear={onClear}
-    />
+    <>
+      <Toolbar
+        search={
+          <View style={[styles.search, spacious && styles.roomySearch]}>
+            <QueueSearch value={chosen.q} onChange={(q) => onChange({ q })} />
+          </View>
+        }
+        filtersPill={
+          <Pill opens icon="filter" label="Filters" onPress={() => setFiltering(true)} />
+        }
+        {...shared}
+      />
+      <FiltersDialog visible={filtering} onDismiss={() => setFiltering(false)} {...shared} />
+    </>
   );
 }
 

@@ -1,7 +1,8 @@
 // What can be done with the selected cases.
 
 import { countOf } from "handover-rules/wording";
-import { actionsFor, likeliestAction } from "./staffActions";
+import { sharedStep } from "./leadingSteps";
+import { actionsFor } from "./staffActions";
 import { Button, Row, Stack, Text } from "../shared";
 import ActionButtons from "./ActionButtons";
 
@@ -16,7 +17,7 @@ export default function SelectionBar({ spacious, size, defects, onAction, onClea
       <ActionButtons
         icons={false}
         actions={actionsFor(defects)}
-        leading={likeliestAction(defects)}
+        leading={sharedStep(defects)}
         onPress={onAction}
       />
     </Frame>

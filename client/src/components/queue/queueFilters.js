@@ -1,7 +1,7 @@
 // The queue's filters. They live in the route's params, as strings, so that any screen can link
 // to a list and a browser can bookmark one.
 
-import { AGE_BANDS, STATUS_LABELS } from "handover-rules/defectTerms";
+import { AGE_BANDS, SEVERITY_LABELS, STATUS_LABELS } from "handover-rules/defectTerms";
 import { OPEN, STATUSES, UNDER_REPAIR } from "handover-rules/statusFlow";
 import { optionsOf } from "../../utils/options";
 
@@ -29,21 +29,42 @@ export const AGE_LABELS = Object.fromEntries(
   ]),
 );
 
-/** The filters that the queue offers as switches. */
-export const SWITCHES = {
-  overdue: "Overdue",
-  dueSoon: "Due soon",
-  nearMonth: "Near one month",
-  pastMonth: "Past one month",
-  underNotice: "Owner’s notice",
-  cantDo: "Can't do",
-  unanswered: "Open questions",
-  disputed: "Disputed",
-  rework: "Rework",
-  afterLiability: "After liability",
-  isCommon: "Common property",
-  hidden: "Something hidden",
+export const SEVERITY_OPTIONS = optionsOf(SEVERITY_LABELS)
+  .map(({ value, label }) => ({ value, label: `${label} severity` }))
+  .reverse();
+
+export const SORT_OPTIONS = [
+  { value: "urgent", label: "Most urgent first", detail: "By target date" },
+  { value: "newest", label: "Newest first" },
+  { value: "oldest", label: "Oldest first" },
+  { value: "severity", label: "Most severe first" },
+  { value: "unit", label: "By unit", detail: "Block, level and unit, then common property" },
+];
+
+/** The filters that the queue offers as switches, under their headings. */
+export const SWITCH_GROUPS = {
+  Dates: {
+    newToday: "New today",
+    overdue: "Overdue",
+    dueSoon: "Due soon",
+    nearMonth: "Near one month",
+    pastMonth: "Past one month",
+    underNotice: "Owner’s notice",
+  },
+  "Waiting for an answer": {
+    cantDo: "Can't do",
+    unanswered: "Open questions",
+    disputed: "Disputed",
+  },
+  "Kind of case": {
+    rework: "Rework",
+    afterLiability: "After liability",
+    isCommon: "Common property",
+    hidden: "Something hidden",
+  },
 };
+
+export const SWITCHES = Object.assign({}, ...Object.values(SWITCH_GROUPS));
 
 /** Those that only the contractors' table links to. */
 export const CONTRACTOR_FLAGS = {
@@ -61,6 +82,7 @@ const listed = (options) => (value) => options.some((option) => option.value ===
 const ACCEPTS = {
   status: listed(STATUS_OPTIONS),
   waitingOn: listed(WAITING_OPTIONS),
+  severity: listed(SEVERITY_OPTIONS),
   ...Object.fromEntries(Object.keys(FLAGS).map((name) => [name, (value) => value === "true"])),
   ...Object.fromEntries(LOCAL_FILTERS.map((name) => [name, Boolean])),
   age: listed(optionsOf(AGE_LABELS)),
@@ -75,6 +97,9 @@ export const chosenIn = (params) =>
       .map(([name]) => [name, String(params?.[name] ?? "").trim()])
       .filter(([name, value]) => ACCEPTS[name](value)),
   );
+
+/** The order among a route's params, if it has one. */
+export const sortIn = (params) => (listed(SORT_OPTIONS)(params?.sort) ? params.sort : undefined);
 
 /** These find closed cases too, as a closed case can wait on someone. */
 const IN_ANY_STATUS = ["q", "messageId", "waitingOn", "unanswered", "disputed"];
@@ -96,6 +121,7 @@ export const kindsMatching = (chosen) =>
     isCommon: Boolean(chosen.isCommon),
     overdue: Boolean(chosen.overdue),
     disputedAt: chosen.disputed,
+    blockedReason: chosen.cantDo,
   }));
 
 /**

@@ -151,9 +151,3 @@ export const sameVisitFilters = ({ developmentId, unitId, firmId, contractorId }
   ...(firmId ? { firmId } : { contractorId }),
   status: "underRepair",
 });
-
-/** The action that these cases most likely need next, if they agree on one. */
-export function likeliestAction(defects) {
-  if (defects.every(({ status }) => status === "lodged")) return "assign";
-  return defects.every(({ overdue }) => overdue) ? "chase" : undefined;
-}

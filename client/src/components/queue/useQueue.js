@@ -12,7 +12,7 @@ import useWithOutbox from "../../hooks/useWithOutbox";
 
 const PAGE_ROWS = 50;
 
-export default function useQueue(developmentId, chosen) {
+export default function useQueue(developmentId, chosen, sort) {
   const filters = serverFilters(developmentId, chosen);
   const options = {
     ...useWhileInView(),
@@ -20,9 +20,9 @@ export default function useQueue(developmentId, chosen) {
     meta: { follows: ["defect", "day"], persist: !chosen.q },
   };
   const query = useInfiniteQuery({
-    queryKey: queryKeys.defectList(filters),
+    queryKey: queryKeys.defectList({ ...filters, sort }),
     queryFn: ({ pageParam, signal }) =>
-      fetchDefects({ ...filters, limit: PAGE_ROWS, cursor: pageParam }, signal),
+      fetchDefects({ ...filters, sort, limit: PAGE_ROWS, cursor: pageParam }, signal),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     ...options,

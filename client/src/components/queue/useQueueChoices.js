@@ -5,7 +5,7 @@ import { SOMETHING_ELSE } from "handover-rules/defectTerms";
 import { useMemo } from "react";
 import { fetchWordingInUse } from "../../services/api/queue";
 import { categoriesOf, roomsOf } from "../../utils/catalogueChoices";
-import { STATUS_OPTIONS, WAITING_OPTIONS } from "./queueFilters";
+import { SEVERITY_OPTIONS, STATUS_OPTIONS, WAITING_OPTIONS } from "./queueFilters";
 import useCatalogue from "../../hooks/useCatalogue";
 import { useFirmOptions } from "./useContractors";
 import useUnits from "../../hooks/useUnits";
@@ -29,6 +29,7 @@ export default function useQueueChoices(developmentId) {
     () => ({
       status: STATUS_OPTIONS,
       waitingOn: WAITING_OPTIONS,
+      severity: SEVERITY_OPTIONS,
       firmId: firms,
       contractorId: firms.flatMap(({ workers }) => workers),
       block: [...new Set(units.map(({ block }) => block))].map((value) => ({

@@ -32,7 +32,9 @@ export default function Button({
   disabledReason,
   compact,
   label = title,
+  after,
   style,
+  "aria-expanded": expanded,
 }) {
   const unavailable = Boolean(disabled || disabledReason);
   const { backgroundColor, color } = lookOf(variant, unavailable);
@@ -40,6 +42,7 @@ export default function Button({
     <Touchable
       aria-label={label}
       aria-busy={loading}
+      aria-expanded={expanded}
       disabled={unavailable || loading}
       onPress={() => onPress()}
       style={[
@@ -54,6 +57,7 @@ export default function Button({
       <Text variant={compact ? "label" : "strong"} center style={[styles.title, { color }]}>
         {title}
       </Text>
+      {after}
     </Touchable>
   );
   if (!disabledReason) return button;

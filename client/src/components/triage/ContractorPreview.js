@@ -1,0 +1,50 @@
+// What the contractor will get of a new case, in brief, with the way to change it.
+
+import { useNavigation } from "@react-navigation/native";
+import { countOf } from "handover-rules/wording";
+import { StyleSheet } from "react-native";
+import { joinDetails } from "../../utils/words";
+import { areaOf } from "../caseParts/jobWords";
+import PhotoStrip from "../photos/PhotoStrip";
+import { Button, Card, Row, Stack, Text } from "../shared";
+
+function photoWords(photos) {
+  const covered = photos.filter(({ covers, withheld }) => covers?.length > 0 && !withheld).length;
+  const withheld = photos.filter((photo) => photo.withheld).length;
+  const changes = joinDetails(
+    covered > 0 && `${countOf(covered, "photo")} partly covered`,
+    withheld > 0 && `${countOf(withheld, "photo")} withheld`,
+  );
+  return { covered, words: changes || "The same photos. Any writing found in them is covered." };
+}
+
+export default function ContractorPreview({ brief: { defect, job }, style }) {
+  const navigation = useNavigation();
+  const { covered, words } = photoWords(defect.photos);
+  return (
+    <Card style={style}>
+      <Row between top>
+        <Stack gap="xs" style={styles.words}>
+          <Text variant="label" tone="muted">
+            The contractor will see
+          </Text>
+          <Text variant="label">{joinDetails(areaOf(job), job.item)}</Text>
+        </Stack>
+        <Button
+          compact
+          variant="text"
+          title="Change"
+          label="Change what the contractor sees"
+          onPress={() => navigation.navigate("ContractorView", { id: defect.id })}
+        />
+      </Row>
+      {job.locationNote ? <Text>{job.locationNote}</Text> : null}
+      {covered > 0 && <PhotoStrip photos={job.photos} label="Contractor’s photo" size={64} />}
+      <Text variant="caption" tone="muted">
+        {words}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

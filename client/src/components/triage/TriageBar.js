@@ -1,0 +1,102 @@
+// Triage's buttons. At a desk each shows its key.
+
+import { StyleSheet } from "react-native";
+import { colors, spacing } from "../../services/styles/tokens";
+import { Button, Icon, Row, Stack, Text, Touchable } from "../shared";
+import KeyCap from "./KeyCap";
+
+function KeyButton({ command: { key, title, run }, showsKeys, ...look }) {
+  return (
+    <Button
+      compact
+      title={title}
+      disabled={!run}
+      onPress={run}
+      after={showsKeys && <KeyCap name={key} />}
+      {...look}
+    />
+  );
+}
+
+/** An icon over a word, so that a phone has room for them all in one row. */
+function Tool({ command: { title, short = title, icon, run } }) {
+  const color = run ? colors.slate[800] : colors.slate[500];
+  return (
+    <Touchable aria-label={title} disabled={!run} onPress={() => run()} style={styles.tool}>
+      <Icon name={icon} color={color} />
+      <Text variant="caption" style={{ color }}>
+        {short}
+      </Text>
+    </Touchable>
+  );
+}
+
+function LastDecision({ last, children }) {
+  return (
+    <Row gap="xs" style={styles.last}>
+      <Text role="status" variant="caption" tone={last?.tone} preview={2} style={styles.shrink}>
+        {last?.words}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+/** `why` says why the leading command's firm is ready, and `last` how the last decision stands. */
+export default function TriageBar({ commands, why, last, wide, showsKeys }) {
+  const { lead, firm, close, duplicate, ask, back, skip, skipUnit, undo } = commands;
+  const button = (command, variant, look) => (
+    <KeyButton key={command.key} {...{ command, variant, showsKeys }} {...look} />
+  );
+  const undoing = <LastDecision last={last}>{undo.run ? button(undo, "text") : null}</LastDecision>;
+  const leading = button(lead, "primary", { style: styles.lead });
+  // It keeps its line when empty, so that the buttons stay where they are.
+  const reason = (
+    <Text variant="caption" tone="muted">
+      {why || " "}
+    </Text>
+  );
+
+  if (wide) {
+    return (
+      <Stack gap="xs" style={styles.snug}>
+        {reason}
+        <Row wrap>
+          {leading}
+          {[firm, close, duplicate, ask].map((each) => button(each, "grey"))}
+        </Row>
+        <Row wrap gap="xs">
+          {[back, skip, skipUnit].map((each) => button(each, "text"))}
+          {undoing}
+        </Row>
+      </Stack>
+    );
+  }
+  return (
+    <Stack gap="xs" style={styles.snug}>
+      {last || undo.run ? undoing : null}
+      {reason}
+      <Row>{leading}</Row>
+      <Row wrap between gap="xs">
+        {[back, firm, close, duplicate, ask, skip].map((command) => (
+          <Tool key={command.key} command={command} />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: { flexGrow: 1, flexShrink: 1 },
+  last: { flexGrow: 1, flexBasis: "auto", flexShrink: 1, justifyContent: "flex-end" },
+  shrink: { flexShrink: 1 },
+  snug: { marginVertical: -spacing.sm, paddingTop: spacing.xs },
+  tool: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    minWidth: 44,
+    minHeight: 48,
+  },
+});
