@@ -173,7 +173,7 @@ test("at a desk the sorted list stays beside a case, which leads with what it ne
   const [overdue, lockedOut, fresh] = await lodgeEach(site, [late, late, {}]);
   await site.move(site.contractor, lockedOut, "cantDo", { reason: "noAccess" });
   const page = await pageOf(site.staff, { path: "/cases", viewport: DESK });
-  await button(page, /^Order: /).click();
+  await button(page, /^Sort: /).click();
   await page.getByRole("radio", { name: "Newest first" }).click();
   await button(page, /Case 3/).click();
   await expect(page).toHaveURL(`/cases/${fresh.id}?sort=newest`);

@@ -15,7 +15,6 @@ import CaseTableRow, { CaseTableHead } from "./CaseTableRow";
 import MatchCount from "./MatchCount";
 import QueueToolbar from "./QueueToolbar";
 import SelectionBar from "./SelectionBar";
-import SortButton from "./SortButton";
 import TriageButton from "./TriageButton";
 import useCaseActions from "./useCaseActions";
 
@@ -63,22 +62,20 @@ function Queue({ site, route, navigation }) {
   const clearFilters = () => navigation.replaceParams(sort ? { sort } : {});
   const assignAll = () => selection.selectAll((cases) => begin("assign", cases));
 
-  const triage = <TriageButton developmentId={site.developmentId} chosen={chosen} />;
   const controls = (
     <>
       {notice}
       <QueueToolbar
         spacious={asTable}
         chosen={chosen}
+        sort={sort}
         queue={queue}
         onChange={(changes) => navigation.setParams(changes)}
         onClear={clearFilters}
       />
       <MatchCount queue={queue} chosen={chosen} selection={selection} onAssignAll={assignAll}>
-        <SortButton sort={sort} onChange={(order) => navigation.setParams({ sort: order })} />
-        {asTable && triage}
+        <TriageButton developmentId={site.developmentId} chosen={chosen} />
       </MatchCount>
-      {!asTable && triage}
     </>
   );
   const CaseRow = asTable ? CaseTableRow : CaseCard;

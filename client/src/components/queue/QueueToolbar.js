@@ -9,6 +9,7 @@ import { Button, Dialog, ExportButton, IconButton, Pill, Row } from "../shared";
 import { ListPills, RemovablePills, SwitchPills } from "./FilterControls";
 import FiltersDialog from "./FiltersDialog";
 import QueueSearch from "./QueueSearch";
+import SortPill from "./SortPill";
 
 const DOORS = [
   { screen: "Lodge", icon: "plus", title: "Lodge for a unit" },
@@ -50,7 +51,7 @@ function Doors({ filters, compact, onLeave }) {
   );
 }
 
-function SpaciousToolbar({ search, filtersPill, applied, pills, queue, onClear }) {
+function SpaciousToolbar({ search, firstPills, applied, pills, queue, onClear }) {
   const onShow = ["status", ...AT_HAND.lists, ...AT_HAND.switches];
   return (
     <>
@@ -59,7 +60,7 @@ function SpaciousToolbar({ search, filtersPill, applied, pills, queue, onClear }
         <Doors compact filters={queue.filters} />
       </Row>
       <Row wrap>
-        {filtersPill}
+        {firstPills}
         <ListPills names={AT_HAND.lists} {...pills} />
         <SwitchPills names={AT_HAND.switches} {...pills} />
         <RemovablePills names={applied.filter((name) => !onShow.includes(name))} {...pills} />
@@ -71,7 +72,7 @@ function SpaciousToolbar({ search, filtersPill, applied, pills, queue, onClear }
   );
 }
 
-function NarrowToolbar({ search, filtersPill, applied, pills, queue }) {
+function NarrowToolbar({ search, firstPills, applied, pills, queue }) {
   const [showsDoors, setShowsDoors] = useState(false);
   const close = () => setShowsDoors(false);
   return (
@@ -86,7 +87,7 @@ function NarrowToolbar({ search, filtersPill, applied, pills, queue }) {
       </Row>
       {applied.length > 0 ? (
         <Row wrap>
-          {filtersPill}
+          {firstPills}
           <RemovablePills names={applied} {...pills} />
         </Row>
       ) : (
@@ -97,7 +98,7 @@ function NarrowToolbar({ search, filtersPill, applied, pills, queue }) {
           style={styles.bleed}
         >
           <Row style={styles.shortcuts}>
-            {filtersPill}
+            {firstPills}
             <SwitchPills {...pills} />
           </Row>
         </ScrollView>
@@ -109,7 +110,7 @@ function NarrowToolbar({ search, filtersPill, applied, pills, queue }) {
   );
 }
 
-export default function QueueToolbar({ spacious, chosen, queue, onChange, onClear }) {
+export default function QueueToolbar({ spacious, chosen, sort, queue, onChange, onClear }) {
   const choices = useQueueChoices(queue.filters.developmentId);
   const [filtering, setFiltering] = useState(false);
   const Toolbar = spacious ? SpaciousToolbar : NarrowToolbar;
@@ -123,8 +124,11 @@ export default function QueueToolbar({ spacious, chosen, queue, onChange, onClea
             <QueueSearch value={chosen.q} onChange={(q) => onChange({ q })} />
           </View>
         }
-        filtersPill={
-          <Pill opens icon="filter" label="Filters" onPress={() => setFiltering(true)} />
+        firstPills={
+          <>
+            <Pill opens icon="filter" label="Filters" onPress={() => setFiltering(true)} />
+            <SortPill sort={sort} onChange={(order) => onChange({ sort: order })} />
+          </>
         }
         {...shared}
       />

@@ -3,10 +3,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
+import { spacing } from "../../services/styles/tokens";
 import { joinDetails } from "../../utils/words";
 import { areaOf } from "../caseParts/jobWords";
 import PhotoStrip from "../photos/PhotoStrip";
-import { Button, Card, Row, Stack, Text } from "../shared";
+import { Button, Card, Row, Text } from "../shared";
 
 function photoWords(photos) {
   const covered = photos.filter(({ covers, withheld }) => covers?.length > 0 && !withheld).length;
@@ -18,18 +19,15 @@ function photoWords(photos) {
   return { covered, words: changes || "The same photos. Any writing found in them is covered." };
 }
 
-export default function ContractorPreview({ brief: { defect, job }, style }) {
+export default function ContractorPreview({ brief: { defect, job } }) {
   const navigation = useNavigation();
   const { covered, words } = photoWords(defect.photos);
   return (
-    <Card style={style}>
-      <Row between top>
-        <Stack gap="xs" style={styles.words}>
-          <Text variant="label" tone="muted">
-            The contractor will see
-          </Text>
-          <Text variant="label">{joinDetails(areaOf(job), job.item)}</Text>
-        </Stack>
+    <Card style={styles.card}>
+      <Row between wrap gap="xs" style={styles.head}>
+        <Text variant="label" tone="muted">
+          The contractor will see
+        </Text>
         <Button
           compact
           variant="text"
@@ -38,7 +36,8 @@ export default function ContractorPreview({ brief: { defect, job }, style }) {
           onPress={() => navigation.navigate("ContractorView", { id: defect.id })}
         />
       </Row>
-      {job.locationNote ? <Text>{job.locationNote}</Text> : null}
+      <Text variant="label">{joinDetails(areaOf(job), job.item)}</Text>
+      {job.locationNote ? <Text variant="small">{job.locationNote}</Text> : null}
       {covered > 0 && <PhotoStrip photos={job.photos} label="Contractor’s photo" size={64} />}
       <Text variant="caption" tone="muted">
         {words}
@@ -47,4 +46,7 @@ export default function ContractorPreview({ brief: { defect, job }, style }) {
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingTop: spacing.xs },
+  head: { marginRight: -spacing.md },
+});

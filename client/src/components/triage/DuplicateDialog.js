@@ -45,6 +45,7 @@ export default function DuplicateDialog({ defect, twins, inHand, onChoose, onDis
   const title = `Which case does ${defect.caseNumber} repeat?`;
   return (
     <Dialog visible dismissOutside title={title} onDismiss={onDismiss}>
+      <SearchField label="Search" value={search} onChangeText={setSearch} />
       <NumberedChoices choices={choices} />
       {query.isPending ? <Loading /> : null}
       {!query.isPending && footnote() ? (
@@ -52,9 +53,6 @@ export default function DuplicateDialog({ defect, twins, inHand, onChoose, onDis
           {footnote()}
         </Text>
       ) : null}
-      {others.length > MOST_SHOWN && (
-        <SearchField label="Search" value={search} onChangeText={setSearch} />
-      )}
     </Dialog>
   );
 }

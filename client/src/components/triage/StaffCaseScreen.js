@@ -1,5 +1,7 @@
 // A case for staff. At a desk, the list that it was opened from stays beside it.
 
+import { CANT_DO_LABELS, STATUS_LABELS, UNREPAIRED_LABELS } from "handover-rules/defectTerms";
+import { daysRemainingLabel } from "handover-rules/targets";
 import { placeOf } from "handover-rules/unitRefs";
 import { countOf } from "handover-rules/wording";
 import { memo, useCallback, useState } from "react";
@@ -9,8 +11,6 @@ import useKeys, { HAS_KEYS } from "../../services/device/useKeys";
 import { colors, spacing } from "../../services/styles/tokens";
 import { joinDetails } from "../../utils/words";
 import { caseNameOf } from "../caseParts/caseWords";
-import DueLabel from "../caseParts/DueLabel";
-import StatusChip from "../caseParts/StatusChip";
 import CaseScreen from "../defects/CaseScreen";
 import { chosenIn, sortIn } from "../queue/queueFilters";
 import useQueue from "../queue/useQueue";
@@ -20,15 +20,17 @@ import KeyCap from "./KeyCap";
 import SideRow from "./SideRow";
 import useKeptInView from "./useKeptInView";
 
+function standingOf({ status, closedHow, blockedReason, overdue, daysRemaining }) {
+  const state = UNREPAIRED_LABELS[closedHow] ?? CANT_DO_LABELS[blockedReason];
+  return joinDetails(state ?? STATUS_LABELS[status], overdue && daysRemainingLabel(daysRemaining));
+}
+
 const QueueRow = memo(function QueueRow({ defect, ...row }) {
   return (
     <SideRow defect={defect} about={joinDetails(placeOf(defect), caseNameOf(defect))} {...row}>
-      {!defect.unsent && (
-        <Row wrap gap="xs">
-          <StatusChip status={defect.status} closedHow={defect.closedHow} />
-          {defect.overdue && <DueLabel defect={defect} />}
-        </Row>
-      )}
+      <Text variant="caption" tone={defect.overdue ? "danger" : "muted"} preview={1}>
+        {standingOf(defect)}
+      </Text>
     </SideRow>
   );
 });

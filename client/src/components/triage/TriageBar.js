@@ -2,21 +2,8 @@
 
 import { StyleSheet } from "react-native";
 import { colors, spacing } from "../../services/styles/tokens";
-import { Button, Icon, Row, Stack, Text, Touchable } from "../shared";
-import KeyCap from "./KeyCap";
-
-function KeyButton({ command: { key, title, run }, showsKeys, ...look }) {
-  return (
-    <Button
-      compact
-      title={title}
-      disabled={!run}
-      onPress={run}
-      after={showsKeys && <KeyCap name={key} />}
-      {...look}
-    />
-  );
-}
+import { Icon, Row, Stack, Text, Touchable } from "../shared";
+import KeyButton from "./KeyButton";
 
 /** An icon over a word, so that a phone has room for them all in one row. */
 function Tool({ command: { title, short = title, icon, run } }) {
@@ -74,7 +61,7 @@ export default function TriageBar({ commands, why, last, wide, showsKeys }) {
   }
   return (
     <Stack gap="xs" style={styles.snug}>
-      {last || undo.run ? undoing : null}
+      {last || undo.run ? <Row>{undoing}</Row> : null}
       {reason}
       <Row>{leading}</Row>
       <Row wrap between gap="xs">
@@ -87,8 +74,8 @@ export default function TriageBar({ commands, why, last, wide, showsKeys }) {
 }
 
 const styles = StyleSheet.create({
-  lead: { flexGrow: 1, flexShrink: 1 },
-  last: { flexGrow: 1, flexBasis: "auto", flexShrink: 1, justifyContent: "flex-end" },
+  lead: { flex: 1, minWidth: 240 },
+  last: { flex: 1, minWidth: 280, justifyContent: "flex-end" },
   shrink: { flexShrink: 1 },
   snug: { marginVertical: -spacing.sm, paddingTop: spacing.xs },
   tool: {

@@ -52,10 +52,18 @@ function Standing({ item, colleague, onSkipUnit }) {
   ) : null;
 }
 
-export default function TriageCase({ item, position, twins, comments, wide, keysOn, ...standing }) {
+export default function TriageCase({
+  item,
+  position,
+  twins,
+  comments,
+  columns,
+  keysOn,
+  showsKeys,
+  ...standing
+}) {
   const { defect, brief } = item;
   const { severity, locationNote, afterLiability, round, timezone } = defect;
-  const beside = wide && styles.half;
   return (
     <>
       <Standing item={item} {...standing} />
@@ -65,7 +73,7 @@ export default function TriageCase({ item, position, twins, comments, wide, keys
         </Text>
         <Row wrap between>
           <Text
-            variant={wide && !isNamedByNote(defect) ? "title" : "heading"}
+            variant={columns && !isNamedByNote(defect) ? "title" : "heading"}
             aria-live="polite"
             style={styles.shrink}
           >
@@ -86,18 +94,27 @@ export default function TriageCase({ item, position, twins, comments, wide, keys
         </Row>
         {locationNote && !isNamedByNote(defect) ? <Text selectable>{locationNote}</Text> : null}
       </Stack>
-      <TriagePhotos key={defect.id} photos={brief.defect.photos} wide={wide} keysOn={keysOn} />
-      {comments.length > 0 && (
-        <Card>
-          <Timeline
-            label="Comments"
-            entries={comments.map((each) => commentEntry(each, timezone))}
+      <View style={[styles.parts, columns && styles.across]}>
+        <View style={columns && styles.photos}>
+          <TriagePhotos
+            key={defect.id}
+            photos={brief.defect.photos}
+            large={columns}
+            {...{ keysOn, showsKeys }}
           />
-        </Card>
-      )}
-      <View style={[styles.cards, wide && styles.across]}>
-        {twins.length > 0 && <TwinsCard twins={twins} style={beside} />}
-        <ContractorPreview brief={brief} style={beside} />
+        </View>
+        <Stack style={columns && styles.cards}>
+          {comments.length > 0 && (
+            <Card>
+              <Timeline
+                label="Comments"
+                entries={comments.map((each) => commentEntry(each, timezone))}
+              />
+            </Card>
+          )}
+          <ContractorPreview brief={brief} />
+          {twins.length > 0 && <TwinsCard twins={twins} />}
+        </Stack>
       </View>
     </>
   );
@@ -105,7 +122,8 @@ export default function TriageCase({ item, position, twins, comments, wide, keys
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
-  cards: { gap: spacing.lg },
+  parts: { gap: spacing.lg },
   across: { flexDirection: "row", alignItems: "flex-start" },
-  half: { flex: 1 },
+  photos: { flex: 3 },
+  cards: { flex: 2 },
 });

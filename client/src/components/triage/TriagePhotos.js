@@ -7,15 +7,19 @@ import { spacing } from "../../services/styles/tokens";
 import GalleryModal from "../photos/GalleryModal";
 import PhotoButton from "../photos/PhotoButton";
 import { photoId } from "../photos/photoId";
+import KeyCap from "./KeyCap";
 
-const SHARE_OF_HEIGHT = { narrow: 0.32, wide: 0.4 };
+const LEAST_HEIGHT = 120;
+const SHARE_OF_HEIGHT = { small: 0.3, large: 0.58 };
 
-export default function TriagePhotos({ photos, wide, keysOn }) {
+export default function TriagePhotos({ photos, large, keysOn, showsKeys }) {
   const [opened, setOpened] = useState(null);
   useKeys({ p: photos.length > 0 && (() => setOpened(0)) }, { enabled: keysOn });
-  const room = useWindowDimensions().height * SHARE_OF_HEIGHT[wide ? "wide" : "narrow"];
-  const across = Math.min(photos.length === 4 ? 2 : photos.length, wide ? 3 : 2);
-  const height = photos.length > across ? room * 0.6 : room;
+  const room = useWindowDimensions().height * SHARE_OF_HEIGHT[large ? "large" : "small"];
+  // Two photos get more of a tall space one above the other.
+  const across = photos.length <= (large ? 2 : 1) ? 1 : 2;
+  const rows = Math.ceil(photos.length / across);
+  const height = Math.max(room / rows - (rows > 1 ? spacing.xs : 0), LEAST_HEIGHT);
   return (
     <View testID="triage-photos" style={styles.photos}>
       {photos.map((photo, index) => (
@@ -30,6 +34,11 @@ export default function TriagePhotos({ photos, wide, keysOn }) {
           />
         </View>
       ))}
+      {showsKeys && photos.length > 0 && (
+        <View style={styles.key}>
+          <KeyCap name="p" />
+        </View>
+      )}
       <GalleryModal photos={photos} index={opened} onClose={() => setOpened(null)} />
     </View>
   );
@@ -37,5 +46,6 @@ export default function TriagePhotos({ photos, wide, keysOn }) {
 
 const styles = StyleSheet.create({
   photos: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
+  key: { position: "absolute", top: spacing.md, right: spacing.md, pointerEvents: "none" },
   cell: { padding: spacing.xs },
 });

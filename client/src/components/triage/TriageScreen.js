@@ -8,14 +8,14 @@ import { colors, spacing } from "../../services/styles/tokens";
 import { WAITING_TO_SEND } from "../../utils/words";
 import { chosenIn } from "../queue/queueFilters";
 import inDevelopment from "../setup/inDevelopment";
-import { Button, Checkbox, Row, Screen } from "../shared";
+import { Checkbox, Row, Screen } from "../shared";
 import AskDialog from "./AskDialog";
 import Beside, { useRoom } from "./Beside";
 import CloseDialog from "./CloseDialog";
 import { asking, assigning, closing, outcomeOf, repeating } from "./decisions";
 import DuplicateDialog from "./DuplicateDialog";
 import FirmDialog from "./FirmDialog";
-import KeyCap from "./KeyCap";
+import KeyButton from "./KeyButton";
 import TriageBar from "./TriageBar";
 import TriageCase from "./TriageCase";
 import TriageEnd from "./TriageEnd";
@@ -53,8 +53,8 @@ function useHeader(navigation, count, { title, key, run }, showsKeys) {
   const press = useSteady(run);
   const applies = Boolean(run);
   useLayoutEffect(() => {
-    const after = showsKeys && <KeyCap name={key} />;
-    const button = () => <Button compact variant="onDark" {...{ title, after }} onPress={press} />;
+    const command = { key, title, run: press };
+    const button = () => <KeyButton variant="onDark" command={command} showsKeys={showsKeys} />;
     navigation.setOptions({
       title: count > 0 ? `Triage: ${count.toLocaleString("en-SG")} left` : "Triage",
       headerRight: applies ? button : undefined,
@@ -70,7 +70,7 @@ function Triage({ site: { developmentId }, route, navigation }) {
   const reasons = useSavedReasons(developmentId);
   const [dialog, openDialog] = useState(null);
   const [keysOn, setKeysOn] = useState(true);
-  const { forList: wide } = useRoom();
+  const { forList: wide, forColumns: columns } = useRoom();
   const showsKeys = HAS_KEYS && wide && keysOn;
 
   const { open, items } = triage;
@@ -134,7 +134,7 @@ function Triage({ site: { developmentId }, route, navigation }) {
             comments={triage.comments}
             colleague={triage.heldBy.get(groupOf(defect))}
             onSkipUnit={triage.skipUnit}
-            {...{ twins, wide, keysOn }}
+            {...{ twins, columns, keysOn, showsKeys }}
           />
         ) : (
           <TriageEnd triage={triage} decided={decisions.made.length} />

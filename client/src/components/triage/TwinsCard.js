@@ -7,9 +7,9 @@ import { joinDetails } from "../../utils/words";
 import PhotoStrip from "../photos/PhotoStrip";
 import { Card, Icon, Row, Stack, Text } from "../shared";
 
-export default function TwinsCard({ twins, style }) {
+export default function TwinsCard({ twins }) {
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <Row>
         <Icon name="copy" size={16} color={tones.warning.text} />
         <Text variant="label" tone="warning">

@@ -28,7 +28,7 @@ export default class Outbox {
   listeners = new Set();
   snapshot = { queues: new Map(), progress: null, failure: null };
   tabs = null;
-  /** How many calls of `moveAll` are under way. */
+  /** How many calls of `moveAll` on several subjects are under way. */
   batches = 0;
   /** The ids of the entries whose answer a screen is waiting for. */
   awaited = new Set();
@@ -112,13 +112,15 @@ export default class Outbox {
    * @returns {Promise<object[]>} their entries. One that only changed an unsent lodge has none.
    */
   moveAll = async (subjects, action, request = {}, options = {}) => {
-    this.batches += 1;
+    // Single moves that overlap, as in triage, must not keep each other from the screens.
+    const held = subjects.length > 1 ? 1 : 0;
+    this.batches += held;
     try {
       const entries = [];
       for (const each of subjects) entries.push(await this.addMove(each, action, request, options));
       return entries.filter(Boolean);
     } finally {
-      this.batches -= 1;
+      this.batches -= held;
       this.publish();
       this.sender.wake();
     }

@@ -32,7 +32,6 @@ export default function Button({
   disabledReason,
   compact,
   label = title,
-  after,
   style,
   "aria-expanded": expanded,
 }) {
@@ -57,7 +56,6 @@ export default function Button({
       <Text variant={compact ? "label" : "strong"} center style={[styles.title, { color }]}>
         {title}
       </Text>
-      {after}
     </Touchable>
   );
   if (!disabledReason) return button;
