@@ -91,6 +91,7 @@ test("a dialog over a dialog is accessible, and whole with text at 200%", async 
 }) => {
   const { address } = (await visitsOf(server, "staff")).find(({ name }) => name === "Case");
   await signIn(page, accountOf("staff"), address);
+  await button(page, "More").click();
   await button(page, "Set target").click();
   await button(page.getByRole("dialog"), /^(New )?target/i).click();
   await expect(button(page, "Next month")).toBeVisible();

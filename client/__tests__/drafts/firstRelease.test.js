@@ -70,6 +70,7 @@ test("a contractor's proof still marks the job done", async () => {
 test("staff find each form as they left it", async () => {
   await site.staff.post("/walk-ins", { unitId: site.unit.id });
   await world.openApp(site.staff, `/cases/${lodged.id}`);
+  await press("More");
   await press("Close");
   await screen.findByDisplayValue("Within tolerance");
 

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { addDays, formatDay, instantAt, SINGAPORE } from "handover-rules/dates";
 import { goOffline, goOnline, restartApp, withServer } from "../support/app";
-import { choose, entriesOf, inDays, press, reread, select } from "../support/queue";
+import { choose, entriesOf, inDays, press, pressUnderMore, reread, select } from "../support/queue";
 
 const world = withServer();
 let site;
@@ -64,7 +64,7 @@ test("only the actions that fit the status are offered", async () => {
 test("closing needs a note, says who reads it, and keeps it through a restart", async () => {
   const defect = await site.lodge();
   await world.openApp(site.staff, `/cases/${defect.id}`);
-  await press("Close");
+  await pressUnderMore("Close");
   await screen.findByText("The owner reads this note. The contractor does not see it.");
   await press("Close case 1");
   expect(await screen.findByText("Write a few words here first.")).toBeOnTheScreen();
@@ -72,7 +72,7 @@ test("closing needs a note, says who reads it, and keeps it through a restart", 
   await userEvent.paste(screen.getByLabelText("Note"), "Same as the one by the hob");
 
   await restartApp(`/cases/${defect.id}`);
-  await press("Close");
+  await pressUnderMore("Close");
   expect(await screen.findByLabelText("Note")).toHaveDisplayValue("Same as the one by the hob");
   await press("Close case 1");
 
@@ -85,7 +85,7 @@ test("closing needs a note, says who reads it, and keeps it through a restart", 
 test("a chase reaches the contractor masked, as its dialog says", async () => {
   const defect = await site.lodge({ status: "assigned" });
   await world.openApp(site.staff, `/cases/${defect.id}`);
-  await press("Chase");
+  await pressUnderMore("Chase");
   await screen.findByText(/^The contractor reads this note, with names/);
   await userEvent.paste(screen.getByLabelText("Note (optional)"), "Ring 9123 4567 today");
   await press("Chase case 1");
@@ -98,12 +98,12 @@ test("a chase reaches the contractor masked, as its dialog says", async () => {
 test("a target is moved with its reason, and a closed case is reopened into a new round", async () => {
   const defect = await site.lodge({ status: "closed" });
   await world.openApp(site.staff, `/cases/${defect.id}`);
-  await press("Reopen");
+  await pressUnderMore("Reopen");
   await userEvent.paste(await screen.findByLabelText("What is still wrong"), "It rocks again");
   await press("Reopen case 1");
   await screen.findByText("Reopened case 1");
 
-  await press("Set target");
+  await pressUnderMore("Set target");
   await press("In 30 days", "radio");
   await press("Set target for case 1");
   await screen.findByText("Say why the target moves.");
@@ -134,7 +134,7 @@ test("one visit covers all of a contractor's jobs in the unit, and never a holid
     await site.lodge({ status: "done" }),
   ];
   await world.openApp(site.staff, `/cases/${defects[0].id}`);
-  await press("Set visit");
+  await pressUnderMore("Set visit");
   expect(
     await screen.findByRole("checkbox", { name: /^For all 2 jobs that Ace Tiling/ }),
   ).toBeChecked();
@@ -156,7 +156,7 @@ test("a visit can be cancelled", async () => {
   const [day] = await freeDays();
   await site.move(site.staff, defect, "setVisit", { visitAt: instantAt(day, "10:00", SINGAPORE) });
   await world.openApp(site.staff, `/cases/${defect.id}`);
-  await press("Set visit");
+  await pressUnderMore("Set visit");
   await press("Cancel the visit instead", "checkbox");
   await press("Cancel visit");
 

@@ -11,6 +11,12 @@ export async function choose(label, option) {
   await press(option, "radio");
 }
 
+/** Takes an action that a case does not lead with. */
+export async function pressUnderMore(name) {
+  await press("More");
+  await press(name);
+}
+
 export async function select(...defects) {
   for (const { caseNumber } of defects) await press(`Select case ${caseNumber}`, "checkbox");
 }
