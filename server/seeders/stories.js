@@ -53,6 +53,7 @@ const SHOWCASE = [
   [11, "Bedroom 2", "Hairline crack", "assign start markDone reject start markDone"],
   [6, "Kitchen", "Hollow tile", "assign start"],
   [3, "Balcony", "Cracked or chipped tile", "assign setVisit"],
+  [2, "Bedroom 2", "Stiff to open", "assign"],
   [1, "Foyer", "Door not latching", ""],
   [0.1, "Bedroom 3", "Rain leaks in", ""],
 ].map(([daysAgo, room, item, story]) => ({ daysAgo, room, item, story }));
