@@ -31,6 +31,7 @@ const CELLS = {
   "closed how": (defect) => CLOSED_HOW_LABELS[defect.closedHow],
   "after liability period": (defect) => (defect.afterLiability ? "yes" : null),
   worker: (defect) => defect.workerName,
+  sticker: (defect) => defect.sticker,
 };
 
 class DefectCsvSerializer {
