@@ -50,6 +50,13 @@ const COMMON_PROPERTY = "Common property";
 /** The dashboard's age bands, as the first and last day since lodging. */
 const AGE_BANDS = { "0-7": [0, 7], "8-30": [8, 30], "31+": [31, null] };
 
+const AGE_LABELS = Object.fromEntries(
+  Object.entries(AGE_BANDS).map(([band, [first, last]]) => [
+    band,
+    last ? `${first}–${last} days` : `Over ${first - 1} days`,
+  ]),
+);
+
 module.exports = {
   STATUS_LABELS,
   SEVERITY_LABELS,
@@ -60,4 +67,5 @@ module.exports = {
   SOMETHING_ELSE,
   COMMON_PROPERTY,
   AGE_BANDS,
+  AGE_LABELS,
 };

@@ -2,9 +2,11 @@
 
 const NUMBERS = new Intl.NumberFormat("en-SG");
 
+const formatCount = (count) => NUMBERS.format(count);
+
 /** `countOf(1, "day")` is "1 day"; `countOf(1200, "day")` is "1,200 days". */
 function countOf(count, singular, plural = `${singular}s`) {
-  return `${NUMBERS.format(count)} ${count === 1 ? singular : plural}`;
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }
 
-module.exports = { countOf };
+module.exports = { formatCount, countOf };

@@ -30,6 +30,11 @@ const CELLS = {
   closed: stamp("closedAt"),
   "closed how": (defect) => CLOSED_HOW_LABELS[defect.closedHow],
   "after liability period": (defect) => (defect.afterLiability ? "yes" : null),
+  firm: (defect) => defect.firmName,
+  assigned: (defect) => defect.assignedOn,
+  done: (defect) => defect.doneOn,
+  "first target": (defect) => defect.firstTargetDate,
+  "one month": (defect) => defect.rectifyBy,
   worker: (defect) => defect.workerName,
   sticker: (defect) => defect.sticker,
 };

@@ -5,6 +5,7 @@
 const PERMANENT_RECORDS = [
   "audit_entries",
   "bookings",
+  "case_days",
   "comments",
   "defects",
   "former_names",
@@ -23,10 +24,12 @@ const PERMANENT_RECORDS = [
 
 /** With what bounds each. */
 const BOUNDED = {
+  case_changes: "historyUpkeep",
   catalogue_items: "what staff list",
   "change_log.entries": "changeLogUpkeep",
   "change_log.horizon": "one row",
   developments: "what staff set up",
+  figure_steps: "one row a day for each figure that changed",
   firms: "the companies invited",
   holiday_notices: "one row a booking",
   holidays: "the calendar",

@@ -81,6 +81,7 @@ const fillers = () => ({
   boxes: [{ x: 0, y: 0, width: 0.5, height: 0.5 }],
   coverIds: ["a"],
   inspected: true,
+  wanted: true,
   templates: [TEMPLATE],
   signerName: "Outsider",
   entries: ["Outsider"],

@@ -60,6 +60,8 @@ const WATCHED = {
   // One table a line, in alphabetical order. An empty list says that no screen shows the table.
   audit_entries: [partOfCase(ownersAndStaff)],
   bookings: [tell("booking", unitsPeople)],
+  case_changes: [],
+  case_days: [],
   catalogue_items: [tell("catalogue", staff, allOwners)],
   comments: [partOfCase(commentReaders)],
   clock_warnings: [],
@@ -67,6 +69,7 @@ const WATCHED = {
   developments: [
     tell("development", to.staff("r.id"), to.allOwners("r.id"), to.allContractors("r.id")),
   ],
+  figure_steps: [],
   firms: [
     tell("member", staff, to.firm("r.id")),
     tell("access", mainContractors),

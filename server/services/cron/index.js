@@ -2,6 +2,8 @@
 
 module.exports = [
   // One job a line.
+  require("./historyUpkeep"),
+  require("./weeklyReportMail"),
   require("./embeddedUpkeep"),
   require("./embeddedNightlyUpkeep"),
   require("./pruning"),

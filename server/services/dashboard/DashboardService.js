@@ -1,17 +1,22 @@
-// A development's live figures. Nothing is cached, and each uses the queue's own filters.
+// A development's tiles, counted by the queue's own filters, and each named worker's figures.
 
+const { todayIn } = require("../../../rules/dates");
 const db = require("../../database");
 const BookingService = require("../bookings/BookingService");
 const DefectReadService = require("../defects/DefectReadService");
+const CaseHistory = require("../history/CaseHistory");
+const { COUNTS } = require("./firmFigures");
 
 const BOOKING_DAYS = 14;
 
-const CONTRACTOR_FIGURES = {
-  open: { status: "open" },
-  overdue: { overdue: true },
-  doneByTarget: { doneByTarget: true },
-  fixedFirstTime: { fixedFirstTime: true },
-};
+const CONTRACTOR_FIGURES = ["open", "overdue", "doneByTarget", "fixedFirstTime"];
+
+/** A figure's totals by firm and worker, as a map from the worker's id. */
+function byWorker(totals) {
+  const counts = new Map();
+  for (const { part: id, count } of totals) if (id) counts.set(id, (counts.get(id) ?? 0) + count);
+  return counts;
+}
 
 class DashboardService {
   static async overview(caller, developmentId) {
@@ -33,13 +38,11 @@ class DashboardService {
 
   /** A row for each current contractor, and each former one who still has cases to their name. */
   static async contractorFigures(caller, developmentId) {
-    const figures = [];
-    for (const [name, filters] of Object.entries(CONTRACTOR_FIGURES)) {
-      figures.push([
-        name,
-        await DefectReadService.countByContractor(caller, { developmentId, ...filters }),
-      ]);
-    }
+    const today = todayIn(caller.siteOf(developmentId).timezone);
+    await CaseHistory.catchUp();
+    const wanted = CONTRACTOR_FIGURES.map((name) => COUNTS[name]);
+    const totals = await CaseHistory.totalsOn(developmentId, today, wanted);
+    const figures = CONTRACTOR_FIGURES.map((name) => [name, byWorker(totals[COUNTS[name]])]);
     const contractors = await db.rows(
       `SELECT id AS contractor_id, coalesce(company_name, display_name) AS contractor_name FROM users
        WHERE role = 'contractor' AND id IN (

@@ -4,6 +4,7 @@
 const { randomUUID } = require("node:crypto");
 const ACTIONS = require("../../../rules/actions");
 const { afterAction, changesHands, startsAfresh } = require("../../../rules/caseModel");
+const { dayOf } = require("../../../rules/dates");
 const { isSoAlready } = require("../../../rules/statusFlow");
 const db = require("../../database");
 const { insertRecords, updateRecords } = require("../../database/records");
@@ -58,7 +59,7 @@ class CaseBatch {
     const after = afterAction(before, action, facts);
     const effect = (await follow?.({ before, after, facts }, context)) ?? {};
     const { note = facts.note, detail, copies, write } = effect;
-    this.#change(before, { ...after, ...copies });
+    this.#change(before, { ...after, ...copies }, dayOf(this.#now, timezone));
     this.#addPhotos(after, ACTIONS[action].addsPhotos, facts);
     if (write) this.#writes.push(write);
     if (facts.photoMarks) this.#writes.push(() => DefectPhotos.mark(this.#caller, after.id, facts));
@@ -66,10 +67,12 @@ class CaseBatch {
     await this.#tell(before, after, action, effect);
   }
 
-  #change(before, after) {
+  #change(before, after, changedOn) {
     const fields = Object.keys(after).filter((field) => after[field] !== before[field]);
-    fields.forEach((field) => this.#fields.add(field));
-    if (fields.length > 0) this.#changed.push(after);
+    if (fields.length > 0) {
+      [...fields, "changedOn"].forEach((field) => this.#fields.add(field));
+      this.#changed.push({ ...after, changedOn });
+    }
     if (before.status !== "lodged" && changesHands(before, after)) this.#handedOn.push(after.id);
   }
 

@@ -3,6 +3,8 @@
 const { z } = require("zod");
 const db = require("../../database");
 const { readCursor, pageOf } = require("../../database/cursors");
+const CaseHistory = require("../history/CaseHistory");
+const { readyFor } = require("../history/pastFilters");
 const { filterClause, matching } = require("./defectFilters");
 const EarlierOwners = require("./EarlierOwners");
 const { readSorted } = require("./queueOrders");
@@ -36,6 +38,9 @@ const FIELDS = `${KEY}, ${CLOCKS}, d.is_common, d.unit_id, d.unit_ref, d.block, 
   (SELECT name FROM firms WHERE id = d.firm_id) AS firm_name,
   (SELECT display_name FROM users WHERE id = d.contractor_id) AS worker_name`;
 
+const REPAIR_DAYS = `d.done_on,
+  (SELECT assigned_on FROM case_days WHERE defect_id = d.id AND until = 'infinity')`;
+
 const PHOTOS = `(SELECT json_agg(photo) FROM (
   SELECT storage_key AS "storageKey", phase, round, marks, m.withheld, m.covers,
     m.reading = 'failed' AS unreadable
@@ -51,6 +56,7 @@ const TIMELINE = `(SELECT json_agg(entry) FROM (
 
 async function readPage(fields, caller, query) {
   const { sort = "urgent", limit, cursor, ...filters } = query;
+  await readyFor(filters);
   if (sort !== "urgent") return readSorted(fields, () => matching(caller, filters), query);
 
   const where = matching(caller, filters);
@@ -96,11 +102,13 @@ class DefectReadService {
    * changes, so a case is neither missed nor repeated while others work.
    */
   static async *inBatches(caller, filters, size) {
+    await CaseHistory.catchUp();
     for (let last = 0; ;) {
       const where = matching(caller, filters);
       where.add(`d.case_number > ${where.value(last)}`);
       const rows = await db.rows(
-        `SELECT ${FIELDS} FROM defects d WHERE ${where} ORDER BY d.case_number LIMIT ${size}`,
+        `SELECT ${FIELDS}, ${REPAIR_DAYS} FROM defects d WHERE ${where}
+         ORDER BY d.case_number LIMIT ${size}`,
         where.bind,
       );
       yield rows;
@@ -110,19 +118,10 @@ class DefectReadService {
   }
 
   static async count(caller, filters) {
+    await readyFor(filters);
     const where = matching(caller, filters);
     const sql = `SELECT count(*)::int FROM defects d WHERE ${where}`;
     return (await db.row(sql, where.bind)).count;
-  }
-
-  /** How many match for each contractor, as a map from the contractor's id. */
-  static async countByContractor(caller, filters) {
-    const where = matching(caller, filters);
-    const rows = await db.rows(
-      `SELECT d.contractor_id, count(*)::int FROM defects d WHERE ${where} GROUP BY 1`,
-      where.bind,
-    );
-    return new Map(rows.map(({ contractorId, count }) => [contractorId, count]));
   }
 
   /** Within one development's `filters`, counts each of a list of further filters in one pass. */

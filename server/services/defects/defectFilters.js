@@ -5,7 +5,9 @@ const { NEAR_MONTH_DAYS } = require("../../../rules/clocks");
 const { addDays, todayIn } = require("../../../rules/dates");
 const { AGE_BANDS } = require("../../../rules/defectTerms");
 const { DUE_SOON_DAYS } = require("../../../rules/targets");
+const { weekStarting } = require("../../../rules/weeks");
 const Conditions = require("../../database/Conditions");
+const { splitPast } = require("../history/pastFilters");
 const MessageCases = require("../messages/MessageCases");
 const EarlierOwners = require("./EarlierOwners");
 const searchClause = require("./searchClause");
@@ -20,14 +22,19 @@ const STATUS_GROUPS = {
   closed: "d.due_on = 'infinity'",
 };
 
+// Beside a condition on lodged_on, this lets the two defects_…_by_age indexes serve it together.
+const OPEN_OR_CLOSED = `${IS_OPEN} OR ${STATUS_GROUPS.closed}`;
+
 const WAITING_ON = {
   staff: "d.status = 'lodged' OR d.blocked_reason IS NOT NULL OR d.status = 'done' AND d.is_common",
   contractor: `${UNDER_REPAIR} AND d.blocked_reason IS NULL`,
   owner: "d.status = 'done' AND NOT d.is_common",
 };
 
-// The defects_waiting index holds the first line's expression.
+// The defects_waiting index holds the first line's expression. The second adds no condition, but
+// lets a count read the few cases that each of its parts has an index for.
 const waitsOn = (side) => `(${IS_OPEN} OR d.questions IS NOT NULL OR d.disputed_at IS NOT NULL)
+  AND (${WAITING_ON[side]} OR d.questions IS NOT NULL OR d.disputed_at IS NOT NULL)
   AND CASE WHEN d.questions IS NOT NULL THEN d.questions -> -1 ->> 'to' = '${side}'
     WHEN d.disputed_at IS NOT NULL THEN ${side === "staff"}
     ELSE ${WAITING_ON[side]} END`;
@@ -35,7 +42,9 @@ const waitsOn = (side) => `(${IS_OPEN} OR d.questions IS NOT NULL OR d.disputed_
 const COLUMNS = {
   unitId: "d.unit_id",
   block: "d.block",
+  level: "d.level",
   category: "d.category",
+  item: "d.item",
   firmId: "d.firm_id",
   contractorId: "d.contractor_id",
 };
@@ -47,8 +56,7 @@ const FLAGS = {
   nearMonth: (day) => `${IS_OPEN} AND d.rectify_by BETWEEN ${day(0)} AND ${day(NEAR_MONTH_DAYS)}`,
   pastMonth: (day) => `${IS_OPEN} AND d.rectify_by < ${day(0)}`,
   underNotice: () => `${IS_OPEN} AND d.notice_on IS NOT NULL`,
-  // Saying that it is open or closed lets the two defects_…_by_age indexes serve it together.
-  newToday: (day) => `d.lodged_on = ${day(0)} AND (${IS_OPEN} OR ${STATUS_GROUPS.closed})`,
+  newToday: (day) => `d.lodged_on = ${day(0)} AND (${OPEN_OR_CLOSED})`,
   rework: () => "d.round > 1",
   isCommon: () => "d.is_common",
   cantDo: () => "d.blocked_reason IS NOT NULL",
@@ -59,6 +67,8 @@ const FLAGS = {
   hidden: () => `d.photo_hidden OR d.notes_hidden OR strpos(d.masked_note || d.masked_category
     || d.masked_item || coalesce(d.masked_room, d.masked_common_area, '')
     || coalesce(d.masked_sticker, ''), '[hidden]') > 0`,
+  outsideBlocks: () => "d.is_common AND d.block IS NULL",
+  repaired: () => "d.done_on IS NOT NULL",
   doneByTarget: () => "d.done_by_target",
   fixedFirstTime: () => `${STATUS_GROUPS.closed} AND d.round = 1 AND d.done_on IS NOT NULL`,
 };
@@ -88,10 +98,11 @@ function inRoom(where, sites, name) {
 }
 
 /** SQL that is true for the defects that pass `filters`. Its values are bound in `where`. */
-function filterClause(where, sites, filters, text = "d.search_text") {
+function filterClause(where, sites, asked, text = "d.search_text") {
+  const { past, present: filters } = splitPast(where, sites, asked);
   const { status, waitingOn, age, q } = filters;
   const day = dayIn(where, sites);
-  const clauses = [];
+  const clauses = [...past];
   for (const [name, column] of Object.entries(COLUMNS)) {
     if (filters[name]) clauses.push(`${column} = ${where.value(filters[name])}`);
   }
@@ -110,6 +121,13 @@ function filterClause(where, sites, filters, text = "d.search_text") {
     const [youngest, oldest] = AGE_BANDS[age];
     clauses.push(`d.lodged_on <= ${day(-youngest)}`);
     if (oldest) clauses.push(`d.lodged_on >= ${day(-oldest)}`);
+  }
+  if (filters.lodgedIn) {
+    const [first, last] = [weekStarting(filters.lodgedIn), filters.lodgedIn];
+    clauses.push(
+      `d.lodged_on BETWEEN ${where.value(first)} AND ${where.value(last)}`,
+      OPEN_OR_CLOSED,
+    );
   }
   if (filters.messageId) {
     clauses.push(`d.id IN (${MessageCases.openedBy(where.value(filters.messageId))})`);

@@ -4,6 +4,7 @@ const db = require("../../database");
 const Conditions = require("../../database/Conditions");
 const withNamedLock = require("../../database/withNamedLock");
 const { conflict, invalid } = require("../../errors");
+const CaseHistory = require("../history/CaseHistory");
 
 const firmsWhere = (where) =>
   db.rows(
@@ -93,6 +94,7 @@ async function absorb(kept, firm) {
   for (const { tableName, columnName } of await columnsNamingFirms()) {
     await db.rows(`UPDATE ${tableName} SET ${columnName} = $keptId WHERE ${columnName} = $id`, ids);
   }
+  await CaseHistory.mergeFirms(firm, kept);
   await db.rows("DELETE FROM firms WHERE id = $id", { id: firm.id });
 }
 

@@ -43,7 +43,7 @@ function DayBar({ date, count, holiday, busiest, isToday }) {
   );
 }
 
-export default function BookingLoadCard({ developmentId, days, style }) {
+export default function BookingLoadCard({ developmentId, days }) {
   const { data: holidays = [] } = useHolidays(developmentId);
   const bars = days.map((day) => ({
     ...day,
@@ -61,7 +61,6 @@ export default function BookingLoadCard({ developmentId, days, style }) {
           {countOf(total, "booking")}
         </Text>
       }
-      style={style}
     >
       <View style={styles.weeks}>
         {[bars.slice(0, WEEK), bars.slice(WEEK)].map((week, index) => (

@@ -1,9 +1,11 @@
 // Common property items by age, and which levels have been inspected.
 
 import { useNavigation } from "@react-navigation/native";
+import { AGE_LABELS } from "handover-rules/defectTerms";
+import { formatCount } from "handover-rules/wording";
 import { useCommonProperty } from "./useDashboard";
 import useOpenTab from "../../hooks/useOpenTab";
-import { AGE_LABELS, ANY_STATUS } from "../queue/queueFilters";
+import { ANY_STATUS } from "../queue/queueFilters";
 import { Button, Card, QueryState, Row, Tile } from "../shared";
 import FigureTable from "./FigureTable";
 import LevelGridCard from "./LevelGridCard";
@@ -20,19 +22,20 @@ const GROUPS = [
   },
 ];
 
-const AGES = Object.entries(AGE_LABELS).map(([age, head]) => ({
-  key: age,
-  head,
-  filters: { age },
-}));
+const AGES = Object.entries(AGE_LABELS).map(([key, head]) => ({ key, head }));
+
+function rowOf(group, counts) {
+  const filters = { isCommon: "true", status: group.status };
+  const cells = AGES.map(({ key: age }) => [
+    age,
+    { count: counts[age], text: formatCount(counts[age]), filters: { ...filters, age } },
+  ]);
+  return { ...group, counts, filters, cells: Object.fromEntries(cells) };
+}
 
 function Figures({ site, figures }) {
   const openTab = useOpenTab();
-  const rows = GROUPS.map((group) => ({
-    ...group,
-    filters: { isCommon: "true", status: group.status },
-    counts: figures[group.key],
-  }));
+  const rows = GROUPS.map((group) => rowOf(group, figures[group.key]));
   return (
     <>
       <Row wrap gap="md">

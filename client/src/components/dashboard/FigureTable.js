@@ -1,21 +1,21 @@
-// A table of counts, each of which opens its cases. On a phone a row's name sits over its figures,
+// A table of figures, each of which opens its cases. On a phone a row's name sits over its figures,
 // and with large text each figure takes a line of its own.
 
 import { StyleSheet, View } from "react-native";
-import useOpenTab from "../../hooks/useOpenTab";
 import useWide from "../../hooks/useWide";
 import { useFontScale } from "../../services/styles/textSize";
 import { colors, LARGE_TEXT, radius, spacing, TOUCH } from "../../services/styles/tokens";
 import { Text, Touchable } from "../shared";
+import useOpenFigure from "./useOpenFigure";
 
 function Figure({ row, column, ownLine }) {
-  const openTab = useOpenTab();
-  const count = row.counts[column.key];
-  const figure = count.toLocaleString("en-SG");
+  const openFigure = useOpenFigure();
+  const { count, text, detail, filters } = row.cells[column.key];
+  const isNumeral = /^\d/.test(text);
   return (
     <Touchable
-      aria-label={`${row.name}, ${column.head}: ${figure}`}
-      onPress={() => openTab("Cases", { ...row.filters, ...column.filters })}
+      aria-label={[`${row.name}, ${column.head}: ${text}`, detail].filter(Boolean).join(", ")}
+      onPress={() => openFigure(filters)}
       style={[styles.figure, ownLine ? styles.ownLine : styles.cell]}
     >
       {ownLine && (
@@ -23,26 +23,37 @@ function Figure({ row, column, ownLine }) {
           {column.head}
         </Text>
       )}
-      <Text variant="strong" tone={count === 0 ? "muted" : (column.tone ?? "primary")}>
-        {figure}
+      <Text
+        center
+        variant={isNumeral ? "strong" : "caption"}
+        tone={count === 0 ? "muted" : (column.tone ?? "primary")}
+      >
+        {text}
       </Text>
+      {detail ? (
+        <Text center variant="caption" tone="muted">
+          {detail}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
 
 /**
- * @param {object[]} props.columns `{ key, head, filters, tone? }`
- * @param {object[]} props.rows `{ key, name, filters, counts }`, with a count for each column's key
+ * @param {object[]} props.columns `{ key, head, tone? }`
+ * @param {object[]} props.rows `{ key, name, cells }`, with `{ count, text, detail?, filters }` for
+ *   each column's key
  */
 export default function FigureTable({ columns, rows }) {
   const wide = useWide();
   const stacked = useFontScale() > LARGE_TEXT && !wide;
+  const cells = [styles.cells, wide && { flex: columns.length * 0.7 }];
   return (
     <View>
       {!stacked && (
         <View aria-hidden style={[styles.line, wide && styles.wideLine, styles.heads]}>
           {wide && <View style={styles.name} />}
-          <View style={[styles.cells, wide && styles.wideCells]}>
+          <View style={[cells, styles.headCells]}>
             {columns.map(({ key, head }) => (
               <Text key={key} variant="caption" tone="muted" center style={styles.cell}>
                 {head}
@@ -56,7 +67,7 @@ export default function FigureTable({ columns, rows }) {
           <Text variant="label" style={wide && styles.name}>
             {row.name}
           </Text>
-          <View style={stacked ? styles.stack : [styles.cells, wide && styles.wideCells]}>
+          <View style={stacked ? styles.stack : cells}>
             {columns.map((column) => (
               <Figure key={column.key} row={row} column={column} ownLine={stacked} />
             ))}
@@ -77,15 +88,22 @@ const styles = StyleSheet.create({
   wideLine: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.xs },
   heads: { paddingTop: 0, borderTopWidth: 0 },
   name: { flex: 1 },
-  cells: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xs },
-  wideCells: { flex: 2 },
+  cells: { flexDirection: "row", gap: spacing.xs },
+  headCells: { alignItems: "flex-end" },
   stack: { gap: spacing.xs },
-  ownLine: { flexDirection: "row", paddingHorizontal: spacing.sm },
+  ownLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
+    alignContent: "center",
+    paddingHorizontal: spacing.sm,
+  },
   cell: { flex: 1 },
   figure: {
     alignItems: "center",
     justifyContent: "center",
     minHeight: TOUCH,
+    paddingVertical: spacing.xs,
     borderRadius: radius.sm,
     backgroundColor: colors.slate[50],
   },

@@ -1,17 +1,24 @@
-// Handover progress, repairs, what waits for staff, booking load and the contractors' record.
+// Handover progress, repairs, what waits for staff and booking load, among the week's charts.
 
 import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
-import { StyleSheet } from "react-native";
 import { useOverview } from "./useDashboard";
 import useOpenTab from "../../hooks/useOpenTab";
-import { Notice, QueryState, Row, Tile } from "../shared";
+import useToday from "../../hooks/useToday";
+import useWide from "../../hooks/useWide";
+import { Card, hasShowableData, Notice, QueryState, Row, Tile } from "../shared";
 import BookingLoadCard from "./BookingLoadCard";
-import ContractorsCard from "./ContractorsCard";
+import { Breakdown, CardRow, cardSizes, Lateness, useFigures } from "./ReportCharts";
 import StaffTasksCard from "./StaffTasksCard";
+import TrendCard from "./TrendCard";
+import { useWeeklyReport } from "./useWeeklyReport";
+import WeeklyReportButton from "./WeeklyReportButton";
 
-function Overview({ site, figures }) {
+function Overview({ site, figures, charts }) {
+  const report = hasShowableData(charts) ? charts.data : null;
+  const charted = useFigures(report, useToday(site.timezone));
   const navigation = useNavigation();
+  const wide = useWide();
   const openTab = useOpenTab();
   const { unitsHandedOver, unitsTotal, openDefects, overdue, bookingsPerDay, tasks } = figures;
   return (
@@ -46,28 +53,36 @@ function Overview({ site, figures }) {
           onPress={() => openTab("Cases", { waitingOn: "staff" })}
         />
       </Row>
-      <Row wrap gap="lg" style={styles.cards}>
-        <StaffTasksCard tasks={tasks} style={styles.tasks} />
-        <BookingLoadCard
-          developmentId={site.developmentId}
-          days={bookingsPerDay}
-          style={styles.bookings}
-        />
-      </Row>
-      <ContractorsCard developmentId={site.developmentId} />
+      <CardRow>
+        {report ? (
+          <TrendCard
+            report={report}
+            weeks={charted.weeks}
+            period="In the last 7 days"
+            style={cardSizes.twoThirds}
+          >
+            {!wide && <WeeklyReportButton />}
+          </TrendCard>
+        ) : (
+          <Card style={cardSizes.twoThirds}>
+            <QueryState query={charts} />
+          </Card>
+        )}
+        <StaffTasksCard tasks={tasks} style={cardSizes.third} />
+      </CardRow>
+      {report && <Lateness figures={charted} />}
+      <BookingLoadCard developmentId={site.developmentId} days={bookingsPerDay} />
+      {report && <Breakdown figures={charted} />}
     </>
   );
 }
 
 export default function OverviewTab({ site }) {
   const query = useOverview(site.developmentId);
+  const charts = useWeeklyReport(site.developmentId);
   return (
-    <QueryState query={query}>{(figures) => <Overview site={site} figures={figures} />}</QueryState>
+    <QueryState query={query}>
+      {(figures) => <Overview site={site} figures={figures} charts={charts} />}
+    </QueryState>
   );
 }
-
-const styles = StyleSheet.create({
-  cards: { alignItems: "stretch" },
-  tasks: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-  bookings: { flexGrow: 3, flexShrink: 1, flexBasis: 660 },
-});

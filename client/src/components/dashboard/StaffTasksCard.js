@@ -1,7 +1,7 @@
 // The cases that cannot move until staff act, by what each needs.
 
+import { STAFF_TASKS } from "handover-rules/staffTasks";
 import { Fragment } from "react";
-import { STAFF_TASKS } from "./useDashboard";
 import useOpenTab from "../../hooks/useOpenTab";
 import { Card, Divider, ListRow, Text } from "../shared";
 

@@ -1,24 +1,12 @@
 // The dashboard's figures. They follow every change while it is in view.
 
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import {
-  fetchCommonProperty,
-  fetchContractorFigures,
-  fetchDashboard,
-} from "../../services/api/dashboard";
+import { STAFF_TASKS } from "handover-rules/staffTasks";
+import { fetchCommonProperty, fetchDashboard } from "../../services/api/dashboard";
 import { countCases } from "../../services/api/queue";
 import useWhileInView from "../../hooks/useWhileInView";
 
-const DASHBOARD = "dashboard";
-
-/** The kinds of case that wait for staff, as the queue's filters. A case can be in two. */
-export const STAFF_TASKS = {
-  toAssign: { status: "lodged" },
-  cantDo: { status: "open", cantDo: "true" },
-  toConfirm: { status: "done", isCommon: "true" },
-  toAnswer: { waitingOn: "staff", unanswered: "true" },
-  disputed: { disputed: "true" },
-};
+export const DASHBOARD = "dashboard";
 
 async function fetchOverview(developmentId) {
   const [dashboard, ...tasks] = await Promise.all([
@@ -41,9 +29,6 @@ function useFigures(name, fetch, developmentId, alsoFollows) {
 
 export const useOverview = (developmentId) =>
   useFigures("overview", fetchOverview, developmentId, ["unit", "booking", "slot", "holiday"]);
-
-export const useContractorFigures = (developmentId) =>
-  useFigures("contractors", fetchContractorFigures, developmentId, ["member"]);
 
 export const useCommonProperty = (developmentId) =>
   useFigures("commonProperty", fetchCommonProperty, developmentId, ["inspection", "unit"]);

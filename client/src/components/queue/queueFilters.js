@@ -1,9 +1,10 @@
 // The queue's filters. They live in the route's params, as strings, so that any screen can link
 // to a list and a browser can bookmark one.
 
-import { AGE_BANDS, SEVERITY_LABELS, STATUS_LABELS } from "handover-rules/defectTerms";
+import { AGE_LABELS, SEVERITY_LABELS, STATUS_LABELS } from "handover-rules/defectTerms";
 import { OPEN, STATUSES, UNDER_REPAIR } from "handover-rules/statusFlow";
 import { optionsOf } from "../../utils/options";
+import { FIGURE_FILTERS } from "./figureFilters";
 
 export const ANY_STATUS = "all";
 
@@ -21,13 +22,6 @@ export const WAITING_OPTIONS = optionsOf({
   contractor: "Waiting for the contractor",
   owner: "Waiting for the owner",
 });
-
-export const AGE_LABELS = Object.fromEntries(
-  Object.entries(AGE_BANDS).map(([band, [first, last]]) => [
-    band,
-    last ? `${first}–${last} days` : `Over ${first - 1} days`,
-  ]),
-);
 
 export const SEVERITY_OPTIONS = optionsOf(SEVERITY_LABELS)
   .map(({ value, label }) => ({ value, label: `${label} severity` }))
@@ -66,16 +60,27 @@ export const SWITCH_GROUPS = {
 
 export const SWITCHES = Object.assign({}, ...Object.values(SWITCH_GROUPS));
 
-/** Those that only the contractors' table links to. */
-export const CONTRACTOR_FLAGS = {
+/** Those that only a figure links to. */
+const FIGURE_FLAGS = {
+  outsideBlocks: "Outside the blocks",
+  repaired: "Marked done",
   doneByTarget: "Done by target",
   fixedFirstTime: "Fixed first time",
 };
 
-const FLAGS = { ...SWITCHES, ...CONTRACTOR_FLAGS };
+const FLAGS = { ...SWITCHES, ...FIGURE_FLAGS };
 
 /** The filters whose values mean nothing in another development. */
-export const LOCAL_FILTERS = ["firmId", "contractorId", "unitId", "block", "room", "category"];
+export const LOCAL_FILTERS = [
+  "firmId",
+  "contractorId",
+  "unitId",
+  "block",
+  "level",
+  "room",
+  "category",
+  "item",
+];
 
 const listed = (options) => (value) => options.some((option) => option.value === value);
 
@@ -85,6 +90,9 @@ const ACCEPTS = {
   severity: listed(SEVERITY_OPTIONS),
   ...Object.fromEntries(Object.keys(FLAGS).map((name) => [name, (value) => value === "true"])),
   ...Object.fromEntries(LOCAL_FILTERS.map((name) => [name, Boolean])),
+  ...Object.fromEntries(
+    Object.entries(FIGURE_FILTERS).map(([name, { accepts }]) => [name, accepts]),
+  ),
   age: listed(optionsOf(AGE_LABELS)),
   messageId: Boolean,
   q: Boolean,
@@ -116,7 +124,7 @@ export function serverFilters(developmentId, chosen) {
 
 /** One stand-in case for each status that the filters let through. */
 export const kindsMatching = (chosen) =>
-  (STATUS_GROUPS[statusOf(chosen)] ?? [chosen.status]).map((status) => ({
+  (STATUS_GROUPS[chosen.asOf ? ANY_STATUS : statusOf(chosen)] ?? [chosen.status]).map((status) => ({
     status,
     isCommon: Boolean(chosen.isCommon),
     overdue: Boolean(chosen.overdue),
@@ -130,6 +138,7 @@ export const kindsMatching = (chosen) =>
  */
 export function labelOfFilter(name, value, choices) {
   if (FLAGS[name]) return FLAGS[name];
+  if (FIGURE_FILTERS[name]) return FIGURE_FILTERS[name].label(value);
   if (name === "messageId") return "From a message";
   if (name === "age") return `Age: ${AGE_LABELS[value].toLowerCase()}`;
   const unnamed = {

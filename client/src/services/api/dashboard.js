@@ -2,11 +2,8 @@
 
 import { api } from "./http";
 
-const figures = (path, name) => async (developmentId) =>
-  (await api.get(path, { params: { developmentId } }))[name];
-
-export const fetchDashboard = figures("/dashboard", "dashboard");
-export const fetchContractorFigures = figures("/contractor-figures", "contractorFigures");
+export const fetchDashboard = async (developmentId) =>
+  (await api.get("/dashboard", { params: { developmentId } })).dashboard;
 
 export async function fetchCommonProperty(developmentId) {
   const { commonProperty, blocks } = await api.get("/common-property", {

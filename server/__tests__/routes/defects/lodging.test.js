@@ -3,6 +3,7 @@ const { cases } = require("../../../../rules/__tests__/fixtures/targets.json");
 const { addDays, todayIn } = require("../../../../rules/dates");
 const { daysRemainingLabel } = require("../../../../rules/targets");
 const db = require("../../../database");
+const { setClock } = require("../../support/clock");
 const {
   common,
   defectIn,
@@ -24,12 +25,6 @@ afterEach(() => jest.useRealTimers());
 
 const today = () => todayIn("Asia/Singapore");
 const countOf = async (person) => (await person.get("/defects/count")).body.count;
-
-function setClock(now) {
-  const timers = ["Timeout", "Interval", "Immediate"].flatMap((t) => [`set${t}`, `clear${t}`]);
-  const doNotFake = [...timers, "nextTick", "queueMicrotask", "performance", "hrtime"];
-  jest.useFakeTimers({ now: new Date(now), doNotFake });
-}
 
 test("acceptance check 4: days remaining", async () => {
   expect(await lodge(site)).toMatchObject({

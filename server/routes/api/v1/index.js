@@ -24,6 +24,7 @@ module.exports = [
   require("./messageRouter"),
   require("./changesRouter"),
   require("./dashboardRouter"),
+  require("./weeklyReportRouter"),
   require("./usualContractorRouter"),
   require("./visitsRouter"),
   require("./calendarRouter"),
