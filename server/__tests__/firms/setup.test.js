@@ -135,3 +135,20 @@ test("assigning at lodgement is off until staff turn it on, and is recorded agai
   await turn(false);
   expect((await lodge(site)).status).toBe("lodged");
 });
+
+test.each([
+  ["its last worker leaves", () => staff.delete(`/memberships/${sibling.membershipId}`)],
+  ["it is merged", () => merge(sibling, otherContractor)],
+])("jobs assigned to a firm just as %s are never left with nobody", async (_when, upheaval) => {
+  const defects = [];
+  for (let count = 0; count < 6; count += 1) defects.push(await lodge(site));
+  const assign = (defect) => move(staff, defect, "assign", { firmId: sibling.firmId });
+  const replies = await Promise.all([
+    ...defects.slice(0, 3).map(assign),
+    upheaval().expect(200),
+    ...defects.slice(3).map(assign),
+  ]);
+
+  expect(replies.filter(({ status }) => ![200, 422].includes(status))).toEqual([]);
+  expect((await staff.get("/defects/count", { firmId: sibling.firmId })).body.count).toBe(0);
+});
