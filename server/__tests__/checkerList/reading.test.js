@@ -60,6 +60,9 @@ test.each([
   ["MBR", "Window glass scratched", "Window: Glass scratched or cracked"],
   ["MBR", "Aircon leaking", "M&E fittings: Aircon dripping"],
   ["MBR", "Gap at skirting", "Floor: Skirting loose or gapped"],
+  ["BR2", "Cracked tile", "Something else: Something else"],
+  ["BR2", "Total power failure", "Something else: Something else"],
+  ["Kitchen", "Cabinet hinge loose", "Components: Cabinet hinge or drawer faulty"],
   ["CB", "No hot water", "M&E fittings: No hot water"],
   ["CB", "Water ponding at shower area", "Floor: Ponding (water does not drain)"],
 ])("%s: %s", async (room, words, expected) => {

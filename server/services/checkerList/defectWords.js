@@ -32,6 +32,7 @@ const FAULTS = {
 const THINGS = {
   floor: "floor",
   board: "board vinyl parquet timber plank",
+  tile: "tile",
   wall: "wall",
   ceiling: "ceiling",
   door: "door",
@@ -53,6 +54,9 @@ const THINGS = {
 
 /** Phrases that stand for one of the words above. */
 const PHRASES = [
+  [/\bflush(?: is)? not working/g, "noflush"],
+  [/\bnot cold/g, "nocool"],
+  [/\bnot (?:filled|done|installed|provided)/g, "missing"],
   [
     /\b(?:not|no|cannot|cant|doesnt|unable to)(?: be)? (?:work|function|power|turn on)\w*/g,
     "faulty",

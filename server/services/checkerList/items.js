@@ -12,6 +12,7 @@ const ON = /\b(?:on|at)\b([^·,;]*)/i;
 const VAGUE = new Set(
   termsOf("water edge between around left behind open point surface flow main"),
 );
+const FAILURES = ["loose", "stiff", "damaged"];
 
 function read(entry) {
   const terms = [...new Set(termsOf(entry.item))];
@@ -35,15 +36,16 @@ module.exports = function itemFinder(entries) {
     // "Cracked hob" is no cracked tile, even where the catalogue has no word for a hob. Only a floor ponds.
     const isBare = (!subject && terms.every(isFault)) || said.has("pond");
 
+    function fits({ entry, terms: own, things: named, category }) {
+      const isAbout = [...named, ...category].includes(subject);
+      if (!isAbout && !isBare) return !subject && text.toLowerCase().includes(entry.item.toLowerCase());
+      // A loose hinge is a faulty one.
+      const partFails = own.includes("faulty") && count(named.slice(1)) > 0 && count(FAILURES) > 0;
+      return partFails || count(own.filter(isFault)) > 0 || count(own) === own.length;
+    }
+
     const [best, next] = items
-      .filter((item) => {
-        if (item.terms.length > 0 && count(item.terms) === item.terms.length && !subject)
-          return true;
-        const isAbout = [...item.things, ...item.category].includes(subject);
-        const isWrong =
-          count(item.terms.filter(isFault)) > 0 || count(item.terms) === item.terms.length;
-        return isWrong && (isAbout || isBare);
-      })
+      .filter(fits)
       .map((item) => ({
         entry: item.entry,
         // Among equals, an item loses if it names a thing of which nothing was said.

@@ -6,7 +6,7 @@ const { columnsOf, headerStrength, isNumbering } = require("./columns");
 const { byLooks, underHeader } = require("./rowFields");
 
 const SIGNING_OFF =
-  /^((grand |sub-? ?)?totals?\b|(checked|inspected|prepared|signed|verified|acknowledged|reported) by\b|signature|page \d|end of (the )?(report|list)|disclaimer|(date|name|legend|printed)\b.{0,12}:)/i;
+  /^((grand |sub-? ?)?totals?(\P{L}|\b(no|number|of|defects?|items?|issues?|found|rows?)\b)*$|(checked|inspected|prepared|signed|verified|acknowledged|reported) by\b|signature( of\b|\P{L}*$|:)|page \d|end of (the )?(report|list)|disclaimer|(date|name|legend|printed)\b.{0,12}:)/iu;
 const NOTHING_WRONG =
   /^(nil|none|n\.?\/?a\.?|ok|pass(ed)?|no (defects?|issues?)( found)?\.?|\P{L}*)$/iu;
 const DITTO = /^(["”〃]|''|-?do-?|ditto|same|(same )?as above)$/i;
