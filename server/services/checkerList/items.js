@@ -38,7 +38,8 @@ module.exports = function itemFinder(entries) {
 
     function fits({ entry, terms: own, things: named, category }) {
       const isAbout = [...named, ...category].includes(subject);
-      if (!isAbout && !isBare) return !subject && text.toLowerCase().includes(entry.item.toLowerCase());
+      if (!isAbout && !isBare)
+        return !subject && text.toLowerCase().includes(entry.item.toLowerCase());
       // A loose hinge is a faulty one.
       const partFails = own.includes("faulty") && count(named.slice(1)) > 0 && count(FAILURES) > 0;
       return partFails || count(own.filter(isFault)) > 0 || count(own) === own.length;

@@ -25,7 +25,13 @@ function headingOf(row, fields, next, findRoom) {
   const isNumbered = filled.length === 2 && SECTION_NUMBER.test(filled[0]);
   if (filled.length > 1 && !isNumbered) return null;
   // Among rows that each name their room, a number and a room are a defect that lacks its words.
-  if (isNumbered && fields.sticker && fields.room && /^\d+$/.test(filled[0]) && next?.room !== "")
+  if (
+    isNumbered &&
+    fields.sticker &&
+    fields.room &&
+    /^\d+$/.test(filled[0]) &&
+    !(next?.room === "" && next.said.length > 0)
+  )
     return null;
   const name = filled.at(-1).replace(AROUND_A_HEADING, "").trim();
   if (findRoom(name)?.isWhole && !(isNumbering(name) && fields.sticker === name)) return name;

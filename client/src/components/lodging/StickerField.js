@@ -23,7 +23,7 @@ export default function StickerField({ value, error, onChange }) {
   return (
     <TextField
       label="Sticker number (optional)"
-      hint="As written on the sticker or tape at the spot. The contractor sees it."
+      hint="The contractor sees it, and looks for it on site."
       autoFocus={opened}
       autoCapitalize="characters"
       autoCorrect={false}

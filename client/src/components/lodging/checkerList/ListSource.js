@@ -43,7 +43,12 @@ export default function ListSource({ unit, list }) {
           XLSX or CSV, just as the checker sent it, with up to 1,000 rows. Pictures in a workbook
           come with their rows.
         </Text>
-        <Button icon="upload" title="Choose a file" disabled={list.busy} onPress={file.mutate} />
+        <Button
+          icon="upload"
+          title="Choose a file"
+          disabled={list.busy}
+          onPress={() => file.mutate()}
+        />
         {!form.saving && <ListProgress progress={list.progress} />}
         <ErrorNotice error={file.error} />
       </Card>

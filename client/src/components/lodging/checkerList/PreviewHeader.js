@@ -2,7 +2,19 @@
 
 import { countOf } from "handover-rules/wording";
 import { useState } from "react";
-import { Button, Dialog, ErrorNotice, Notice, Row, Stack, Text, useConfirm } from "../../shared";
+import { StyleSheet } from "react-native";
+import {
+  Button,
+  Card,
+  Dialog,
+  ErrorNotice,
+  ListRow,
+  Notice,
+  Row,
+  Stack,
+  Text,
+  useConfirm,
+} from "../../shared";
 import PrivacyLine from "../PrivacyLine";
 import ReceivedField from "../ReceivedField";
 import { VIEWS } from "./listRows";
@@ -15,17 +27,17 @@ const START_AGAIN = {
   danger: true,
 };
 
-/** A notice whose `lines` are a tap away. */
-function ListedNotice({ title, lines, ...notice }) {
+/** A row that shows the first of its `lines`, and all of them on a tap. */
+function LinesRow({ icon, title, lines }) {
   const [open, setOpen] = useState(false);
-  const action = lines.length > 0 && {
-    title: "See which",
-    label: title,
-    onPress: () => setOpen(true),
-  };
   return (
     <>
-      <Notice {...notice} action={action} />
+      <ListRow
+        icon={icon}
+        title={title}
+        detail={lines[0]}
+        onPress={lines.length > 1 ? () => setOpen(true) : undefined}
+      />
       <Dialog visible={open} title={title} dismissOutside onDismiss={() => setOpen(false)}>
         <Text variant="small">{lines.join("\n")}</Text>
       </Dialog>
@@ -33,28 +45,17 @@ function ListedNotice({ title, lines, ...notice }) {
   );
 }
 
-function BatchOutcome({ outcome: { added, unused } }) {
-  return (
-    <ListedNotice
-      tone={unused.length > 0 ? "warning" : "success"}
-      title="Photos that were not added"
-      lines={unused.map(({ fileName, reason }) => `${fileName}: ${reason}`)}
-    >
-      {`${countOf(added, "photo")} of ${added + unused.length} matched a row.`}
-    </ListedNotice>
-  );
-}
-
 export default function PreviewHeader({ unit, list, rows }) {
   const [confirm, confirmDialog] = useConfirm();
-  const batch = usePhotoBatch(list);
+  const { choose, outcome, error } = usePhotoBatch(list);
   const repeats = rows.filter((row) => row.skipped && row.twins.length > 0).length;
   const lacksPhotos = rows.some((row) => row.sticker && VIEWS.bare.has(row));
+  const { leftOut } = list;
 
   return (
     <>
       <Row between top>
-        <Stack gap="xs">
+        <Stack gap="xs" style={styles.title}>
           <Text variant="small" tone="muted">
             {unit.unitRef}
           </Text>
@@ -73,28 +74,40 @@ export default function PreviewHeader({ unit, list, rows }) {
           This is the list that you were checking earlier.
         </Notice>
       )}
-      {repeats > 0 && (
-        <Notice icon="copy">{`Rows that repeat an open case are left out (${repeats}). Tick one to lodge it anyway.`}</Notice>
+      {(lacksPhotos || outcome || leftOut.length > 0) && (
+        <Card flush>
+          {lacksPhotos && (
+            <ListRow
+              icon="image"
+              title="Add a batch of photos"
+              detail="Named by sticker number, such as 12.jpg"
+              disabled={list.busy}
+              onPress={() => choose()}
+            />
+          )}
+          {outcome && (
+            <LinesRow
+              icon={outcome.unused.length > 0 ? "alert-triangle" : "check"}
+              title={`${outcome.added} of ${countOf(outcome.added + outcome.unused.length, "photo")} matched a row`}
+              lines={outcome.unused.map(({ fileName, reason }) => `${fileName}: ${reason}`)}
+            />
+          )}
+          {leftOut.length > 0 && (
+            <LinesRow icon="eye-off" title={`Not read (${leftOut.length})`} lines={leftOut} />
+          )}
+        </Card>
       )}
-      {list.leftOut.length > 0 && (
-        <ListedNotice tone="neutral" title="Not read as defects" lines={list.leftOut}>
-          {`Some columns or lines were not read as defects (${list.leftOut.length}).`}
-        </ListedNotice>
-      )}
-      {lacksPhotos && (
-        <Notice
-          icon="image"
-          action={{ title: "Add a batch of photos", disabled: list.busy, onPress: batch.choose }}
-        >
-          Photos that are named by sticker number, such as 12.jpg, go to their rows. You can also
-          add them after lodging.
-        </Notice>
-      )}
-      {batch.outcome && <BatchOutcome outcome={batch.outcome} />}
-      <ErrorNotice error={batch.error} />
+      <ErrorNotice error={error} />
       <ReceivedField unit={unit} value={list.receivedOn} onChange={list.setReceivedOn} />
       <PrivacyLine />
+      {repeats > 0 && (
+        <Text variant="small" tone="warning">
+          {`Rows that repeat an open case are left out (${repeats}). Tick one to lodge it anyway.`}
+        </Text>
+      )}
       {confirmDialog}
     </>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });
