@@ -119,9 +119,13 @@ describe("a checker's list", () => {
     const swollen = Buffer.from(book);
     // The unpacked size of the last part, in the zip's index.
     swollen.writeUInt32LE(301 * 1024 * 1024, book.lastIndexOf("PK\x01\x02") + 24);
+    const altered = Buffer.from(book);
+    // The checksum of the sheet, in the same index.
+    altered.writeUInt32LE(1, book.lastIndexOf("xl/worksheets/sheet1.xml") - 30);
     const long = await workbookOf({ rows: [HEADER, ...Array(2500).fill(ROWS[1])] });
     for (const [bytes, status, words] of [
       [swollen, 413, "unpacks to over the limit of 300 MB"],
+      [altered, 422, "damaged"],
       [long, 413, "limit of 1,000 rows"],
       [book.subarray(0, book.length / 2), 422, "damaged"],
       [Buffer.from("d0cf11e0a1b11ae1", "hex"), 422, "old XLS workbook, or one with a password"],

@@ -20,6 +20,7 @@ const HEADINGS = [
 ].map(([field, pattern]) => [field, new RegExp(`^(${pattern})$`, "u")]); // prettier-ignore
 
 const SAYS_WHAT = ["words", "item", "part"];
+const CELLS_TRIED = 20;
 const LONGEST_HEADING = 60;
 
 function fieldOf(cell) {
@@ -40,7 +41,7 @@ const isNumbering = (cell) =>
 
 /** How many of a row's cells are headings, if it is a header, and otherwise 0. */
 function headerStrength(cells) {
-  const filled = cells.filter(Boolean);
+  const filled = cells.filter(Boolean).slice(0, CELLS_TRIED);
   if (filled.some(isNumbering)) return 0;
   // "Room 2", "Issue 4" and "Defect 7" are a row's own words.
   const fields = filled

@@ -1,6 +1,7 @@
 // A checker's list as rows that can be lodged: each with a room, a catalogue item where one fits, and
 // its own words as the note.
 
+const { setImmediate: nextTurn } = require("node:timers/promises");
 const { sameLabel } = require("../../../rules/catalogue");
 const { rowProblem } = require("../../../rules/checkerRows");
 const { SOMETHING_ELSE } = require("../../../rules/defectTerms");
@@ -15,6 +16,7 @@ const readRows = require("./readRows");
 const roomFinder = require("./rooms");
 
 const MOST = LIMITS.checkerRows;
+const ROWS_A_TURN = 50;
 const MOST_COLUMNS = 200;
 const SEVERITIES = {
   low: /^(low|minor|cosmetic|l)$/i,
@@ -106,6 +108,18 @@ function matcherFor(catalogue, findRoom) {
   };
 }
 
+/** Other requests get a turn between one run of rows and the next. */
+async function readSheet(sheet, name, findRoom, match) {
+  const result = readRows(sheet, findRoom);
+  if (result.found.length > MOST) throw tooMany();
+  const rows = [];
+  for (const found of result.found) {
+    if (rows.length % ROWS_A_TURN === 0) await nextTurn();
+    rows.push(match({ ...found, sheet: name }));
+  }
+  return { ...result, name, rows };
+}
+
 function requireOneUnit(found) {
   const units = found.filter(({ unit }) => unit);
   const digits = ({ unit }) => String(unit.match(/\d+/g)?.slice(-2).map(Number));
@@ -124,12 +138,9 @@ module.exports = async function readCheckerList(list, catalogue) {
   const findRoom = roomFinder([...new Set(catalogue.map(({ room }) => room))]);
   const sheets = await sheetsOf(list);
   const match = matcherFor(catalogue, findRoom);
-  const read = sheets.map((sheet) => {
-    const result = readRows(sheet, findRoom);
-    if (result.found.length > MOST) throw tooMany();
-    const name = sheets.length > 1 ? sheet.name : null;
-    return { ...result, name, rows: result.found.map((found) => match({ ...found, sheet: name })) };
-  });
+  const read = [];
+  for (const sheet of sheets)
+    read.push(await readSheet(sheet, sheets.length > 1 ? sheet.name : null, findRoom, match));
 
   // A cover sheet, a summary or some other file has no header, and its rows name no rooms and faults.
   const isList = ({ hasHeader, rows }) => {

@@ -2,6 +2,7 @@
 // and a part that outgrows its stated size is an error.
 
 const path = require("node:path").posix;
+const { crc32 } = require("node:zlib");
 const { SaxesParser } = require("saxes");
 const yauzl = require("yauzl");
 const { LIMITS } = require("../../../../rules/limits");
@@ -9,6 +10,8 @@ const { countOf } = require("../../../../rules/wording");
 const { tooLarge } = require("../../../errors");
 
 const MOST_PARTS = 20_000;
+/** The cells of the longest list allowed take a small share of this. */
+const MOST_XML_BYTES = 64 * 1024 * 1024;
 const DEFLATED = 8;
 
 const localName = (name) => name.slice(name.indexOf(":") + 1);
@@ -49,6 +52,10 @@ class Package {
    */
   async walk(name, { open = {}, close = {} }) {
     if (!this.has(name)) return;
+    const entry = this.#entries.get(name.toLowerCase());
+    if (entry.uncompressedSize > MOST_XML_BYTES) {
+      throw tooLarge("That workbook has too many cells to read. Copy the list into a new one.");
+    }
     const [opening, closing] = [open, close].map((each) => new Map(Object.entries(each)));
     const parser = new SaxesParser({ position: false });
     let text = "";
@@ -58,9 +65,14 @@ class Package {
     });
     for (const kind of ["text", "cdata"]) parser.on(kind, (more) => (text += more));
     parser.on("closetag", (tag) => closing.get(localName(tag.name))?.(text));
-    const stream = await this.#zip.openReadStreamPromise(this.#entries.get(name.toLowerCase()));
+    const stream = await this.#zip.openReadStreamPromise(entry);
     const decoder = new TextDecoder();
-    for await (const chunk of stream) parser.write(decoder.decode(chunk, { stream: true }));
+    let checksum = 0;
+    for await (const chunk of stream) {
+      checksum = crc32(chunk, checksum);
+      parser.write(decoder.decode(chunk, { stream: true }));
+    }
+    if (checksum !== entry.crc32) throw new Error(`${name} fails its checksum.`);
     parser.close();
   }
 

@@ -5,7 +5,10 @@ const SSF = require("ssf");
 const SCIENTIFIC = /E\+/;
 
 const unescaped = (text) =>
-  text.replace(/_x([\da-f]{4})_/gi, (escape, code) => String.fromCharCode(parseInt(code, 16)));
+  text
+    .replace(/_x([\da-f]{4})_/gi, (escape, code) => String.fromCharCode(parseInt(code, 16)))
+    .replaceAll("\0", "")
+    .toWellFormed();
 
 /** Handlers that gather a string's runs, without its phonetic guide, until `take` is called. */
 function stringRuns() {
