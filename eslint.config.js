@@ -15,6 +15,23 @@ module.exports = defineConfig([
     ignores: ["client/**"],
     languageOptions: { sourceType: "commonjs", globals: globals.node },
   },
+  {
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "CallExpression[callee.name=/^(t|plural|term)$/]:not(:function *)",
+          message:
+            "This would keep the language of the launch. Mark it with msg, and call t later.",
+        },
+        {
+          selector:
+            "CallExpression[callee.name=/^(t|plural|msg)$/] > TemplateLiteral[expressions.length>0]",
+          message: 'A sentence is its own key. Write t("Case {number}", { number }).',
+        },
+      ],
+    },
+  },
   { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
   { files: ["client/**"], extends: [expo], rules: { "import/named": "error" } },
   { files: ["client/src/**"], rules: forbidImports("**/server/**") },

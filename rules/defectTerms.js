@@ -1,48 +1,57 @@
 // The fixed choices on a defect, each with the words that users read.
 
+const { msg } = require("./language");
+
 const STATUS_LABELS = {
-  lodged: "Lodged",
-  assigned: "Assigned",
-  inProgress: "In progress",
-  done: "Done",
-  closed: "Closed",
-  rejected: "Rejected",
+  lodged: msg("Lodged"),
+  assigned: msg("Assigned"),
+  inProgress: msg("In progress"),
+  done: msg("Done"),
+  closed: msg("Closed"),
+  rejected: msg("Rejected"),
 };
 
-const SEVERITY_LABELS = { low: "Low", medium: "Medium", high: "High" };
+const SEVERITY_LABELS = { low: msg("Low"), medium: msg("Medium"), high: msg("High") };
 
 const CANT_DO_LABELS = {
-  noAccess: "No access",
-  wrongTrade: "Wrong trade",
-  waitingForParts: "Waiting for parts",
-  withinTolerance: "Within tolerance",
-  cannotFind: "Cannot find it",
+  noAccess: msg("No access"),
+  wrongTrade: msg("Wrong trade"),
+  waitingForParts: msg("Waiting for parts"),
+  withinTolerance: msg("Within tolerance"),
+  cannotFind: msg("Cannot find it"),
 };
 
 /** Why staff close a case. */
-const CLOSE_REASON_LABELS = { fixed: "Fixed", duplicate: "Duplicate", notADefect: "Not a defect" };
+const CLOSE_REASON_LABELS = {
+  fixed: msg("Fixed"),
+  duplicate: msg("Duplicate"),
+  notADefect: msg("Not a defect"),
+};
 
 /** A closed defect's `closedHow`. */
 const CLOSED_HOW_LABELS = {
-  confirmed: "Confirmed by the owner",
-  confirmedByStaff: "Confirmed by staff",
-  inspection: "Accepted at inspection",
-  withdrawn: "Withdrawn by the owner",
-  staff: "Closed by staff",
-  fixed: "Closed by staff: fixed",
-  duplicate: "Closed by staff: duplicate",
-  notADefect: "Closed by staff: not a defect",
+  confirmed: msg("Confirmed by the owner"),
+  confirmedByStaff: msg("Confirmed by staff"),
+  inspection: msg("Accepted at inspection"),
+  withdrawn: msg("Withdrawn by the owner"),
+  staff: msg("Closed by staff"),
+  fixed: msg("Closed by staff: fixed"),
+  duplicate: msg("Closed by staff: duplicate"),
+  notADefect: msg("Closed by staff: not a defect"),
 };
 
 /** The ways of closing a case that leave it as it was, unrepaired. */
 const UNREPAIRED_LABELS = {
-  notADefect: "Not a defect",
-  duplicate: "Duplicate",
-  withdrawn: "Withdrawn",
+  notADefect: msg("Not a defect"),
+  duplicate: msg("Duplicate"),
+  withdrawn: msg("Withdrawn"),
 };
 
 /** The category and item of a defect that the catalogue does not list. */
 const SOMETHING_ELSE = "Something else";
+
+/** Of a defect, a job or a choice. Only a job says so itself, since it has no catalogue id. */
+const isUnlisted = (row) => row.unlisted ?? !row.catalogueItemId;
 
 /** The category and item of all common property feedback. */
 const COMMON_PROPERTY = "Common property";
@@ -65,6 +74,7 @@ module.exports = {
   CLOSED_HOW_LABELS,
   UNREPAIRED_LABELS,
   SOMETHING_ELSE,
+  isUnlisted,
   COMMON_PROPERTY,
   AGE_BANDS,
   AGE_LABELS,

@@ -25,6 +25,7 @@ export { default as FormDialog } from "./form/FormDialog";
 export { default as Icon } from "./layout/Icon";
 export { default as IconButton } from "./form/IconButton";
 export { default as IconTile } from "./layout/IconTile";
+export { default as InEnglish } from "./layout/InEnglish";
 export { default as ListRow } from "./list/ListRow";
 export { default as Loading } from "./feedback/Loading";
 export { default as Notice } from "./feedback/Notice";
