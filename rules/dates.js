@@ -2,6 +2,7 @@
 // A "day" is a YYYY-MM-DD string; an "instant" is a Date or an ISO 8601 string.
 
 const moment = require("moment-timezone/builds/moment-timezone-with-data-10-year-range");
+const { localeIn, patternFor } = require("./dateWords");
 
 const SINGAPORE = "Asia/Singapore";
 const DAY = "YYYY-MM-DD";
@@ -34,15 +35,17 @@ function parseDay(text, patterns) {
   return parsed.isValid() ? parsed.format(DAY) : null;
 }
 
-/** "20 Jan 2027", or another moment pattern. */
-const formatDay = (day, pattern = "D MMM YYYY") => moment.utc(day, DAY).format(pattern);
+const shown = (date, pattern) => date.locale(localeIn(moment)).format(patternFor(pattern));
+
+/** "20 Jan 2027", or another moment pattern. This and the next two are in the reader's language. */
+const formatDay = (day, pattern = "D MMM YYYY") => shown(moment.utc(day, DAY), pattern);
 
 /** "Wed 20 Jan 2027, 9:00 am", or another moment pattern. */
 const formatInstant = (instant, timezone, pattern = "ddd D MMM YYYY, h:mm a") =>
-  moment.tz(instant, timezone).format(pattern);
+  shown(moment.tz(instant, timezone), pattern);
 
 /** "5 minutes ago". */
-const formatAge = (instant) => moment(instant).fromNow();
+const formatAge = (instant) => moment(instant).locale(localeIn(moment)).fromNow();
 
 module.exports = {
   SINGAPORE,

@@ -51,7 +51,7 @@ const UNREPAIRED_LABELS = {
 const SOMETHING_ELSE = "Something else";
 
 /** Of a defect, a job or a choice. Only a job says so itself, since it has no catalogue id. */
-const isUnlisted = (row) => row.unlisted ?? !row.catalogueItemId;
+const isUnlisted = (row) => row.unlisted ?? row.catalogueItemId === null;
 
 /** The category and item of all common property feedback. */
 const COMMON_PROPERTY = "Common property";

@@ -4,6 +4,7 @@
 // Folded words hold no capital and no hyphen, so a term such as " Blk 1 " or "#05-01 " can match
 // only the place.
 
+const { translatedTerms } = require("./language");
 const { levelLabel, normaliseUnit } = require("./unitRefs");
 
 const DASHES = /[-\u2010-\u2015\u2212]/g;
@@ -84,6 +85,21 @@ function formsOf(word) {
   return mayBePlace ? [stem, ` ${word.toUpperCase()} `] : [stem];
 }
 
+/** Rows hold the catalogue's English, so a word stands too for each term whose translation has it. */
+const termsSaying = (word) =>
+  translatedTerms()
+    .filter(([, translated]) => plain(translated).includes(word))
+    .map(([english]) => plain(english).replace(DASHES, ""));
+
+/** Chinese has no spaces, so "厨房瓷砖" is a room and part of an item, run together. */
+function piecesOf(word) {
+  const isRunTogether =
+    /^[\u4e00-\u9fff]{2,}$/.test(word) &&
+    termsSaying(word).length === 0 &&
+    [...word].every((character) => termsSaying(character).length > 0);
+  return isRunTogether ? [...word] : [word];
+}
+
 /**
  * @returns {(string|number)[][]} terms that must all hold. A term holds when any of its members
  *   does: a number is the row's case number, and a string is part of its searched text.
@@ -100,7 +116,8 @@ function readSearch(typed) {
       return " ";
     });
   }
-  return [...terms, ...rest.split(/[ -]/).filter(Boolean).map(formsOf)];
+  const words = [...new Set(rest.split(/[ -]/).filter(Boolean).flatMap(piecesOf))];
+  return [...terms, ...words.map((word) => [...formsOf(word), ...termsSaying(word)])];
 }
 
 /** The cases or jobs that a search finds. For other rows, `textOf` gives their `searchedText`. */

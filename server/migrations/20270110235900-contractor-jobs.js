@@ -8,7 +8,7 @@ exports.up = (run) =>
       site.name AS development_name, site.timezone, d.unit_ref, d.block, d.pin, d.plan,
       d.masked_common_area AS common_area, d.level, d.masked_room AS room,
       d.masked_note AS location_note, d.masked_category AS category, d.masked_item AS item,
-      d.masked_sticker AS sticker,
+      d.masked_sticker AS sticker, d.catalogue_item_id IS NULL AS unlisted,
       d.status, d.round, d.target_date, d.visit_at, d.blocked_reason, d.chased_at,
       d.questions, d.closed_how,
       d.offered_times, d.wanted_times, (SELECT access FROM units WHERE id = d.unit_id) AS access,

@@ -19,6 +19,7 @@ const JOB_FIELDS = [
   "sticker",
   "category",
   "item",
+  "unlisted",
   "status",
   "round",
   "targetDate",

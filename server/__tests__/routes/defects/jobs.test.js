@@ -31,6 +31,7 @@ test("the view and the job hold exactly the agreed fields, and no table of peopl
     "room",
     "locationNote",
     "sticker",
+    "unlisted",
     "category",
     "item",
     "status",

@@ -1,0 +1,3 @@
+// A phone has no page whose language could be named.
+
+export function markPageLanguage() {}
