@@ -1,5 +1,6 @@
 // One pin on a plan: a dot on the very spot, under its label.
 
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { PIN_LOOKS } from "../../services/styles/pointers";
 import { colors, radius } from "../../services/styles/tokens";
@@ -19,14 +20,11 @@ export const pinOf = ({ id, pin, caseNumber, status }) => ({
   label: caseNumber ? String(caseNumber) : "New",
 });
 
-/**
- * A pin with no `label` is the one being placed. It is drawn smaller by the plan's `zoom`, and so
- * keeps its size on screen.
- */
-export default function Pin({ x, y, label, status = "rejected", picked, faint, zoom = 1 }) {
+/** A pin with no `label` is the one being placed. */
+function Pin({ x, y, label, status = "rejected", picked, faint }) {
   const { fill, ink, edge } = PIN_LOOKS[status];
   const look = { backgroundColor: fill, borderColor: picked ? colors.text : edge };
-  const place = { left: `${x * 100}%`, top: `${y * 100}%`, transform: [{ scale: 1 / zoom }] };
+  const place = { left: `${x * 100}%`, top: `${y * 100}%` };
   return (
     <View
       style={[
@@ -54,6 +52,8 @@ export default function Pin({ x, y, label, status = "rejected", picked, faint, z
     </View>
   );
 }
+
+export default memo(Pin);
 
 const styles = StyleSheet.create({
   spot: { position: "absolute", width: 0, height: 0 },

@@ -10,6 +10,18 @@ import Pin from "./Pin";
 /** `uri` is undefined while the picture is fetched, and null when it cannot be. */
 export const usePlanUri = (plan) => usePhotoUri(plan, "full").uri;
 
+/**
+ * Lies exactly over the sheet and undoes its zoom, so that pins keep their size. With a transform
+ * on each pin instead, a browser sorts them all into layers again on every frame of a drag.
+ */
+const unzoomed = ({ width, height }, zoom = 1) => ({
+  position: "absolute",
+  width: width * zoom,
+  height: height * zoom,
+  transformOrigin: "0px 0px",
+  transform: [{ scale: 1 / zoom }],
+});
+
 function PlanSheet({ uri, size, pins, zoom }) {
   return (
     <View testID="plan-sheet" style={[styles.sheet, size]}>
@@ -22,9 +34,11 @@ function PlanSheet({ uri, size, pins, zoom }) {
         draggable={false}
         style={StyleSheet.absoluteFill}
       />
-      {pins.map((pin) => (
-        <Pin key={pin.id} {...pin} zoom={zoom} />
-      ))}
+      <View style={unzoomed(size, zoom)}>
+        {pins.map((pin) => (
+          <Pin key={pin.id} {...pin} />
+        ))}
+      </View>
     </View>
   );
 }
