@@ -9,8 +9,11 @@ import { spacing } from "../../services/styles/tokens";
 import { joinDetails } from "../../utils/words";
 import DueLabel from "../caseParts/DueLabel";
 import { areaOf, isNamedByNote, titleOf } from "../caseParts/jobWords";
+import UnitLink from "../caseParts/UnitLink";
 import { commentEntry } from "../conversation/commentEntries";
 import Timeline from "../conversation/Timeline";
+import PinCard from "../plans/PinCard";
+import CaseChips from "../queue/CaseChips";
 import { Card, Chip, Notice, Row, Stack, Text } from "../shared";
 import ContractorPreview from "./ContractorPreview";
 import { outcomeOf } from "./decisions";
@@ -63,14 +66,14 @@ export default function TriageCase({
   ...standing
 }) {
   const { defect, brief } = item;
-  const { severity, locationNote, afterLiability, round, timezone } = defect;
+  const { severity, locationNote, timezone } = defect;
   return (
     <>
       <Standing item={item} {...standing} />
-      <Stack gap="xs">
-        <Text variant="label" tone="primary">
+      <Stack gap="xs" style={defect.unitId && styles.linked}>
+        <UnitLink unitId={defect.unitId} variant="label" tone="primary">
           {joinDetails(placeOf(defect), areaOf(defect), position)}
-        </Text>
+        </UnitLink>
         <Row wrap between>
           <Text
             variant={columns && !isNamedByNote(defect) ? "title" : "heading"}
@@ -79,18 +82,15 @@ export default function TriageCase({
           >
             {`Case ${defect.caseNumber}: ${titleOf(defect)}`}
           </Text>
-          <Row wrap gap="xs" style={styles.shrink}>
-            {twins.length > 0 && <Chip label="Likely twin" tone="warning" icon="copy" />}
-            {severity ? (
-              <Chip
-                label={`${SEVERITY_LABELS[severity]} severity`}
-                tone={severity === "high" ? "danger" : "neutral"}
-              />
-            ) : null}
-            {round > 1 && <Chip label="Rework" tone="danger" icon="rotate-ccw" />}
-            {afterLiability && <Chip label="After liability" tone="warning" />}
-            <DueLabel defect={defect} />
-          </Row>
+          <View style={styles.shrink}>
+            <CaseChips defect={defect}>
+              {twins.length > 0 && <Chip label="Likely twin" tone="warning" icon="copy" />}
+              {severity && severity !== "high" ? (
+                <Chip label={`${SEVERITY_LABELS[severity]} severity`} />
+              ) : null}
+              <DueLabel defect={defect} />
+            </CaseChips>
+          </View>
         </Row>
         {locationNote && !isNamedByNote(defect) ? <Text selectable>{locationNote}</Text> : null}
       </Stack>
@@ -114,6 +114,7 @@ export default function TriageCase({
           )}
           <ContractorPreview brief={brief} />
           {twins.length > 0 && <TwinsCard twins={twins} />}
+          <PinCard defect={defect} />
         </Stack>
       </View>
     </>
@@ -121,6 +122,8 @@ export default function TriageCase({
 }
 
 const styles = StyleSheet.create({
+  // The link brings its own space.
+  linked: { marginTop: -spacing.md },
   shrink: { flexShrink: 1 },
   parts: { gap: spacing.lg },
   across: { flexDirection: "row", alignItems: "flex-start" },

@@ -7,6 +7,7 @@ import { spacing } from "../../services/styles/tokens";
 import GalleryModal from "../photos/GalleryModal";
 import PhotoButton from "../photos/PhotoButton";
 import { photoId } from "../photos/photoId";
+import { EmptyState } from "../shared";
 import KeyCap from "./KeyCap";
 
 const LEAST_HEIGHT = 120;
@@ -16,6 +17,8 @@ export default function TriagePhotos({ photos, large, keysOn, showsKeys }) {
   const [opened, setOpened] = useState(null);
   useKeys({ p: photos.length > 0 && (() => setOpened(0)) }, { enabled: keysOn });
   const room = useWindowDimensions().height * SHARE_OF_HEIGHT[large ? "large" : "small"];
+  if (photos.length === 0) return <EmptyState icon="camera-off" title="No photo yet" />;
+
   // Two photos get more of a tall space one above the other.
   const across = photos.length <= (large ? 2 : 1) ? 1 : 2;
   const rows = Math.ceil(photos.length / across);
@@ -34,7 +37,7 @@ export default function TriagePhotos({ photos, large, keysOn, showsKeys }) {
           />
         </View>
       ))}
-      {showsKeys && photos.length > 0 && (
+      {showsKeys && (
         <View style={styles.key}>
           <KeyCap name="p" />
         </View>
