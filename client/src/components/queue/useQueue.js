@@ -1,5 +1,6 @@
 // The cases that match the queue's filters, a page at a time, and how many there are.
 
+import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { rowsOf } from "../../services/api/allPages";
@@ -31,7 +32,10 @@ export default function useQueue(developmentId, chosen, sort) {
 
   const fetched = useMemo(() => query.data && rowsOf(query.data.pages, "defects"), [query.data]);
   const unfiltered = Object.keys(chosen).length === 0;
-  const rows = useWithOutbox(fetched, unfiltered ? { developmentId } : {});
+  const rows = useWithOutbox(fetched, {
+    rests: !useIsFocused(),
+    ...(unfiltered && { developmentId }),
+  });
 
   return {
     filters,

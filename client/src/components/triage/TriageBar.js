@@ -30,18 +30,20 @@ function LastDecision({ last, children }) {
 }
 
 /** `why` says why the leading command's firm is ready, and `last` how the last decision stands. */
-export default function TriageBar({ commands, why, last, wide, showsKeys }) {
+export default function TriageBar({ commands, count, why, last, wide, showsKeys }) {
   const { lead, firm, close, duplicate, ask, back, skip, skipUnit, undo } = commands;
   const button = (command, variant, look) => (
     <KeyButton key={command.key} {...{ command, variant, showsKeys }} {...look} />
   );
   const undoing = <LastDecision last={last}>{undo.run ? button(undo, "text") : null}</LastDecision>;
   const leading = button(lead, "primary", { style: styles.lead });
-  // It keeps its line when empty, so that the buttons stay where they are.
   const reason = (
-    <Text variant="caption" tone="muted">
-      {why || " "}
-    </Text>
+    <Row between wrap gap="xs">
+      <Text variant="caption" tone="muted" style={styles.shrink}>
+        {why}
+      </Text>
+      <Text variant="caption">{`${count.toLocaleString("en-SG")} left`}</Text>
+    </Row>
   );
 
   if (wide) {

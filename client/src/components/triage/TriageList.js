@@ -61,7 +61,7 @@ function rowsOf(items, heldBy) {
 
 const typeOf = ({ item }) => (item ? "case" : "heading");
 
-export default function TriageList({ triage: { items, open, skipped, heldBy, query }, onOpen }) {
+function TriageList({ triage: { items, open, skipped, heldBy, query }, onOpen }) {
   const rows = rowsOf(items, heldBy);
   const list = useKeptInView(open ? rows.findIndex(({ item }) => item === open) : -1);
 
@@ -87,6 +87,8 @@ export default function TriageList({ triage: { items, open, skipped, heldBy, que
     />
   );
 }
+
+export default memo(TriageList);
 
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.md, paddingBottom: spacing.xs },

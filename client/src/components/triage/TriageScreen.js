@@ -1,7 +1,7 @@
 // Triage: the new cases one after another, each decided with one key or one tap.
 
 import { groupOf } from "handover-rules/triage";
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from "react";
+import { useCallback, useDeferredValue, useEffect, useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import useKeys, { HAS_KEYS } from "../../services/device/useKeys";
 import { colors, spacing } from "../../services/styles/tokens";
@@ -16,6 +16,7 @@ import { asking, assigning, closing, outcomeOf, repeating } from "./decisions";
 import DuplicateDialog from "./DuplicateDialog";
 import FirmDialog from "./FirmDialog";
 import KeyButton from "./KeyButton";
+import PhotosAhead from "./PhotosAhead";
 import TriageBar from "./TriageBar";
 import TriageCase from "./TriageCase";
 import TriageEnd from "./TriageEnd";
@@ -49,17 +50,16 @@ function useSteady(callback) {
   return useCallback((...given) => latest.current(...given), []);
 }
 
-function useHeader(navigation, count, { title, key, run }, showsKeys) {
+function useHeader(navigation, { title, key, run }, showsKeys) {
   const press = useSteady(run);
   const applies = Boolean(run);
   useLayoutEffect(() => {
     const command = { key, title, run: press };
     const button = () => <KeyButton variant="onDark" command={command} showsKeys={showsKeys} />;
     navigation.setOptions({
-      title: count > 0 ? `Triage: ${count.toLocaleString("en-SG")} left` : "Triage",
       headerRight: applies ? button : undefined,
     });
-  }, [navigation, count, title, key, press, applies, showsKeys]);
+  }, [navigation, title, key, press, applies, showsKeys]);
 }
 
 function Triage({ site: { developmentId }, route, navigation }) {
@@ -91,8 +91,10 @@ function Triage({ site: { developmentId }, route, navigation }) {
     enabled: keysOn && !dialog,
     repeating: [commands.skip.key, commands.back.key],
   });
-  useHeader(navigation, triage.count, commands.whole, showsKeys);
+  useHeader(navigation, commands.whole, showsKeys);
   const show = useSteady(triage.show);
+  // The list follows once the case is on screen.
+  const listed = useDeferredValue(triage);
 
   const scroller = useRef(null);
   useEffect(() => {
@@ -107,7 +109,7 @@ function Triage({ site: { developmentId }, route, navigation }) {
 
   const list = (
     <>
-      <TriageList triage={triage} onOpen={show} />
+      <TriageList triage={listed} onOpen={show} />
       {HAS_KEYS && (
         <Row style={styles.keys}>
           <Checkbox label="Use single keys" checked={keysOn} onChange={setKeysOn} />
@@ -118,6 +120,7 @@ function Triage({ site: { developmentId }, route, navigation }) {
   const bar = (open || triage.back) && (
     <TriageBar
       commands={commands}
+      count={triage.count}
       why={commands.firm.run && (ready?.why ?? `No usual contractor for ${defect.category}`)}
       last={reportOf(lastItem, decisions.saving)}
       {...{ wide, showsKeys }}
@@ -140,6 +143,7 @@ function Triage({ site: { developmentId }, route, navigation }) {
           <TriageEnd triage={triage} decided={decisions.made.length} />
         )}
       </Screen>
+      <PhotosAhead coming={triage.coming} />
       {dialog === "firm" && <FirmDialog {...{ ...asked, firms, ready }} onChoose={chooseFirm} />}
       {dialog === "close" && (
         <CloseDialog {...asked} reasons={reasons} onChoose={(reason) => decide(closing(reason))} />

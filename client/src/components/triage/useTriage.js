@@ -7,7 +7,6 @@ import { defectQuery } from "../../hooks/useDefect";
 import { nextAfter, sameGroupAs } from "./triageOrder";
 import { useOthersDesks, useOwnDesk } from "./useDesks";
 import useNewCases from "./useNewCases";
-import usePhotosAhead from "./usePhotosAhead";
 import useTriageItems from "./useTriageItems";
 
 /** The next page is asked for when fewer cases than this are left in hand. */
@@ -59,8 +58,6 @@ export default function useTriage(filters, saving) {
     if (needsPage) fetchNextPage();
   }, [needsPage, fetchNextPage]);
 
-  const at = items.indexOf(open);
-  usePhotosAhead(items.slice(at + 1).filter((item) => item.toDecide && isInHand(item)));
   // A unit stays held until its decisions have reached the server.
   const held = [open, ...items.filter(({ defect }) => defect.pending || saving.has(defect.id))];
   useOwnDesk(
@@ -92,6 +89,7 @@ export default function useTriage(filters, saving) {
     skipped,
     heldBy,
     left,
+    coming: items.slice(items.indexOf(open) + 1).filter((item) => item.toDecide && isInHand(item)),
     /** Only the server knows how many lie beyond the pages in hand. */
     count: hasNextPage
       ? Math.max((count ?? 0) - (query.data.briefs.length - left.length), left.length)
