@@ -16,7 +16,8 @@ function photoWords(photos) {
     covered > 0 && `${countOf(covered, "photo")} partly covered`,
     withheld > 0 && `${countOf(withheld, "photo")} withheld`,
   );
-  const same = photos.length > 0 ? "The same photos. Any writing found in them is covered." : "No photo.";
+  const same =
+    photos.length > 0 ? "The same photos. Any writing found in them is covered." : "No photo.";
   return { covered, words: changes || same };
 }
 
@@ -37,7 +38,9 @@ export default function ContractorPreview({ brief: { defect, job } }) {
           onPress={() => navigation.navigate("ContractorView", { id: defect.id })}
         />
       </Row>
-      <Text variant="label">{joinDetails(areaOf(job), job.item, job.sticker && `Sticker ${job.sticker}`)}</Text>
+      <Text variant="label">
+        {joinDetails(areaOf(job), job.item, job.sticker && `Sticker ${job.sticker}`)}
+      </Text>
       {job.locationNote ? <Text variant="small">{job.locationNote}</Text> : null}
       {covered > 0 && <PhotoStrip photos={job.photos} label="Contractor’s photo" size={64} />}
       <Text variant="caption" tone="muted">
