@@ -25,7 +25,7 @@ test("staff record an owner's notice and move a target, and the owner prints it 
   await signIn(page, staff, `/cases/${late.id}`);
   await expect(shown(page, /^\d+ days past the one month$/)).toBeVisible();
   await expect(shown(page, `The target was first ${formatDay(late.targetDate)}.`)).toBeVisible();
-  await button(page, /^Owner’s notice/).click();
+  await button(page, /Record its date and estimated cost/).click();
   await page.getByLabel("Estimated cost (S$)").fill("about 900");
   await button(page, "Record notice").click();
   await expect(shown(page, /^Enter the estimate in dollars/)).toBeVisible();
@@ -48,7 +48,7 @@ test("staff record an owner's notice and move a target, and the owner prints it 
     "2 Cases",
     "1 Closed",
     "1 Open",
-    "1 Past one month",
+    "1 Open after a month",
     "1 Under notice",
   ]);
   const first = history.locator(".case").first();

@@ -34,6 +34,7 @@ const OWNER_FIELDS = [
   "firstTargetDate",
   "receivedOn",
   "rectifyBy",
+  "doneOn",
   "noticeOn",
   "noticeCents",
   "visitAt",

@@ -20,6 +20,12 @@ test.each([
   expect(monthStanding(defect, today)).toEqual({ text: read[0], tone: read[1] });
 });
 
+test("a repair that was marked done in time is not called late while it waits for its owner", () => {
+  const read = (doneOn) => monthStanding({ rectifyBy: "2027-02-28", doneOn }, "2027-03-10").text;
+  expect(read("2027-02-28")).toBe("Marked done within the one month");
+  expect(read("2027-03-01")).toBe("10 days past the one month");
+});
+
 test("an owner's notice counts down across the end of a month", () => {
   const on = (today) => noticeStanding({ noticeOn: "2027-02-15" }, today).text;
   expect(["2027-02-15", "2027-03-01", "2027-03-02"].map(on)).toEqual([

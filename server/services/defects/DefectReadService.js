@@ -24,7 +24,8 @@ const sortKeyOf = ({ status, targetDate, caseNumber, developmentId }) => [
 
 const KEY = "d.id, d.status, d.target_date, d.case_number, d.development_id";
 
-const CLOCKS = "d.first_target_date, d.received_on, d.rectify_by, d.notice_on, d.notice_cents";
+const CLOCKS = `d.first_target_date, d.received_on, d.rectify_by, d.done_on, d.notice_on,
+  d.notice_cents`;
 
 const FIELDS = `${KEY}, ${CLOCKS}, d.is_common, d.unit_id, d.unit_ref, d.block, d.common_area, d.level,
   d.catalogue_item_id, d.room, d.category, d.item, d.location_note, d.sticker, d.severity, d.round,
@@ -38,8 +39,7 @@ const FIELDS = `${KEY}, ${CLOCKS}, d.is_common, d.unit_id, d.unit_ref, d.block, 
   (SELECT name FROM firms WHERE id = d.firm_id) AS firm_name,
   (SELECT display_name FROM users WHERE id = d.contractor_id) AS worker_name`;
 
-const REPAIR_DAYS = `d.done_on,
-  (SELECT assigned_on FROM case_days WHERE defect_id = d.id AND until = 'infinity')`;
+const REPAIR_DAYS = `(SELECT assigned_on FROM case_days WHERE defect_id = d.id AND until = 'infinity')`;
 
 const PHOTOS = `(SELECT json_agg(photo) FROM (
   SELECT storage_key AS "storageKey", phase, round, marks, m.withheld, m.covers,

@@ -9,6 +9,7 @@ const MONTH = {
   left: (days) => `${days} left of the one month`,
   last: "The one month ends today",
   past: (days) => `${days} past the one month`,
+  doneWithin: "Marked done within the one month",
   closedWithin: "Closed within the one month",
   closedAfter: (days) => `Closed ${days} after the one month`,
 };
@@ -34,7 +35,12 @@ function standing(words, endsOn, { closedAt, timezone }, today) {
 }
 
 /** Each gives `{ text, tone }`. A clock stops on the day that its case closes. */
-export const monthStanding = (defect, today) => standing(MONTH, defect.rectifyBy, defect, today);
+export function monthStanding(defect, today) {
+  const { doneOn, rectifyBy } = defect;
+  // The time that an owner takes to confirm a repair is not the developer's.
+  if (doneOn && doneOn <= rectifyBy) return { tone: "neutral", text: MONTH.doneWithin };
+  return standing(MONTH, rectifyBy, defect, today);
+}
 
 export const noticeStanding = (defect, today) =>
   standing(NOTICE, noticeEndsOn(defect.noticeOn), defect, today);

@@ -9,6 +9,7 @@ import { ROLE_LABELS, joinDetails } from "../../utils/words";
 import { monthStanding, noticeStanding } from "../caseParts/clockWords";
 import { areaOf } from "../caseParts/jobWords";
 import { STATUS_TONES } from "../caseParts/StatusChip";
+import { stickerMark } from "../caseParts/stickerMarks";
 import { commentEntry, isSaid } from "../conversation/commentEntries";
 import { lookOf } from "../defects/timelineWords";
 
@@ -88,6 +89,7 @@ export function historyCase(defect, today) {
   const { caseNumber, item, severity, afterLiability, locationNote } = defect;
   const about = joinDetails(
     areaOf(defect),
+    stickerMark(defect)?.label,
     severity && `${SEVERITY_LABELS[severity]} severity`,
     afterLiability && "Lodged after the liability period",
     defect.duplicateOfNumber && `Duplicate of case ${defect.duplicateOfNumber}`,

@@ -5,13 +5,14 @@ import { dayOf, formatDay, formatInstant } from "handover-rules/dates";
 import { OUTCOME_LABELS } from "handover-rules/inspections";
 import { markup } from "../../services/reports/markup";
 import { printPage, printTiles } from "../../services/reports/printPage";
+import { PLAN_STYLE, printPlans } from "../../services/reports/printPlans";
 import { colors } from "../../services/styles/tokens";
 import { joinDetails } from "../../utils/words";
-import { ABOUT_THE_CLOCKS } from "../caseParts/clockWords";
+import { ABOUT_THE_CLOCKS, monthStanding } from "../caseParts/clockWords";
 import { historyCase, statusChip } from "./historyCase";
 
-const STYLE = markup`
-  .case { margin-top: 12pt; }
+const STYLE = markup`${PLAN_STYLE}
+  .case { margin-top: 12pt; break-inside: avoid; }
   .case > .whole:first-child { padding-top: 8pt; border-top: 1pt solid ${colors.slate[400]}; }
   .facts {
     display: grid; grid-template-columns: 3fr 3fr 5fr 5fr; gap: 4pt 8pt; margin: 5pt 0;
@@ -42,7 +43,7 @@ function tally(defects, today) {
     { label: "Cases", value: defects.length },
     { label: "Closed", value: defects.length - open.length, tone: "success" },
     { label: "Open", value: open.length, tone: "warning" },
-    { label: "Past one month", value: pastMonth, tone: "danger" },
+    { label: "Open after a month", value: pastMonth, tone: "danger" },
     { label: "Under notice", value: underNotice, tone: "danger" },
   ]);
 }
@@ -52,7 +53,7 @@ const summaryRow = (defect, today) =>
     <td class="short">${defect.caseNumber}</td>
     <td>${joinDetails(defect.room, defect.item)}</td>
     <td class="short">${formatDay(defect.receivedOn)}</td>
-    <td class="short ${isOpen(defect) && defect.rectifyBy < today && "late"}">${formatDay(defect.rectifyBy)}</td>
+    <td class="short ${monthStanding(defect, today).tone === "danger" && "late"}">${formatDay(defect.rectifyBy)}</td>
     <td class="short">${defect.closedAt && formatDay(closedOn(defect))}</td>
     <td class="short">${statusChip(defect)}</td>
   </tr>`;
@@ -61,7 +62,7 @@ const inspectionLine = ({ signedAt, outcome, signerName }, timezone) =>
   markup`<p>Joint inspection on ${formatInstant(signedAt, timezone, "D MMM YYYY")}: ${OUTCOME_LABELS[outcome]}, signed by ${signerName}.</p>`;
 
 /** `history` is what `gatherHistory` gives, its reader's `role`, and what `printPage` needs. */
-export function historyHtml({ unit, defects, inspections, role, ...page }) {
+export function historyHtml({ unit, defects, plans, inspections, role, ...page }) {
   const today = dayOf(page.madeAt, page.timezone);
   const { handoverStatus, liabilityEndsOn, hasEarlierOwner } = unit;
   const body = markup`${tally(defects, today)}
@@ -76,6 +77,7 @@ export function historyHtml({ unit, defects, inspections, role, ...page }) {
     </table>
     <p></p>
     <small>${ABOUT_THE_CLOCKS} Times are those of ${page.timezone}.</small>
+    ${printPlans(plans, defects)}
     <h2>Each case in full</h2>
     ${defects.map((defect) => historyCase(defect, today))}`;
   return printPage({ ...page, title: "Unit history", style: STYLE, body });

@@ -3,6 +3,7 @@
 import { api } from "../api/http";
 import { listInspections } from "../api/inspections";
 import { downloadPictures, withPicture } from "./downloadPictures";
+import { linkedPlansOf } from "./printPlans";
 
 export async function gatherHistory(unitId, options) {
   const pages = [];
@@ -13,10 +14,11 @@ export async function gatherHistory(unitId, options) {
 
   const defects = pages.flatMap((page) => page.defects);
   const photos = defects.flatMap((each) => [each, ...each.comments]).flatMap((each) => each.photos);
+  const plans = await linkedPlansOf(defects);
   const [inspections, pictures] = await Promise.all([
     listInspections(unitId),
     downloadPictures(
-      photos.map(({ thumbnailUrl }) => thumbnailUrl),
+      [...photos.map(({ thumbnailUrl }) => thumbnailUrl), ...plans.map(({ url }) => url)],
       options,
     ),
   ]);
@@ -28,6 +30,7 @@ export async function gatherHistory(unitId, options) {
   return {
     unit: pages[0].unit,
     inspections,
+    plans: plans.map((plan) => ({ ...plan, src: pictures.get(plan.url) })),
     defects: defects.map((each) => ({ ...pictured(each), comments: each.comments.map(pictured) })),
   };
 }
