@@ -18,7 +18,13 @@ const PARTS = ["params", "query", "body"];
 // Fields take turns at the values, to keep the run short. One that a field's schema refuses never
 // reaches a service, so few are sent. With EVERY_VALUE set, every field gets them all.
 const STRIDES = { refused: 23, savedText: 5, other: 1 };
-const STATUS_FOR = { withdraw: "lodged", markDone: "inProgress", confirm: "done", reject: "done" };
+const STATUS_FOR = {
+  dispute: "closed",
+  withdraw: "lodged",
+  markDone: "inProgress",
+  confirm: "done",
+  reject: "done",
+};
 
 let site, rowIds, faults;
 let turn = 0;
