@@ -6,7 +6,8 @@ const { countOf, formatCount } = require("./wording");
 const WEEK_DAYS = 7;
 
 /** Whether text from an address is a day that the server takes. */
-const isDay = (text) => /^20\d\d-\d\d-\d\d$/.test(text) && formatDay(text, "YYYY-MM-DD") === text;
+const isDay = (text) =>
+  /^20\d\d-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text) === true;
 
 const weekStarting = (weekEnding) => addDays(weekEnding, 1 - WEEK_DAYS);
 

@@ -1,8 +1,13 @@
 const { figuresOf } = require("../reportFigures");
-const { sundayBefore, verdictOf, weekLabel } = require("../weeks");
+const { isDay, sundayBefore, verdictOf, weekLabel } = require("../weeks");
 
 test("a week is named by its days, across a month's end too", () => {
   expect(["2027-01-10", "2027-01-03"].map(weekLabel)).toEqual(["4–10 Jan", "28 Dec – 3 Jan"]);
+});
+
+test("only a real day in an address is taken", () => {
+  const texts = ["2028-02-29", "2027-02-29", "2027-13-01", "1999-01-01", "today", undefined];
+  expect(texts.filter(isDay)).toEqual(["2028-02-29"]);
 });
 
 test("a Sunday is not over until Monday", () => {
