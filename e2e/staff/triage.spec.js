@@ -192,4 +192,6 @@ test("at a desk the sorted list stays beside a case, which leads with what it ne
   await expect(button(page, "Chase")).toBeVisible();
   await page.getByRole("tab", { name: "Cases" }).click();
   await expect(page).toHaveURL("/cases?sort=newest");
+  await page.getByRole("tab", { name: "Setup" }).click();
+  await expectAccessible(page);
 });

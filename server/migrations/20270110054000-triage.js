@@ -7,6 +7,8 @@ const bothParts = (name, columns) => `
   CREATE INDEX defects_closed_by_${name} ON defects (development_id, ${columns}, case_number)
     WHERE due_on = 'infinity';`;
 
+const PLACE = `(place_order(block, level, unit_ref, common_area) COLLATE "C")`;
+
 exports.up = (run) =>
   run(`
     CREATE FUNCTION severity_rank(severity text) RETURNS int LANGUAGE sql IMMUTABLE
@@ -23,8 +25,11 @@ exports.up = (run) =>
 
     -- These must match services/defects/queueOrders.js.
     ${bothParts("age", "lodged_on")}
-    ${bothParts("place", `(place_order(block, level, unit_ref, common_area) COLLATE "C")`)}
+    ${bothParts("place", PLACE)}
     ${bothParts("severity", "severity_rank(severity), due_on")}
+    -- Blocks are handed over in turn, so one block's cases can lie far down either order.
+    ${bothParts("block_age", "block, lodged_on")}
+    ${bothParts("block_place", `block, ${PLACE}`)}
 
     CREATE TABLE triage_desks (
       development_id uuid NOT NULL REFERENCES developments,

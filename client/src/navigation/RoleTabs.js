@@ -13,6 +13,7 @@ import useSoonAfter from "../hooks/useSoonAfter";
 import useWide from "../hooks/useWide";
 import followChanges from "../services/changes/followChanges";
 import AppHeader from "./AppHeader";
+import OutOfReachWhenHidden from "./OutOfReachWhenHidden";
 import ScreenBoundary from "./ScreenBoundary";
 import TabBar from "./TabBar";
 import useTabsAtHand from "./useTabsAtHand";
@@ -50,7 +51,11 @@ export default function RoleTabs({ tabs: allTabs }) {
   useReturnToPicker();
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenLayout={({ children }) => (
+        <OutOfReachWhenHidden fills>
+          <ScreenBoundary>{children}</ScreenBoundary>
+        </OutOfReachWhenHidden>
+      )}
       backBehavior="fullHistory"
       tabBar={(props) => !rail && <BottomBar {...props} tabs={tabs} />}
       screenOptions={{ tabBarPosition: rail ? "left" : "bottom" }}
@@ -63,7 +68,11 @@ export default function RoleTabs({ tabs: allTabs }) {
           options={{
             title,
             lazy: !(drawnAhead && hasOpened),
-            header: (props) => <AppHeader {...props} tab switcher={switcher} />,
+            header: (props) => (
+              <OutOfReachWhenHidden>
+                <AppHeader {...props} tab switcher={switcher} />
+              </OutOfReachWhenHidden>
+            ),
           }}
         />
       ))}
