@@ -10,6 +10,9 @@ import { pinOf } from "./Pin";
 import PinButtons from "./PinButtons";
 import PlanViewer from "./PlanViewer";
 
+/** The fields below still show on a small phone. */
+const SHARE_OF_WINDOW = 0.34;
+
 function PinOnPlan({ unitId, plan, form: { id, room, pin }, onChange }) {
   const { defects } = useUnitDefects(unitId);
   const [byButtons, setByButtons] = useState(false);
@@ -37,6 +40,7 @@ function PinOnPlan({ unitId, plan, form: { id, room, pin }, onChange }) {
       <PlanViewer
         plan={plan}
         label="Floor plan"
+        share={SHARE_OF_WINDOW}
         pins={pins}
         focus={focus ?? others[0]?.pin}
         onTap={(point) => onChange({ pin: point, plan })}

@@ -11,7 +11,8 @@ import { percent } from "./printMarks";
 export const PLAN_STYLE = markup`
   .plan { position: relative; width: fit-content; margin: 14pt auto 6pt; }
   .plan img { display: block; max-width: 100%; max-height: 150mm; }
-  .pin { position: absolute; width: 4pt; height: 4pt; margin: -2pt; border-radius: 50%; background: ${colors.text}; }
+  .pin { position: absolute; width: 4pt; height: 4pt; margin: -2pt; border-radius: 50%; background: ${colors.text};
+    box-shadow: 0 0 0 1pt ${colors.white}; }
   .pin .tag { position: absolute; left: 50%; bottom: 100%; transform: translateX(-50%); }
   .tag { padding: 0 3pt; border: 0.5pt solid; border-radius: 6pt; font-size: 7pt; white-space: nowrap; }
 `;
