@@ -1,7 +1,7 @@
 // Gives the screens their account's cached reads, outbox and drafts, once they are loaded.
 
 import { QueryClientProvider } from "@tanstack/react-query";
-import { countOf } from "handover-rules/wording";
+import { plural, t } from "handover-rules/language";
 import { createContext, use, useEffect, useState } from "react";
 import accountDataFor from "../services/offline/accountData";
 import { watchConnection } from "../services/offline/connection";
@@ -15,13 +15,22 @@ const AccountData = createContext(null);
 function unsentWarning(outbox) {
   const count = changesIn(outbox.getSnapshot().queues).length;
   if (count === 0) return null;
-  return `${countOf(count, "change has", "changes have")} not been sent. Unsent work stays on this device, and goes only when you sign in here again.`;
+  return plural(
+    count,
+    "{count} change has not been sent. Unsent work stays on this device, and goes only when you sign in here again.",
+    "{count} changes have not been sent. Unsent work stays on this device, and goes only when you sign in here again.",
+  );
 }
 
 function unfinishedWarning(drafts) {
-  const titles = unfinishedIn(drafts.getSnapshot()).map(({ about }) => about.title);
+  const titles = unfinishedIn(drafts.getSnapshot()).map(({ about }) => t(about.title));
   if (titles.length === 0) return null;
-  return `Signing out deletes ${countOf(titles.length, "unfinished draft")}, photos included: ${[...new Set(titles)].join(", ")}. Drafts are listed under Unsent work.`;
+  return plural(
+    titles.length,
+    "Signing out deletes {count} unfinished draft, photos included: {titles}. Drafts are listed under Unsent work.",
+    "Signing out deletes {count} unfinished drafts, photos included: {titles}. Drafts are listed under Unsent work.",
+    { titles: [...new Set(titles)].join(", ") },
+  );
 }
 
 /** Mount it anew for each account. */

@@ -1,11 +1,17 @@
 // Words that screens of every role share.
 
-export const ROLE_LABELS = { owner: "Owner", contractor: "Contractor", staff: "Staff" };
+import { msg } from "handover-rules/language";
 
-export const PHASE_LABELS = { before: "Before", after: "After", comment: "Comment" };
+export const ROLE_LABELS = {
+  owner: msg("Owner"),
+  contractor: msg("Contractor"),
+  staff: msg("Staff"),
+};
+
+export const PHASE_LABELS = { before: msg("Before"), after: msg("After"), comment: msg("Comment") };
 
 /** "Kitchen · Floor", leaving out the details that are absent. */
 export const joinDetails = (...details) => details.filter(Boolean).join(" · ");
 
 /** What is said of a change until the server has accepted it. */
-export const WAITING_TO_SEND = "Saved, waiting to send";
+export const WAITING_TO_SEND = msg("Saved, waiting to send");

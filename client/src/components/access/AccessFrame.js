@@ -2,6 +2,7 @@
 
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "handover-rules/language";
 import { colors, spacing, widths } from "../../services/styles/tokens";
 import { AppMark, Card, Stack, Text } from "../shared";
 
@@ -20,7 +21,7 @@ export default function AccessFrame({ title, below, children }) {
             Handover
           </Text>
           <Text variant="small" center style={styles.tagline}>
-            Keys, defects and sign-off for a new home
+            {t("Keys, defects and sign-off for a new home")}
           </Text>
         </Stack>
         <Stack style={styles.column}>

@@ -1,5 +1,6 @@
 // Where an invite link leads. Opening it uses nothing up; accepting does.
 
+import { t } from "handover-rules/language";
 import { useInvite, useJoin } from "./useAccess";
 import { Button, Notice, QueryState } from "../shared";
 import AccessFrame from "./AccessFrame";
@@ -17,7 +18,7 @@ function Invite({ code, onOtherCode, onForgot }) {
     return (
       <>
         <Notice tone="danger">{refusal.message}</Notice>
-        <Button variant="grey" title="Enter another invite" onPress={onOtherCode} />
+        <Button variant="grey" title={t("Enter another invite")} onPress={onOtherCode} />
       </>
     );
   }
@@ -32,7 +33,7 @@ export default function InviteScreen({ navigation, route }) {
   const code = route.params?.code;
   const setCode = (next) => navigation.setParams({ code: next });
   return (
-    <AccessFrame title="Your invite" below={<LeaveButton />}>
+    <AccessFrame title={t("Your invite")} below={<LeaveButton />}>
       {code ? (
         <Invite
           key={code}

@@ -1,23 +1,37 @@
 // Accepts an invite: a new account sets its credential, and an existing one proves its own.
 
 import { useNavigation } from "@react-navigation/native";
+import { t } from "handover-rules/language";
 import { entriesIn, entriesProblem } from "handover-rules/unitPeople";
 import { useUser } from "../../context/SessionContext";
 import useForm from "../../hooks/useForm";
 import { passkeysAvailable } from "../../services/device/passkeys";
 import { Button, ErrorNotice, Fact, Notice, Stack, TextField } from "../shared";
-import { CHECKS, EMAIL, KNOWN_PASSWORD, NAME, NEW_PASSWORD, PHONE } from "./fields";
+import {
+  CHECKS,
+  emailField,
+  knownPasswordField,
+  nameField,
+  newPasswordField,
+  phoneField,
+} from "./fields";
 import { WaitingNotice } from "./passwordLine";
 
 function describe({ role, developmentName, unitRef }) {
   if (role === "owner")
-    return { icon: "home", title: unitRef, children: `Owner at ${developmentName}` };
+    return {
+      icon: "home",
+      title: unitRef,
+      children: t("Owner at {development}", { development: developmentName }),
+    };
   if (role === "contractor")
-    return { icon: "tool", title: developmentName, children: "Join as a contractor" };
+    return { icon: "tool", title: developmentName, children: t("Join as a contractor") };
   return {
     icon: "briefcase",
-    title: developmentName ?? "Staff account",
-    children: developmentName ? "Join as staff" : "Create your account, then set up a development.",
+    title: developmentName ?? t("Staff account"),
+    children: developmentName
+      ? t("Join as staff")
+      : t("Create your account, then set up a development."),
   };
 }
 
@@ -55,25 +69,31 @@ export default function JoinForm({ invite, join, onForgot }) {
     <>
       <Notice {...describe(invite)} />
       {user && user.email !== invite.email ? (
-        <Notice tone="warning">{`You are signed in as ${user.email}. Accepting switches account.`}</Notice>
+        <Notice tone="warning">
+          {t("You are signed in as {email}. Accepting switches account.", { email: user.email })}
+        </Notice>
       ) : null}
       {invite.email ? (
-        <Fact label="You sign in as">{invite.email}</Fact>
+        <Fact label={t("You sign in as")}>{invite.email}</Fact>
       ) : (
-        <TextField {...EMAIL} {...form.text("email")} />
+        <TextField {...emailField()} {...form.text("email")} />
       )}
-      {!hasAccount && <TextField {...NAME} {...form.text("displayName")} />}
+      {!hasAccount && <TextField {...nameField()} {...form.text("displayName")} />}
       {!hasAccount && (
         <TextField
-          {...PHONE}
+          {...phoneField()}
           {...form.text("phone")}
-          hint={invite.role === "owner" ? "Contractors never see your name, email or phone." : null}
+          hint={
+            invite.role === "owner" ? t("Contractors never see your name, email or phone.") : null
+          }
         />
       )}
       {invite.role === "owner" && (
         <TextField
-          label="Others at your unit (optional)"
-          hint="Family, tenants, nicknames or their numbers, with commas between. These are kept from contractors too."
+          label={t("Others at your unit (optional)")}
+          hint={t(
+            "Family, tenants, nicknames or their numbers, with commas between. These are kept from contractors too.",
+          )}
           autoCapitalize="words"
           autoCorrect={false}
           {...form.text("people")}
@@ -81,26 +101,30 @@ export default function JoinForm({ invite, join, onForgot }) {
       )}
       <TextField
         {...(hasAccount
-          ? { ...KNOWN_PASSWORD, hint: "You already have an account. Enter its password." }
-          : { ...NEW_PASSWORD, label: "Password" })}
+          ? { ...knownPasswordField(), hint: t("You already have an account. Enter its password.") }
+          : { ...newPasswordField(), label: t("Password") })}
         {...form.text("password")}
         enterKeyHint="go"
       />
       <WaitingNotice mutation={join} />
       <ErrorNotice error={form.error} />
       <Stack gap="sm">
-        <Button title="Accept invite" loading={form.saving && !byPasskey} onPress={form.submit} />
+        <Button
+          title={t("Accept invite")}
+          loading={form.saving && !byPasskey}
+          onPress={form.submit}
+        />
         {passkeysAvailable() && (
           <Button
             variant="grey"
             icon="key"
-            title="Use a passkey instead"
+            title={t("Use a passkey instead")}
             loading={form.saving && byPasskey}
             onPress={() => form.submit("passkey")}
           />
         )}
         {hasAccount && (
-          <Button compact variant="text" title="Forgot password?" onPress={onForgot} />
+          <Button compact variant="text" title={t("Forgot password?")} onPress={onForgot} />
         )}
       </Stack>
     </>

@@ -1,10 +1,11 @@
 // Where a reset link leads: a new password, and then straight in. A dead link says so at once.
 
+import { t } from "handover-rules/language";
 import { useResetLink, useResetPassword } from "./useAccess";
 import useForm from "../../hooks/useForm";
 import { Button, ErrorNotice, Fact, Notice, QueryState, Text, TextField } from "../shared";
 import AccessFrame from "./AccessFrame";
-import { CHECKS, NEW_PASSWORD } from "./fields";
+import { CHECKS, newPasswordField } from "./fields";
 import LeaveButton from "./LeaveButton";
 import { WaitingNotice } from "./passwordLine";
 
@@ -16,12 +17,14 @@ function NewPasswordForm({ email, reset, onReset }) {
   });
   return (
     <>
-      <Fact label="You sign in as">{email}</Fact>
-      <Text tone="muted">This signs you out on other devices and removes your passkeys.</Text>
-      <TextField {...NEW_PASSWORD} {...form.text("password")} enterKeyHint="go" />
+      <Fact label={t("You sign in as")}>{email}</Fact>
+      <Text tone="muted">
+        {t("This signs you out on other devices and removes your passkeys.")}
+      </Text>
+      <TextField {...newPasswordField()} {...form.text("password")} enterKeyHint="go" />
       <WaitingNotice mutation={reset} />
       <ErrorNotice error={form.error} />
-      <Button title="Save password" loading={form.saving} onPress={form.submit} />
+      <Button title={t("Save password")} loading={form.saving} onPress={form.submit} />
     </>
   );
 }
@@ -34,7 +37,10 @@ function ResetLink({ code, navigation }) {
     return (
       <>
         <Notice tone="danger">{refusal.message}</Notice>
-        <Button title="Ask for a new link" onPress={() => navigation.replace("ForgotPassword")} />
+        <Button
+          title={t("Ask for a new link")}
+          onPress={() => navigation.replace("ForgotPassword")}
+        />
       </>
     );
   }
@@ -49,7 +55,7 @@ function ResetLink({ code, navigation }) {
 
 export default function ResetPasswordScreen({ navigation, route: { params } }) {
   return (
-    <AccessFrame title="Choose a new password" below={<LeaveButton />}>
+    <AccessFrame title={t("Choose a new password")} below={<LeaveButton />}>
       <ResetLink key={params.code} code={params.code} navigation={navigation} />
     </AccessFrame>
   );

@@ -1,13 +1,14 @@
 // Sign-in by password or passkey. There is no sign-up: accounts come from invites.
 
 import { useRef } from "react";
+import { t } from "handover-rules/language";
 import { useSession } from "../../context/SessionContext";
 import { useSignIn } from "./useAccess";
 import useForm from "../../hooks/useForm";
 import { passkeysAvailable } from "../../services/device/passkeys";
 import { Button, ErrorNotice, Notice, Stack, Text, TextField } from "../shared";
 import AccessFrame from "./AccessFrame";
-import { CHECKS, EMAIL, KNOWN_PASSWORD } from "./fields";
+import { CHECKS, emailField, knownPasswordField } from "./fields";
 import { WaitingNotice } from "./passwordLine";
 
 export default function SignInScreen({ navigation }) {
@@ -27,15 +28,15 @@ export default function SignInScreen({ navigation }) {
 
   return (
     <AccessFrame
-      title="Sign in"
+      title={t("Sign in")}
       below={
         <Stack gap="xs">
           <Text variant="small" tone="muted" center>
-            New here? Your managing agent sends you an invite.
+            {t("New here? Your managing agent sends you an invite.")}
           </Text>
           <Button
             variant="text"
-            title="I have an invite"
+            title={t("I have an invite")}
             onPress={() => navigation.navigate("Invite")}
           />
         </Stack>
@@ -43,17 +44,17 @@ export default function SignInScreen({ navigation }) {
     >
       {expiredEmail ? (
         <Notice tone="warning">
-          Your session has ended. Sign in again, and anything unsent will be sent.
+          {t("Your session has ended. Sign in again, and anything unsent will be sent.")}
         </Notice>
       ) : null}
       <TextField
-        {...EMAIL}
+        {...emailField()}
         {...form.text("email")}
         enterKeyHint="next"
         onSubmitEditing={() => passwordField.current.focus()}
       />
       <TextField
-        {...KNOWN_PASSWORD}
+        {...knownPasswordField()}
         {...form.text("password")}
         ref={passwordField}
         enterKeyHint="go"
@@ -64,12 +65,12 @@ export default function SignInScreen({ navigation }) {
         onRetry={form.error?.offline && !byPasskey ? form.submit : undefined}
       />
       <Stack gap="sm">
-        <Button title="Sign in" loading={form.saving && !byPasskey} onPress={form.submit} />
+        <Button title={t("Sign in")} loading={form.saving && !byPasskey} onPress={form.submit} />
         {passkeysAvailable() && (
           <Button
             variant="grey"
             icon="key"
-            title="Use a passkey"
+            title={t("Use a passkey")}
             loading={form.saving && byPasskey}
             onPress={() => form.submit("passkey")}
           />
@@ -77,7 +78,7 @@ export default function SignInScreen({ navigation }) {
         <Button
           compact
           variant="text"
-          title="Forgot password?"
+          title={t("Forgot password?")}
           onPress={() => navigation.navigate("ForgotPassword")}
         />
       </Stack>

@@ -2,6 +2,7 @@
 // and says why they wait.
 
 import { View } from "react-native";
+import { t } from "handover-rules/language";
 import { Notice } from "../shared";
 
 /** About ten minutes, since the server holds each try for five seconds. */
@@ -19,8 +20,8 @@ export function WaitingNotice({ mutation }) {
   if (!mutation.isPending || !isToldToWait(mutation.failureReason)) return null;
   return (
     <View role="status">
-      <Notice icon="clock" title="Many people are signing in">
-        You are in line. Keep this screen open, and it will go on by itself.
+      <Notice icon="clock" title={t("Many people are signing in")}>
+        {t("You are in line. Keep this screen open, and it will go on by itself.")}
       </Notice>
     </View>
   );

@@ -2,6 +2,7 @@
 
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import { colors } from "../../services/styles/tokens";
 import { joinDetails, ROLE_LABELS } from "../../utils/words";
@@ -34,7 +35,7 @@ export default function AccountScreen() {
               {user.email}
             </Text>
             <Text variant="small" tone="muted">
-              {joinDetails(ROLE_LABELS[user.role], ...firmsOf(user))}
+              {joinDetails(t(ROLE_LABELS[user.role]), ...firmsOf(user))}
             </Text>
           </View>
         </Row>
@@ -42,14 +43,14 @@ export default function AccountScreen() {
       <Card flush>
         <ListRow
           icon="edit-2"
-          title="Name and phone"
-          detail={user.phone ?? "No phone number"}
+          title={t("Name and phone")}
+          detail={user.phone ?? t("No phone number")}
           onPress={() => setEditing("details")}
         />
         <Divider />
         <ListRow
           icon="lock"
-          title={user.hasPassword ? "Change password" : "Set a password"}
+          title={user.hasPassword ? t("Change password") : t("Set a password")}
           onPress={() => setEditing("password")}
         />
       </Card>

@@ -1,8 +1,9 @@
 // Edits the user's name and phone number.
 
+import { t } from "handover-rules/language";
 import { useSaveDetails } from "./useAccount";
 import useForm from "../../hooks/useForm";
-import { CHECKS, NAME, PHONE } from "../access/fields";
+import { CHECKS, nameField, phoneField } from "../access/fields";
 import { FormDialog, TextField, useToast } from "../shared";
 
 export default function DetailsModal({ user, onClose }) {
@@ -14,15 +15,15 @@ export default function DetailsModal({ user, onClose }) {
     save: ({ displayName, phone }) =>
       save.mutateAsync({ displayName, phone: phone.trim() || null }),
     onSaved() {
-      toast("Details saved");
+      toast(t("Details saved"));
       onClose();
     },
   });
 
   return (
-    <FormDialog form={form} title="Name and phone" onDismiss={onClose}>
-      <TextField {...NAME} {...form.text("displayName")} />
-      <TextField {...PHONE} {...form.text("phone")} />
+    <FormDialog form={form} title={t("Name and phone")} onDismiss={onClose}>
+      <TextField {...nameField()} {...form.text("displayName")} />
+      <TextField {...phoneField()} {...form.text("phone")} />
     </FormDialog>
   );
 }

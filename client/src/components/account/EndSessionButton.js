@@ -1,6 +1,7 @@
 // Signs out, after a warning if any work is still unsent.
 
 import { useState } from "react";
+import { t } from "handover-rules/language";
 import { useSignOut } from "../../context/SessionContext";
 import { Button, useConfirm } from "../shared";
 
@@ -11,7 +12,12 @@ export default function EndSessionButton() {
 
   async function leave() {
     const message = warnings().join("\n\n");
-    const question = { title: "Sign out?", message, confirmTitle: "Sign out anyway", danger: true };
+    const question = {
+      title: t("Sign out?"),
+      message,
+      confirmTitle: t("Sign out anyway"),
+      danger: true,
+    };
     if (message && !(await confirm(question))) return;
     setLeaving(true);
     await signOut().finally(() => setLeaving(false));
@@ -19,7 +25,13 @@ export default function EndSessionButton() {
 
   return (
     <>
-      <Button variant="grey" icon="log-out" title="Sign out" loading={leaving} onPress={leave} />
+      <Button
+        variant="grey"
+        icon="log-out"
+        title={t("Sign out")}
+        loading={leaving}
+        onPress={leave}
+      />
       {confirmDialog}
     </>
   );

@@ -2,6 +2,7 @@
 
 import { formatAge, formatInstant, SINGAPORE } from "handover-rules/dates";
 import { StyleSheet } from "react-native";
+import { t } from "handover-rules/language";
 import { usePasskeys } from "./useAccount";
 import { passkeysAvailable } from "../../services/device/passkeys";
 import {
@@ -15,22 +16,26 @@ import {
   useConfirm,
 } from "../shared";
 
-const REMOVAL = {
-  title: "Remove this passkey?",
-  message: "It will no longer sign you in.",
-  confirmTitle: "Remove",
+const removal = () => ({
+  title: t("Remove this passkey?"),
+  message: t("It will no longer sign you in."),
+  confirmTitle: t("Remove"),
   danger: true,
-};
+});
 
 function PasskeyRow({ passkey: { createdAt, lastUsedAt }, onRemove }) {
   const added = formatInstant(createdAt, SINGAPORE, "D MMM YYYY");
   return (
     <ListRow
       icon="key"
-      title={`Added ${added}`}
-      detail={lastUsedAt ? `Last used ${formatAge(lastUsedAt)}` : "Not used yet"}
+      title={t("Added {date}", { date: added })}
+      detail={lastUsedAt ? t("Last used {age}", { age: formatAge(lastUsedAt) }) : t("Not used yet")}
       right={
-        <IconButton icon="trash-2" label={`Remove the passkey added ${added}`} onPress={onRemove} />
+        <IconButton
+          icon="trash-2"
+          label={t("Remove the passkey added {date}", { date: added })}
+          onPress={onRemove}
+        />
       }
       style={styles.row}
     />
@@ -43,7 +48,7 @@ export default function PasskeysCard() {
 
   async function removeIfSure(id) {
     add.reset();
-    if (await confirm(REMOVAL)) remove.mutate(id);
+    if (await confirm(removal())) remove.mutate(id);
   }
 
   function addHere() {
@@ -52,9 +57,9 @@ export default function PasskeysCard() {
   }
 
   return (
-    <Card title="Passkeys">
+    <Card title={t("Passkeys")}>
       <Text variant="small" tone="muted">
-        Sign in with your face, fingerprint or screen lock in place of a password.
+        {t("Sign in with your face, fingerprint or screen lock in place of a password.")}
       </Text>
       <QueryState query={query}>
         {(passkeys) =>
@@ -71,9 +76,9 @@ export default function PasskeysCard() {
       <Button
         variant="grey"
         icon="plus"
-        title="Add a passkey"
+        title={t("Add a passkey")}
         loading={add.isPending}
-        disabledReason={passkeysAvailable() ? null : "Passkeys cannot be made on this device."}
+        disabledReason={passkeysAvailable() ? null : t("Passkeys cannot be made on this device.")}
         onPress={addHere}
       />
       {confirmDialog}

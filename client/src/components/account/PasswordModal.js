@@ -1,8 +1,9 @@
 // Changes the password, or sets a first one on an account that has only passkeys.
 
+import { t } from "handover-rules/language";
 import { useChangePassword } from "./useAccount";
 import useForm from "../../hooks/useForm";
-import { CHECKS, KNOWN_PASSWORD, NEW_PASSWORD } from "../access/fields";
+import { CHECKS, knownPasswordField, newPasswordField } from "../access/fields";
 import { WaitingNotice } from "../access/passwordLine";
 import { FormDialog, TextField, useToast } from "../shared";
 
@@ -18,7 +19,7 @@ export default function PasswordModal({ user, onClose }) {
     save: ({ currentPassword, password }) =>
       change.mutateAsync({ currentPassword: currentPassword || undefined, password }),
     onSaved() {
-      toast("Password saved");
+      toast(t("Password saved"));
       onClose();
     },
   });
@@ -26,14 +27,18 @@ export default function PasswordModal({ user, onClose }) {
   return (
     <FormDialog
       form={form}
-      title={user.hasPassword ? "Change password" : "Set a password"}
-      action="Save password"
+      title={user.hasPassword ? t("Change password") : t("Set a password")}
+      action={t("Save password")}
       onDismiss={onClose}
     >
       {user.hasPassword && (
-        <TextField {...KNOWN_PASSWORD} {...form.text("currentPassword")} label="Current password" />
+        <TextField
+          {...knownPasswordField()}
+          {...form.text("currentPassword")}
+          label={t("Current password")}
+        />
       )}
-      <TextField {...NEW_PASSWORD} {...form.text("password")} />
+      <TextField {...newPasswordField()} {...form.text("password")} />
       <WaitingNotice mutation={change} />
     </FormDialog>
   );

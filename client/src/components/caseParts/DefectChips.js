@@ -1,6 +1,7 @@
 // A defect's status, and what else stands out about it.
 
 import { CANT_DO_LABELS } from "handover-rules/defectTerms";
+import { t } from "handover-rules/language";
 import { isRework } from "handover-rules/statusFlow";
 import { useUser } from "../../context/SessionContext";
 import PendingBadge from "../outbox/PendingBadge";
@@ -12,14 +13,16 @@ import { Chip, Row } from "../shared";
 function marksOf(defect) {
   const { status, blockedReason, severity } = defect;
   if (status === "closed") {
-    return defect.disputedAt ? [{ label: "Disputed", tone: "danger", icon: "alert-circle" }] : [];
+    return defect.disputedAt
+      ? [{ label: t("Disputed"), tone: "danger", icon: "alert-circle" }]
+      : [];
   }
   return [
-    isRework(defect) && { label: "Rework", tone: "danger", icon: "rotate-ccw" },
-    blockedReason && { label: CANT_DO_LABELS[blockedReason], tone: "warning", icon: "slash" },
-    defect.noticeOn && { label: "Owner’s notice", tone: "danger", icon: "file-text" },
-    severity === "high" && { label: "High severity", tone: "danger", icon: "alert-triangle" },
-    lacksPhoto(defect) && NO_PHOTO_MARK,
+    isRework(defect) && { label: t("Rework"), tone: "danger", icon: "rotate-ccw" },
+    blockedReason && { label: t(CANT_DO_LABELS[blockedReason]), tone: "warning", icon: "slash" },
+    defect.noticeOn && { label: t("Owner’s notice"), tone: "danger", icon: "file-text" },
+    severity === "high" && { label: t("High severity"), tone: "danger", icon: "alert-triangle" },
+    lacksPhoto(defect) && { ...NO_PHOTO_MARK, label: t(NO_PHOTO_MARK.label) },
   ].filter(Boolean);
 }
 

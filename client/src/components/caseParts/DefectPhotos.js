@@ -2,6 +2,7 @@
 
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "handover-rules/language";
 import { photoId } from "../photos/photoId";
 import GalleryModal from "../photos/GalleryModal";
 import PhotoButton from "../photos/PhotoButton";
@@ -9,7 +10,8 @@ import { Row, Text } from "../shared";
 
 export default function DefectPhotos({ photos }) {
   const [opened, setOpened] = useState(null);
-  if (photos.length === 0) return <Text tone="muted">No photo of this defect is shared.</Text>;
+  if (photos.length === 0)
+    return <Text tone="muted">{t("No photo of this defect is shared.")}</Text>;
 
   const alone = photos.length === 1;
   const few = photos.length <= 2;
@@ -19,7 +21,7 @@ export default function DefectPhotos({ photos }) {
         <View key={photoId(photo)} style={few ? styles.share : styles.third}>
           <PhotoButton
             photo={photo}
-            label={`Before photo ${index + 1}`}
+            label={t("Before photo {number}", { number: index + 1 })}
             onPress={() => setOpened(index)}
             full={few}
             contentFit={alone ? "contain" : "cover"}

@@ -2,6 +2,7 @@
 // It works from the target date, so a cached defect is still right after midnight.
 
 import { formatInstant } from "handover-rules/dates";
+import { t } from "handover-rules/language";
 import { daysRemaining, daysRemainingLabel, DUE_SOON_DAYS } from "handover-rules/targets";
 import { StyleSheet } from "react-native";
 import useToday from "../../hooks/useToday";
@@ -10,7 +11,9 @@ import { Icon, Row, Text } from "../shared";
 
 function describeDue({ status, targetDate, closedAt, timezone }, today) {
   if (status === "closed") {
-    const text = closedAt ? `Closed ${formatInstant(closedAt, timezone, "D MMM YYYY")}` : "Closed";
+    const text = closedAt
+      ? t("Closed {date}", { date: formatInstant(closedAt, timezone, "D MMM YYYY") })
+      : t("Closed");
     return { text, tone: "neutral", icon: "archive" };
   }
   const days = daysRemaining(targetDate, today);

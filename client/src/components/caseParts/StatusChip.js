@@ -2,6 +2,7 @@
 
 import { STATUS_LABELS, UNREPAIRED_LABELS } from "handover-rules/defectTerms";
 import { StyleSheet } from "react-native";
+import { t } from "handover-rules/language";
 import { colors } from "../../services/styles/tokens";
 import { Chip } from "../shared";
 
@@ -16,11 +17,11 @@ export const STATUS_TONES = {
 
 export default function StatusChip({ status, closedHow }) {
   const unrepaired = UNREPAIRED_LABELS[closedHow];
-  if (unrepaired) return <Chip label={unrepaired} icon="minus-circle" />;
+  if (unrepaired) return <Chip label={t(unrepaired)} icon="minus-circle" />;
 
   // Emerald is close to Assigned's teal, so Closed differs in shape too.
   const closed = status === "closed" && { icon: "check", style: styles.outlined };
-  return <Chip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} {...closed} />;
+  return <Chip label={t(STATUS_LABELS[status])} tone={STATUS_TONES[status]} {...closed} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,15 +2,18 @@
 // said to them.
 
 import { askersOf } from "handover-rules/conversation";
+import { t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import { Notice } from "../shared";
-import { ASKS, WROTE, textOf } from "./conversationWords";
+import { ASKS, WROTE, englishOf, textOf } from "./conversationWords";
 import { questionFrom } from "./questions";
 import useWriting from "./useWriting";
 
 function wordsOf(comment) {
-  if (!comment) return "The question shows here once it has loaded.";
-  return textOf(comment) || "See the photo below.";
+  if (!comment) return t("The question shows here once it has loaded.");
+  const [shown, english] = [textOf(comment), englishOf(comment)];
+  if (english && english !== shown) return `${shown}\n${english}`;
+  return shown || t("See the photo below.");
 }
 
 /** The latest comment, if it is to this side and the case has not closed or begun again since. */
@@ -35,14 +38,14 @@ export default function QuestionNotices({ defect, comments }) {
           key={from}
           tone="accent"
           icon="help-circle"
-          title={ASKS[role][from]}
-          action={{ title: "Answer", variant: "primary", onPress: () => begin(from) }}
+          title={t(ASKS[role][from])}
+          action={{ title: t("Answer"), variant: "primary", onPress: () => begin(from) }}
         >
           {wordsOf(questionFrom(from, role, comments))}
         </Notice>
       ))}
       {last && !isAsked ? (
-        <Notice icon="message-circle" title={WROTE[role][last.authorRole]}>
+        <Notice icon="message-circle" title={t(WROTE[role][last.authorRole])}>
           {wordsOf(last)}
         </Notice>
       ) : null}

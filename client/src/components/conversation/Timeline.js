@@ -1,16 +1,16 @@
 // Entries down a rail, oldest first. A long list starts at its latest.
 
-import { countOf } from "handover-rules/wording";
+import { plural, t } from "handover-rules/language";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, spacing, tones } from "../../services/styles/tokens";
 import PhotoStrip from "../photos/PhotoStrip";
-import { Button, Icon, Row, Stack, Text } from "../shared";
+import { Button, Icon, InEnglish, Row, Stack, Text } from "../shared";
 
 const DOT = 28;
 const SHOWN_AT_FIRST = 40;
 
-function Entry({ icon, tone, title, byline, earlier, note, photos = [], last }) {
+function Entry({ icon, tone, title, byline, earlier, note, english, photos = [], last }) {
   return (
     <Row gap="md" role="listitem" style={styles.entry}>
       <View style={styles.rail}>
@@ -30,7 +30,8 @@ function Entry({ icon, tone, title, byline, earlier, note, photos = [], last }) 
             {note}
           </Text>
         ) : null}
-        {photos.length > 0 && <PhotoStrip photos={photos} label="Comment photo" size={72} />}
+        <InEnglish english={english} shown={note} />
+        {photos.length > 0 && <PhotoStrip photos={photos} label={t("Comment photo")} size={72} />}
       </Stack>
     </Row>
   );
@@ -46,7 +47,7 @@ export default function Timeline({ label, entries }) {
         <Button
           compact
           variant="text"
-          title={`Show ${countOf(folded, "earlier entry", "earlier entries")}`}
+          title={plural(folded, "Show {count} earlier entry", "Show {count} earlier entries")}
           onPress={() => setWhole(true)}
         />
       )}

@@ -1,5 +1,6 @@
 // Opens the comment form of the case or job on this screen.
 
+import { t } from "handover-rules/language";
 import { Button } from "../shared";
 import useWriting from "./useWriting";
 
@@ -10,7 +11,7 @@ export default function WriteButton({ defect, to, ...button }) {
       compact
       variant="grey"
       icon="message-circle"
-      title="Write a comment"
+      title={t("Write a comment")}
       onPress={() => begin(to)}
       {...button}
     />

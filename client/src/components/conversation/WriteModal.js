@@ -2,6 +2,7 @@
 
 import ACTIONS from "handover-rules/actions";
 import { askersOf, commentProblem } from "handover-rules/conversation";
+import { msg, t } from "handover-rules/language";
 import { READY_COMMENTS, readyKeysFor } from "handover-rules/readyComments";
 import { useUser } from "../../context/SessionContext";
 import useForm from "../../hooks/useForm";
@@ -17,18 +18,19 @@ import {
   Field,
   FilterPills,
   FormDialog,
+  InEnglish,
   Notice,
   Stack,
   Text,
   TextField,
 } from "../shared";
-import { ADDRESSEE_LABELS, ASKS, READERS, textOf } from "./conversationWords";
+import { ADDRESSEE_LABELS, ASKS, englishOf, READERS, textOf } from "./conversationWords";
 import { questionFrom } from "./questions";
 import useWriting, { sidesFor } from "./useWriting";
 
 /** Its addressee is fixed in the draft's name, so that restored words never go to someone else. */
 function draftOf(defect, to) {
-  const { route, ...draft } = caseDraft(`comment:${to}`, defect, "Comment");
+  const { route, ...draft } = caseDraft(`comment:${to}`, defect, msg("Comment"));
   return { ...draft, subject: to, route: { ...route, params: { ...route.params, writing: to } } };
 }
 
@@ -40,7 +42,7 @@ function ReadyWords({ form, role, answering }) {
   const fitting = readyKeysFor(role, to, answering);
   if (fitting.length === 0) return null;
 
-  const label = answering ? "Ready answers" : "Ready to send";
+  const label = answering ? t("Ready answers") : t("Ready to send");
   const choose = (key) =>
     form.edit({ ready: key, note: textOf({ ready: key }), question: READY_COMMENTS[key].question });
   return (
@@ -71,12 +73,12 @@ function WriteForm({ defect, comments, opened, onClose }) {
       moveAll([defect], "comment", {
         ...fields,
         question: isQuestion({ note, ...fields }),
-        note: note.trim(),
+        note: englishOf({ ready }) ?? note.trim(),
         ...(ready && { ready }),
         ...(photos.length > 0 && { photos }),
       }),
     onSaved(entries, sent) {
-      announce(entries, isQuestion(sent) ? "Question sent" : "Comment sent");
+      announce(entries, isQuestion(sent) ? t("Question sent") : t("Comment sent"));
       onClose();
     },
   });
@@ -92,18 +94,18 @@ function WriteForm({ defect, comments, opened, onClose }) {
   return (
     <FormDialog
       form={form}
-      title={answering ? "Answer" : "Write a comment"}
-      action="Send"
+      title={answering ? t("Answer") : t("Write a comment")}
+      action={t("Send")}
       busy={preparing}
-      extra={<Button variant="text" title="Cancel" onPress={onClose} />}
+      extra={<Button variant="text" title={t("Cancel")} onPress={onClose} />}
       onDismiss={onClose}
     >
       <Stack gap="sm">
-        <Field label="To">
+        <Field label={t("To")}>
           <FilterPills
             wrap
-            label="To"
-            options={sides.map((value) => ({ value, label: ADDRESSEE_LABELS[role][value] }))}
+            label={t("To")}
+            options={sides.map((value) => ({ value, label: t(ADDRESSEE_LABELS[role][value]) }))}
             value={to}
             onChange={(side) =>
               form.edit({ to: side, ...(ready && { ready: null, note: "", question: null }) })
@@ -111,23 +113,24 @@ function WriteForm({ defect, comments, opened, onClose }) {
           />
         </Field>
         <Stack aria-live="polite">
-          <Notice icon="eye">{READERS[role][to]}</Notice>
+          <Notice icon="eye">{t(READERS[role][to])}</Notice>
         </Stack>
       </Stack>
-      {asked?.text ? <Fact label={ASKS[role][to]}>{textOf(asked)}</Fact> : null}
+      {asked?.text ? <Fact label={t(ASKS[role][to])}>{textOf(asked)}</Fact> : null}
       <TextField
         multiline
-        label="Your words"
+        label={t("Your words")}
         {...form.text("note")}
         onChangeText={(typed) => form.edit({ note: typed, ready: null })}
       />
+      <InEnglish english={englishOf({ ready })} shown={note} />
       {!hasOwnWords && <ReadyWords form={form} role={role} answering={answering} />}
       <Checkbox
-        label="I need an answer"
+        label={t("I need an answer")}
         {...form.tick("question")}
         checked={isQuestion(form.values)}
       />
-      <PhotoPicker label="Photos (optional)" {...form.photos("photos")} />
+      <PhotoPicker label={t("Photos (optional)")} {...form.photos("photos")} />
       {clearsCantDo ? (
         <Text variant="small" tone="muted">
           The contractor is held up. This is their answer, so the job goes back to them.

@@ -1,8 +1,9 @@
 // Comments as entries of a timeline, whether the server has them or they wait on this device.
 
 import { formatInstant } from "handover-rules/dates";
+import { t } from "handover-rules/language";
 import { joinDetails } from "../../utils/words";
-import { headingOf, textOf } from "./conversationWords";
+import { englishOf, headingOf, textOf } from "./conversationWords";
 
 const ADDRESSEES = { dispute: "staff", uphold: "owner" };
 
@@ -25,11 +26,12 @@ export const commentEntry = (comment, timezone, isOwn = comment.mine) => ({
   at: comment.at,
   title: headingOf(comment),
   byline: joinDetails(
-    comment.question && "Question",
-    isOwn ? "You" : comment.authorName,
+    comment.question && t("Question"),
+    isOwn ? t("You") : comment.authorName,
     formatInstant(comment.at, timezone, "D MMM YYYY, h:mm a"),
   ),
   note: textOf(comment),
+  english: englishOf(comment),
   photos: comment.photos,
 });
 
@@ -40,8 +42,9 @@ export function unsentCommentEntry({ id, action, fields, photos }, role) {
     icon: "upload-cloud",
     tone: "warning",
     title: headingOf({ kind: action, authorRole: role, to }),
-    byline: "You · waiting to be sent",
+    byline: t("You · waiting to be sent"),
     note: textOf({ ready, text: note }),
+    english: englishOf({ ready }),
     photos,
   };
 }

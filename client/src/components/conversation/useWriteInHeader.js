@@ -2,6 +2,7 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { useLayoutEffect } from "react";
+import { t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import { Button } from "../shared";
 import { likeliestSide } from "./useWriting";
@@ -13,7 +14,7 @@ export default function useWriteInHeader(defect) {
   useLayoutEffect(() => {
     const write = () => navigation.setParams({ writing: to });
     const button = () => (
-      <Button compact variant="onDark" icon="message-circle" title="Write" onPress={write} />
+      <Button compact variant="onDark" icon="message-circle" title={t("Write")} onPress={write} />
     );
     navigation.setOptions({ headerRight: to ? button : undefined });
   }, [navigation, to]);

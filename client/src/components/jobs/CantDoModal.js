@@ -3,23 +3,21 @@
 
 import { CANT_DO_LABELS } from "handover-rules/defectTerms";
 import { noteProblem } from "handover-rules/inputs";
-import { countOf } from "handover-rules/wording";
+import { msg, plural, t } from "handover-rules/language";
 import useForm from "../../hooks/useForm";
 import useOutbox from "../../hooks/useOutbox";
 import { optionsOf } from "../../utils/options";
 import caseDraft from "../caseParts/caseDraft";
 import { Button, Checkbox, Field, FilterPills, FormDialog, Text, TextField } from "../shared";
 
-const REASONS = optionsOf(CANT_DO_LABELS);
-
 export default function CantDoModal({ job, others, onDismiss, onReported }) {
   const { moveAll } = useOutbox();
   const coversOthers = (reason) => reason === "noAccess" && others.length > 0;
   const form = useForm({
-    draft: caseDraft("cantDo", job, "Can’t do"),
+    draft: caseDraft("cantDo", job, msg("Can’t do")),
     initial: { reason: null, note: "", wholeStop: true },
     check: ({ reason, note }) => ({
-      reason: reason ? null : "Choose a reason.",
+      reason: reason ? null : t("Choose a reason."),
       note: noteProblem(note),
     }),
     save({ reason, note, wholeStop }) {
@@ -32,22 +30,31 @@ export default function CantDoModal({ job, others, onDismiss, onReported }) {
   return (
     <FormDialog
       form={form}
-      title="Can't do this job"
-      action="Tell staff"
-      extra={<Button variant="text" title="Cancel" onPress={onDismiss} />}
+      title={t("Can't do this job")}
+      action={t("Tell staff")}
+      extra={<Button variant="text" title={t("Cancel")} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
-      <Text tone="muted">Staff are told why. The job stays on your list.</Text>
-      <Field label="Reason" error={form.errors.reason}>
-        <FilterPills wrap label="Reason" options={REASONS} {...form.choice("reason")} />
+      <Text tone="muted">{t("Staff are told why. The job stays on your list.")}</Text>
+      <Field label={t("Reason")} error={form.errors.reason}>
+        <FilterPills
+          wrap
+          label={t("Reason")}
+          options={optionsOf(CANT_DO_LABELS)}
+          {...form.choice("reason")}
+        />
       </Field>
       {coversOthers(form.values.reason) && (
         <Checkbox
-          label={`Also report ${countOf(others.length, "other job")} here`}
+          label={plural(
+            others.length,
+            "Also report {count} other job here",
+            "Also report {count} other jobs here",
+          )}
           {...form.tick("wholeStop")}
         />
       )}
-      <TextField multiline label="Note (optional)" {...form.text("note")} />
+      <TextField multiline label={t("Note (optional)")} {...form.text("note")} />
     </FormDialog>
   );
 }

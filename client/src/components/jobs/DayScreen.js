@@ -3,6 +3,7 @@
 import { addDays, formatDay } from "handover-rules/dates";
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import useToday from "../../hooks/useToday";
 import { spacing } from "../../services/styles/tokens";
@@ -14,9 +15,9 @@ import useCrew from "./useCrew";
 import useMineOnly from "./useMineOnly";
 import useOpenJobs from "./useOpenJobs";
 
-const WHOSE = [
-  { value: false, label: "Firm's jobs" },
-  { value: true, label: "My jobs" },
+const whoseOptions = () => [
+  { value: false, label: t("Firm's jobs") },
+  { value: true, label: t("My jobs") },
 ];
 
 const Heading = ({ title, hint }) => (
@@ -35,12 +36,12 @@ const section = (title, hint, stops) =>
 
 function rowsOf({ visits, withKey, toArrange }, day) {
   const others = [
-    ...section("Key at the office", "Go at any time.", withKey),
-    ...section("No visit set", "These need a time that the owner has agreed.", toArrange),
+    ...section(t("Key at the office"), t("Go at any time."), withKey),
+    ...section(t("No visit set"), t("These need a time that the owner has agreed."), toArrange),
   ];
   if (visits.size === 0 && others.length === 0) return [];
-  const hint = visits.has(day) ? null : "None is set for this day.";
-  return [{ id: "Visits", title: "Visits", hint }, ...(visits.get(day) ?? []), ...others];
+  const hint = visits.has(day) ? null : t("None is set for this day.");
+  return [{ id: "visits", title: t("Visits"), hint }, ...(visits.get(day) ?? []), ...others];
 }
 
 export default function DayScreen({ route, navigation }) {
@@ -57,7 +58,7 @@ export default function DayScreen({ route, navigation }) {
     return dayPlan(own, today, workerId);
   }, [jobs, memberships, today, workerId]);
 
-  const names = { [today]: "Today", [addDays(today, 1)]: "Tomorrow" };
+  const names = { [today]: t("Today"), [addDays(today, 1)]: t("Tomorrow") };
   const days = [...new Set([...Object.keys(names), ...plan.visits.keys()])].sort();
   const day = days.includes(route.params?.date) ? route.params.date : today;
   const rows = useMemo(() => rowsOf(plan, day), [plan, day]);
@@ -84,7 +85,7 @@ export default function DayScreen({ route, navigation }) {
         header={
           <>
             <FilterPills
-              label="Day"
+              label={t("Day")}
               value={day}
               options={days.map((each) => ({
                 value: each,
@@ -96,8 +97,8 @@ export default function DayScreen({ route, navigation }) {
             {!crew.isAlone && (
               <FilterPills
                 wrap
-                label="Whose jobs"
-                options={WHOSE}
+                label={t("Whose jobs")}
+                options={whoseOptions()}
                 value={mine}
                 onChange={setMine}
               />
@@ -107,8 +108,8 @@ export default function DayScreen({ route, navigation }) {
         empty={
           <EmptyState
             icon="calendar"
-            title="No unit to go to"
-            hint="Your visits, and units whose key is at the office, appear here."
+            title={t("No unit to go to")}
+            hint={t("Your visits, and units whose key is at the office, appear here.")}
           />
         }
       />

@@ -1,9 +1,9 @@
 // One unit in a contractor's day. Where the next move is theirs, they can offer times from here.
 
 import { formatInstant } from "handover-rules/dates";
+import { plural, t, term } from "handover-rules/language";
 import { hasKeyAtOffice } from "handover-rules/unitAccess";
 import { placeOf } from "handover-rules/unitRefs";
-import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
 import { useNow } from "../../hooks/useToday";
 import { spacing } from "../../services/styles/tokens";
@@ -17,7 +17,7 @@ export default function DayStopCard({ stop: { jobs, visitAt, dueOn }, showSite, 
   const arrangement = arrangementOf(jobs, useNow());
   const { lead, times, wanted } = arrangement;
   const first = jobs.find((job) => visitAt && job.visitAt === visitAt) ?? jobs[0];
-  const rooms = [...new Set(jobs.map(({ room }) => room).filter(Boolean))].join(", ");
+  const rooms = [...new Set(jobs.map(({ room }) => term(room)).filter(Boolean))].join(", ");
   const needsTimes = Boolean(wanted) || !(visitAt || hasKeyAtOffice(first) || times.length > 0);
   return (
     <Card flush>
@@ -31,7 +31,11 @@ export default function DayStopCard({ stop: { jobs, visitAt, dueOn }, showSite, 
           ) : null}
         </Row>
         <Text variant="small" tone="muted" preview={2}>
-          {joinDetails(showSite && first.developmentName, countOf(jobs.length, "job"), rooms)}
+          {joinDetails(
+            showSite && first.developmentName,
+            plural(jobs.length, "{count} job", "{count} jobs"),
+            rooms,
+          )}
         </Text>
         <Row wrap>
           <DueLabel defect={jobs.find(({ targetDate }) => targetDate === dueOn)} />
@@ -43,8 +47,8 @@ export default function DayStopCard({ stop: { jobs, visitAt, dueOn }, showSite, 
           compact
           variant="grey"
           icon="calendar"
-          title="Offer times"
-          label={`Offer times for ${placeOf(first)}`}
+          title={t("Offer times")}
+          label={t("Offer times for {place}", { place: placeOf(first) })}
           onPress={() => onOffer(arrangement)}
           style={styles.offer}
         />

@@ -1,8 +1,8 @@
 // Gives jobs to a workmate, or passes them to another of a main contractor's firms.
 
 import { randomUUID } from "expo-crypto";
+import { msg, plural, t } from "handover-rules/language";
 import { LIMITS } from "handover-rules/limits";
-import { countOf } from "handover-rules/wording";
 import useForm from "../../hooks/useForm";
 import useOutbox from "../../hooks/useOutbox";
 import { moveCases } from "../../services/api/queue";
@@ -15,36 +15,46 @@ const ANYONE = "anyone";
 
 const WAYS = {
   giveTo: {
-    title: (jobs) => `Give ${jobs} to a worker`,
-    action: "Give",
-    label: "Worker",
-    missing: "Choose a worker.",
-    hint: "Everyone in the firm still sees these jobs.",
+    title: (count) =>
+      plural(count, "Give {count} job to a worker", "Give {count} jobs to a worker"),
+    action: msg("Give"),
+    label: msg("Worker"),
+    missing: msg("Choose a worker."),
+    hint: msg("Everyone in the firm still sees these jobs."),
     options: (crew, job) => [
       ...crew.workersFor(job).map(({ id, displayName }) => ({
         value: id,
-        label: id === crew.userId ? `${displayName} (you)` : displayName,
+        label: id === crew.userId ? t("{name} (you)", { name: displayName }) : displayName,
       })),
-      { value: ANYONE, label: "Anyone in the firm" },
+      { value: ANYONE, label: t("Anyone in the firm") },
     ],
     request: (value) => ({ contractorId: value === ANYONE ? null : value }),
-    done: (jobs, name, value) =>
-      value === ANYONE ? `Left ${jobs} to anyone in the firm` : `Gave ${jobs} to ${name}`,
+    done: (count, name, value) =>
+      value === ANYONE
+        ? plural(
+            count,
+            "Left {count} job to anyone in the firm",
+            "Left {count} jobs to anyone in the firm",
+          )
+        : plural(count, "Gave {count} job to {name}", "Gave {count} jobs to {name}", { name }),
   },
   passOn: {
-    title: (jobs) => `Pass on ${jobs}`,
-    action: "Pass on",
-    label: "Firm",
-    missing: "Choose a firm.",
-    hint: "The new firm starts afresh. Any visit that is set is cancelled, and the target stays.",
+    title: (count) => plural(count, "Pass on {count} job", "Pass on {count} jobs"),
+    action: msg("Pass on"),
+    label: msg("Firm"),
+    missing: msg("Choose a firm."),
+    hint: msg(
+      "The new firm starts afresh. Any visit that is set is cancelled, and the target stays.",
+    ),
     options: (crew, job) =>
       crew.firmsFor(job).map(({ id, name, own }) => ({
         value: id,
         label: name,
-        detail: own ? "Your own firm" : undefined,
+        detail: own ? t("Your own firm") : undefined,
       })),
     request: (firmId) => ({ firmId }),
-    done: (jobs, name) => `Passed ${jobs} to ${name}`,
+    done: (count, name) =>
+      plural(count, "Passed {count} job to {name}", "Passed {count} jobs to {name}", { name }),
   },
 };
 
@@ -68,21 +78,27 @@ export default function HandOverModal({ action, jobs, crew, onDone, onDismiss })
 
   async function save({ to }) {
     const name = options.find(({ value }) => value === to).label;
-    const words = (count) => way.done(countOf(count, "job"), name, to);
+    const words = (count) => way.done(count, name, to);
     if (jobs.length <= MOST_QUEUED) {
       return announce(await moveAll(jobs, action, way.request(to)), words(jobs.length));
     }
     const refused = await sendTogether(jobs, action, way.request(to));
     const moved = words(jobs.length - refused.length);
     if (refused.length === 0) return toast(moved);
-    return toast(`${moved}. ${countOf(refused.length, "job")} did not move. ${refused[0].error}`, {
+    const more = plural(
+      refused.length,
+      "{count} job did not move. {reason}",
+      "{count} jobs did not move. {reason}",
+      { reason: refused[0].error },
+    );
+    return toast(t("{news}. {more}", { news: moved, more }), {
       tone: "danger",
     });
   }
 
   const form = useForm({
     initial: { to: null },
-    check: ({ to }) => ({ to: options.some(({ value }) => value === to) ? null : way.missing }),
+    check: ({ to }) => ({ to: options.some(({ value }) => value === to) ? null : t(way.missing) }),
     save,
     onSaved: onDone ?? onDismiss,
   });
@@ -90,13 +106,13 @@ export default function HandOverModal({ action, jobs, crew, onDone, onDismiss })
   return (
     <FormDialog
       form={form}
-      title={way.title(countOf(jobs.length, "job"))}
-      action={way.action}
+      title={way.title(jobs.length)}
+      action={t(way.action)}
       onDismiss={onDismiss}
     >
-      <Select label={way.label} options={options} {...form.choice("to")} />
+      <Select label={t(way.label)} options={options} {...form.choice("to")} />
       <Text variant="small" tone="muted">
-        {way.hint}
+        {t(way.hint)}
       </Text>
     </FormDialog>
   );

@@ -1,6 +1,7 @@
 // Whose a job is, and taking it, giving it to a workmate or passing it to another firm.
 
 import { useState } from "react";
+import { t } from "handover-rules/language";
 import useOutbox from "../../hooks/useOutbox";
 import useAnnouncement from "../outbox/useAnnouncement";
 import { Button, Card, Chip, Row, useToast } from "../shared";
@@ -19,7 +20,7 @@ export default function HolderCard({ job }) {
 
   const take = () =>
     moveAll([job], "giveTo", { contractorId: crew.userId }).then(
-      (entries) => announce(entries, "This job is yours"),
+      (entries) => announce(entries, t("This job is yours")),
       (error) => toast(error.message, { tone: "danger" }),
     );
   const mayTake = !crew.isOverseen(job) && job.contractorId !== crew.userId;
@@ -31,18 +32,23 @@ export default function HolderCard({ job }) {
           <Chip {...holder} />
         </Row>
         <Row wrap>
-          {mayTake && <Button compact variant="grey" title="Take it" onPress={take} />}
+          {mayTake && <Button compact variant="grey" title={t("Take it")} onPress={take} />}
           {crew.workersFor(job).length > 0 && (
             <Button
               compact
               variant="grey"
-              title="Give to"
-              label="Give to a workmate"
+              title={t("Give to")}
+              label={t("Give to a workmate")}
               onPress={() => setAction("giveTo")}
             />
           )}
           {crew.firmsFor(job).length > 0 && (
-            <Button compact variant="grey" title="Pass on" onPress={() => setAction("passOn")} />
+            <Button
+              compact
+              variant="grey"
+              title={t("Pass on")}
+              onPress={() => setAction("passOn")}
+            />
           )}
         </Row>
       </Row>

@@ -1,9 +1,9 @@
 // A job that is still to do: start it, photograph the repair, mark it done, and go on to the next.
 
 import { useNavigation } from "@react-navigation/native";
+import { plural, t } from "handover-rules/language";
 import { mayAct } from "handover-rules/statusFlow";
 import { placeOf } from "handover-rules/unitRefs";
-import { countOf } from "handover-rules/wording";
 import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import useOpenJobs from "./useOpenJobs";
 import useAnnouncement from "../outbox/useAnnouncement";
@@ -48,7 +48,7 @@ export default function JobAtWork({ job, notes, onRefresh }) {
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <Button compact variant="onDark" title="Can't do" onPress={() => setReporting(true)} />
+        <Button compact variant="onDark" title={t("Can't do")} onPress={() => setReporting(true)} />
       ),
     });
     return () => navigation.setOptions({ headerRight: undefined });
@@ -57,23 +57,27 @@ export default function JobAtWork({ job, notes, onRefresh }) {
   function goOn(entries, success) {
     const left = doable.filter(({ id }) => !entries.some(({ defectId }) => defectId === id));
     if (left.length > 0) {
-      announce(entries, success, `${countOf(left.length, "more job")} here.`);
+      announce(
+        entries,
+        success,
+        plural(left.length, "{count} more job here.", "{count} more jobs here."),
+      );
       show(left[0]);
     } else {
-      announce(entries, success, `That is all for now at ${placeOf(job)}.`);
+      announce(entries, success, t("That is all for now at {place}.", { place: placeOf(job) }));
       navigation.goBack();
     }
   }
 
   const proof = useRepairProof(job, (entries) =>
-    goOn(entries, `Case ${job.caseNumber} marked done`),
+    goOn(entries, t("Case {number} marked done", { number: job.caseNumber })),
   );
   const { photos, note } = proof.values;
   const { scroller, onPhotosLayout } = usePhotosInView(photos.length);
 
   function onReported(entries) {
     setReporting(false);
-    goOn(entries, "Staff have been told");
+    goOn(entries, t("Staff have been told"));
   }
 
   const start = () => move(job, "start").catch(showFailure);
@@ -86,13 +90,13 @@ export default function JobAtWork({ job, notes, onRefresh }) {
       <JobSummary job={job} notes={notes} showPlace={false} onPhotosLayout={onPhotosLayout}>
         <DraftNotice form={proof} disabled={proof.picking.preparing > 0} />
         <PhotoTiles
-          label="After photos"
+          label={t("After photos")}
           photos={photos}
           onChange={proof.photos("photos").onChange}
           picking={proof.picking}
         />
         {photos.length > 0 || note ? (
-          <TextField multiline label="Note on the repair (optional)" {...proof.text("note")} />
+          <TextField multiline label={t("Note on the repair (optional)")} {...proof.text("note")} />
         ) : null}
       </JobSummary>
       <GettingInCard job={job} others={others} />

@@ -1,6 +1,7 @@
 // One job in the contractor's list.
 
 import { formatDay } from "handover-rules/dates";
+import { t } from "handover-rules/language";
 import { placeOf } from "handover-rules/unitRefs";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -13,6 +14,8 @@ import StatusChip from "../caseParts/StatusChip";
 import { Card, Chip, Icon, Row, Stack, Text } from "../shared";
 import JobChips, { marksOf } from "./JobChips";
 import { areaOf, isNamedByNote, titleLinesOf, titleOf } from "../caseParts/jobWords";
+import { caseNameOf } from "../caseParts/caseWords";
+import ItemInEnglish from "../caseParts/ItemInEnglish";
 
 /** While jobs are being selected, `selected` is true or false and the card is a checkbox. */
 function JobCard({ job, crew, selected, onOpen }) {
@@ -32,13 +35,14 @@ function JobCard({ job, crew, selected, onOpen }) {
             {titleOf(job)}
           </Text>
           {areaOf(job) ? <Text variant="small">{areaOf(job)}</Text> : null}
+          <ItemInEnglish defect={job} />
           {job.locationNote && !isNamedByNote(job) ? (
             <Text variant="small" tone="muted" preview={1}>
               {job.locationNote}
             </Text>
           ) : null}
           <Text variant="caption" tone="muted">
-            {placeOf(job)} · Case {job.caseNumber}
+            {`${placeOf(job)} · ${caseNameOf(job)}`}
           </Text>
         </Stack>
         {asCheckbox && (
@@ -52,7 +56,7 @@ function JobCard({ job, crew, selected, onOpen }) {
       <Row wrap between>
         <DueLabel defect={job} />
         <Text variant="small" tone="muted">
-          {formatDay(job.targetDate, "[Target] D MMM")}
+          {t("Target {date}", { date: formatDay(job.targetDate, "D MMM") })}
         </Text>
       </Row>
       {holder || started || marks.length > 0 || job.pending || job.refused ? (

@@ -1,5 +1,6 @@
 // What stands out about a job that is still to do: it came back, was chased or is held up.
 
+import { t } from "handover-rules/language";
 import { isRework } from "handover-rules/statusFlow";
 import { questionMarksOf } from "../caseParts/questionMarks";
 import { stickerMark } from "../caseParts/stickerMarks";
@@ -11,9 +12,9 @@ export function marksOf(job) {
   if (!isToDo(job)) return always;
   return [
     ...always,
-    isRework(job) && { label: "Rework", tone: "danger", icon: "rotate-ccw" },
-    job.blockedReason && { label: "Can't do reported", tone: "neutral", icon: "slash" },
-    job.chasedAt && { label: "Chased", tone: "warning", icon: "bell" },
+    isRework(job) && { label: t("Rework"), tone: "danger", icon: "rotate-ccw" },
+    job.blockedReason && { label: t("Can't do reported"), tone: "neutral", icon: "slash" },
+    job.chasedAt && { label: t("Chased"), tone: "warning", icon: "bell" },
   ].filter(Boolean);
 }
 

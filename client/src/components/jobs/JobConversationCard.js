@@ -1,5 +1,6 @@
 // What has been written on a job, and the way to write. Owners and staff get it as a preview.
 
+import { t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import useOutboxState from "../../hooks/useOutboxState";
 import { commentEntry, isSaid, unsentCommentEntry } from "../conversation/commentEntries";
@@ -18,14 +19,14 @@ export default function JobConversationCard({ job, comments }) {
       .filter(({ action, refusal }) => isHolder && isSaid(action) && !refusal)
       .map((entry) => unsentCommentEntry(entry, role)),
   ];
-  const write = isHolder && <WriteButton defect={job} title="Ask or comment" />;
+  const write = isHolder && <WriteButton defect={job} title={t("Ask or comment")} />;
   return (
     <>
       {entries.length === 0 ? (
         write
       ) : (
-        <Card title="Conversation">
-          <Timeline label="Conversation" entries={entries} />
+        <Card title={t("Conversation")}>
+          <Timeline label={t("Conversation")} entries={entries} />
           {write}
         </Card>
       )}

@@ -1,6 +1,7 @@
 // What is wrong, where, and by when.
 
 import { formatDay } from "handover-rules/dates";
+import { t } from "handover-rules/language";
 import { placeOf } from "handover-rules/unitRefs";
 import { joinDetails } from "../../utils/words";
 import PendingBadge from "../outbox/PendingBadge";
@@ -11,9 +12,11 @@ import AccessChips from "../visits/AccessChips";
 import { isToDo } from "./jobOrder";
 import JobChips from "./JobChips";
 import { areaOf, isNamedByNote, titleOf, visitOf } from "../caseParts/jobWords";
+import { caseNameOf } from "../caseParts/caseWords";
+import ItemInEnglish from "../caseParts/ItemInEnglish";
 
 export default function JobFactsCard({ job, showPlace }) {
-  const about = [showPlace && placeOf(job), job.developmentName, `Case ${job.caseNumber}`];
+  const about = [showPlace && placeOf(job), job.developmentName, caseNameOf(job)];
   return (
     <Card>
       <Stack gap="xs">
@@ -23,6 +26,7 @@ export default function JobFactsCard({ job, showPlace }) {
           </Text>
         ) : null}
         <Text variant={isNamedByNote(job) ? "strong" : "heading"}>{titleOf(job)}</Text>
+        <ItemInEnglish defect={job} />
         {job.locationNote && !isNamedByNote(job) ? <Text>{job.locationNote}</Text> : null}
         <Text variant="small" tone="muted">
           {joinDetails(...about)}
@@ -31,7 +35,7 @@ export default function JobFactsCard({ job, showPlace }) {
       <Row wrap between>
         <DueLabel defect={job} />
         <Text variant="small" tone="muted">
-          Target {formatDay(job.targetDate)}
+          {t("Target {date}", { date: formatDay(job.targetDate) })}
         </Text>
       </Row>
       <Row wrap>

@@ -1,5 +1,6 @@
 // Narrows the contractor's list by words, site, firm, block and lateness.
 
+import { t } from "handover-rules/language";
 import { Pill, Row, SearchField, Select } from "../shared";
 
 export const NO_FILTERS = { search: "", site: null, block: null, firmId: null, overdue: false };
@@ -9,7 +10,7 @@ export default function JobFilters({ filters, onChange, sites, blocks, firms, of
   return (
     <>
       <SearchField
-        label="Search unit, room or case"
+        label={t("Search unit, room or case")}
         value={filters.search}
         onChangeText={(search) => change({ search })}
       />
@@ -17,8 +18,8 @@ export default function JobFilters({ filters, onChange, sites, blocks, firms, of
         {sites.length > 1 || filters.site ? (
           <Select
             pill
-            label="Site"
-            clearLabel="All sites"
+            label={t("Site")}
+            clearLabel={t("All sites")}
             value={filters.site}
             options={sites.map((site) => ({ value: site, label: site }))}
             onChange={(site) => change({ site, block: null })}
@@ -27,8 +28,8 @@ export default function JobFilters({ filters, onChange, sites, blocks, firms, of
         {firms.length > 0 || filters.firmId ? (
           <Select
             pill
-            label="Firm"
-            clearLabel="All firms"
+            label={t("Firm")}
+            clearLabel={t("All firms")}
             value={filters.firmId}
             options={firms.map(({ id, name }) => ({ value: id, label: name }))}
             onChange={(firmId) => change({ firmId })}
@@ -36,8 +37,8 @@ export default function JobFilters({ filters, onChange, sites, blocks, firms, of
         ) : null}
         <Select
           pill
-          label="Block"
-          clearLabel="All blocks"
+          label={t("Block")}
+          clearLabel={t("All blocks")}
           value={filters.block}
           options={[...new Set([...blocks, filters.block].filter(Boolean))].map((block) => ({
             value: block,
@@ -47,7 +48,7 @@ export default function JobFilters({ filters, onChange, sites, blocks, firms, of
         />
         {offerOverdue && (
           <Pill
-            label="Overdue"
+            label={t("Overdue")}
             selected={filters.overdue}
             onPress={() => change({ overdue: !filters.overdue })}
           />

@@ -1,24 +1,28 @@
 // Why a job came back, and what has been said about it since.
 
 import { CANT_DO_LABELS } from "handover-rules/defectTerms";
+import { msg, t } from "handover-rules/language";
 import { remarksOf, returnNoteOf } from "../caseParts/jobHistory";
 import { isToDo } from "./jobOrder";
 import { Notice } from "../shared";
-import { judgeOf, whenOf } from "../caseParts/jobWords";
+import { whenOf } from "../caseParts/jobWords";
 
 const REMARKS = {
-  chase: { tone: "warning", icon: "bell", title: "Chased by staff" },
+  chase: { tone: "warning", icon: "bell", title: msg("Chased by staff, {date}") },
   stillToDo: {
     tone: "warning",
     icon: "clipboard",
-    title: "Still to do, from the joint inspection",
+    title: msg("Still to do, from the joint inspection, {date}"),
   },
-  cantDo: { tone: "neutral", icon: "slash", title: "Can't do reported" },
-  markDone: { tone: "success", icon: "tool", title: "Note on the repair" },
+  cantDo: { tone: "neutral", icon: "slash", title: msg("Can't do reported, {date}") },
+  markDone: { tone: "success", icon: "tool", title: msg("Note on the repair, {date}") },
 };
 
-export const returnTitleOf = (note, job) =>
-  `${note.kind === "reopen" ? "Reopened by staff" : `Sent back by ${judgeOf(job)}`}, ${whenOf(note, job)}`;
+export function returnTitleOf(note, job) {
+  const date = whenOf(note, job);
+  if (note.kind === "reopen") return t("Reopened by staff, {date}", { date });
+  return t(job.unitRef ? "Sent back by the owner, {date}" : "Sent back by staff, {date}", { date });
+}
 
 export function ReturnNotice({ job, notes }) {
   const note = returnNoteOf(notes, job.round);
@@ -36,9 +40,9 @@ export function HeldUpNotice({ job }) {
     <Notice
       tone="neutral"
       icon="clock"
-      title={`Held up: ${CANT_DO_LABELS[job.blockedReason].toLowerCase()}`}
+      title={t("Held up: {reason}", { reason: t(CANT_DO_LABELS[job.blockedReason]).toLowerCase() })}
     >
-      It waits for an answer from staff. You can still do the job.
+      {t("It waits for an answer from staff. You can still do the job.")}
     </Notice>
   );
 }
@@ -47,7 +51,7 @@ export function RemarkNotices({ job, notes }) {
   return remarksOf(job, notes).map((note) => {
     const { title, ...look } = REMARKS[note.kind];
     return (
-      <Notice key={note.id} {...look} title={`${title}, ${whenOf(note, job)}`}>
+      <Notice key={note.id} {...look} title={t(title, { date: whenOf(note, job) })}>
         {note.text}
       </Notice>
     );

@@ -1,5 +1,6 @@
 // The plan of a job's unit, with the contractor's own open jobs there.
 
+import { t } from "handover-rules/language";
 import { placeOf } from "handover-rules/unitRefs";
 import { useLayoutEffect, useMemo } from "react";
 import PlanAndList from "../plans/PlanAndList";
@@ -16,7 +17,7 @@ export default function JobPlanScreen({ route, navigation }) {
     () => job && [job, ...jobs.filter((each) => each.id !== id && stopOf(each) === stopOf(job))],
     [id, job, jobs],
   );
-  const title = job ? placeOf(job) : "Floor plan";
+  const title = job ? placeOf(job) : t("Floor plan");
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   if (job === undefined) return <QueryState query={query}>{() => <Loading />}</QueryState>;
@@ -24,8 +25,8 @@ export default function JobPlanScreen({ route, navigation }) {
     return (
       <EmptyState
         icon="user-x"
-        title="This job is not yours now"
-        hint="Staff may have given it to someone else. You need do nothing more on it."
+        title={t("This job is not yours now")}
+        hint={t("Staff may have given it to someone else. You need do nothing more on it.")}
       />
     );
   }

@@ -1,8 +1,8 @@
 // The jobs on which someone waits for the contractor's answer, whichever view they are in.
 
 import { askersOf } from "handover-rules/conversation";
+import { plural, t, term } from "handover-rules/language";
 import { placeOf } from "handover-rules/unitRefs";
-import { countOf } from "handover-rules/wording";
 import { useMemo } from "react";
 import { tones } from "../../services/styles/tokens";
 import { joinDetails } from "../../utils/words";
@@ -23,12 +23,15 @@ export default function JobQuestionsCard({ onOpen }) {
   if (asked.length === 0) return null;
 
   return (
-    <Card flush title={`${countOf(asked.length, "question")} to answer`}>
+    <Card
+      flush
+      title={plural(asked.length, "{count} question to answer", "{count} questions to answer")}
+    >
       {asked.slice(0, SHOWN).map((job) => (
         <ListRow
           key={job.id}
-          title={ASKS.contractor[askerOf(job)]}
-          detail={joinDetails(placeOf(job), job.item)}
+          title={t(ASKS.contractor[askerOf(job)])}
+          detail={joinDetails(placeOf(job), term(job.item))}
           left={
             <IconTile icon="help-circle" color={tones.accent.text} ground={tones.accent.soft} />
           }

@@ -1,6 +1,7 @@
 // One of the contractor's jobs: to work on, to look back at, or gone.
 
 import { UNREPAIRED_LABELS } from "handover-rules/defectTerms";
+import { t } from "handover-rules/language";
 import { placeOf } from "handover-rules/unitRefs";
 import { useLayoutEffect } from "react";
 import useJob from "./useJob";
@@ -12,22 +13,24 @@ import HolderCard from "./HolderCard";
 import useCrew from "./useCrew";
 import JobAtWork from "./JobAtWork";
 import JobSummary from "./JobSummary";
-import { judgeOf } from "../caseParts/jobWords";
 
 function Outcome({ job }) {
   if (job.status === "closed") {
     return (
       <Notice
         tone={UNREPAIRED_LABELS[job.closedHow] ? "neutral" : "success"}
-        title="This job is closed"
+        title={t("This job is closed")}
       >
-        There is nothing more to do.
+        {t("There is nothing more to do.")}
       </Notice>
     );
   }
   return (
-    <Notice icon="clock" title={`Waiting for ${judgeOf(job)} to confirm`}>
-      If it is sent back, it returns to your list with the reason.
+    <Notice
+      icon="clock"
+      title={t(job.unitRef ? "Waiting for the owner to confirm" : "Waiting for staff to confirm")}
+    >
+      {t("If it is sent back, it returns to your list with the reason.")}
     </Notice>
   );
 }
@@ -35,7 +38,7 @@ function Outcome({ job }) {
 function JobView({ id, navigation }) {
   const { query, job, notes } = useJob(id);
   const crew = useCrew();
-  const title = job ? placeOf(job) : "Job";
+  const title = job ? placeOf(job) : t("Job");
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   if (job === undefined) {
@@ -59,9 +62,9 @@ function JobView({ id, navigation }) {
       ) : (
         <EmptyState
           icon="user-x"
-          title="This job is not yours now"
-          hint="It may have gone to another firm. You need do nothing more on it."
-          action={{ title: "Back to jobs", onPress: () => navigation.goBack() }}
+          title={t("This job is not yours now")}
+          hint={t("It may have gone to another firm. You need do nothing more on it.")}
+          action={{ title: t("Back to jobs"), onPress: () => navigation.goBack() }}
         />
       )}
       <DraftCard name={`done:${id}`} />

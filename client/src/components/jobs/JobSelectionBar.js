@@ -1,6 +1,6 @@
 // What can be done with the ticked jobs.
 
-import { countOf } from "handover-rules/wording";
+import { plural, t } from "handover-rules/language";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button, Row, Stack, Text } from "../shared";
@@ -35,11 +35,17 @@ export default function JobSelectionBar({ selection, crew, partial }) {
   return (
     <Stack gap="xs">
       <Row wrap between>
-        <Text variant="strong" aria-live="polite">{`${countOf(jobs.length, "job")} selected`}</Text>
+        <Text variant="strong" aria-live="polite">
+          {plural(jobs.length, "{count} job selected", "{count} jobs selected")}
+        </Text>
         <Button
           compact
           variant="text"
-          title={hasAll ? "Deselect" : `Select all ${listed.length.toLocaleString("en-SG")}`}
+          title={
+            hasAll
+              ? t("Deselect")
+              : t("Select all {count}", { count: listed.length.toLocaleString("en-SG") })
+          }
           disabled={partial}
           onPress={hasAll ? selection.selectNone : selection.selectAll}
         />
@@ -48,13 +54,13 @@ export default function JobSelectionBar({ selection, crew, partial }) {
         <Button
           compact
           variant="grey"
-          title="Cancel"
+          title={t("Cancel")}
           onPress={selection.end}
           style={styles.button}
         />
         {crew.firms.some(({ workers }) => workers.length > 1) &&
-          button("giveTo", "Give to", crew.workersFor)}
-        {crew.isMain && button("passOn", "Pass on", crew.firmsFor)}
+          button("giveTo", t("Give to"), crew.workersFor)}
+        {crew.isMain && button("passOn", t("Pass on"), crew.firmsFor)}
       </Row>
       {handing && (
         <HandOverModal

@@ -1,5 +1,6 @@
 // A job exactly as its contractor reads it. Owners and staff are shown the same, as a preview.
 
+import { t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import { commentsOf, defectPhotosOf, photosOf } from "../caseParts/jobHistory";
 import QuestionNotices from "../conversation/QuestionNotices";
@@ -33,7 +34,7 @@ export default function JobSummary({ job, notes, showPlace = true, onPhotosLayou
         ) : (
           <Stack gap="sm">
             <Text variant="label">
-              {before[0]?.round > 1 ? "Photos sent back with it" : "Before"}
+              {before[0]?.round > 1 ? t("Photos sent back with it") : t("Before")}
             </Text>
             <DefectPhotos photos={before} />
           </Stack>

@@ -1,14 +1,16 @@
 // To do, Rework, Waiting for owner and Closed: all four in reach of a thumb, each with its count.
 
 import { StyleSheet } from "react-native";
+import { t } from "handover-rules/language";
 import { colors, radius, spacing } from "../../services/styles/tokens";
 import { VIEWS } from "./jobOrder";
 import { Icon, Row, Text, Touchable } from "../shared";
 
 export default function JobViewBar({ view, onChange, countOf }) {
   return (
-    <Row wrap gap="xs" role="radiogroup" aria-label="Jobs to show" style={styles.bar}>
-      {Object.entries(VIEWS).map(([name, { label }]) => {
+    <Row wrap gap="xs" role="radiogroup" aria-label={t("Jobs to show")} style={styles.bar}>
+      {Object.entries(VIEWS).map(([name, { label: english }]) => {
+        const label = t(english);
         const selected = name === view;
         const color = selected ? colors.white : colors.slate[700];
         const count = countOf(name)?.toLocaleString("en-SG");

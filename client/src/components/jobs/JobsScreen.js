@@ -1,6 +1,7 @@
 // The contractor's home: their jobs unit by unit, in the order to visit them.
 
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { t } from "handover-rules/language";
 import useJobList from "./useJobList";
 import useJobsAtHand from "./useJobsAtHand";
 import useWide from "../../hooks/useWide";
@@ -18,30 +19,34 @@ import useJobSelection from "./useJobSelection";
 import useMineOnly from "./useMineOnly";
 import WhoseJobs from "./WhoseJobs";
 
-const EMPTY = {
+const emptyStates = () => ({
   toDo: {
     icon: "check-circle",
-    title: "No jobs to do",
-    hint: "New jobs appear here when staff assign them to you.",
+    title: t("No jobs to do"),
+    hint: t("New jobs appear here when staff assign them to you."),
   },
   rework: {
     icon: "thumbs-up",
-    title: "No rework",
-    hint: "A job that is sent back appears here, with the reason.",
+    title: t("No rework"),
+    hint: t("A job that is sent back appears here, with the reason."),
   },
   waiting: {
     icon: "clock",
-    title: "Nothing is waiting",
-    hint: "Jobs you mark done stay here until they are confirmed.",
+    title: t("Nothing is waiting"),
+    hint: t("Jobs you mark done stay here until they are confirmed."),
   },
-  closed: { icon: "archive", title: "No closed jobs yet", hint: "Confirmed jobs are kept here." },
-};
+  closed: {
+    icon: "archive",
+    title: t("No closed jobs yet"),
+    hint: t("Confirmed jobs are kept here."),
+  },
+});
 
-const NONE_OF_MINE = {
+const noneOfMine = () => ({
   icon: "user",
-  title: "None of these are yours",
-  hint: "Take one of the firm's jobs, or start it, and it appears here.",
-};
+  title: t("None of these are yours"),
+  hint: t("Take one of the firm's jobs, or start it, and it appears here."),
+});
 
 const kindOf = (row) => (row.jobs ? "stop" : "job");
 
@@ -49,8 +54,8 @@ const exportControl = () => (
   <ExportButton
     compact
     variant="onDark"
-    title="Export"
-    label="Export schedule"
+    title={t("Export")}
+    label={t("Export schedule")}
     path="/exports/schedule.csv"
     filename="schedule.csv"
   />
@@ -136,7 +141,9 @@ function JobList({ navigation, route: { params = {} } }) {
             <LeftPhotosNotice />
             <JobQuestionsCard onOpen={open} />
             {partial && (
-              <Notice icon="download">These are your first jobs. The rest are loading.</Notice>
+              <Notice icon="download">
+                {t("These are your first jobs. The rest are loading.")}
+              </Notice>
             )}
           </>
         }
@@ -144,17 +151,19 @@ function JobList({ navigation, route: { params = {} } }) {
           filtered ? (
             <EmptyState
               icon="search"
-              title="No jobs match"
-              hint={`Nothing under ${VIEWS[view].label} fits this search and these filters.`}
-              action={{ title: "Clear filters", onPress: () => setFilters(NO_FILTERS) }}
+              title={t("No jobs match")}
+              hint={t("Nothing under {view} fits this search and these filters.", {
+                view: t(VIEWS[view].label),
+              })}
+              action={{ title: t("Clear filters"), onPress: () => setFilters(NO_FILTERS) }}
             />
           ) : mine ? (
             <EmptyState
-              {...NONE_OF_MINE}
-              action={{ title: "Show the firm's jobs", onPress: () => setMine(false) }}
+              {...noneOfMine()}
+              action={{ title: t("Show the firm's jobs"), onPress: () => setMine(false) }}
             />
           ) : (
-            <EmptyState {...EMPTY[view]} />
+            <EmptyState {...emptyStates()[view]} />
           )
         }
       />

@@ -1,7 +1,7 @@
 // Points to photos that were taken for a job which then left the list, or began a new round.
 
 import { useNavigation } from "@react-navigation/native";
-import { countOf } from "handover-rules/wording";
+import { plural, t } from "handover-rules/language";
 import { photosIn } from "../../services/offline/drafts";
 import useUnfinished from "../outbox/useUnfinished";
 import { Notice } from "../shared";
@@ -22,9 +22,14 @@ function LeftPhotos({ drafts }) {
     <Notice
       tone="warning"
       icon="image"
-      action={{ title: "See photos", onPress: () => navigation.navigate("Unsent") }}
+      action={{ title: t("See photos"), onPress: () => navigation.navigate("Unsent") }}
     >
-      {`You took ${countOf(count, "photo")} for ${countOf(left.length, "job")} that moved on before you marked the work done.`}
+      {plural(
+        count,
+        "You took {count} photo for {jobs} that moved on before you marked the work done.",
+        "You took {count} photos for {jobs} that moved on before you marked the work done.",
+        { jobs: plural(left.length, "{count} job", "{count} jobs") },
+      )}
     </Notice>
   );
 }

@@ -1,6 +1,6 @@
 // What else is to do in the same unit, so that nothing is left behind.
 
-import { countOf } from "handover-rules/wording";
+import { plural } from "handover-rules/language";
 import { View } from "react-native";
 import { defectPhotosOf } from "../caseParts/jobHistory";
 import Photo from "../photos/Photo";
@@ -12,7 +12,7 @@ const MOST_SHOWN = 5;
 export default function OtherJobsCard({ jobs, onOpen }) {
   if (jobs.length === 0) return null;
   return (
-    <Card flush title={`${countOf(jobs.length, "more job")} here`}>
+    <Card flush title={plural(jobs.length, "{count} more job here", "{count} more jobs here")}>
       {jobs.slice(0, MOST_SHOWN).map((job) => (
         <ListRow
           key={job.id}

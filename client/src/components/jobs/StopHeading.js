@@ -1,8 +1,8 @@
 // The unit or common area that heads its jobs in the list, with each visit that is set.
 
+import { plural } from "handover-rules/language";
 import { placeOf } from "handover-rules/unitRefs";
 import { visitsOf } from "handover-rules/visits";
-import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../services/styles/tokens";
 import { joinDetails } from "../../utils/words";
@@ -14,7 +14,10 @@ import { visitOf } from "../caseParts/jobWords";
 export default function StopHeading({ jobs, showSite, showCount }) {
   const [first] = jobs;
   const toDo = jobs.find(isToDo);
-  const about = [showSite && first.developmentName, showCount && countOf(jobs.length, "job")];
+  const about = [
+    showSite && first.developmentName,
+    showCount && plural(jobs.length, "{count} job", "{count} jobs"),
+  ];
   return (
     <Stack gap="xs" style={styles.heading}>
       <Row wrap between>
@@ -33,7 +36,7 @@ export default function StopHeading({ jobs, showSite, showCount }) {
             icon="calendar"
             label={joinDetails(
               visitOf(defects[0]),
-              defects.length < jobs.length && countOf(defects.length, "job"),
+              defects.length < jobs.length && plural(defects.length, "{count} job", "{count} jobs"),
             )}
           />
         ))}

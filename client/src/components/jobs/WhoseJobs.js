@@ -2,6 +2,7 @@
 // several, and for a main contractor the way to its firms.
 
 import { useNavigation } from "@react-navigation/native";
+import { t } from "handover-rules/language";
 import { Card, FilterPills, ListRow, Pill, Row } from "../shared";
 import useWorkload from "./useWorkload";
 
@@ -15,8 +16,11 @@ function FirmsRow() {
     <Card flush>
       <ListRow
         icon="briefcase"
-        title="Your firms"
-        detail={data && `${total("open")} to do, ${total("overdue")} overdue`}
+        title={t("Your firms")}
+        detail={
+          data &&
+          t("{open} to do, {overdue} overdue", { open: total("open"), overdue: total("overdue") })
+        }
         onPress={() => navigation.navigate("Workload")}
       />
     </Card>
@@ -26,17 +30,23 @@ function FirmsRow() {
 export default function WhoseJobs({ crew, mine, onChange, selection }) {
   if (crew.isAlone) return null;
   const options = [
-    { value: false, label: crew.isMain ? "All firms" : "Firm's jobs" },
-    { value: true, label: "My jobs" },
+    { value: false, label: crew.isMain ? t("All firms") : t("Firm's jobs") },
+    { value: true, label: t("My jobs") },
   ];
   return (
     <>
       {crew.isMain && <FirmsRow />}
       <Row wrap between>
-        <FilterPills wrap label="Whose jobs" options={options} value={mine} onChange={onChange} />
+        <FilterPills
+          wrap
+          label={t("Whose jobs")}
+          options={options}
+          value={mine}
+          onChange={onChange}
+        />
         {(selection.active || selection.listed.length > 0) && (
           <Pill
-            label="Select"
+            label={t("Select")}
             selected={selection.active}
             onPress={selection.active ? selection.end : selection.selectNone}
           />

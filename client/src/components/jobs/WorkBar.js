@@ -1,6 +1,7 @@
 // A job's actions, at the thumb. The camera leads until there is a photo, and then Mark done does.
 
 import { StyleSheet } from "react-native";
+import { t } from "handover-rules/language";
 import { Button, Row, Text } from "../shared";
 
 export default function WorkBar({ proof, onStart }) {
@@ -16,14 +17,20 @@ export default function WorkBar({ proof, onStart }) {
       ) : null}
       <Row wrap>
         {onStart && (
-          <Button compact variant="grey" title="Start" onPress={onStart} style={styles.button} />
+          <Button
+            compact
+            variant="grey"
+            title={t("Start")}
+            onPress={onStart}
+            style={styles.button}
+          />
         )}
         <Button
           compact
           variant={hasProof ? "grey" : "primary"}
           icon="camera"
-          title="Photo"
-          label="Take after photo"
+          title={t("Photo")}
+          label={t("Take after photo")}
           disabled={picking.isFull}
           onPress={picking.takePhoto}
           style={styles.button}
@@ -32,7 +39,7 @@ export default function WorkBar({ proof, onStart }) {
           compact
           variant={hasProof ? "primary" : "grey"}
           icon="check"
-          title="Mark done"
+          title={t("Mark done")}
           loading={saving || picking.preparing > 0}
           onPress={submit}
           style={styles.button}

@@ -1,6 +1,7 @@
 // A main contractor's firms, most overdue first. Each figure opens the jobs behind it.
 
 import { StyleSheet } from "react-native";
+import { t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import useFirms from "../../hooks/useFirms";
 import useOpenTab from "../../hooks/useOpenTab";
@@ -26,7 +27,7 @@ function Figure({ count, label, about, tone, onPress }) {
 function FirmCard({ firm, siteName }) {
   const openTab = useOpenTab();
   const show = (more) => openTab("Jobs", { firmId: firm.id, ...more, opened: String(Date.now()) });
-  const about = joinDetails(firm.own && "Your own firm", siteName);
+  const about = joinDetails(firm.own && t("Your own firm"), siteName);
   return (
     <Card>
       <Stack gap="xs">
@@ -38,10 +39,10 @@ function FirmCard({ firm, siteName }) {
         ) : null}
       </Stack>
       <Row wrap>
-        <Figure count={firm.open} label="To do" about={firm.name} onPress={() => show()} />
+        <Figure count={firm.open} label={t("To do")} about={firm.name} onPress={() => show()} />
         <Figure
           count={firm.overdue}
-          label="Overdue"
+          label={t("Overdue")}
           about={firm.name}
           tone="danger"
           onPress={() => show({ overdue: "true" })}

@@ -1,5 +1,6 @@
 // Which of a contractor's jobs belong in each view, and the order in which to work through them.
 
+import { msg } from "handover-rules/language";
 import { searchRows } from "handover-rules/search";
 import { isRework, UNDER_REPAIR } from "handover-rules/statusFlow";
 import { isOverdue } from "handover-rules/targets";
@@ -9,10 +10,10 @@ export const isToDo = (job) => UNDER_REPAIR.includes(job.status);
 
 /** To do includes rework, so that nobody leaves a unit with a returned job still in it. */
 export const VIEWS = {
-  toDo: { label: "To do", holds: isToDo },
-  rework: { label: "Rework", holds: (job) => isToDo(job) && isRework(job) },
-  waiting: { label: "Waiting for owner", holds: (job) => job.status === "done" },
-  closed: { label: "Closed", holds: (job) => job.status === "closed" },
+  toDo: { label: msg("To do"), holds: isToDo },
+  rework: { label: msg("Rework"), holds: (job) => isToDo(job) && isRework(job) },
+  waiting: { label: msg("Waiting for owner"), holds: (job) => job.status === "done" },
+  closed: { label: msg("Closed"), holds: (job) => job.status === "closed" },
 };
 
 const blockOf = (job) => job.unitRef && blockOfRef(job.unitRef);

@@ -1,6 +1,7 @@
 // The contractor's firms and workmates, and what follows from them for each job.
 
 import { useMemo } from "react";
+import { t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import useFirms from "../../hooks/useFirms";
 
@@ -27,10 +28,10 @@ function crewOf(firms, userId) {
   function holderOf(job) {
     if (isOverseen(job)) return { label: firmOf(job).name, icon: "briefcase" };
     if (workersFor(job).length + firmsFor(job).length === 0) return null;
-    if (job.contractorId === userId) return { label: "Yours", icon: "user", tone: "primary" };
-    if (!job.contractorId) return { label: "No worker", icon: "user-plus", tone: "accent" };
+    if (job.contractorId === userId) return { label: t("Yours"), icon: "user", tone: "primary" };
+    if (!job.contractorId) return { label: t("No worker"), icon: "user-plus", tone: "accent" };
     const worker = firmOf(job).workers.find(({ id }) => id === job.contractorId);
-    return { label: worker?.displayName ?? "A former worker", icon: "user" };
+    return { label: worker?.displayName ?? t("A former worker"), icon: "user" };
   }
 
   return {

@@ -1,6 +1,7 @@
 // The after photos and note that a contractor gathers for one job, until they mark it done.
 
 import { noteProblem, photosProblem } from "handover-rules/inputs";
+import { msg } from "handover-rules/language";
 import useForm from "../../hooks/useForm";
 import useOutbox from "../../hooks/useOutbox";
 import caseDraft from "../caseParts/caseDraft";
@@ -10,7 +11,7 @@ import usePhotoPicking from "../photos/usePhotoPicking";
 export default function useRepairProof(job, onDone) {
   const { moveAll } = useOutbox();
   const form = useForm({
-    draft: caseDraft("done", job, "Proof of a repair"),
+    draft: caseDraft("done", job, msg("Proof of a repair")),
     initial: { photos: [], note: "" },
     check: ({ photos, note }) => ({
       photos: photosProblem(photos.length, "after"),

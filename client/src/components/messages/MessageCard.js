@@ -2,6 +2,7 @@
 
 import { formatAge } from "handover-rules/dates";
 import { StyleSheet, View } from "react-native";
+import { t } from "handover-rules/language";
 import { radius, spacing, tones } from "../../services/styles/tokens";
 import { Card, Chip, Icon, Row, Stack, Text } from "../shared";
 
@@ -48,7 +49,7 @@ export default function MessageCard({ message: { kind, text, at, readAt }, onPre
             <Text variant="small" tone="muted">
               {age}
             </Text>
-            {!readAt && <Chip label="New" tone="primary" />}
+            {!readAt && <Chip label={t("New")} tone="primary" />}
           </Row>
         </Stack>
       </Row>

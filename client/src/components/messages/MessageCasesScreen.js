@@ -1,6 +1,7 @@
 // Just the defects or jobs that one message is about. Staff get theirs in the queue, to act on.
 
 import { useCallback } from "react";
+import { t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import DefectCard from "../defects/DefectCard";
 import JobCard from "../jobs/JobCard";
@@ -32,9 +33,9 @@ export default function MessageCasesScreen({ route: { params }, navigation }) {
         empty={
           <EmptyState
             icon="bell"
-            title="Nothing is left here"
-            hint="What this message was about is no longer yours."
-            action={{ title: "Go back", onPress: navigation.goBack }}
+            title={t("Nothing is left here")}
+            hint={t("What this message was about is no longer yours.")}
+            action={{ title: t("Go back"), onPress: navigation.goBack }}
           />
         }
       />

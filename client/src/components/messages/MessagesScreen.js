@@ -1,6 +1,7 @@
 // The user's messages, newest first. Each opens the case, job or list that it is about.
 
 import { useEffect, useEffectEvent } from "react";
+import { msg, t } from "handover-rules/language";
 import { useMembership, useUser } from "../../context/SessionContext";
 import { useInbox, useMarkRead } from "./useMessages";
 import useOpenTab from "../../hooks/useOpenTab";
@@ -13,7 +14,7 @@ const ROLES = {
     detail: "Case",
     list: "Defects",
     afresh: () => ({ view: "all" }),
-    hint: "You will hear here when a repair is done or a visit is set.",
+    hint: msg("You will hear here when a repair is done or a visit is set."),
   },
   staff: {
     detail: "Case",
@@ -25,7 +26,7 @@ const ROLES = {
     detail: "Job",
     list: "Jobs",
     afresh: () => ({ opened: String(Date.now()) }),
-    hint: "You will hear here when a job is assigned, returned or chased.",
+    hint: msg("You will hear here when a job is assigned, returned or chased."),
   },
 };
 
@@ -81,11 +82,11 @@ export default function MessagesScreen({ navigation, route }) {
           unread > 0 && (
             <>
               <Row between wrap>
-                <Text variant="strong">{`${unread} unread`}</Text>
+                <Text variant="strong">{t("{count} unread", { count: unread })}</Text>
                 <Button
                   compact
                   variant="text"
-                  title="Mark all as read"
+                  title={t("Mark all as read")}
                   loading={markAll.isPending}
                   onPress={markAll.mutate}
                 />
@@ -94,7 +95,7 @@ export default function MessagesScreen({ navigation, route }) {
             </>
           )
         }
-        empty={<EmptyState icon="bell" title="No messages yet" hint={hint} />}
+        empty={<EmptyState icon="bell" title={t("No messages yet")} hint={t(hint)} />}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@
 // and hidden when there is nothing to say.
 
 import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
-import { countOf } from "handover-rules/wording";
+import { plural, t } from "handover-rules/language";
 import { StyleSheet, View } from "react-native";
 import useDebounced from "../../hooks/useDebounced";
 import useIsOnline from "../../hooks/useIsOnline";
@@ -15,23 +15,36 @@ import { Button, Icon, ProgressBar, Row, Text, Touchable } from "../shared";
 // Most sends are over sooner, and a strip that came and went would shift the screen under a thumb.
 const QUIET_MS = 1500;
 
-const changes = (entries) => countOf(entries.length, "change");
-
 function stateOf({ waiting, refused, progress, failure }, online, isSlow) {
   if (online && progress && isSlow) {
     const total = progress.done + waiting.length;
-    const title = `Sending ${progress.done + 1} of ${total}`;
+    const title = t("Sending {number} of {total}", { number: progress.done + 1, total });
     return { tone: "primary", icon: "upload-cloud", title, share: progress.done / total };
   }
   if (refused.length > 0) {
-    return { tone: "danger", icon: "alert-circle", title: `${changes(refused)} not accepted` };
+    return {
+      tone: "danger",
+      icon: "alert-circle",
+      title: plural(refused.length, "{count} change not accepted", "{count} changes not accepted"),
+    };
   }
   if (!online) {
-    const title = waiting.length > 0 ? `Offline. ${changes(waiting)} waiting` : "Offline";
+    const title =
+      waiting.length > 0
+        ? plural(
+            waiting.length,
+            "Offline. {count} change waiting",
+            "Offline. {count} changes waiting",
+          )
+        : t("Offline");
     return { tone: "warning", icon: "wifi-off", title };
   }
   if (failure && waiting.length > 0) {
-    const title = `${changes(waiting)} not sent yet`;
+    const title = plural(
+      waiting.length,
+      "{count} change not sent yet",
+      "{count} changes not sent yet",
+    );
     return { tone: "danger", icon: "alert-circle", title, retry: true };
   }
   return null;
@@ -42,7 +55,7 @@ function LastUpdated({ tone }) {
   return (
     age && (
       <Text variant="caption" tone={tone}>
-        Last updated {age}
+        {t("Last updated {age}", { age })}
       </Text>
     )
   );
@@ -81,10 +94,16 @@ function Strip() {
           {opens && !retry && <Icon name="chevron-right" size={18} color={tones[tone].text} />}
         </Frame>
         {retry && (
-          <Button compact variant="text" title="Retry" label="Retry sending" onPress={sendNow} />
+          <Button
+            compact
+            variant="text"
+            title={t("Retry")}
+            label={t("Retry sending")}
+            onPress={sendNow}
+          />
         )}
       </Row>
-      {share !== undefined && <ProgressBar value={share} label="Sending" style={styles.bar} />}
+      {share !== undefined && <ProgressBar value={share} label={t("Sending")} style={styles.bar} />}
     </View>
   );
 }

@@ -2,7 +2,7 @@
 // It draws nothing when there is no such draft.
 
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { countOf } from "handover-rules/wording";
+import { plural, t } from "handover-rules/language";
 import { useAccountData } from "../../context/AccountDataContext";
 import { photosIn } from "../../services/offline/drafts";
 import { releasePhotos } from "../../services/offline/storedPhotos";
@@ -20,16 +20,23 @@ export default function DraftCard({ name }) {
   const draft = useUnfinished().find((each) => each.name === name);
   if (!draft) return null;
 
-  const { title, detail, route } = draft.about;
+  const { detail, route } = draft.about;
+  const title = t(draft.about.title);
   const photos = photosIn(draft.value);
   const spoken = joinDetails(title, detail);
 
   async function discard() {
-    const lost = photos.length > 0 ? `, with its ${countOf(photos.length, "photo")}` : "";
     const agreed = await confirm({
-      title: "Discard this draft?",
-      message: `What you entered will be deleted from this app${lost}.`,
-      confirmTitle: "Discard it",
+      title: t("Discard this draft?"),
+      message:
+        photos.length > 0
+          ? plural(
+              photos.length,
+              "What you entered will be deleted from this app, with its {count} photo.",
+              "What you entered will be deleted from this app, with its {count} photos.",
+            )
+          : t("What you entered will be deleted from this app."),
+      confirmTitle: t("Discard it"),
       danger: true,
     });
     if (!agreed) return;
@@ -41,15 +48,15 @@ export default function DraftCard({ name }) {
     <Card>
       <Row between wrap>
         <Text variant="strong">{title}</Text>
-        <Chip icon="edit-3" label="Unfinished" />
+        <Chip icon="edit-3" label={t("Unfinished")} />
       </Row>
       <DraftContents value={draft.value} detail={detail} />
       <Row wrap>
         {route && route.name !== here.name && (
           <Button
             compact
-            title="Open"
-            label={`Open: ${spoken}`}
+            title={t("Open::draft")}
+            label={t("Open: {name}", { name: spoken })}
             onPress={() => navigation.navigate(route.name, route.params)}
           />
         )}
@@ -57,8 +64,8 @@ export default function DraftCard({ name }) {
         <Button
           compact
           variant="text"
-          title="Discard"
-          label={`Discard: ${spoken}`}
+          title={t("Discard")}
+          label={t("Discard: {name}", { name: spoken })}
           onPress={discard}
         />
       </Row>

@@ -1,12 +1,13 @@
 // The item, words and photos that a draft holds.
 
+import { term } from "handover-rules/language";
 import { photosIn, wordsIn } from "../../services/offline/drafts";
 import { joinDetails } from "../../utils/words";
 import PhotoStrip from "../photos/PhotoStrip";
 import { Stack, Text } from "../shared";
 
 export default function DraftContents({ value, detail }) {
-  const [choice, words] = [joinDetails(value.room, value.item), wordsIn(value)];
+  const [choice, words] = [joinDetails(term(value.room), term(value.item)), wordsIn(value)];
   const photos = photosIn(value);
   return (
     <>

@@ -1,6 +1,7 @@
 // On a case or a job: why the server refused a change to it.
 
 import { useNavigation } from "@react-navigation/native";
+import { t } from "handover-rules/language";
 import useOutboxState from "../../hooks/useOutboxState";
 import { Notice } from "../shared";
 
@@ -13,8 +14,8 @@ export default function RefusalNotice({ id }) {
   return (
     <Notice
       tone="danger"
-      title="Your change was not accepted"
-      action={{ title: "See what is unsent", onPress: () => navigation.navigate("Unsent") }}
+      title={t("Your change was not accepted")}
+      action={{ title: t("See what is unsent"), onPress: () => navigation.navigate("Unsent") }}
     >
       {refusal.message}
     </Notice>

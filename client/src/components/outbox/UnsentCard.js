@@ -1,7 +1,7 @@
 // One outbox entry: what it is, and for a refused one why, with its words and photos.
 
 import { useNavigation } from "@react-navigation/native";
-import { countOf } from "handover-rules/wording";
+import { msg, plural, t, term } from "handover-rules/language";
 import { memo } from "react";
 import useOutbox from "../../hooks/useOutbox";
 import { joinDetails } from "../../utils/words";
@@ -9,23 +9,25 @@ import PhotoStrip from "../photos/PhotoStrip";
 import { Button, Card, Notice, Row, Stack, Text, useConfirm } from "../shared";
 import PendingBadge from "./PendingBadge";
 import SavePhotosButton from "./SavePhotosButton";
+import { caseNameOf } from "../caseParts/caseWords";
 
+// Those that only staff can take are not translated.
 const ACTION_LABELS = {
-  lodge: "New defect",
-  signInspection: "Signed joint inspection",
+  lodge: msg("New defect"),
+  signInspection: msg("Signed joint inspection"),
   assign: "Assign",
-  passOn: "Pass on",
-  giveTo: "Give to a worker",
+  passOn: msg("Pass on"),
+  giveTo: msg("Give to a worker"),
   takeBack: "Take back",
-  start: "Start work",
-  markDone: "Mark done",
-  cantDo: "Can’t do",
-  comment: "Comment",
-  dispute: "Dispute",
+  start: msg("Start work"),
+  markDone: msg("Mark done"),
+  cantDo: msg("Can’t do"),
+  comment: msg("Comment"),
+  dispute: msg("Dispute"),
   uphold: "Uphold closure",
-  confirm: "Confirm fixed",
-  reject: "Reject",
-  withdraw: "Withdraw",
+  confirm: msg("Confirm fixed"),
+  reject: msg("Reject"),
+  withdraw: msg("Withdraw"),
   close: "Close",
   reopen: "Reopen",
   chase: "Chase",
@@ -33,11 +35,11 @@ const ACTION_LABELS = {
   recordNotice: "Record an owner’s notice",
   removeNotice: "Take an owner’s notice off",
   setVisit: "Set visit",
-  offerVisit: "Offer times",
-  acceptVisit: "Take a time for a visit",
-  askOtherTimes: "Ask for other times",
-  correct: "Correction",
-  addPhotos: "Add a photo",
+  offerVisit: msg("Offer times"),
+  acceptVisit: msg("Take a time for a visit"),
+  askOtherTimes: msg("Ask for other times"),
+  correct: msg("Correction"),
+  addPhotos: msg("Add a photo"),
   reword: "Reword the note",
   rewordText: "Reword for the contractor",
   hideWords: "Hide words",
@@ -55,12 +57,16 @@ function RefusalActions({ entry }) {
 
   async function confirmDismiss() {
     const agreed = await confirm({
-      title: "Dismiss this change?",
+      title: t("Dismiss this change?"),
       message:
         stored.length > 0
-          ? `It will not be sent, and its ${countOf(stored.length, "photo")} will be deleted from this app.`
-          : "It will not be sent.",
-      confirmTitle: "Dismiss for good",
+          ? plural(
+              stored.length,
+              "It will not be sent, and its {count} photo will be deleted from this app.",
+              "It will not be sent, and its {count} photos will be deleted from this app.",
+            )
+          : t("It will not be sent."),
+      confirmTitle: t("Dismiss for good"),
       danger: true,
     });
     if (agreed) await dismiss(entry);
@@ -71,13 +77,13 @@ function RefusalActions({ entry }) {
       {entry.action === "lodge" && (
         <Button
           compact
-          title="Correct"
+          title={t("Correct")}
           onPress={() => navigation.navigate("Correct", { id: entry.defectId })}
         />
       )}
       <SavePhotosButton photos={stored} />
-      <Button compact variant="grey" title="Try again" onPress={() => resend(entry)} />
-      <Button compact variant="text" title="Dismiss" onPress={confirmDismiss} />
+      <Button compact variant="grey" title={t("Try again")} onPress={() => resend(entry)} />
+      <Button compact variant="text" title={t("Dismiss::change")} onPress={confirmDismiss} />
       {confirmDialog}
     </Row>
   );
@@ -87,15 +93,15 @@ function UnsentCard({ entry }) {
   const { action, about, fields, photos = [], refusal } = entry;
   const words = fields.note || fields.locationNote;
   const uploaded = photos.filter((photo) => photo.storageKey).length;
-  const where = [about.caseNumber && `Case ${about.caseNumber}`, about.place, about.room];
+  const where = [about.caseNumber && caseNameOf(about), about.place, term(about.room)];
   return (
     <Card>
       <Row between wrap>
-        <Text variant="strong">{ACTION_LABELS[action]}</Text>
+        <Text variant="strong">{t(ACTION_LABELS[action])}</Text>
         <PendingBadge row={{ pending: true, refused: refusal }} />
       </Row>
       <Stack gap="xs">
-        {about.item ? <Text>{about.item}</Text> : null}
+        {about.item ? <Text>{term(about.item)}</Text> : null}
         <Text variant="small" tone="muted">
           {joinDetails(...where)}
         </Text>
@@ -108,7 +114,12 @@ function UnsentCard({ entry }) {
       {photos.length > 0 && <PhotoStrip photos={photos} size={64} />}
       {!refusal && uploaded > 0 && (
         <Text variant="small" tone="muted">
-          {uploaded} of {countOf(photos.length, "photo")} uploaded
+          {plural(
+            photos.length,
+            "{uploaded} of {count} photo uploaded",
+            "{uploaded} of {count} photos uploaded",
+            { uploaded },
+          )}
         </Text>
       )}
       {refusal && <Notice tone="danger">{refusal.message}</Notice>}

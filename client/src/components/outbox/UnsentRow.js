@@ -1,7 +1,7 @@
 // The way to Unsent work, with what it holds.
 
 import { useNavigation } from "@react-navigation/native";
-import { countOf } from "handover-rules/wording";
+import { plural, t } from "handover-rules/language";
 import { joinDetails } from "../../utils/words";
 import { Card, ListRow } from "../shared";
 import useUnfinished from "./useUnfinished";
@@ -17,10 +17,11 @@ export default function UnsentRow() {
     <Card flush>
       <ListRow
         icon="upload-cloud"
-        title="Unsent work"
+        title={t("Unsent work")}
         detail={joinDetails(
-          unsent > 0 && "Not everything has been sent",
-          unfinished > 0 && countOf(unfinished, "unfinished draft"),
+          unsent > 0 && t("Not everything has been sent"),
+          unfinished > 0 &&
+            plural(unfinished, "{count} unfinished draft", "{count} unfinished drafts"),
         )}
         onPress={() => navigation.navigate("Unsent")}
       />

@@ -1,7 +1,7 @@
 // Everything that the server does not have yet, and why. What needs the user comes first,
 // and unfinished drafts last.
 
-import { countOf } from "handover-rules/wording";
+import { msg, plural, t } from "handover-rules/language";
 import useIsOnline from "../../hooks/useIsOnline";
 import useOutbox from "../../hooks/useOutbox";
 import useUnsent from "./useUnsent";
@@ -10,14 +10,14 @@ import DraftCard from "./DraftCard";
 import UnsentCard from "./UnsentCard";
 import useUnfinished from "./useUnfinished";
 
-const KEPT = "Your work is saved on this device, and goes by itself while the app is open.";
+const KEPT = msg("Your work is saved on this device, and goes by itself while the app is open.");
 
 export default function UnsentScreen() {
   const { sendNow } = useOutbox();
   const { waiting, refused, progress, failure } = useUnsent();
   const drafts = useUnfinished().map(({ name }) => ({ id: name, isDraft: true }));
   const online = useIsOnline();
-  const why = online ? failure : "There is no connection.";
+  const why = online ? failure : t("There is no connection.");
   const hasWaiting = waiting.length > 0;
 
   return (
@@ -27,7 +27,7 @@ export default function UnsentScreen() {
         hasWaiting && (
           <Button
             icon="upload-cloud"
-            title="Send now"
+            title={t("Send now")}
             loading={Boolean(progress)}
             onPress={sendNow}
           />
@@ -41,16 +41,19 @@ export default function UnsentScreen() {
         }
         header={
           hasWaiting && (
-            <Notice icon="upload-cloud" title={`${countOf(waiting.length, "change")} to send`}>
-              {why ? `${why} ${KEPT}` : KEPT}
+            <Notice
+              icon="upload-cloud"
+              title={plural(waiting.length, "{count} change to send", "{count} changes to send")}
+            >
+              {why ? `${why} ${t(KEPT)}` : t(KEPT)}
             </Notice>
           )
         }
         empty={
           <EmptyState
             icon="check-circle"
-            title="Everything has been sent"
-            hint="Work that you do without a connection waits here."
+            title={t("Everything has been sent")}
+            hint={t("Work that you do without a connection waits here.")}
           />
         }
       />

@@ -2,6 +2,7 @@
 
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { msg, t } from "handover-rules/language";
 import { TOUCH } from "../../services/styles/tokens";
 import { photoId } from "./photoId";
 import { Row, Stack, Text } from "../shared";
@@ -9,21 +10,35 @@ import GalleryModal from "./GalleryModal";
 import Photo from "./Photo";
 import PhotoButton from "./PhotoButton";
 
-function Side({ title, photos: [first, ...rest], full, onOpen }) {
+const SIDES = {
+  before: {
+    title: msg("Before"),
+    each: msg("Before photo {number}"),
+    none: msg("No before photo yet"),
+  },
+  after: {
+    title: msg("After"),
+    each: msg("After photo {number}"),
+    none: msg("No after photo yet"),
+  },
+};
+
+function Side({ phase, photos: [first, ...rest], full, onOpen }) {
+  const { title, each, none } = SIDES[phase];
   const propsOf = (photo, index) => ({
     photo,
-    label: `${title} photo ${index + 1}`,
+    label: t(each, { number: index + 1 }),
     onPress: () => onOpen(photo),
   });
   return (
     <Stack gap="xs" style={styles.side}>
       <Text variant="label" tone="muted">
-        {title}
+        {t(title)}
       </Text>
       {first ? (
         <PhotoButton {...propsOf(first, 0)} full={full} style={styles.large} />
       ) : (
-        <Photo label={`No ${title.toLowerCase()} photo yet`} style={styles.large} />
+        <Photo label={t(none)} style={styles.large} />
       )}
       <Row wrap gap="xs">
         {rest.map((photo, index) => (
@@ -40,8 +55,8 @@ export default function BeforeAfter({ before, after, full }) {
   const open = (photo) => setOpened(photos.indexOf(photo));
   return (
     <Row top gap="md">
-      <Side title="Before" photos={before} full={full} onOpen={open} />
-      <Side title="After" photos={after} full={full} onOpen={open} />
+      <Side phase="before" photos={before} full={full} onOpen={open} />
+      <Side phase="after" photos={after} full={full} onOpen={open} />
       <GalleryModal photos={photos} index={opened} onClose={() => setOpened(null)} />
     </Row>
   );

@@ -5,6 +5,7 @@ import { Modal, StyleSheet, useWindowDimensions } from "react-native";
 import Gallery from "react-native-awesome-gallery";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "handover-rules/language";
 import { colors, spacing } from "../../services/styles/tokens";
 import { photoId } from "./photoId";
 import { joinDetails, PHASE_LABELS } from "../../utils/words";
@@ -12,8 +13,10 @@ import { IconButton, ORIENTATIONS, Row, TapShield, Text } from "../shared";
 import Photo from "./Photo";
 
 function captionOf({ phase, round }, index, count) {
-  const parts = [PHASE_LABELS[phase], round > 1 && `round ${round}`].filter(Boolean).join(", ");
-  return joinDetails(parts, `${index + 1} of ${count}`);
+  const parts = [t(PHASE_LABELS[phase]), round > 1 && t("round {number}", { number: round })]
+    .filter(Boolean)
+    .join(", ");
+  return joinDetails(parts, t("{number} of {total}", { number: index + 1, total: count }));
 }
 
 function Viewer({ photos, firstIndex, onClose }) {
@@ -67,7 +70,7 @@ function Viewer({ photos, firstIndex, onClose }) {
           onDark
           repeats
           icon="chevron-left"
-          label="Previous photo"
+          label={t("Previous photo")}
           disabled={index === 0}
           onPress={() => step(-1)}
         />
@@ -75,11 +78,11 @@ function Viewer({ photos, firstIndex, onClose }) {
           onDark
           repeats
           icon="chevron-right"
-          label="Next photo"
+          label={t("Next photo")}
           disabled={index === photos.length - 1}
           onPress={() => step(1)}
         />
-        <IconButton onDark icon="x" label="Close photos" onPress={onClose} />
+        <IconButton onDark icon="x" label={t("Close photos")} onPress={onClose} />
       </Row>
     </GestureHandlerRootView>
   );
@@ -95,7 +98,7 @@ export default function GalleryModal({ photos, index, onClose }) {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
-      aria-label="Photos"
+      aria-label={t("Photos")}
       onRequestClose={onClose}
     >
       <Viewer photos={photos} firstIndex={index} onClose={onClose} />

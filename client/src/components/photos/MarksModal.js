@@ -1,5 +1,6 @@
 // Marks the fault on one of a form's photos: a tap rings it, and a drag draws an arrow.
 
+import { t } from "handover-rules/language";
 import { LIMITS } from "handover-rules/limits";
 import { useState } from "react";
 import { Button, Dialog, Notice, Pill, Row, Text } from "../shared";
@@ -28,16 +29,16 @@ export default function MarksModal({ photo: { marks = [], ...photo }, name, onCh
           <Button
             variant="grey"
             icon="corner-up-left"
-            title="Undo"
+            title={t("Undo")}
             disabled={marks.length === 0}
             onPress={() => onChange((latest) => latest.slice(0, -1))}
           />
-          <Button title="Done" onPress={onClose} />
+          <Button title={t("Done::button")} onPress={onClose} />
         </>
       }
     >
       <Text variant="small" tone="muted">
-        Tap the fault to ring it, or drag towards it to draw an arrow.
+        {t("Tap the fault to ring it, or drag towards it to draw an arrow.")}
       </Text>
       <PhotoSurface
         photo={photo}
@@ -50,7 +51,9 @@ export default function MarksModal({ photo: { marks = [], ...photo }, name, onCh
         )}
       </PhotoSurface>
       {marks.length >= LIMITS.marksPerPhoto && (
-        <Notice tone="warning">{`A photo can have ${LIMITS.marksPerPhoto} marks.`}</Notice>
+        <Notice tone="warning">
+          {t("A photo can have {count} marks.", { count: LIMITS.marksPerPhoto })}
+        </Notice>
       )}
       {byName ? (
         <Row wrap>
@@ -61,7 +64,7 @@ export default function MarksModal({ photo: { marks = [], ...photo }, name, onCh
             return (
               <Pill
                 key={part}
-                label={`Ring ${part}`}
+                label={t("Ring {part}", { part: t(part) })}
                 selected={marks.some(isIt)}
                 onPress={marks.some(isIt) ? remove : () => add(ring)}
               />
@@ -69,7 +72,12 @@ export default function MarksModal({ photo: { marks = [], ...photo }, name, onCh
           })}
         </Row>
       ) : (
-        <Button compact variant="text" title="Choose from a list" onPress={() => setByName(true)} />
+        <Button
+          compact
+          variant="text"
+          title={t("Choose from a list")}
+          onPress={() => setByName(true)}
+        />
       )}
     </Dialog>
   );

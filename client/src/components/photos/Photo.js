@@ -4,6 +4,7 @@
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { msg, t } from "handover-rules/language";
 import MarksOverPhoto from "./MarksOverPhoto";
 import usePhotoUri from "./usePhotoUri";
 import { isUndecoded } from "../../services/offline/storedPhotos";
@@ -13,15 +14,17 @@ import { Icon, Text } from "../shared";
 export default function Photo({
   photo,
   size,
-  label = "Photo",
+  label = t("Photo"),
   full = false,
   contentFit = "cover",
   onLoad,
   style,
 }) {
   const { uri, checking } = usePhotoUri(photo, full ? "full" : "thumbnail");
-  const awaited = checking ? "Checking photo" : isUndecoded(photo) && "Shows once sent";
-  const state = checking ? "being checked" : photo && uri === null && "not available";
+  const awaited = checking ? t("Checking photo") : isUndecoded(photo) && t("Shows once sent");
+  const state = checking
+    ? msg("{photo}, being checked")
+    : photo && uri === null && msg("{photo}, not available");
   const isMarked = photo?.marks?.length > 0;
   const [proportions, setProportions] = useState(null);
 
@@ -34,7 +37,7 @@ export default function Photo({
     <View
       accessible
       role="img"
-      aria-label={state ? `${label}, ${state}` : isMarked ? `${label}, marked` : label}
+      aria-label={t(state || (isMarked && msg("{photo}, marked")), { photo: label }) || label}
       style={[styles.frame, size && { width: size, height: size }, style]}
     >
       {uri ? (

@@ -1,6 +1,7 @@
 // A form's photos: square thumbnails with a remove dot, beside tiles for the camera and library.
 // Give it `form.photos(field)`. Its `onChange` takes a function from the latest list to the next.
 
+import { t } from "handover-rules/language";
 import { LIMITS } from "handover-rules/limits";
 import { useState } from "react";
 import { Linking, StyleSheet, View } from "react-native";
@@ -17,18 +18,18 @@ import PhotoButton from "./PhotoButton";
 
 const TILE = 92;
 
-const OBSTACLES = {
+const obstacles = () => ({
   cameraDenied: {
-    title: "The camera is turned off for this app",
-    children: "Choose photos from your library, or allow the camera in your phone’s settings.",
-    action: { title: "Open settings", onPress: () => Linking.openSettings() },
+    title: t("The camera is turned off for this app"),
+    children: t("Choose photos from your library, or allow the camera in your phone’s settings."),
+    action: { title: t("Open settings"), onPress: () => Linking.openSettings() },
   },
   pickerStuck: {
-    title: "The camera and library are not answering",
-    children: "Restart the app to use them again. What you have entered is kept.",
-    action: { title: "Restart the app", onPress: () => freePicker() },
+    title: t("The camera and library are not answering"),
+    children: t("Restart the app to use them again. What you have entered is kept."),
+    action: { title: t("Restart the app"), onPress: () => freePicker() },
   },
-};
+});
 
 const without = (photo) => (photos) => photos.filter((each) => photoId(each) !== photoId(photo));
 
@@ -60,7 +61,7 @@ export function PhotoTiles({ photos, onChange, picking, label, error, markable }
     <Field
       label={label}
       error={picking.problem ?? error}
-      hint={`${photos.length} of ${LIMITS.photosPerPhase} added`}
+      hint={t("{number} of {total} added", { number: photos.length, total: LIMITS.photosPerPhase })}
     >
       <Row wrap top>
         {photos.map((photo, index) => (
@@ -68,11 +69,11 @@ export function PhotoTiles({ photos, onChange, picking, label, error, markable }
             <PhotoButton
               photo={photo}
               size={TILE}
-              label={`Photo ${index + 1}`}
+              label={t("Photo {number}", { number: index + 1 })}
               onPress={() => setOpened(index)}
             />
             <Touchable
-              aria-label={`Remove photo ${index + 1}`}
+              aria-label={t("Remove photo {number}", { number: index + 1 })}
               onPress={() => onChange(without(photo))}
               style={styles.remove}
             >
@@ -85,8 +86,8 @@ export function PhotoTiles({ photos, onChange, picking, label, error, markable }
                 compact
                 variant="text"
                 icon="edit-2"
-                title="Mark"
-                label={`Mark photo ${index + 1}`}
+                title={t("Mark::photo")}
+                label={t("Mark photo {number}", { number: index + 1 })}
                 onPress={() => setMarkingId(photoId(photo))}
               />
             )}
@@ -94,24 +95,24 @@ export function PhotoTiles({ photos, onChange, picking, label, error, markable }
         ))}
         {busy && (
           <View style={[styles.tile, styles.preparing]}>
-            <Spinner aria-label="Preparing photo" />
+            <Spinner aria-label={t("Preparing photo")} />
           </View>
         )}
         {!picking.isFull && (
           <>
-            <AddTile icon="camera" title="Take photo" onPress={picking.takePhoto} />
-            <AddTile icon="image" title="Choose photos" onPress={picking.choosePhotos} />
+            <AddTile icon="camera" title={t("Take photo")} onPress={picking.takePhoto} />
+            <AddTile icon="image" title={t("Choose photos")} onPress={picking.choosePhotos} />
           </>
         )}
       </Row>
       {picking.obstacle && (
-        <Notice tone="warning" icon="camera-off" {...OBSTACLES[picking.obstacle]} />
+        <Notice tone="warning" icon="camera-off" {...obstacles()[picking.obstacle]} />
       )}
       <GalleryModal photos={photos} index={opened} onClose={() => setOpened(null)} />
       {marking && (
         <MarksModal
           photo={marking}
-          name={`Mark photo ${photos.indexOf(marking) + 1}`}
+          name={t("Mark photo {number}", { number: photos.indexOf(marking) + 1 })}
           onChange={(change) => onChange(remarked(marking, change))}
           onClose={() => setMarkingId(null)}
         />
@@ -120,7 +121,7 @@ export function PhotoTiles({ photos, onChange, picking, label, error, markable }
   );
 }
 
-export default function PhotoPicker({ label = "Photos", pickerId = label, ...field }) {
+export default function PhotoPicker({ label = t("Photos"), pickerId = label, ...field }) {
   const picking = usePhotoPicking({ ...field, pickerId });
   return <PhotoTiles markable {...field} label={label} picking={picking} />;
 }

@@ -1,12 +1,13 @@
 // Thumbnails that wrap. A tap opens the gallery.
 
 import { useState } from "react";
+import { t } from "handover-rules/language";
 import { photoId } from "./photoId";
 import { Row } from "../shared";
 import GalleryModal from "./GalleryModal";
 import PhotoButton from "./PhotoButton";
 
-export default function PhotoStrip({ photos, label = "Photo", size = 88 }) {
+export default function PhotoStrip({ photos, label = t("Photo"), size = 88 }) {
   const [opened, setOpened] = useState(null);
   return (
     <Row wrap>

@@ -1,12 +1,13 @@
 // The nine parts of a photo or a plan by name, for pointing without a touch and for saying where.
 
 import { boxAround } from "handover-rules/covers";
+import { msg } from "handover-rules/language";
 import { boxAt } from "./photoPoints";
 
 const NAMES = [
-  ["top left", "top middle", "top right"],
-  ["middle left", "centre", "middle right"],
-  ["bottom left", "bottom middle", "bottom right"],
+  [msg("top left"), msg("top middle"), msg("top right")],
+  [msg("middle left"), msg("centre"), msg("middle right")],
+  [msg("bottom left"), msg("bottom middle"), msg("bottom right")],
 ];
 
 export const PARTS = NAMES.flatMap((row, down) =>

@@ -3,6 +3,7 @@
 
 import { NavigationRouteContext } from "@react-navigation/native";
 import { useIsMutating, useMutation } from "@tanstack/react-query";
+import { msg, t } from "handover-rules/language";
 import { LIMITS } from "handover-rules/limits";
 import { use, useEffect, useEffectEvent, useState } from "react";
 import { useAccountData } from "../../context/AccountDataContext";
@@ -15,8 +16,8 @@ import {
 import { PREPARING_PHOTOS } from "./usePreparingPhotos";
 
 const MOST = LIMITS.photosPerPhase;
-const DID_NOT_OPEN = "That did not give a photo. Try again.";
-const LOST = "Your phone closed the app before the photo came back. Take it again.";
+const DID_NOT_OPEN = msg("That did not give a photo. Try again.");
+const LOST = msg("Your phone closed the app before the photo came back. Take it again.");
 
 export default function usePhotoPicking({ pickerId, photos, onChange }) {
   const { accountId } = useAccountData();
@@ -39,7 +40,9 @@ export default function usePhotoPicking({ pickerId, photos, onChange }) {
   // One at a time, which keeps their order and holds one picture in memory.
   function add(pictures) {
     if (pictures.length > room) {
-      setProblem(`There is room for ${MOST} photos, so the rest were left out.`);
+      setProblem(
+        t("There is room for {count} photos, so the rest were left out.", { count: MOST }),
+      );
     }
     let after;
     for (const picture of pictures.slice(0, room)) {
@@ -55,12 +58,12 @@ export default function usePhotoPicking({ pickerId, photos, onChange }) {
       if (pictures?.length > 0) add(pictures);
     } catch ({ code }) {
       if (code === "pickerStuck") setObstacle(code);
-      else setProblem(DID_NOT_OPEN);
+      else setProblem(t(DID_NOT_OPEN));
     }
   }
 
   const addRecovered = useEffectEvent((pictures) =>
-    pictures.length > 0 ? add(pictures) : setProblem(LOST),
+    pictures.length > 0 ? add(pictures) : setProblem(t(LOST)),
   );
   useEffect(() => {
     fromInterruptedPicker(accountId, pickerId).then(

@@ -1,5 +1,6 @@
 // How a contractor gets into a job's unit, and whose answer a visit waits for.
 
+import { t } from "handover-rules/language";
 import { ACCESS_LABELS, hasKeyAtOffice } from "handover-rules/unitAccess";
 import { openTimesOf } from "handover-rules/visitOffers";
 import { useNow } from "../../hooks/useToday";
@@ -12,13 +13,13 @@ export default function AccessChips({ job }) {
   return (
     <>
       <Chip
-        label={ACCESS_LABELS[job.access]}
+        label={t(ACCESS_LABELS[job.access])}
         tone={hasKey ? "success" : "neutral"}
         icon={hasKey ? "key" : "home"}
       />
-      {openTimesOf(job, now).length > 0 && <Chip label="Times offered" icon="clock" />}
+      {openTimesOf(job, now).length > 0 && <Chip label={t("Times offered")} icon="clock" />}
       {job.wantedTimes ? (
-        <Chip label="Other times asked for" tone="accent" icon="calendar" />
+        <Chip label={t("Other times asked for")} tone="accent" icon="calendar" />
       ) : null}
     </>
   );

@@ -1,5 +1,6 @@
 // What an owner can do about a visit that is set: note it in their calendar, or call it off.
 
+import { t } from "handover-rules/language";
 import { hasPassed, visitsOf } from "handover-rules/visits";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -20,7 +21,7 @@ export default function AgreedVisitActions({ defect }) {
       <Button
         compact
         variant="grey"
-        title="Change time"
+        title={t("Change time")}
         onPress={() => setAsking(true)}
         style={styles.action}
       />

@@ -1,5 +1,6 @@
 // How a contractor gets into a job's unit, and the way to offer its owner times.
 
+import { t } from "handover-rules/language";
 import { hasKeyAtOffice } from "handover-rules/unitAccess";
 import { useState } from "react";
 import { useNow } from "../../hooks/useToday";
@@ -22,18 +23,20 @@ export default function GettingInCard({ job, others }) {
   const hasKey = hasKeyAtOffice(job);
   const isTheirMove = Boolean(wanted) || !(hasKey || visitAt || times.length > 0);
   return (
-    <Card title="Getting in">
-      {visitAt ? <Text variant="strong">{`Visit set for ${timeOf(visitAt, lead)}`}</Text> : null}
+    <Card title={t("Getting in")}>
+      {visitAt ? (
+        <Text variant="strong">{t("Visit set for {time}", { time: timeOf(visitAt, lead) })}</Text>
+      ) : null}
       <Text variant="small" tone="muted">
         {hasKey
-          ? "Collect the key from the handover office. You need no appointment."
-          : "The owner lets you in at a time that you agree here."}
+          ? t("Collect the key from the handover office. You need no appointment.")
+          : t("The owner lets you in at a time that you agree here.")}
       </Text>
       <ProposalNotice arrangement={arrangement} />
       <Button
         variant={isTheirMove ? "primary" : "grey"}
         icon="calendar"
-        title={visitAt || times.length > 0 ? "Offer other times" : "Offer times"}
+        title={visitAt || times.length > 0 ? t("Offer other times") : t("Offer times")}
         onPress={() => setOffering(true)}
       />
       {offering && <OfferModal arrangement={arrangement} onDismiss={() => setOffering(false)} />}

@@ -1,6 +1,7 @@
 // A contractor offers the owner up to three times, for all of the firm's jobs in a unit.
 
 import { instantAt } from "handover-rules/dates";
+import { msg, plural, t } from "handover-rules/language";
 import { isAhead, MOST_TIMES } from "handover-rules/visitOffers";
 import { StyleSheet } from "react-native";
 import { useUser } from "../../context/SessionContext";
@@ -14,8 +15,8 @@ import { Button, Checkbox, FormDialog, Row, Stack, Text, TimeField } from "../sh
 import { timeOf, wantedOf } from "./arrangements";
 
 function problemOf({ day, time }, timezone) {
-  if (!day) return "Choose a day.";
-  return isAhead(instantAt(day, time, timezone), Date.now()) ? null : "That time has passed.";
+  if (!day) return t("Choose a day.");
+  return isAhead(instantAt(day, time, timezone), Date.now()) ? null : t("That time has passed.");
 }
 
 function TimeRow({ number, row, error, onChange, onRemove, ...calendar }) {
@@ -23,7 +24,7 @@ function TimeRow({ number, row, error, onChange, onRemove, ...calendar }) {
     <Stack gap="xs">
       <Row wrap top>
         <DateField
-          label={`Day ${number}`}
+          label={t("Day {number}", { number })}
           value={row.day}
           error={error}
           onChange={(day) => onChange({ ...row, day })}
@@ -31,7 +32,7 @@ function TimeRow({ number, row, error, onChange, onRemove, ...calendar }) {
           {...calendar}
         />
         <TimeField
-          label={`Time ${number}`}
+          label={t("Time {number}", { number })}
           value={row.time}
           onChange={(time) => onChange({ ...row, time })}
           style={styles.time}
@@ -41,8 +42,8 @@ function TimeRow({ number, row, error, onChange, onRemove, ...calendar }) {
         <Button
           compact
           variant="text"
-          title="Remove"
-          label={`Remove time ${number}`}
+          title={t("Remove")}
+          label={t("Remove time {number}", { number })}
           onPress={onRemove}
           style={styles.remove}
         />
@@ -58,7 +59,7 @@ export default function OfferModal({ arrangement: { jobs, lead, visitAt, wanted 
   const { moveAll } = useOutbox();
   const announce = useAnnouncement();
   const form = useForm({
-    draft: caseDraft("offerVisit", lead, "Offer times"),
+    draft: caseDraft("offerVisit", lead, msg("Offer times")),
     initial: { rows: [{ day: null, time: "10:00" }], callOff: false },
     check: ({ rows }) => ({ rows: rows.map((row) => problemOf(row, timezone)) }),
     save({ rows, callOff }) {
@@ -66,7 +67,7 @@ export default function OfferModal({ arrangement: { jobs, lead, visitAt, wanted 
       return moveAll([lead], "offerVisit", { times, callOff: Boolean(visitAt) && callOff });
     },
     onSaved(entries) {
-      announce(entries, "Times offered to the owner");
+      announce(entries, t("Times offered to the owner"));
       onDismiss();
     },
   });
@@ -76,17 +77,22 @@ export default function OfferModal({ arrangement: { jobs, lead, visitAt, wanted 
   return (
     <FormDialog
       form={form}
-      title="Offer times"
-      action="Send to the owner"
-      extra={<Button variant="text" title="Cancel" onPress={onDismiss} />}
+      title={t("Offer times")}
+      action={t("Send to the owner")}
+      extra={<Button variant="text" title={t("Cancel")} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
       <Text tone="muted">
-        {jobs.length > 1
-          ? `The owner takes one time, for your firm's ${jobs.length} jobs at ${lead.unitRef}.`
-          : `The owner takes one time, for your job at ${lead.unitRef}.`}
+        {plural(
+          jobs.length,
+          "The owner takes one time, for your job at {unit}.",
+          "The owner takes one time, for your firm's {count} jobs at {unit}.",
+          { unit: lead.unitRef },
+        )}
       </Text>
-      {wanted?.length > 0 && <Text>{`The owner can be home: ${wantedOf(wanted)}.`}</Text>}
+      {wanted?.length > 0 && (
+        <Text>{t("The owner can be home: {times}.", { times: wantedOf(wanted) })}</Text>
+      )}
       {rows.map((row, index) => (
         <TimeRow
           key={index}
@@ -105,13 +111,13 @@ export default function OfferModal({ arrangement: { jobs, lead, visitAt, wanted 
         <Button
           variant="grey"
           icon="plus"
-          title="Add another time"
+          title={t("Add another time")}
           onPress={() => setRows([...rows, { ...rows.at(-1), day: null }])}
         />
       )}
       {visitAt ? (
         <Checkbox
-          label={`Call off the visit on ${timeOf(visitAt, lead)}`}
+          label={t("Call off the visit on {time}", { time: timeOf(visitAt, lead) })}
           {...form.tick("callOff")}
         />
       ) : null}

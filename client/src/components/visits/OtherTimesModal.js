@@ -1,5 +1,6 @@
 // An owner asks a firm for other times, and may say when they can be home.
 
+import { t } from "handover-rules/language";
 import { WANTED_TIME_LABELS } from "handover-rules/visitOffers";
 import useForm from "../../hooks/useForm";
 import useOutbox from "../../hooks/useOutbox";
@@ -18,25 +19,27 @@ export default function OtherTimesModal({ arrangement: { lead, visitAt }, callOf
       return moveAll([lead], "askOtherTimes", { wanted, callOff });
     },
     onSaved(entries) {
-      announce(entries, "The contractor has been asked for other times");
+      announce(entries, t("The contractor has been asked for other times"));
       onDismiss();
     },
   });
   return (
     <FormDialog
       form={form}
-      title="Ask for other times"
-      action="Ask the contractor"
-      extra={<Button variant="text" title="Back" onPress={onDismiss} />}
+      title={t("Ask for other times")}
+      action={t("Ask the contractor")}
+      extra={<Button variant="text" title={t("Back")} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
       {callOff && visitAt ? (
-        <Notice tone="warning">{`This calls off the visit on ${timeOf(visitAt, lead)}.`}</Notice>
+        <Notice tone="warning">
+          {t("This calls off the visit on {time}.", { time: timeOf(visitAt, lead) })}
+        </Notice>
       ) : null}
-      <Field label="When can someone be home? (optional)">
+      <Field label={t("When can someone be home? (optional)")}>
         <Stack gap="xs">
           {Object.entries(WANTED_TIME_LABELS).map(([name, label]) => (
-            <Checkbox key={name} label={label} {...form.tick(name)} />
+            <Checkbox key={name} label={t(label)} {...form.tick(name)} />
           ))}
         </Stack>
       </Field>

@@ -1,5 +1,6 @@
 // Lets an owner or staff say how contractors get into a unit.
 
+import { msg, t } from "handover-rules/language";
 import { ACCESS_LABELS } from "handover-rules/unitAccess";
 import { useUser } from "../../context/SessionContext";
 import { optionsOf } from "../../utils/options";
@@ -8,8 +9,10 @@ import useUnitAccess from "./useUnitAccess";
 
 const MEANINGS = {
   owner: {
-    appointment: "Contractors offer times, and you choose when to let them in.",
-    keyAtOffice: "Leave a key at the handover office. Contractors come without you being home.",
+    appointment: msg("Contractors offer times, and you choose when to let them in."),
+    keyAtOffice: msg(
+      "Leave a key at the handover office. Contractors come without you being home.",
+    ),
   },
   staff: {
     appointment: "Contractors agree a time with the owner, who is told of any change here.",
@@ -22,21 +25,21 @@ export default function UnitAccessCard({ unitId }) {
   const { query, change } = useUnitAccess(unitId);
   return (
     <Card
-      title="Access for contractors"
-      action={change.isPending && <Spinner aria-label="Saving" size={18} />}
+      title={t("Access for contractors")}
+      action={change.isPending && <Spinner aria-label={t("Saving")} size={18} />}
     >
       <QueryState query={query}>
         {({ access }) => (
           <>
             <FilterPills
               wrap
-              label="Access for contractors"
+              label={t("Access for contractors")}
               options={optionsOf(ACCESS_LABELS)}
               value={access}
               onChange={(chosen) => change.mutate(chosen)}
             />
             <Text variant="small" tone="muted">
-              {MEANINGS[role][access]}
+              {t(MEANINGS[role][access])}
             </Text>
           </>
         )}

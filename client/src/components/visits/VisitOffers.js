@@ -1,6 +1,6 @@
 // The times that firms have offered an owner. One tap takes a time.
 
-import { countOf } from "handover-rules/wording";
+import { plural, t, term } from "handover-rules/language";
 import { useState } from "react";
 import useOutbox from "../../hooks/useOutbox";
 import { useNow } from "../../hooks/useToday";
@@ -9,7 +9,7 @@ import { Button, Card, Notice, Stack, Text, useToast } from "../shared";
 import { arrangementsOf, timeOf } from "./arrangements";
 import OtherTimesModal from "./OtherTimesModal";
 
-const roomsOf = (jobs) => [...new Set(jobs.map(({ room }) => room))].join(", ");
+const roomsOf = (jobs) => [...new Set(jobs.map(({ room }) => term(room)))].join(", ");
 
 function Offer({ arrangement }) {
   const { jobs, lead, times, lapsed, visitAt } = arrangement;
@@ -19,18 +19,25 @@ function Offer({ arrangement }) {
   const [asking, setAsking] = useState(false);
   const take = (time) =>
     moveAll([lead], "acceptVisit", { visitAt: time }).then(
-      (entries) => announce(entries, `Visit set for ${timeOf(time, lead)}`),
+      (entries) => announce(entries, t("Visit set for {time}", { time: timeOf(time, lead) })),
       (error) => toast(error.message, { tone: "danger" }),
     );
 
   return (
-    <Card title={lapsed ? "The offered times have passed" : "Choose a time for a visit"}>
+    <Card title={lapsed ? t("The offered times have passed") : t("Choose a time for a visit")}>
       <Text variant="small" tone="muted">
-        {`${lead.firmName} has ${countOf(jobs.length, "repair")} to do (${roomsOf(jobs)}).`}
+        {plural(
+          jobs.length,
+          "{firm} has {count} repair to do ({rooms}).",
+          "{firm} has {count} repairs to do ({rooms}).",
+          { firm: lead.firmName, rooms: roomsOf(jobs) },
+        )}
       </Text>
       {visitAt ? (
         <Text variant="small" tone="muted">
-          {`The visit on ${timeOf(visitAt, lead)} stands unless you take another time.`}
+          {t("The visit on {time} stands unless you take another time.", {
+            time: timeOf(visitAt, lead),
+          })}
         </Text>
       ) : null}
       <Stack gap="sm">
@@ -38,11 +45,11 @@ function Offer({ arrangement }) {
           <Button
             key={time}
             title={timeOf(time, lead)}
-            label={`Take ${timeOf(time, lead)}`}
+            label={t("Take {time}", { time: timeOf(time, lead) })}
             onPress={() => take(time)}
           />
         ))}
-        <Button variant="text" title="Ask for other times" onPress={() => setAsking(true)} />
+        <Button variant="text" title={t("Ask for other times")} onPress={() => setAsking(true)} />
       </Stack>
       {asking && <OtherTimesModal arrangement={arrangement} onDismiss={() => setAsking(false)} />}
     </Card>
@@ -50,8 +57,10 @@ function Offer({ arrangement }) {
 }
 
 const Asked = ({ arrangement: { lead, unsent } }) => (
-  <Notice icon="clock" title="You asked for other times">
-    {unsent ? "Saved, waiting to send." : `${lead.firmName} has yet to offer them.`}
+  <Notice icon="clock" title={t("You asked for other times")}>
+    {unsent
+      ? t("Saved, waiting to send.")
+      : t("{firm} has yet to offer them.", { firm: lead.firmName })}
   </Notice>
 );
 

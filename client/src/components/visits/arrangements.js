@@ -1,13 +1,14 @@
 // Where agreeing a visit stands, for each firm at work in a unit.
 
 import { formatInstant } from "handover-rules/dates";
+import { t } from "handover-rules/language";
 import { UNDER_REPAIR } from "handover-rules/statusFlow";
 import { openTimesOf, WANTED_TIME_LABELS } from "handover-rules/visitOffers";
 import { hasPassed } from "handover-rules/visits";
 
 export const timeOf = (time, { timezone }) => formatInstant(time, timezone, "ddd D MMM, h:mm a");
 
-export const wantedOf = (wanted) => wanted.map((each) => WANTED_TIME_LABELS[each]).join(", ");
+export const wantedOf = (wanted) => wanted.map((each) => t(WANTED_TIME_LABELS[each])).join(", ");
 
 const proposes = ({ offeredTimes, wantedTimes }) => offeredTimes || wantedTimes;
 

@@ -1,9 +1,11 @@
 // The one error that every API call rejects with. Its message is a sentence for the user.
 
-const NO_REPLY = "The server could not be reached. Check your connection and try again.";
-const TOO_SLOW = "The server is taking too long to answer. Try again.";
-const REFUSED = "Your account is not allowed to do this.";
-const UNEXPLAINED = "The server could not do that just now. Try again in a moment.";
+import { msg, t } from "handover-rules/language";
+
+const NO_REPLY = msg("The server could not be reached. Check your connection and try again.");
+const TOO_SLOW = msg("The server is taking too long to answer. Try again.");
+const REFUSED = msg("Your account is not allowed to do this.");
+const UNEXPLAINED = msg("The server could not do that just now. Try again in a moment.");
 
 export const timedOut = (axiosError) => ["ECONNABORTED", "ETIMEDOUT"].includes(axiosError.code);
 
@@ -21,11 +23,11 @@ export default class ApiError extends Error {
   static from(axiosError) {
     if (!axiosError.response) {
       return timedOut(axiosError)
-        ? new ApiError(TOO_SLOW, { status: 0, code: "timeout" })
-        : new ApiError(NO_REPLY, { status: 0, code: "offline" });
+        ? new ApiError(t(TOO_SLOW), { status: 0, code: "timeout" })
+        : new ApiError(t(NO_REPLY), { status: 0, code: "offline" });
     }
     const { status, data } = axiosError.response;
-    const message = data?.error ?? (status === 403 ? REFUSED : UNEXPLAINED);
+    const message = data?.error ?? t(status === 403 ? REFUSED : UNEXPLAINED);
     return new ApiError(message, { status, code: data?.code, data });
   }
 }

@@ -1,10 +1,11 @@
 // Passkeys, through the platform's own prompt.
 
 import { isRunningInExpoGo } from "expo";
+import { msg, t } from "handover-rules/language";
 import { SERVER_URL } from "./serverUrl";
 
-const NOT_USED = "No passkey was used. Try again, or use a password.";
-const ALREADY_HERE = "This device already has a passkey for your account.";
+const NOT_USED = msg("No passkey was used. Try again, or use a password.");
+const ALREADY_HERE = msg("This device already has a passkey for your account.");
 
 // The library throws on import where its native module is missing, as it is in Expo Go.
 const library = () => require("react-native-passkeys");
@@ -22,6 +23,6 @@ export async function answerWithPasskey(options) {
   try {
     return await (request.user ? library().create(request) : library().get(request));
   } catch (cause) {
-    throw new Error(cause.name === "InvalidStateError" ? ALREADY_HERE : NOT_USED, { cause });
+    throw new Error(t(cause.name === "InvalidStateError" ? ALREADY_HERE : NOT_USED), { cause });
   }
 }

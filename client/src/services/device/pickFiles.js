@@ -1,6 +1,7 @@
 // Choosing files by their names, which a phone's photo library does not keep.
 
 import { getDocumentAsync } from "expo-document-picker";
+import { t } from "handover-rules/language";
 import { LIMITS } from "handover-rules/limits";
 import { Image, Platform } from "react-native";
 
@@ -11,7 +12,7 @@ const PICKING = { base64: false, copyToCacheDirectory: Platform.OS !== "android"
 export async function pickList() {
   const [picked] = (await getDocumentAsync(PICKING)).assets ?? [];
   if (picked?.size > LIMITS.workbookBytes) {
-    throw new Error("That file is over the limit of 100 MB. Split it in two.");
+    throw new Error(t("That file is over the limit of 100 MB. Split it in two."));
   }
   return picked;
 }

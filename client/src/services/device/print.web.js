@@ -1,9 +1,10 @@
 // Opens the browser's print dialog on a page of HTML. expo-print would print the app's own screen.
 
+import { msg } from "handover-rules/language";
 import { withFaces } from "./printFaces";
 import printFonts from "./printFonts";
 
-export const PRINT_LABEL = "Print or save as PDF";
+export const PRINT_LABEL = msg("Print or save as PDF");
 
 // It stays until the next is printed: Android Chrome says "afterprint" before it has read the page.
 let frame;

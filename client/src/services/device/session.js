@@ -1,6 +1,7 @@
 // A phone keeps its refresh token in the keychain or keystore.
 
 import * as SecureStore from "expo-secure-store";
+import { msg, t } from "handover-rules/language";
 import giveUpAfter from "./giveUpAfter";
 
 const KEY = "handover.refreshToken";
@@ -10,12 +11,12 @@ const SIGNED_OUT_KEY = "handover.signedOutToken";
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 const PATIENCE_MS = 10_000;
-const UNUSABLE = "This phone’s secure storage cannot be used just now. Restart the phone.";
+const UNUSABLE = msg("This phone’s secure storage cannot be used just now. Restart the phone.");
 
 /** Its own errors are native ones, such as "User interaction is not allowed". */
 const keychain = (call, ...values) =>
-  giveUpAfter(PATIENCE_MS, UNUSABLE, call(...values, OPTIONS)).catch((cause) => {
-    throw new Error(UNUSABLE, { cause });
+  giveUpAfter(PATIENCE_MS, t(UNUSABLE), call(...values, OPTIONS)).catch((cause) => {
+    throw new Error(t(UNUSABLE), { cause });
   });
 
 /** Fields that tell the server how to hand over the refresh token. */

@@ -3,6 +3,7 @@
 
 import { focusManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
+import { msg, t } from "handover-rules/language";
 import { joinOtherTabs } from "../device/tabs";
 import { keepReply, refreshReads } from "./cachedReplies";
 import { noteFailure, noteServerAnswered, onChanceToSend } from "./connection";
@@ -21,8 +22,8 @@ import { cacheUploadedPhoto } from "./photoCache";
 import { releasePhotos } from "./storedPhotos";
 
 const ANSWER_WAIT_MS = 5000;
-const NOT_SAVED = "This device could not save that. Free up some storage, then try again.";
-const JOB_GONE = "This job is no longer assigned to you.";
+const NOT_SAVED = msg("This device could not save that. Free up some storage, then try again.");
+const JOB_GONE = msg("This job is no longer assigned to you.");
 
 export default class Outbox {
   listeners = new Set();
@@ -191,7 +192,7 @@ export default class Outbox {
       );
       return withEntry(start && !started ? withEntry(queue, start) : queue, entry);
     }).catch((cause) => {
-      throw new Error(NOT_SAVED, { cause });
+      throw new Error(t(NOT_SAVED), { cause });
     });
     if (this.batches === 0) this.sender.wake();
     return after.findLast(({ action }) => action === entry.action);
@@ -244,7 +245,7 @@ export default class Outbox {
       if (!isRefusal(error) || !this.sender.active) throw error;
       const jobGone = this.role === "contractor" && error.code === "notFound";
       if (jobGone) await this.takeReply(defectId, { job: null });
-      const refusal = { code: error.code, message: jobGone ? JOB_GONE : error.message };
+      const refusal = { code: error.code, message: jobGone ? t(JOB_GONE) : error.message };
       await this.edit(defectId, (queue) => withRefusal(queue, id, refusal));
     }
   }

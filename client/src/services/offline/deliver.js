@@ -1,5 +1,6 @@
 // Takes one entry to the server: each photo that it does not have yet, and then the action.
 
+import { t } from "handover-rules/language";
 import { uploadPhoto } from "../api/media";
 import { postLodge, postMove } from "../api/moves";
 import { withChange } from "./entries";
@@ -15,7 +16,7 @@ export const isRefusal = ({ status, code }) =>
 async function upload(localName) {
   const part = await unsentPhotos.formPart(localName);
   if (part) return uploadPhoto(part);
-  throw Object.assign(new Error("One of its photos is no longer on this device."), {
+  throw Object.assign(new Error(t("One of its photos is no longer on this device.")), {
     code: "photoMissing",
   });
 }

@@ -1,6 +1,8 @@
 // A draft is what a user has entered in a form and not yet submitted: `{ value, subject, about }`.
 // This reads and writes its stored form, that of the first release included.
 
+import { msg } from "handover-rules/language";
+
 const VERSION = 2;
 
 export const wordsIn = (value) => value.note || value.locationNote;
@@ -15,12 +17,12 @@ const opens = (title, name, param) => (id) => ({ title, route: { name, params: {
 
 // The first release did not store what a draft is about, so its name has to say.
 const ABOUT_BY_KIND = {
-  lodge: opens("New defect", "Lodge", "unitId"),
-  common: () => ({ title: "Common property feedback" }),
-  correct: opens("Correction", "Correct", "id"),
-  done: opens("Proof of a repair", "Job", "id"),
-  reject: opens("Rejection", "Case", "id"),
-  inspection: opens("Joint inspection", "InspectionRun", "unitId"),
+  lodge: opens(msg("New defect"), "Lodge", "unitId"),
+  common: () => ({ title: msg("Common property feedback") }),
+  correct: opens(msg("Correction"), "Correct", "id"),
+  done: opens(msg("Proof of a repair"), "Job", "id"),
+  reject: opens(msg("Rejection"), "Case", "id"),
+  inspection: opens(msg("Joint inspection"), "InspectionRun", "unitId"),
 };
 
 function fromFirstRelease(name, stored) {
@@ -30,7 +32,7 @@ function fromFirstRelease(name, stored) {
   const value =
     kind === "correct" && photos ? { ...fields, addedPhotos: photosIn(stored) } : stored;
   if (kind !== "inspection" && !holdsWork(value)) return { value };
-  return { value, about: ABOUT_BY_KIND[kind]?.(id) ?? { title: "Note" } };
+  return { value, about: ABOUT_BY_KIND[kind]?.(id) ?? { title: msg("Note") } };
 }
 
 export const textOfDraft = ({ value, subject, about }) =>

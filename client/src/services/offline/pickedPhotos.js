@@ -1,6 +1,7 @@
 // From the camera or the library to lasting storage.
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { t } from "handover-rules/language";
 import { LIMITS } from "handover-rules/limits";
 import { choosePictures, compressPicture, recoverPictures, takePicture } from "../device/camera";
 import { storePhoto } from "./storedPhotos";
@@ -59,9 +60,9 @@ const isSendableHeic = ({ fileName, fileSize }) =>
 export async function keepPicture(picture) {
   const jpeg = await compressPicture(picture).catch(() => {
     if (isSendableHeic(picture)) return null;
-    throw new Error("That file is not a photo that can be used. Choose another.");
+    throw new Error(t("That file is not a photo that can be used. Choose another."));
   });
   return (jpeg ? storePhoto(jpeg) : storePhoto(picture.uri, "heic")).catch(() => {
-    throw new Error("There is no room to keep that photo. Free up some storage and try again.");
+    throw new Error(t("There is no room to keep that photo. Free up some storage and try again."));
   });
 }

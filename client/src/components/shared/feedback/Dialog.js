@@ -12,6 +12,7 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "handover-rules/language";
 import { colors, radius, shadows, spacing, widths } from "../../../services/styles/tokens";
 import IconButton from "../form/IconButton";
 import TapShield from "../form/TapShield";
@@ -67,7 +68,7 @@ export default function Dialog({
               <Text variant="heading" style={styles.title}>
                 {title}
               </Text>
-              <IconButton icon="x" label="Dismiss" onPress={onDismiss} />
+              <IconButton icon="x" label={t("Dismiss")} onPress={onDismiss} />
             </Row>
             {scroll ? (
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>

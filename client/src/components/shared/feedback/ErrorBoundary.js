@@ -3,6 +3,7 @@
 
 import { Component } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "handover-rules/language";
 import { reportCrash } from "../../../services/device/crashes";
 import { colors } from "../../../services/styles/tokens";
 import EmptyState from "./EmptyState";
@@ -26,9 +27,9 @@ export default class ErrorBoundary extends Component {
       <View style={styles.page}>
         <EmptyState
           icon="alert-triangle"
-          title="Something went wrong"
-          hint="Your drafts and anything waiting to be sent are still on this device."
-          action={{ title: "Try again", onPress: () => this.setState({ crashed: false }) }}
+          title={t("Something went wrong")}
+          hint={t("Your drafts and anything waiting to be sent are still on this device.")}
+          action={{ title: t("Try again"), onPress: () => this.setState({ crashed: false }) }}
         />
       </View>
     );

@@ -1,5 +1,6 @@
 // Why a save or another action failed. It draws nothing while there is no error.
 
+import { t } from "handover-rules/language";
 import Notice from "./Notice";
 
 export default function ErrorNotice({ error, onRetry }) {
@@ -7,8 +8,8 @@ export default function ErrorNotice({ error, onRetry }) {
   return (
     <Notice
       tone="danger"
-      {...(error.offline && { icon: "wifi-off", title: "Connection needed" })}
-      action={onRetry && { title: "Retry", onPress: onRetry }}
+      {...(error.offline && { icon: "wifi-off", title: t("Connection needed") })}
+      action={onRetry && { title: t("Retry"), onPress: onRetry }}
     >
       {error.message}
     </Notice>

@@ -2,10 +2,11 @@
 
 import { StyleSheet } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
+import { t } from "handover-rules/language";
 import { spacing } from "../../../services/styles/tokens";
 
 export default function Loading() {
-  return <ActivityIndicator aria-label="Loading" size={32} style={styles.loading} />;
+  return <ActivityIndicator aria-label={t("Loading")} size={32} style={styles.loading} />;
 }
 
 const styles = StyleSheet.create({ loading: { padding: spacing.xxl } });

@@ -2,6 +2,7 @@
 // dialog over another when it is rendered inside it.
 
 import { useCallback, useState } from "react";
+import { t } from "handover-rules/language";
 import Button from "../form/Button";
 import Dialog from "./Dialog";
 import Text from "../layout/Text";
@@ -27,7 +28,7 @@ export default function useConfirm() {
         <>
           <Button
             variant="grey"
-            title={question.cancelTitle ?? "Cancel"}
+            title={question.cancelTitle ?? t("Cancel")}
             onPress={() => answer(false)}
           />
           <Button

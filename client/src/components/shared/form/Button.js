@@ -2,6 +2,7 @@
 
 import { StyleSheet } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
+import { t } from "handover-rules/language";
 import { colors, radius, spacing, TOUCH } from "../../../services/styles/tokens";
 import Icon from "../layout/Icon";
 import Stack from "../layout/Stack";
@@ -51,7 +52,7 @@ export default function Button({
         !disabledReason && style,
       ]}
     >
-      {loading && <ActivityIndicator aria-label="Working" size={18} color={color} />}
+      {loading && <ActivityIndicator aria-label={t("Working")} size={18} color={color} />}
       {icon && !loading ? <Icon name={icon} size={18} color={color} /> : null}
       <Text variant={compact ? "label" : "strong"} center style={[styles.title, { color }]}>
         {title}

@@ -2,6 +2,7 @@
 
 import { useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { t } from "handover-rules/language";
 import { colors, spacing } from "../../../services/styles/tokens";
 import { matching } from "../../../utils/matching";
 import Dialog from "../feedback/Dialog";
@@ -19,7 +20,7 @@ function Choices({ options, value, onChoose }) {
   return (
     <>
       {options.length >= SEARCH_FROM && (
-        <SearchField label="Search" value={search} onChangeText={setSearch} />
+        <SearchField label={t("Search")} value={search} onChangeText={setSearch} />
       )}
       <FlatList
         role="radiogroup"
@@ -28,7 +29,7 @@ function Choices({ options, value, onChoose }) {
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
-        ListEmptyComponent={<EmptyState icon="search" title="Nothing to choose from" />}
+        ListEmptyComponent={<EmptyState icon="search" title={t("Nothing to choose from")} />}
         renderItem={({ item }) => (
           <ListRow
             role="radio"

@@ -1,5 +1,6 @@
 // Says that a form holds what was entered on an earlier visit, and offers a clean one.
 
+import { t } from "handover-rules/language";
 import Notice from "../feedback/Notice";
 
 export default function DraftNotice({ form: { restored, startAgain }, disabled }) {
@@ -8,9 +9,9 @@ export default function DraftNotice({ form: { restored, startAgain }, disabled }
     <Notice
       tone="warning"
       icon="edit-3"
-      action={{ title: "Start again", disabled, onPress: startAgain }}
+      action={{ title: t("Start again"), disabled, onPress: startAgain }}
     >
-      This is what you entered earlier. It has not been sent.
+      {t("This is what you entered earlier. It has not been sent.")}
     </Notice>
   );
 }

@@ -2,6 +2,7 @@
 // A refusal of either shows by the buttons, where a long form cannot scroll it out of sight.
 
 import { StyleSheet, View } from "react-native";
+import { t } from "handover-rules/language";
 import Dialog from "../feedback/Dialog";
 import ErrorNotice from "../feedback/ErrorNotice";
 import Button from "./Button";
@@ -11,7 +12,7 @@ import DraftNotice from "./DraftNotice";
 export default function FormDialog({
   form,
   title,
-  action = "Save",
+  action = t("Save"),
   danger,
   busy = false,
   extra,

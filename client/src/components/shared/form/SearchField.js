@@ -1,5 +1,6 @@
 // A search box with a button that empties it.
 
+import { t } from "handover-rules/language";
 import Icon from "../layout/Icon";
 import IconButton from "./IconButton";
 import InputBox from "./InputBox";
@@ -16,7 +17,9 @@ export default function SearchField({ label, value, onChangeText, ...props }) {
       autoCorrect={false}
       enterKeyHint="search"
       before={<Icon name="search" size={18} />}
-      after={value ? <IconButton icon="x" label="Clear" onPress={() => onChangeText("")} /> : null}
+      after={
+        value ? <IconButton icon="x" label={t("Clear")} onPress={() => onChangeText("")} /> : null
+      }
       {...props}
     />
   );

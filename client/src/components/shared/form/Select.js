@@ -1,6 +1,7 @@
 // One choice from a list, drawn as a form field or as a filter pill.
 
 import { useState } from "react";
+import { t } from "handover-rules/language";
 import ChoiceDialog from "./ChoiceDialog";
 import PickerField from "./PickerField";
 import Pill from "./Pill";
@@ -11,7 +12,7 @@ export default function Select({
   options,
   onChange,
   clearLabel,
-  placeholder = clearLabel ?? "Choose",
+  placeholder = clearLabel ?? t("Choose"),
   pill,
   icon = "chevron-down",
   ...field

@@ -1,6 +1,7 @@
 // A labelled text field. A `secret` one hides what is typed until asked to show it.
 
 import { useState } from "react";
+import { t } from "handover-rules/language";
 import Field from "./Field";
 import IconButton from "./IconButton";
 import InputBox from "./InputBox";
@@ -14,7 +15,7 @@ export default function TextField({ label, error, hint, secret, style, ...props 
     after: (
       <IconButton
         icon={revealed ? "eye-off" : "eye"}
-        label={revealed ? "Hide what I type" : "Show what I type"}
+        label={revealed ? t("Hide what I type") : t("Show what I type")}
         onPress={() => setRevealed(!revealed)}
       />
     ),

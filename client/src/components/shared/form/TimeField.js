@@ -1,6 +1,7 @@
 // A form field for a time of day such as "09:00", in quarter hours through the working day.
 
 import { formatInstant } from "handover-rules/dates";
+import { t } from "handover-rules/language";
 import Select from "./Select";
 
 const FIRST_HOUR = 7;
@@ -16,6 +17,11 @@ const TIMES = Array.from({ length: (LAST_HOUR - FIRST_HOUR) * 4 + 1 }, (_, quart
 
 export default function TimeField(props) {
   return (
-    <Select icon="clock" options={TIMES} placeholder={props.value || "Choose a time"} {...props} />
+    <Select
+      icon="clock"
+      options={TIMES}
+      placeholder={props.value || t("Choose a time")}
+      {...props}
+    />
   );
 }

@@ -1,6 +1,7 @@
 // A step of a checklist, ticked once it is done.
 
 import { StyleSheet } from "react-native";
+import { t } from "handover-rules/language";
 import { colors } from "../../../services/styles/tokens";
 import Icon from "../layout/Icon";
 import Row from "../layout/Row";
@@ -8,7 +9,12 @@ import Text from "../layout/Text";
 
 export default function ChecklistRow({ title, done, role }) {
   return (
-    <Row gap="md" accessible role={role} aria-label={`${title}: ${done ? "done" : "to do"}`}>
+    <Row
+      gap="md"
+      accessible
+      role={role}
+      aria-label={t(done ? "{title}: done" : "{title}: to do", { title })}
+    >
       <Icon
         name={done ? "check-circle" : "circle"}
         color={done ? colors.success[700] : colors.slate[500]}
