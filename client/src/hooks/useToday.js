@@ -46,7 +46,7 @@ export default function useToday(timezone = SINGAPORE) {
 
 /** The present time in milliseconds, to the minute. */
 export const useNow = () =>
-  useSyncExternalStore(watchClock, () => Date.now() - (Date.now() % 60_000));
+  useSyncExternalStore(watchClock, () => Math.floor(Date.now() / 60_000) * 60_000);
 
 /** Today's date in each of several timezones, by timezone. */
 export function useTodays(timezones) {
