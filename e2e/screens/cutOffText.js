@@ -36,7 +36,8 @@ module.exports = function cutOffText() {
     const text = texts.currentNode;
     const element = text.parentElement;
     const shows = element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
-    if (!shows || !/\w/.test(text.data) || element.closest("[data-testid=preview]")) continue;
+    const isWorded = /[\p{L}\d]/u.test(text.data);
+    if (!shows || !isWorded || element.closest("[data-testid=preview]")) continue;
     const fault = faultOf(element, text);
     if (fault) faults.add(`"${text.data}" ${fault}`);
   }
