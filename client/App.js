@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import AccessEndedDialog from "./src/components/access/AccessEndedDialog";
+import LanguageGate from "./src/components/language/LanguageGate";
 import { ErrorBoundary, ToastProvider } from "./src/components/shared";
 import { AccountDataProvider } from "./src/context/AccountDataContext";
 import { SessionProvider, useAccessKey } from "./src/context/SessionContext";
@@ -38,9 +39,9 @@ export default function App() {
           <StatusBar style="light" />
           <ToastProvider>
             <SessionProvider>
-              <ErrorBoundary>
-                <CurrentAccount />
-              </ErrorBoundary>
+<LanguageGate><ErrorBoundary>
+<CurrentAccount />
+</ErrorBoundary></LanguageGate>
             </SessionProvider>
           </ToastProvider>
         </PaperProvider>

@@ -96,6 +96,7 @@ module.exports = {
         microphonePermission: false,
       },
     ],
+    ["expo-localization", { supportedLocales: ["en", "zh-Hans", "ms", "ta", "bn"] }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

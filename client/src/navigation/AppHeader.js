@@ -1,5 +1,6 @@
 // The dark header over every signed-in screen.
 
+import { t } from "handover-rules/language";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ConnectionStrip from "../components/outbox/ConnectionStrip";
@@ -18,7 +19,7 @@ export default function AppHeader({ navigation, options, back, tab, switcher }) 
       <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         <View style={[styles.bar, largeText && !back && styles.wrapped]}>
           {back && (
-            <IconButton onDark icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
+            <IconButton onDark icon="arrow-left" label={t("Back")} onPress={() => navigation.goBack()} />
           )}
           <Text
             variant="heading"
@@ -34,7 +35,7 @@ export default function AppHeader({ navigation, options, back, tab, switcher }) 
             <IconButton
               onDark
               icon="user"
-              label="Account"
+              label={t("Account")}
               onPress={() => navigation.navigate("Account")}
             />
           )}

@@ -2,9 +2,12 @@
 
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { t } from "handover-rules/language";
 import { useState } from "react";
+import useAccountLanguage from "../components/language/useAccountLanguage";
 import { TapShield } from "../components/shared";
 import { useUser } from "../context/SessionContext";
+import useLanguage from "../hooks/useLanguage";
 import { navigationTheme } from "../services/styles/themes";
 import AppHeader from "./AppHeader";
 import { linksFor } from "./links";
@@ -21,6 +24,8 @@ const documentTitle = {
 
 export default function AppNavigator() {
   const user = useUser();
+  useLanguage();
+  useAccountLanguage();
   const [{ tabs, stack, access, paths }] = useState(() => routesFor(user?.role));
   const [links] = useState(() => linksFor(paths));
 
@@ -41,16 +46,14 @@ export default function AppNavigator() {
             key={name}
             name={name}
             component={component}
-            options={{ title, gestureEnabled }}
+            options={{ title: t(title), gestureEnabled }}
           />
         ))}
-        {access.map(({ name, component, title }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={{ title, headerShown: false }}
-          />
+        {/* Drawn from here, so that a change of language redraws them and keeps what was typed. */}
+        {access.map(({ name, component: Screen, title }) => (
+          <Stack.Screen key={name} name={name} options={{ title: t(title), headerShown: false }}>
+            {(props) => <Screen {...props} />}
+          </Stack.Screen>
         ))}
       </Stack.Navigator>
       <TapShield />

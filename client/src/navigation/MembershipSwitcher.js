@@ -1,5 +1,6 @@
 // Names the development or unit in view, and switches to another when the user has several.
 
+import { t } from "handover-rules/language";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { ChoiceDialog, Icon, Text, Touchable } from "../components/shared";
@@ -21,7 +22,7 @@ export default function MembershipSwitcher() {
     );
   }
 
-  const title = membership.unitId ? "Switch unit" : "Switch development";
+  const title = t(membership.unitId ? "Switch unit" : "Switch development");
   return (
     <>
       <Touchable

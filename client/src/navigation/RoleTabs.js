@@ -3,12 +3,14 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
+import { t } from "handover-rules/language";
 import { useEffect, useState } from "react";
 import { useUser } from "../context/SessionContext";
 import useDefectsAtHand from "../components/defects/useDefectsAtHand";
 import useInspectionsAtHand from "../components/inspections/useInspectionsAtHand";
 import useReadyToLodge from "../components/lodging/useReadyToLodge";
 import useReturnToPicker from "../components/photos/useReturnToPicker";
+import useLanguage from "../hooks/useLanguage";
 import useSoonAfter from "../hooks/useSoonAfter";
 import useWide from "../hooks/useWide";
 import followChanges from "../services/changes/followChanges";
@@ -43,6 +45,8 @@ function BottomBar({ tabs, state: { routes, index }, navigation, insets }) {
 export default function RoleTabs({ tabs: allTabs }) {
   const tabs = useTabsAtHand(allTabs);
   const rail = useWide();
+  // Each tab starts afresh in a new language, memoised rows and all. Drafts are stored.
+  const language = useLanguage();
   const hasOpened = useHasOpened();
   useFollowChanges();
   useReadyToLodge();
@@ -53,7 +57,7 @@ export default function RoleTabs({ tabs: allTabs }) {
     <Tab.Navigator
       screenLayout={({ children }) => (
         <OutOfReachWhenHidden fills>
-          <ScreenBoundary>{children}</ScreenBoundary>
+          <ScreenBoundary key={language}>{children}</ScreenBoundary>
         </OutOfReachWhenHidden>
       )}
       backBehavior="fullHistory"
@@ -66,7 +70,7 @@ export default function RoleTabs({ tabs: allTabs }) {
           name={name}
           component={component}
           options={{
-            title,
+            title: t(title),
             lazy: !(drawnAhead && hasOpened),
             header: (props) => (
               <OutOfReachWhenHidden>

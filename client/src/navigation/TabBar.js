@@ -1,5 +1,6 @@
 // The tab bar and its badges. It wraps as text grows, where the stock bar would cut its labels.
 
+import { t } from "handover-rules/language";
 import { StyleSheet, View } from "react-native";
 import { AppMark, Badge, Icon, Row, Text, Touchable } from "../components/shared";
 import { useFontScale } from "../services/styles/textSize";
@@ -11,7 +12,8 @@ const LARGEST_LABEL = 1.6;
 const useNoBadge = () => 0;
 
 function TabItem({ tab, selected, rail, onPress }) {
-  const { title, icon, useBadge = useNoBadge } = tab;
+  const { icon, useBadge = useNoBadge } = tab;
+  const title = t(tab.title);
   const count = useBadge();
   const onRail = selected ? colors.white : colors.slate[300];
   const onBar = selected ? colors.primary[700] : colors.muted;
@@ -20,7 +22,7 @@ function TabItem({ tab, selected, rail, onPress }) {
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={count > 0 ? `${title}, ${count} new` : title}
+      aria-label={count > 0 ? t("{tab}, {count} new", { tab: title, count }) : title}
       onPress={onPress}
       style={rail ? [styles.railItem, selected && styles.railItemSelected] : styles.barItem}
     >

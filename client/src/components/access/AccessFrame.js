@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "handover-rules/language";
 import { colors, spacing, widths } from "../../services/styles/tokens";
+import LanguageSwitch from "../language/LanguageSwitch";
 import { AppMark, Card, Stack, Text } from "../shared";
 
 export default function AccessFrame({ title, below, children }) {
@@ -23,6 +24,7 @@ export default function AccessFrame({ title, below, children }) {
           <Text variant="small" center style={styles.tagline}>
             {t("Keys, defects and sign-off for a new home")}
           </Text>
+          <LanguageSwitch pill />
         </Stack>
         <Stack style={styles.column}>
           <Card title={title} style={styles.card}>

@@ -6,6 +6,7 @@ import { t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import { colors } from "../../services/styles/tokens";
 import { joinDetails, ROLE_LABELS } from "../../utils/words";
+import LanguageSwitch from "../language/LanguageSwitch";
 import UnsentRow from "../outbox/UnsentRow";
 import UnitPeopleRow from "../privacy/UnitPeopleRow";
 import { Card, Divider, IconTile, ListRow, Row, Screen, Text } from "../shared";
@@ -65,6 +66,7 @@ export default function AccountScreen() {
           ))}
         </Card>
       )}
+      <LanguageSwitch />
       <MailNoticesCard user={user} />
       <PasskeysCard />
       <UnsentRow />

@@ -1,6 +1,7 @@
 // One rounded cell of the calendar: the day's number over its caption.
 
 import { formatDay } from "handover-rules/dates";
+import { t } from "handover-rules/language";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, tones } from "../../services/styles/tokens";
 import { Text, Touchable } from "../shared";
@@ -15,7 +16,7 @@ function lookOf({ selected, holiday, disabled, tone }) {
 
 export default function CalendarDay({ day, caption, today, onPress, ...state }) {
   const { backgroundColor, color } = lookOf(state);
-  const name = [formatDay(day, "dddd D MMMM YYYY"), caption, state.selected && "selected"];
+  const name = [formatDay(day, "dddd D MMMM YYYY"), caption, state.selected && t("selected")];
   return (
     <View style={styles.cell}>
       {/* The words lie over the button, since its spoken name puts the date between them. */}
@@ -60,5 +61,5 @@ const styles = StyleSheet.create({
   button: { borderRadius: radius.sm },
   words: { alignItems: "center", pointerEvents: "none" },
   today: { borderWidth: 1, borderColor: colors.primary[600] },
-  caption: { maxWidth: "100%", fontSize: 10, lineHeight: 12 },
+  caption: { maxWidth: "100%", fontSize: 10, lineHeight: 14 },
 });

@@ -1,7 +1,8 @@
 // The app's one calendar. Public holidays are greyed, captioned and named in full below it.
 // `describeDay(day)` may give `{ caption, disabled, tone }` for any other day.
 
-import { formatDay } from "handover-rules/dates";
+import { addDays, formatDay } from "handover-rules/dates";
+import { t } from "handover-rules/language";
 import { createContext, use, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
@@ -11,7 +12,8 @@ import { colors, spacing } from "../../services/styles/tokens";
 import CalendarDay from "./CalendarDay";
 import { IconButton, Row, Stack, Text } from "../shared";
 
-const WEEKDAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
+const A_MONDAY = "2024-01-01";
+const A_WEEK = Array.from({ length: 7 }, (_, days) => addDays(A_MONDAY, days));
 const THEME = { calendarBackground: colors.card, weekVerticalMargin: 1 };
 
 const monthOf = (day) => day.slice(0, 7);
@@ -65,7 +67,7 @@ export default function DayCalendar({
         <IconButton
           repeats
           icon="chevron-left"
-          label="Previous month"
+          label={t("Previous month")}
           disabled={Boolean(minDay) && month <= monthOf(minDay)}
           onPress={() => setTurnedTo(shiftMonth(month, -1))}
         />
@@ -75,23 +77,23 @@ export default function DayCalendar({
         <IconButton
           repeats
           icon="chevron-right"
-          label="Next month"
+          label={t("Next month")}
           disabled={Boolean(maxDay) && month >= monthOf(maxDay)}
           onPress={() => setTurnedTo(shiftMonth(month, 1))}
         />
       </Row>
       <View style={styles.grid}>
         <View aria-hidden style={styles.weekdays}>
-          {WEEKDAYS.map((weekday) => (
+          {A_WEEK.map((day) => (
             <Text
-              key={weekday}
+              key={day}
               variant="caption"
               tone="muted"
               center
               maxFontSizeMultiplier={1.4}
               style={styles.weekday}
             >
-              {weekday}
+              {formatDay(day, "ddd")}
             </Text>
           ))}
         </View>

@@ -4,6 +4,8 @@
 // Options of our own on a call: `anonymous` sends no token, `repeatable` allows that repeat.
 
 import { create, isAxiosError, isCancel } from "axios";
+import { currentLanguage, t } from "handover-rules/language";
+import { LANGUAGE_HEADER } from "handover-rules/languageHeader";
 import { REPLY_MARK } from "handover-rules/replyMark";
 import { proofOfSession } from "../device/session";
 import { adoptSession, expireSession, getSession } from "../session/sessionStore";
@@ -11,12 +13,11 @@ import ApiError, { timedOut } from "./ApiError";
 import { SERVER_URL } from "../device/serverUrl";
 
 const SLOW_MS = 12_000;
-const NOT_OURS = "Something other than the server answered. This Wi-Fi may need you to sign in.";
 
 const http = create({ baseURL: `${SERVER_URL}/api/v1`, timeout: SLOW_MS });
 
 const sessionEnded = () =>
-  new ApiError("Your session has ended. Sign in again.", { status: 401, code: "sessionEnded" });
+  new ApiError(t("Your session has ended. Sign in again."), { status: 401, code: "sessionEnded" });
 
 async function requestNewTokens() {
   const userId = getSession().user.id;
@@ -44,6 +45,7 @@ function renewSession() {
 
 async function sign(config) {
   config.repeatable ??= ["get", "put"].includes(config.method) || Boolean(config.data?.requestId);
+  config.headers[LANGUAGE_HEADER] = currentLanguage();
   if (config.anonymous) return config;
 
   // Another tab can sign in as someone else. A call is never sent as anyone but its maker.
@@ -61,7 +63,8 @@ async function sign(config) {
 /** A Wi-Fi sign-in page answers every call. Neither its yes nor its no may count as a reply. */
 function believe(response) {
   if (response.headers[REPLY_MARK]) return response;
-  throw new ApiError(NOT_OURS, { status: 0, code: "offline" });
+  const notOurs = t("Something other than the server answered. This Wi-Fi may need you to sign in.");
+  throw new ApiError(notOurs, { status: 0, code: "offline" });
 }
 
 function recover(error) {
