@@ -39,9 +39,11 @@ export default function App() {
           <StatusBar style="light" />
           <ToastProvider>
             <SessionProvider>
-<LanguageGate><ErrorBoundary>
-<CurrentAccount />
-</ErrorBoundary></LanguageGate>
+              <LanguageGate>
+                <ErrorBoundary>
+                  <CurrentAccount />
+                </ErrorBoundary>
+              </LanguageGate>
             </SessionProvider>
           </ToastProvider>
         </PaperProvider>

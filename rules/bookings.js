@@ -1,41 +1,44 @@
 // Who may book, move or cancel an appointment. Each check gives a sentence, or null when allowed.
 
 const { daysBetween, formatDay } = require("./dates");
-const { countOf } = require("./wording");
+const { msg, plural, t } = require("./language");
 
 const MS_PER_HOUR = 3_600_000;
 
-const KIND_LABELS = { keyCollection: "Key collection", jointInspection: "Joint inspection" };
+const KIND_LABELS = {
+  keyCollection: msg("Key collection"),
+  jointInspection: msg("Joint inspection"),
+};
 
 const BOOKING_STATUS_LABELS = {
-  booked: "Booked",
-  rescheduled: "Rescheduled",
-  cancelled: "Cancelled",
-  attended: "Attended",
-  noShow: "No-show",
+  booked: msg("Booked"),
+  rescheduled: msg("Rescheduled"),
+  cancelled: msg("Cancelled"),
+  attended: msg("Attended"),
+  noShow: msg("No-show"),
 };
 
 const HANDOVER_LABELS = {
-  pending: "Keys not collected",
-  keysCollected: "Keys collected",
-  inspected: "Inspected",
-  signedOff: "Signed off",
+  pending: msg("Keys not collected"),
+  keysCollected: msg("Keys collected"),
+  inspected: msg("Inspected"),
+  signedOff: msg("Signed off"),
 };
 
 /** What staff may give as the reason for moving or cancelling a booking. */
 const MOVE_REASON_LABELS = {
-  ownerAsked: "The owner asked",
-  unitNotReady: "The unit is not ready",
-  staffAway: "No staff can attend",
+  ownerAsked: msg("The owner asked"),
+  unitNotReady: msg("The unit is not ready"),
+  staffAway: msg("No staff can attend"),
 };
 
 /** Every reason that a unit's history can hold. */
 const CHANGE_REASON_LABELS = {
   ...MOVE_REASON_LABELS,
-  holiday: "Its day became a holiday",
-  keysCollected: "The keys were collected",
-  keysNotCollected: "The keys had not been collected",
-  undone: "Undoes a mistake",
+  holiday: msg("Its day became a holiday"),
+  keysCollected: msg("The keys were collected"),
+  keysNotCollected: msg("The keys had not been collected"),
+  undone: msg("Undoes a mistake"),
 };
 
 /** Bookings that count against their slot's capacity and their day's load. */
@@ -66,9 +69,9 @@ function earlyWarning({ date }, today) {
 function stageProblem(kind, handoverStatus) {
   const hasKeys = handoverStatus !== "pending";
   if (kind === "keyCollection") {
-    return hasKeys ? "The keys to this unit have already been collected." : null;
+    return hasKeys ? t("The keys to this unit have already been collected.") : null;
   }
-  return hasKeys ? null : "A joint inspection can take place once the keys have been collected.";
+  return hasKeys ? null : t("A joint inspection can take place once the keys have been collected.");
 }
 
 /** The last instant at which an owner may reschedule or cancel. */
@@ -78,15 +81,25 @@ const cutoffOf = (startsAt, cutoffHours) =>
 /** Why an owner can no longer reschedule or cancel. Staff have no cutoff. */
 function cutoffProblem(startsAt, cutoffHours, now = new Date()) {
   if (now <= cutoffOf(startsAt, cutoffHours)) return null;
-  const until =
-    cutoffHours > 0 ? `${countOf(cutoffHours, "hour")} before they start` : "they start";
-  return `Appointments can be rescheduled or cancelled until ${until}. Ask your managing agent to change this one.`;
+  return cutoffHours > 0
+    ? plural(
+        cutoffHours,
+        "Appointments can be rescheduled or cancelled until {count} hour before they start. Ask your managing agent to change this one.",
+        "Appointments can be rescheduled or cancelled until {count} hours before they start. Ask your managing agent to change this one.",
+      )
+    : t(
+        "Appointments can be rescheduled or cancelled until they start. Ask your managing agent to change this one.",
+      );
 }
 
 /** A warning to an owner that they could not change a booking of this slot, or null. */
 const finalWarning = (startsAt, cutoffHours, now = new Date()) =>
   cutoffProblem(startsAt, cutoffHours, now) &&
-  `This time is less than ${countOf(cutoffHours, "hour")} away, so once it is booked only your managing agent can change it.`;
+  plural(
+    cutoffHours,
+    "This time is less than {count} hour away, so once it is booked only your managing agent can change it.",
+    "This time is less than {count} hours away, so once it is booked only your managing agent can change it.",
+  );
 
 module.exports = {
   KIND_LABELS,

@@ -1,17 +1,20 @@
 // What a row of a checker's list needs before it can be lodged.
 
 const { noteProblem } = require("./inputs");
+const { t } = require("./language");
 const { LIMITS } = require("./limits");
 const { stickerProblem } = require("./stickers");
 
 /** A sentence or null for each field. */
 const rowProblems = ({ room, catalogueItemId, locationNote, sticker }) => ({
   room:
-    (!room && "This row does not say which room.") ||
-    (room.length > LIMITS.labelLength ? "This row's room is too long to be a room's name." : null),
+    (!room && t("This row does not say which room.")) ||
+    (room.length > LIMITS.labelLength
+      ? t("This row's room is too long to be a room's name.")
+      : null),
   locationNote:
     !catalogueItemId && !locationNote.trim()
-      ? "This row does not say what is wrong."
+      ? t("This row does not say what is wrong.")
       : noteProblem(locationNote),
   sticker: stickerProblem(sticker),
 });

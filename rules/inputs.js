@@ -1,31 +1,35 @@
 // Checks on what users type, for forms and routes alike. Each gives a sentence, or null when fine.
 
+const { t } = require("./language");
 const { LIMITS } = require("./limits");
-const { countOf } = require("./wording");
+const { formatCount } = require("./wording");
 
 function noteProblem(note, { required = false } = {}) {
-  if (required && !note?.trim()) return "Write a few words here first.";
+  if (required && !note?.trim()) return t("Write a few words here first.");
   if ([...(note ?? "")].length > LIMITS.noteLength) {
-    return `Keep it to ${countOf(LIMITS.noteLength, "character")} or fewer.`;
+    return t("Keep it to {count} characters or fewer.", { count: formatCount(LIMITS.noteLength) });
   }
   return null;
 }
 
 /** `phase` is "before" or "after". */
 function photosProblem(count, phase) {
-  if (count > LIMITS.photosPerPhase) return `Add at most ${LIMITS.photosPerPhase} photos.`;
+  if (count > LIMITS.photosPerPhase)
+    return t("Add at most {most} photos.", { most: LIMITS.photosPerPhase });
   if (count > 0) return null;
   return phase === "after"
-    ? "Add at least one after photo to mark this job done."
-    : "Add at least one photo of the defect.";
+    ? t("Add at least one after photo to mark this job done.")
+    : t("Add at least one photo of the defect.");
 }
 
 function passwordProblem(password) {
   if ([...password].length < LIMITS.passwordMinLength) {
-    return `Use a password of at least ${LIMITS.passwordMinLength} characters.`;
+    return t("Use a password of at least {least} characters.", { least: LIMITS.passwordMinLength });
   }
   if (new TextEncoder().encode(password).length > LIMITS.passwordMaxBytes) {
-    return `Use a shorter password: the limit is ${LIMITS.passwordMaxBytes} bytes.`;
+    return t("Use a shorter password: the limit is {most} bytes.", {
+      most: LIMITS.passwordMaxBytes,
+    });
   }
   return null;
 }
@@ -33,6 +37,6 @@ function passwordProblem(password) {
 const emailProblem = (email) =>
   email.length <= 254 && /^[^\s@,;<>"]+@[^\s@,;<>".]+(\.[^\s@,;<>".]+)+$/.test(email)
     ? null
-    : "Enter an email address such as name@example.com.";
+    : t("Enter an email address such as name@example.com.");
 
 module.exports = { noteProblem, photosProblem, passwordProblem, emailProblem };

@@ -1,21 +1,21 @@
 // What a joint inspection's marks add up to, and when a mark no longer describes its defect.
 // A mark is `{ defectId, status, round, accepted, note }`, with the status and round that were shown.
 
-const { countOf } = require("./wording");
+const { msg, plural, t, term } = require("./language");
 
 const UNREPAIRED = ["lodged", "assigned", "inProgress"];
 
-const OUTCOME_LABELS = { allAccepted: "All accepted", outstanding: "Work outstanding" };
+const OUTCOME_LABELS = { allAccepted: msg("All accepted"), outstanding: msg("Work outstanding") };
 
 /** Why a signing that arrived late left a defect as it was. */
 const UNAPPLIED_LABELS = {
-  changed: "It had changed, so its mark was not applied",
-  unmarked: "It was not on the list that was signed",
-  missing: "It was signed for, but had not been lodged",
-  superseded: "A later inspection had been signed",
+  changed: msg("It had changed, so its mark was not applied"),
+  unmarked: msg("It was not on the list that was signed"),
+  missing: msg("It was signed for, but had not been lodged"),
+  superseded: msg("A later inspection had been signed"),
 };
 
-const markLabel = ({ accepted }) => (accepted ? "Accepted" : "Still outstanding");
+const markLabel = ({ accepted }) => (accepted ? t("Accepted") : t("Still outstanding"));
 
 const markStands = (mark, defect) => mark?.status === defect.status && mark.round === defect.round;
 
@@ -37,13 +37,19 @@ const outcomeOfMarks = (marks) =>
 
 function tallyOfMarks(marks) {
   const accepted = marks.filter((mark) => mark.accepted).length;
-  return `${countOf(accepted, "defect")} accepted, ${marks.length - accepted} still outstanding`;
+  return plural(
+    accepted,
+    "{count} defect accepted, {left} still outstanding",
+    "{count} defects accepted, {left} still outstanding",
+    { left: marks.length - accepted },
+  );
 }
 
 /** A defect that has not reached the server has no number yet. */
-const caseLabel = ({ caseNumber }) => (caseNumber ? `Case ${caseNumber}` : "New defect");
+const caseLabel = ({ caseNumber }) =>
+  caseNumber ? t("Case {number}", { number: caseNumber }) : t("New defect");
 
-const itemLabel = (item) => `${caseLabel(item)}, ${item.room}, ${item.item}`;
+const itemLabel = (item) => `${caseLabel(item)}, ${term(item.room)}, ${term(item.item)}`;
 
 module.exports = {
   UNREPAIRED,

@@ -2,6 +2,7 @@
 // header under optional titles, columns in any order. Every bad line is named, counted as pasted.
 
 const Papa = require("papaparse");
+const { msg } = require("./language");
 const { headerOf } = require("./tableHeader");
 const { countOf } = require("./wording");
 
@@ -9,8 +10,9 @@ const SEPARATORS = ["\t", ";", "|", ","];
 const TOTAL_ROW = /^(grand |sub-?)?totals?( units)?:?( \d+)?$/i;
 /** A NUL, or half of a surrogate pair. */
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
-const NOT_UTF8 =
-  "This is not UTF-8 text. Save the sheet as CSV UTF-8, or copy its cells and paste.";
+const NOT_UTF8 = msg(
+  "This is not UTF-8 text. Save the sheet as CSV UTF-8, or copy its cells and paste.",
+);
 
 /** The separator on the most lines. Papa's own guess reads ten lines, which titles can fill. */
 function separatorOf(text) {

@@ -1,5 +1,6 @@
 // Checks on the account and set-up forms. Each gives a sentence, or null when fine.
 
+const { t } = require("./language");
 const { LIMITS } = require("./limits");
 
 const wholeNumberProblem = (most, units) => (value) =>
@@ -14,6 +15,6 @@ const cutoffHoursProblem = wholeNumberProblem(LIMITS.cutoffHours, "hours");
 const phoneProblem = (phone) =>
   /^(\+?[\d ().-]{6,24})?$/.test(phone.replace("(+", "("))
     ? null
-    : "Enter a phone number such as 9123 4567.";
+    : t("Enter a phone number such as 9123 4567.");
 
 module.exports = { repairDaysProblem, cutoffHoursProblem, phoneProblem };

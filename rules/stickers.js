@@ -1,5 +1,6 @@
 // The number on the sticker that marks a defect on site.
 
+const { t } = require("./language");
 const { LIMITS } = require("./limits");
 
 const STICKER = /^[A-Z\d./-]+$/;
@@ -20,7 +21,9 @@ const typedSticker = (typed) => typed.toUpperCase().replace(/[^A-Z\d./-]/g, "") 
 const stickerProblem = (sticker) =>
   !sticker || (sticker.length <= LIMITS.stickerLength && STICKER.test(sticker))
     ? null
-    : `A sticker number has up to ${LIMITS.stickerLength} letters and digits, such as 17 or A-03.`;
+    : t("A sticker number has up to {most} letters and digits, such as 17 or A-03.", {
+        most: LIMITS.stickerLength,
+      });
 
 const withoutPadding = (text) => text.replace(/(?<!\d)0+(?=\d)/g, "");
 

@@ -1,7 +1,7 @@
 // Repair targets and the days that remain to meet them.
 
 const { addDays, dayOf, daysBetween } = require("./dates");
-const { countOf } = require("./wording");
+const { plural, t } = require("./language");
 
 /** A repair is "due soon" from this many days before its target. */
 const DUE_SOON_DAYS = 3;
@@ -15,8 +15,10 @@ const daysRemaining = (targetDate, today) => daysBetween(today, targetDate);
 const isOverdue = ({ status, targetDate }, today) => status !== "closed" && targetDate < today;
 
 function daysRemainingLabel(days) {
-  if (days === 0) return "Due today";
-  return days > 0 ? `${countOf(days, "day")} left` : `${countOf(-days, "day")} overdue`;
+  if (days === 0) return t("Due today");
+  return days > 0
+    ? plural(days, "{count} day left", "{count} days left")
+    : plural(-days, "{count} day overdue", "{count} days overdue");
 }
 
 module.exports = { DUE_SOON_DAYS, targetDateFor, daysRemaining, isOverdue, daysRemainingLabel };

@@ -1,6 +1,8 @@
 // How a contractor gets into a unit.
 
-const ACCESS_LABELS = { appointment: "By appointment", keyAtOffice: "Key at the office" };
+const { msg } = require("./language");
+
+const ACCESS_LABELS = { appointment: msg("By appointment"), keyAtOffice: msg("Key at the office") };
 
 const hasKeyAtOffice = ({ access }) => access === "keyAtOffice";
 

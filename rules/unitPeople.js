@@ -1,5 +1,6 @@
 // The names and numbers that are listed for a unit, to keep from contractors.
 
+const { t } = require("./language");
 const { LIMITS } = require("./limits");
 
 const MOST_UNIT_PEOPLE = 50;
@@ -12,9 +13,12 @@ const entriesIn = (typed) =>
     .filter(Boolean);
 
 function entriesProblem(entries) {
-  if (entries.length > MOST_UNIT_PEOPLE) return `List up to ${MOST_UNIT_PEOPLE} names and numbers.`;
+  if (entries.length > MOST_UNIT_PEOPLE)
+    return t("List up to {most} names and numbers.", { most: MOST_UNIT_PEOPLE });
   if (entries.some((entry) => entry.length > LIMITS.labelLength)) {
-    return `Keep each name to ${LIMITS.labelLength} characters, with a comma between names.`;
+    return t("Keep each name to {most} characters, with a comma between names.", {
+      most: LIMITS.labelLength,
+    });
   }
   return null;
 }

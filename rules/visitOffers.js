@@ -1,13 +1,15 @@
 // The times that a contractor and an owner propose to each other. They write no words to do it.
 
+const { msg } = require("./language");
+
 const MOST_TIMES = 3;
 
 /** When an owner who asks for other times can be home. */
 const WANTED_TIME_LABELS = {
-  morning: "Weekday mornings",
-  afternoon: "Weekday afternoons",
-  evening: "Weekday evenings",
-  saturday: "Saturdays",
+  morning: msg("Weekday mornings"),
+  afternoon: msg("Weekday afternoons"),
+  evening: msg("Weekday evenings"),
+  saturday: msg("Saturdays"),
 };
 
 const NOTHING_PROPOSED = { offeredTimes: null, wantedTimes: null };

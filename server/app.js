@@ -5,6 +5,7 @@ const express = require("express");
 const { REPLY_MARK } = require("../rules/replyMark");
 const { settings } = require("./config/settings");
 const { notFound } = require("./errors");
+const { inLanguageOf } = require("./language");
 const answerErrors = require("./middleware/answerErrors");
 const logRequests = require("./middleware/logRequests");
 const securityHeaders = require("./middleware/securityHeaders");
@@ -15,7 +16,7 @@ const webApp = require("./routes/webApp");
 
 function apiHeaders(req, res, next) {
   res.set({ "Cache-Control": "no-store", [REPLY_MARK]: "1" });
-  next();
+  inLanguageOf(req, next);
 }
 
 function unknownAddress() {

@@ -1,5 +1,6 @@
 // Makes a request take effect once, however often a phone with poor signal sends it.
 
+const { t } = require("../../rules/language");
 const db = require(".");
 const { conflict } = require("../errors");
 
@@ -28,7 +29,8 @@ module.exports = function once(caller, requestId, fingerprint, work) {
       if (earlier.fingerprint !== fingerprint) {
         throw conflict("requestIdReused", "That id was used for another request. Send a new one.");
       }
-      if (earlier.outcomeDropped) throw conflict("alreadyDone", "This was done some months ago.");
+      if (earlier.outcomeDropped)
+        throw conflict("alreadyDone", t("This was done some months ago."));
       return earlier.outcome;
     }
     const outcome = await work();

@@ -1,8 +1,10 @@
 // The one error handler: every failure leaves as `{ error, code }`.
 
 const { ConnectionError } = require("sequelize");
+const { t } = require("../../rules/language");
 const logger = require("../config/logger");
 const { Refusal, invalid, tooLarge, unstorableText } = require("../errors");
+const { inLanguageOf } = require("../language");
 
 // A full or failing disk, a lost connection, or PostgreSQL's classes for "try again": connection,
 // rolled-back transaction, resources, shutdown and I/O; or a lock that was not let go.
@@ -22,16 +24,17 @@ const heldUnstorableText = ({ parent }) =>
 
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
-  if (error.type === "entity.too.large") return tooLarge("The request is over the limit of 1 MB.");
+  if (error.type === "entity.too.large")
+    return tooLarge(t("The request is over the limit of 1 MB."));
   if (error.type === "entity.parse.failed") return invalid("The request is not valid JSON.");
   if (error.status >= 400 && error.status < 500) {
-    return new Refusal(error.status, "badRequest", "The request could not be read.");
+    return new Refusal(error.status, "badRequest", t("The request could not be read."));
   }
   logger.error({ err: error }, "request failed");
   if (heldUnstorableText(error)) return unstorableText();
   return isPassingFault(error)
-    ? new Refusal(503, "unavailable", "The server cannot do that just now. Try again shortly.")
-    : new Refusal(500, "serverError", "Something went wrong on our side. Try again.");
+    ? new Refusal(503, "unavailable", t("The server cannot do that just now. Try again shortly."))
+    : new Refusal(500, "serverError", t("Something went wrong on our side. Try again."));
 }
 
 // Express knows an error handler by its four parameters.
@@ -41,8 +44,10 @@ module.exports = function answerErrors(error, req, res, next) {
   // Cutting the connection is the only way left to say that a download is incomplete.
   if (res.headersSent) return res.destroy();
   res.removeHeader("Content-Disposition");
+  // Sentences that are fixed at launch, or come from another process, are still English here.
+  const sentence = inLanguageOf(req, () => t(message));
   res
     .status(status)
     .type("json")
-    .json({ error: message, code, ...extra });
+    .json({ error: sentence, code, ...extra });
 };

@@ -1,6 +1,7 @@
 // Reads the one file of a multipart upload into `req.file`. Its file name goes no further.
 
 const multer = require("multer");
+const { t } = require("../../rules/language");
 const { invalid, tooLarge, uploadCut } = require("../errors");
 const spoolToDisk = require("./spoolToDisk");
 
@@ -13,7 +14,14 @@ module.exports = function readUpload(thing, mostBytes) {
     limits: { fileSize: mostBytes + 1, files: 1, fields: 8, fieldSize: 1024 },
   }).single("file");
   const overLimit = () =>
-    tooLarge(`That ${thing} is over the limit of ${mostBytes / 1024 / 1024} MB.`);
+    tooLarge(
+      t(
+        thing === "image"
+          ? "That image is over the limit of {most} MB."
+          : "That file is over the limit of {most} MB.",
+        { most: mostBytes / 1024 / 1024 },
+      ),
+    );
 
   return (req, res, next) => {
     if (req.get("content-length") > mostBytes + FORM_OVERHEAD) throw overLimit();

@@ -10,5 +10,6 @@ module.exports = (sequelize, DataTypes) =>
     phone: DataTypes.TEXT,
     companyName: DataTypes.TEXT,
     mailNotices: { type: DataTypes.BOOLEAN, defaultValue: true },
+    language: DataTypes.TEXT,
     passwordHash: DataTypes.TEXT,
   });

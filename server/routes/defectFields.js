@@ -3,6 +3,7 @@
 const { z } = require("zod");
 const { SEVERITY_LABELS } = require("../../rules/defectTerms");
 const { photosProblem } = require("../../rules/inputs");
+const { msg } = require("../../rules/language");
 const { LIMITS } = require("../../rules/limits");
 const { stickerProblem, tidySticker } = require("../../rules/stickers");
 const { obeying, id, note, requiredNote } = require("./fields");
@@ -11,7 +12,7 @@ const oneOf = (labels) => z.enum(Object.keys(labels));
 
 const keys = z
   .array(id)
-  .refine((list) => new Set(list).size === list.length, "Each photo can be added only once.");
+  .refine((list) => new Set(list).size === list.length, msg("Each photo can be added only once."));
 
 module.exports = {
   oneOf,

@@ -3,6 +3,7 @@
 const express = require("express");
 const { z } = require("zod");
 const { LIMITS } = require("../../rules/limits");
+const { inLanguageOf } = require("../language");
 const gate = require("../middleware/gate");
 const validate = require("../middleware/validate");
 
@@ -39,7 +40,8 @@ const answer =
       body: body && validate(body, req.body ?? {}),
       req,
     };
-    const reply = await handler(input, res);
+    // Reading an upload leaves the language that the request began in.
+    const reply = await inLanguageOf(req, () => handler(input, res));
     if (!res.headersSent) res.status(status).json(reply ?? {});
   };
 

@@ -2,7 +2,9 @@
 // crowd signing in holds up nobody who is already in.
 
 const pLimit = require("p-limit");
+const { t } = require("../../rules/language");
 const { Refusal } = require("../errors");
+const { inLanguageOf } = require("../language");
 
 const AT_ONCE = 6;
 /** Well inside the time that the app waits for a reply. */
@@ -10,7 +12,7 @@ const LONGEST_WAIT_MS = 5000;
 const RETRY_AFTER_SECONDS = 1;
 
 const busy = () =>
-  new Refusal(503, "busy", "Many people are signing in just now. Try again in a moment.");
+  new Refusal(503, "busy", t("Many people are signing in just now. Try again in a moment."));
 
 const inTurn = pLimit(AT_ONCE);
 
@@ -26,7 +28,8 @@ const inPasswordLine = (handler) => (input, res) => {
     }, LONGEST_WAIT_MS);
     inTurn(() => {
       clearTimeout(giveUp);
-      return wasTold || handler(input, res).then(resolve, reject);
+      // A turn begins as the one before it ends, and would take that request's language.
+      return wasTold || inLanguageOf(input.req, () => handler(input, res)).then(resolve, reject);
     });
   });
 };

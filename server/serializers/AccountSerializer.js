@@ -1,5 +1,6 @@
 // A user's own account. A contractor's memberships name the site and firm, and nothing more.
 
+const { ENGLISH } = require("../../rules/language");
 const { settings } = require("../config/settings");
 const pick = require("./pick");
 
@@ -21,6 +22,7 @@ class AccountSerializer {
     return {
       ...pick(user, USER),
       mailNotices: user.mailNotices,
+      language: user.language ?? ENGLISH,
       canBeMailed: Boolean(settings.smtpUrl),
       hasPassword: Boolean(user.passwordHash),
       memberships: user.memberships.map((membership) => pick(membership, fields)),

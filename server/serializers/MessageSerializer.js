@@ -2,6 +2,7 @@
 
 const { formatDay, formatInstant } = require("../../rules/dates");
 const { CANT_DO_LABELS } = require("../../rules/defectTerms");
+const { plural, t, term } = require("../../rules/language");
 const { DUE_SOON_DAYS } = require("../../rules/targets");
 const { placeOf } = require("../../rules/unitRefs");
 const { countOf } = require("../../rules/wording");
@@ -10,29 +11,57 @@ const conversationMessages = require("./conversationMessages");
 const { CLOCK_WORDING, CLOCKS_SETTLED } = require("./clockMessages");
 const { VISIT_WORDING, VISIT_WORDING_ONCE_SETTLED } = require("./visitMessages");
 
-const visitOf = ({ detail, timezone }) =>
-  detail.visitAt ? `is set for ${formatInstant(detail.visitAt, timezone)}` : "is cancelled";
+const visitOf = ({ detail, timezone }) => formatInstant(detail.visitAt, timezone);
 
 const WORDING = {
   ...conversationMessages.WORDING,
   ...CLOCK_WORDING,
   lodged: {
-    one: (m) => `New defect: ${m.subject}.`,
-    many: (m) => `${countOf(m.count, "new defect")} lodged at ${m.scope}.`,
+    one: (m) => t("New defect: {subject}.", { subject: m.subject }),
+    many: (m) =>
+      plural(
+        m.count,
+        "{count} new defect lodged at {place}.",
+        "{count} new defects lodged at {place}.",
+        { place: m.scope },
+      ),
   },
   assigned: {
-    one: (m) => `New job: ${m.subject}.`,
-    many: (m) => `${countOf(m.count, "new job")} at ${m.scope}.`,
+    one: (m) => t("New job: {subject}.", { subject: m.subject }),
+    many: (m) =>
+      plural(m.count, "{count} new job at {place}.", "{count} new jobs at {place}.", {
+        place: m.scope,
+      }),
   },
-  removed: { many: (m) => `${countOf(m.count, "job")} at ${m.scope} went to another contractor.` },
+  removed: {
+    many: (m) =>
+      plural(
+        m.count,
+        "{count} job at {place} went to another contractor.",
+        "{count} jobs at {place} went to another contractor.",
+        { place: m.scope },
+      ),
+  },
   workmate: {
-    one: (m) => `A workmate now has ${m.subject}.`,
-    many: (m) => `Workmates now have ${countOf(m.count, "job")} of yours at ${m.scope}.`,
+    one: (m) => t("A workmate now has {subject}.", { subject: m.subject }),
+    many: (m) =>
+      plural(
+        m.count,
+        "Workmates now have {count} job of yours at {place}.",
+        "Workmates now have {count} jobs of yours at {place}.",
+        { place: m.scope },
+      ),
   },
   unnamed: {
-    one: (m) => `${m.subject} has no worker. Anyone in your firm can take it.`,
+    one: (m) =>
+      t("{subject} has no worker. Anyone in your firm can take it.", { subject: m.subject }),
     many: (m) =>
-      `${countOf(m.count, "job")} at ${m.scope} have no worker. Anyone in your firm can take them.`,
+      plural(
+        m.count,
+        "{count} job at {place} have no worker. Anyone in your firm can take them.",
+        "{count} jobs at {place} have no worker. Anyone in your firm can take them.",
+        { place: m.scope },
+      ),
   },
   unassigned: {
     one: (m) => `${m.subject} needs a contractor.`,
@@ -40,49 +69,99 @@ const WORDING = {
   },
   cantDo: {
     one: (m) =>
-      `The contractor can't do ${m.subject}: ${CANT_DO_LABELS[m.detail.reason].toLowerCase()}.`,
-    many: (m) => `Contractors can't do several jobs at ${m.scope}.`,
+      t("The contractor can't do {subject}: {reason}.", {
+        subject: m.subject,
+        reason: t(CANT_DO_LABELS[m.detail.reason]).toLowerCase(),
+      }),
+    many: (m) => t("Contractors can't do several jobs at {place}.", { place: m.scope }),
   },
   done: {
-    one: (m) => `${m.subject} is marked done. Check it, then confirm or reject.`,
-    many: (m) => `${countOf(m.count, "repair")} at ${m.scope} are ready for you to check.`,
+    one: (m) =>
+      t("{subject} is marked done. Check it, then confirm or reject.", { subject: m.subject }),
+    many: (m) =>
+      plural(
+        m.count,
+        "{count} repair at {place} are ready for you to check.",
+        "{count} repairs at {place} are ready for you to check.",
+        { place: m.scope },
+      ),
   },
   reminder: {
-    one: (m) => `Reminder: ${m.subject} is waiting for you to confirm or reject.`,
-    many: (m) => `Reminder: repairs at ${m.scope} are waiting for you to confirm or reject.`,
+    one: (m) =>
+      t("Reminder: {subject} is waiting for you to confirm or reject.", { subject: m.subject }),
+    many: (m) =>
+      t("Reminder: repairs at {place} are waiting for you to confirm or reject.", {
+        place: m.scope,
+      }),
   },
   returned: {
-    one: (m) => `${m.subject} came back for rework.`,
-    many: (m) => `Several jobs at ${m.scope} came back for rework. Open each to see why.`,
+    one: (m) => t("{subject} came back for rework.", { subject: m.subject }),
+    many: (m) =>
+      t("Several jobs at {place} came back for rework. Open each to see why.", { place: m.scope }),
   },
   stillToDo: {
-    one: (m) => `${m.subject} is still outstanding after the joint inspection.`,
+    one: (m) =>
+      t("{subject} is still outstanding after the joint inspection.", { subject: m.subject }),
     many: (m) =>
-      `Several jobs at ${m.scope} are still outstanding after joint inspection. Open each to see why.`,
+      t(
+        "Several jobs at {place} are still outstanding after joint inspection. Open each to see why.",
+        { place: m.scope },
+      ),
   },
   chase: {
-    one: (m) => `Staff are chasing ${m.subject}.`,
-    many: (m) => `Staff are chasing several of your jobs at ${m.scope}.`,
+    one: (m) => t("Staff are chasing {subject}.", { subject: m.subject }),
+    many: (m) => t("Staff are chasing several of your jobs at {place}.", { place: m.scope }),
   },
   visit: {
-    one: (m) => `The visit for ${m.subject} ${visitOf(m)}.`,
-    many: (m) => `Visits have changed at ${m.scope}. The latest ${visitOf(m)}.`,
+    one: (m) =>
+      m.detail.visitAt
+        ? t("The visit for {subject} is set for {when}.", { subject: m.subject, when: visitOf(m) })
+        : t("The visit for {subject} is cancelled.", { subject: m.subject }),
+    many: (m) =>
+      m.detail.visitAt
+        ? t("Visits have changed at {place}. The latest is set for {when}.", {
+            place: m.scope,
+            when: visitOf(m),
+          })
+        : t("Visits have changed at {place}. The latest is cancelled.", { place: m.scope }),
   },
   target: {
-    one: (m) => `The target for ${m.subject} is now ${formatDay(m.detail.targetDate)}.`,
-    many: (m) => `Several repairs at ${m.scope} have new targets.`,
+    one: (m) =>
+      t("The target for {subject} is now {date}.", {
+        subject: m.subject,
+        date: formatDay(m.detail.targetDate),
+      }),
+    many: (m) => t("Several repairs at {place} have new targets.", { place: m.scope }),
   },
   closed: {
-    one: (m) => `${m.subject} was closed by staff.`,
-    many: (m) => `${countOf(m.count, "case")} at ${m.scope} were closed by staff.`,
+    one: (m) => t("{subject} was closed by staff.", { subject: m.subject }),
+    many: (m) =>
+      plural(
+        m.count,
+        "{count} case at {place} were closed by staff.",
+        "{count} cases at {place} were closed by staff.",
+        { place: m.scope },
+      ),
   },
   accepted: {
-    one: (m) => `${m.subject} was accepted at the joint inspection.`,
-    many: (m) => `${countOf(m.count, "case")} at ${m.scope} were accepted at joint inspection.`,
+    one: (m) => t("{subject} was accepted at the joint inspection.", { subject: m.subject }),
+    many: (m) =>
+      plural(
+        m.count,
+        "{count} case at {place} were accepted at joint inspection.",
+        "{count} cases at {place} were accepted at joint inspection.",
+        { place: m.scope },
+      ),
   },
   reopened: {
-    one: (m) => `${m.subject} was reopened by staff.`,
-    many: (m) => `${countOf(m.count, "case")} at ${m.scope} were reopened by staff.`,
+    one: (m) => t("{subject} was reopened by staff.", { subject: m.subject }),
+    many: (m) =>
+      plural(
+        m.count,
+        "{count} case at {place} were reopened by staff.",
+        "{count} cases at {place} were reopened by staff.",
+        { place: m.scope },
+      ),
   },
   unsettled: {
     one: (m) =>
@@ -100,17 +179,26 @@ const WORDING = {
   ...VISIT_WORDING,
   resetLink: {
     many: ({ developmentName }) =>
-      `Staff at ${developmentName} made a link that resets your password. If you did not ask for it, change your password, which ends the link.`,
+      t(
+        "Staff at {development} made a link that resets your password. If you did not ask for it, change your password, which ends the link.",
+        { development: developmentName },
+      ),
   },
   digest: {
     many: ({ scope, detail }) =>
-      `Your jobs at ${scope}: ${detail.overdue} overdue, ${detail.dueSoon} due within ${DUE_SOON_DAYS} days.`,
+      t("Your jobs at {place}: {overdue} overdue, {soon} due within {days} days.", {
+        place: scope,
+        overdue: detail.overdue,
+        soon: detail.dueSoon,
+        days: DUE_SOON_DAYS,
+      }),
   },
 };
 
 const JUDGED = {
-  one: (m) => `${m.subject} was marked done, and no longer waits for you.`,
-  many: (m) => `Repairs at ${m.scope} were marked done, and no longer wait for you.`,
+  one: (m) => t("{subject} was marked done, and no longer waits for you.", { subject: m.subject }),
+  many: (m) =>
+    t("Repairs at {place} were marked done, and no longer wait for you.", { place: m.scope }),
 };
 
 /** For a message whose cases have all moved on from what it asked for. */
@@ -125,8 +213,8 @@ const ONCE_SETTLED = {
     many: (m) => `Cases at ${m.scope} that needed a contractor no longer do.`,
   },
   cantDo: {
-    one: (m) => `${m.subject} was held up, and no longer is.`,
-    many: (m) => `Jobs at ${m.scope} that were held up no longer are.`,
+    one: (m) => t("{subject} was held up, and no longer is.", { subject: m.subject }),
+    many: (m) => t("Jobs at {place} that were held up no longer are.", { place: m.scope }),
   },
 };
 
@@ -134,7 +222,11 @@ function textOf(message, timezone) {
   const { kind, defectId, item, caseNumber, unitRef, developmentName, note } = message;
   const { one, many } = (message.settled && ONCE_SETTLED[kind]) || WORDING[kind];
   if (!defectId) return many({ ...message, timezone, scope: unitRef ?? developmentName });
-  const subject = `${item} at ${placeOf(message)} (case ${caseNumber})`;
+  const subject = t("{item} at {place} (case {number})", {
+    item: term(item),
+    place: placeOf(message),
+    number: caseNumber,
+  });
   return one({ ...message, timezone, subject }) + (note ? ` “${note}”` : "");
 }
 

@@ -2,8 +2,8 @@
 
 const { KIND_LABELS } = require("../../rules/bookings");
 const { formatDay, formatInstant } = require("../../rules/dates");
+const { plural, t } = require("../../rules/language");
 const { placeOf } = require("../../rules/unitRefs");
-const { countOf } = require("../../rules/wording");
 const { publicOrigin } = require("../config/settings");
 const { letter } = require("./LetterSerializer");
 
@@ -13,7 +13,7 @@ const button = (label, path) => ({ label, link: publicOrigin() + path, look: "bu
 
 const notice = ({ email }, subject, parts) =>
   letter(email, subject, ...parts, {
-    ...button("Turn these emails off", "/account"),
+    ...button(t("Turn these emails off"), "/account"),
     look: "quiet",
   });
 
@@ -23,25 +23,37 @@ function listed(messages) {
   return [
     ...messages
       .slice(0, MOST_MESSAGES)
-      .flatMap(({ id, text }) => [text, button("Open", `/messages?open=${id}`)]),
-    ...(rest > 0 ? [button(`See ${countOf(rest, "more message")}`, "/messages")] : []),
+      .flatMap(({ id, text }) => [text, button(t("Open::link"), `/messages?open=${id}`)]),
+    ...(rest > 0
+      ? [button(plural(rest, "See {count} more message", "See {count} more messages"), "/messages")]
+      : []),
   ];
 }
 
 const ownersStop = ({ kind, unitRef, defectId }, time) =>
   kind === "visit"
-    ? [`${time}: a contractor comes to ${unitRef}.`, button("See the visit", `/cases/${defectId}`)]
-    : [`${time}: ${KIND_LABELS[kind]} for ${unitRef}.`, button("See the booking", "/appointments")];
+    ? [
+        t("{time}: a contractor comes to {unit}.", { time, unit: unitRef }),
+        button(t("See the visit"), `/cases/${defectId}`),
+      ]
+    : [
+        t("{time}: {kind} for {unit}.", { time, kind: t(KIND_LABELS[kind]), unit: unitRef }),
+        button(t("See the booking"), "/appointments"),
+      ];
 
 class NoticeSerializer {
   static unread(reader, messages) {
-    const subject = `You have ${countOf(messages.length, "unread message")} on Handover`;
+    const subject = plural(
+      messages.length,
+      "You have {count} unread message on Handover",
+      "You have {count} unread messages on Handover",
+    );
     return notice(reader, subject, listed(messages));
   }
 
   static change(reader, messages) {
     const isVisit = messages[0].kind === "visit";
-    const subject = isVisit ? "A visit has been set or changed" : "News of your appointment";
+    const subject = isVisit ? t("A visit has been set or changed") : t("News of your appointment");
     return notice(reader, subject, listed(messages));
   }
 
@@ -50,12 +62,17 @@ class NoticeSerializer {
     const parts =
       reader.caller.role === "contractor"
         ? [
-            ...stops.map((stop) => `${timeOf(stop)}: visit to ${placeOf(stop)}.`),
-            button("See your day", `/day?date=${day}`),
+            ...stops.map((stop) =>
+              t("{time}: visit to {place}.", { time: timeOf(stop), place: placeOf(stop) }),
+            ),
+            button(t("See your day"), `/day?date=${day}`),
           ]
         : stops.flatMap((stop) => ownersStop(stop, timeOf(stop)));
     const date = formatDay(day, "dddd D MMMM");
-    return notice(reader, `Reminder for ${date}`, [`On ${date} at ${site.name}:`, ...parts]);
+    return notice(reader, t("Reminder for {date}", { date }), [
+      t("On {date} at {development}:", { date, development: site.name }),
+      ...parts,
+    ]);
   }
 }
 

@@ -19,7 +19,12 @@ export default function AppHeader({ navigation, options, back, tab, switcher }) 
       <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         <View style={[styles.bar, largeText && !back && styles.wrapped]}>
           {back && (
-            <IconButton onDark icon="arrow-left" label={t("Back")} onPress={() => navigation.goBack()} />
+            <IconButton
+              onDark
+              icon="arrow-left"
+              label={t("Back")}
+              onPress={() => navigation.goBack()}
+            />
           )}
           <Text
             variant="heading"

@@ -1,5 +1,6 @@
 // A signed-in user's own account: details, password and new passkeys.
 
+const { ENGLISH, t } = require("../../../rules/language");
 const db = require("../../database");
 const { invalid } = require("../../errors");
 const OwnerNameService = require("../defects/OwnerNameService");
@@ -32,6 +33,9 @@ class AccountService {
 
   /** Changes the name or phone. An owner's new one is hidden from contractors from now on. */
   static update(caller, changes) {
+    if (caller.role === "staff" && (changes.language ?? ENGLISH) !== ENGLISH) {
+      throw invalid("Staff accounts are in English.", { field: "language" });
+    }
     return db.transaction(async () => {
       await db.models.User.update(changes, { where: { id: caller.id } });
       if (changes.displayName && caller.role === "contractor") {
@@ -52,7 +56,7 @@ class AccountService {
         user.passwordHash &&
         !(await PasswordService.matches(currentPassword, user.passwordHash))
       ) {
-        throw invalid("Your current password is not right.", {
+        throw invalid(t("Your current password is not right."), {
           code: "wrongPassword",
           field: "currentPassword",
         });

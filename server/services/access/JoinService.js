@@ -2,6 +2,7 @@
 
 const { UniqueConstraintError } = require("sequelize");
 const { passwordProblem } = require("../../../rules/inputs");
+const { t } = require("../../../rules/language");
 const db = require("../../database");
 const withNamedLock = require("../../database/withNamedLock");
 const { conflict, gone, invalid, unauthorised } = require("../../errors");
@@ -17,7 +18,7 @@ const SignInService = require("./SignInService");
 const { COUNTERS, TryLimitService } = require("./TryLimitService");
 
 const deadLink = () =>
-  gone("inviteInvalid", "This invite is no longer valid, ask your managing agent.");
+  gone("inviteInvalid", t("This invite is no longer valid, ask your managing agent."));
 
 /** The link with no email, printed at start, dies as soon as any staff account exists. */
 async function liveInvite(code) {
@@ -52,7 +53,7 @@ function required(value, field, message) {
   return value;
 }
 
-const requiredEmail = (email) => required(email, "email", "Enter your email address.");
+const requiredEmail = (email) => required(email, "email", t("Enter your email address."));
 
 async function checkNewCredential(invite, { password, passkey }) {
   if (passkey) return { passkey: await PasskeyService.verifyNew(invite.id, passkey) };
@@ -67,7 +68,7 @@ async function createAccount(details, { passwordHash, passkey }) {
     if (!(error instanceof UniqueConstraintError)) throw error;
     throw conflict(
       "accountExists",
-      "This email has just been given an account. Open the link again.",
+      t("This email has just been given an account. Open the link again."),
     );
   });
   if (passkey) await PasskeyService.save(user.id, passkey);
@@ -128,14 +129,17 @@ class JoinService {
     if (account) {
       const user = await SignInService.prove({ email, ...credential }, address);
       if (user.id !== account.id) {
-        throw unauthorised("wrongCredential", `That passkey is not the one for ${email}.`);
+        throw unauthorised(
+          "wrongCredential",
+          t("That passkey is not the one for {email}.", { email }),
+        );
       }
       return join(request, invite, () => user);
     }
     const details = {
       role: invite.role,
       email: requiredEmail(email),
-      displayName: required(displayName, "displayName", "Enter your name."),
+      displayName: required(displayName, "displayName", t("Enter your name.")),
       phone,
       companyName: invite.companyName,
     };

@@ -3,6 +3,7 @@
 const { randomUUID } = require("node:crypto");
 const webauthn = require("@simplewebauthn/server");
 const { decodeAttestationObject, isoBase64URL } = require("@simplewebauthn/server/helpers");
+const { t } = require("../../../rules/language");
 const { publicOrigin, settings } = require("../../config/settings");
 const db = require("../../database");
 const withNamedLock = require("../../database/withNamedLock");
@@ -109,7 +110,7 @@ class PasskeyService {
         }),
     );
     if (!result?.verified) {
-      throw invalid("That passkey could not be set up. Try again.", { field: "passkey" });
+      throw invalid(t("That passkey could not be set up. Try again."), { field: "passkey" });
     }
     const { id, publicKey, counter } = result.registrationInfo.credential;
     const key = isoBase64URL.fromBuffer(publicKey);
@@ -123,7 +124,7 @@ class PasskeyService {
        VALUES ($userId, $credentialId, $publicKey, $counter) ON CONFLICT DO NOTHING RETURNING *`,
       { userId, credentialId, publicKey, counter },
     );
-    if (!saved) throw conflict("passkeyTaken", "That passkey is already in use.");
+    if (!saved) throw conflict("passkeyTaken", t("That passkey is already in use."));
     return saved;
   }
 
@@ -146,7 +147,10 @@ class PasskeyService {
       }),
     );
     if (!result?.verified) {
-      throw unauthorised("wrongCredential", "That passkey was not recognised. Use your password.");
+      throw unauthorised(
+        "wrongCredential",
+        t("That passkey was not recognised. Use your password."),
+      );
     }
     await passkey.update({ counter: result.authenticationInfo.newCounter, lastUsedAt: new Date() });
     return passkey.user;
@@ -164,7 +168,10 @@ class PasskeyService {
       if ((await Passkey.destroy({ where: { id, userId } })) === 0) throw notFound("passkey");
       const { passwordHash } = await User.findByPk(userId);
       if (!passwordHash && (await Passkey.count({ where: { userId } })) === 0) {
-        throw conflict("lastCredential", "Set a password first, or you could not sign in again.");
+        throw conflict(
+          "lastCredential",
+          t("Set a password first, or you could not sign in again."),
+        );
       }
     });
   }

@@ -1,5 +1,6 @@
 // One-time links that let someone choose a new password.
 
+const { t } = require("../../../rules/language");
 const db = require("../../database");
 const { conflict, gone, notFound } = require("../../errors");
 const MailQueue = require("../mail/MailQueue");
@@ -13,7 +14,7 @@ const { COUNTERS, TryLimitService } = require("./TryLimitService");
 /** How long a link lasts when a person has to pass it on. */
 const PASSED_ON_HOURS = 24;
 
-const deadLink = () => gone("resetInvalid", "This link is no longer valid. Ask for a new one.");
+const deadLink = () => gone("resetInvalid", t("This link is no longer valid. Ask for a new one."));
 
 async function liveLink(code, address) {
   const link = await findResetLink(code);

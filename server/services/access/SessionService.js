@@ -2,6 +2,7 @@
 
 const { createHmac } = require("node:crypto");
 const jwt = require("jsonwebtoken");
+const { t } = require("../../../rules/language");
 const { LIMITS } = require("../../../rules/limits");
 const db = require("../../database");
 const { unauthorised } = require("../../errors");
@@ -11,7 +12,7 @@ const Caller = require("../Caller");
 const ACCESS_LIFETIME = "15m";
 const EXPIRY = `now() + interval '${LIMITS.sessionDays} days'`;
 
-const signedOut = () => unauthorised("signedOut", "Your session has ended. Sign in again.");
+const signedOut = () => unauthorised("signedOut", t("Your session has ended. Sign in again."));
 
 const accessTokenFor = (sessionId) =>
   jwt.sign({ sid: sessionId }, db.signingKey, { expiresIn: ACCESS_LIFETIME, jwtid: newCode() });

@@ -1,5 +1,6 @@
 // Proves who someone is, by password or passkey, and starts their session.
 
+const { t } = require("../../../rules/language");
 const db = require("../../database");
 const { unauthorised } = require("../../errors");
 const SessionService = require("./SessionService");
@@ -7,7 +8,8 @@ const PasskeyService = require("./PasskeyService");
 const PasswordService = require("./PasswordService");
 const { COUNTERS, TryLimitService } = require("./TryLimitService");
 
-const wrongPassword = () => unauthorised("wrongCredential", "That email or password is not right.");
+const wrongPassword = () =>
+  unauthorised("wrongCredential", t("That email or password is not right."));
 
 class SignInService {
   /** The user that `{ email, password }` or `{ passkey }` belongs to. Failures are counted. */

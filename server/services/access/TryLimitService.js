@@ -2,7 +2,7 @@
 // be behind one address, so what honest people do there is allowed for each person that we know of.
 
 const { ipKeyGenerator } = require("express-rate-limit");
-const { countOf } = require("../../../rules/wording");
+const { plural } = require("../../../rules/language");
 const db = require("../../database");
 const { tooManyTries } = require("../../errors");
 const { hashOf } = require("./codes");
@@ -40,8 +40,14 @@ async function refuseIfOver({ limit, perPerson }, { tries, secondsLeft }) {
     );
     if (tries <= limit + perPerson * people) return;
   }
-  const wait = countOf(Math.max(Math.ceil(secondsLeft / 60), 1), "minute");
-  throw tooManyTries(`Too many tries. Wait ${wait}, then try again.`);
+  const minutes = Math.max(Math.ceil(secondsLeft / 60), 1);
+  throw tooManyTries(
+    plural(
+      minutes,
+      "Too many tries. Wait {count} minute, then try again.",
+      "Too many tries. Wait {count} minutes, then try again.",
+    ),
+  );
 }
 
 async function refuseIfSpent(counters) {

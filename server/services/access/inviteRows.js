@@ -1,5 +1,6 @@
 // The SQL that every part of inviting shares: reading invites, opening them and making links.
 
+const { t } = require("../../../rules/language");
 const { LIMITS } = require("../../../rules/limits");
 const { publicOrigin } = require("../../config/settings");
 const db = require("../../database");
@@ -82,6 +83,9 @@ const linksTo = async (ids, shownTo) =>
 
 /** An account has one role, or staff of one site could become staff of the next. */
 const otherRole = (email) =>
-  conflict("otherRole", `${email} already has an account in another role. Use a different email.`);
+  conflict(
+    "otherRole",
+    t("{email} already has an account in another role. Use a different email.", { email }),
+  );
 
 module.exports = { WAITING, findInvites, withNewLinks, linksTo, endLinks, openInvites, otherRole };

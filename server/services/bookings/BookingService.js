@@ -3,6 +3,7 @@
 
 const { HOLDS_A_PLACE, KIND_LABELS, cutoffProblem, mayBecome } = require("../../../rules/bookings");
 const { addDays, dayOf, todayIn } = require("../../../rules/dates");
+const { t } = require("../../../rules/language");
 const db = require("../../database");
 const once = require("../../database/once");
 const { conflict, forbidden, invalid } = require("../../errors");
@@ -72,7 +73,9 @@ class BookingService {
       if (slotId === booking.slotId) return { id };
       const slot = await SlotService.lock(unit.developmentId, slotId, booking.slotId);
       if (slot.kind !== booking.kind) {
-        throw invalid(`Choose a ${KIND_LABELS[booking.kind].toLowerCase()} slot.`);
+        throw invalid(
+          t("Choose a {kind} slot.", { kind: t(KIND_LABELS[booking.kind]).toLowerCase() }),
+        );
       }
       await SlotService.takePlace(slot);
       const why = whyItLeaves(caller, booking, reason);

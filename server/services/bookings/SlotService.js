@@ -1,5 +1,6 @@
 // Dated slots: made from templates, listed for booking, and filled one place at a time.
 
+const { t } = require("../../../rules/language");
 const { expandTemplates } = require("../../../rules/slots");
 const db = require("../../database");
 const { conflict, notFound } = require("../../errors");
@@ -92,12 +93,15 @@ class SlotService {
   /** Takes one place in a slot that this transaction has locked. */
   static async takePlace(slot) {
     if (slot.holidayName) {
-      throw conflict("holiday", `That day is a public holiday: ${slot.holidayName}.`);
+      throw conflict(
+        "holiday",
+        t("That day is a public holiday: {name}.", { name: slot.holidayName }),
+      );
     }
     if (!slot.isOpen || slot.startsAt <= new Date()) {
-      throw conflict("slotClosed", "That time is no longer offered. Choose another.");
+      throw conflict("slotClosed", t("That time is no longer offered. Choose another."));
     }
-    if (slot.bookedCount >= slot.capacity) throw conflict("slotFull", "Slot just filled");
+    if (slot.bookedCount >= slot.capacity) throw conflict("slotFull", t("Slot just filled"));
     await db.rows("UPDATE slots SET booked_count = booked_count + 1 WHERE id = $id", {
       id: slot.id,
     });

@@ -2,6 +2,7 @@
 
 const { BOOKING_STATUS_LABELS, HOLDS_A_PLACE, KIND_LABELS } = require("../../../rules/bookings");
 const { formatInstant } = require("../../../rules/dates");
+const { t } = require("../../../rules/language");
 const db = require("../../database");
 const { conflict } = require("../../errors");
 const BookingListService = require("./BookingListService");
@@ -14,8 +15,11 @@ async function lockBooking(caller, id, mayChange) {
   const unit = await HandoverService.lockUnit(caller, unitId);
   const booking = await BookingListService.find(caller, id);
   if (!mayChange(booking)) {
-    const label = BOOKING_STATUS_LABELS[booking.status].toLowerCase();
-    throw conflict("wrongStatus", `This booking is already marked as ${label}.`);
+    const label = t(BOOKING_STATUS_LABELS[booking.status]).toLowerCase();
+    throw conflict(
+      "wrongStatus",
+      t("This booking is already marked as {status}.", { status: label }),
+    );
   }
   return { unit, booking };
 }
@@ -25,9 +29,12 @@ async function requireBookable(unit, kind) {
   HandoverService.requireStage(unit, kind);
   const existing = await BookingListService.active(unit.id, kind);
   if (!existing) return;
-  const what = KIND_LABELS[kind].toLowerCase();
+  const what = t(KIND_LABELS[kind]).toLowerCase();
   const when = formatInstant(existing.startsAt, unit.timezone);
-  throw conflict("alreadyBooked", `This unit already has a ${what} booked for ${when}.`);
+  throw conflict(
+    "alreadyBooked",
+    t("This unit already has a {kind} booked for {when}.", { kind: what, when }),
+  );
 }
 
 async function writeStatus(caller, { id, unitId, slotId, status }, to, reason) {

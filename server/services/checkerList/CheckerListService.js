@@ -3,6 +3,7 @@
 const { createHash } = require("node:crypto");
 const pLimit = require("p-limit");
 const { photosProblem } = require("../../../rules/inputs");
+const { t } = require("../../../rules/language");
 const { LIMITS } = require("../../../rules/limits");
 const db = require("../../database");
 const once = require("../../database/once");
@@ -35,7 +36,7 @@ async function withPhotos(caller, rows) {
   // One stored picture can be shown on every row.
   const bytes = rows.flatMap(({ images }) => images).reduce((sum, { size }) => sum + size, 0);
   if (bytes > LIMITS.unpackedWorkbookBytes) {
-    throw tooLarge("That workbook's pictures are over the limit together. Split it in two.");
+    throw tooLarge(t("That workbook's pictures are over the limit together. Split it in two."));
   }
   const inTurn = pLimit(PICTURES_AT_ONCE);
   let failure;

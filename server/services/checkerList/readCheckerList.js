@@ -5,10 +5,11 @@ const { setImmediate: nextTurn } = require("node:timers/promises");
 const { sameLabel } = require("../../../rules/catalogue");
 const { rowProblem } = require("../../../rules/checkerRows");
 const { SOMETHING_ELSE } = require("../../../rules/defectTerms");
+const { msg, t } = require("../../../rules/language");
 const { LIMITS } = require("../../../rules/limits");
 const { NOT_UTF8, quoted, splitRows } = require("../../../rules/pastedTable");
 const { stickerProblem, tidySticker } = require("../../../rules/stickers");
-const { countOf } = require("../../../rules/wording");
+const { formatCount } = require("../../../rules/wording");
 const { invalid, tooLarge } = require("../../errors");
 const { notAList, openList } = require("../lists/openList");
 const itemFinder = require("./items");
@@ -23,11 +24,16 @@ const SEVERITIES = {
   medium: /^(medium|med|moderate|normal|m)$/i,
   high: /^(high|major|critical|urgent|severe|serious|h)$/i,
 };
-const NO_DEFECTS =
-  "No defects were found in that. A list needs a row for each, under headings such as Sticker, Room and Description.";
+const NO_DEFECTS = msg(
+  "No defects were found in that. A list needs a row for each, under headings such as Sticker, Room and Description.",
+);
 
 const tooMany = () =>
-  tooLarge(`That list is over the limit of ${countOf(MOST, "row")}. Split it in two.`);
+  tooLarge(
+    t("That list is over the limit of {count} rows. Split it in two.", {
+      count: formatCount(MOST),
+    }),
+  );
 
 const badLine = ({ line }, error, code = "badLines") =>
   invalid(error, { code, problems: [{ line, error }] });
@@ -39,7 +45,11 @@ async function sheetsOf(list) {
   const rows = splitRows(text, MOST * 2);
   if (rows.length > MOST * 2) throw tooMany();
   const broken = rows.find(({ badQuotes }) => badQuotes);
-  if (broken) throw badLine(broken, `A quotation mark on line ${broken.line} is not closed.`);
+  if (broken)
+    throw badLine(
+      broken,
+      t("A quotation mark on line {line} is not closed.", { line: broken.line }),
+    );
   return [{ rows: rows.map(({ line, cells }) => ({ line, cells: cells.slice(0, MOST_COLUMNS) })) }];
 }
 
@@ -125,7 +135,10 @@ function requireOneUnit(found) {
   const digits = ({ unit }) => String(unit.match(/\d+/g)?.slice(-2).map(Number));
   const other = units.find((row) => digits(row) !== digits(units[0]));
   if (!other) return;
-  const error = `That list is for more than one unit: line ${other.line} has ${quoted(other.unit)}. Bring in each unit's rows by themselves.`;
+  const error = t(
+    "That list is for more than one unit: line {line} has {unit}. Bring in each unit's rows by themselves.",
+    { line: other.line, unit: quoted(other.unit) },
+  );
   throw badLine(other, error);
 }
 
@@ -159,10 +172,20 @@ module.exports = async function readCheckerList(list, catalogue) {
   requireOneUnit(lists.flatMap(({ found }) => found));
 
   const leftOut = [
-    ...read.filter((each) => !isList(each)).map(({ name }) => `The sheet ${quoted(name)}`),
-    ...new Set(lists.flatMap(({ unread }) => unread.map((name) => `The column ${quoted(name)}`))),
+    ...read
+      .filter((each) => !isList(each))
+      .map(({ name }) => t("The sheet {name}", { name: quoted(name) })),
+    ...new Set(
+      lists.flatMap(({ unread }) =>
+        unread.map((name) => t("The column {name}", { name: quoted(name) })),
+      ),
+    ),
     ...lists.flatMap(({ name, leftOut: lines }) =>
-      lines.map(({ line, text }) => `${name ? `${name}, line` : "Line"} ${line}: ${text}`),
+      lines.map(({ line, text }) =>
+        name
+          ? t("{name}, line {line}: {text}", { name, line, text })
+          : t("Line {line}: {text}", { line, text }),
+      ),
     ),
   ];
   return { rows, leftOut };

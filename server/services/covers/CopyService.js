@@ -3,6 +3,7 @@
 
 const { setTimeout: sleep } = require("node:timers/promises");
 const pLimit = require("p-limit");
+const { t } = require("../../../rules/language");
 const db = require("../../database");
 const { Refusal, notFound } = require("../../errors");
 const MediaStore = require("../media/MediaStore");
@@ -47,7 +48,11 @@ class CopyService {
     let copy = await CopyService.askFor(copyKey);
     while (copy.reading !== "done") {
       if (performance.now() > deadline) {
-        throw new Refusal(503, "checkingPhoto", "This photo is being checked. Try again shortly.");
+        throw new Refusal(
+          503,
+          "checkingPhoto",
+          t("This photo is being checked. Try again shortly."),
+        );
       }
       await sleep(LOOK_EVERY_MS);
       ReadingService.run();

@@ -2,6 +2,7 @@
 
 const { randomUUID } = require("node:crypto");
 const { fitShapes } = require("../../../rules/covers");
+const { t } = require("../../../rules/language");
 const { LIMITS } = require("../../../rules/limits");
 const db = require("../../database");
 const { invalid, notFound } = require("../../errors");
@@ -70,7 +71,9 @@ class CoverService {
   /** Replaces a locked photo's covers, and with them its copy's key. */
   static async setCovers(key, covers) {
     if (covers.length > LIMITS.coversPerPhoto) {
-      const message = `A photo can have ${LIMITS.coversPerPhoto} covers at most. Withhold it instead.`;
+      const message = t("A photo can have {most} covers at most. Withhold it instead.", {
+        most: LIMITS.coversPerPhoto,
+      });
       throw invalid(message, { code: "tooManyCovers" });
     }
     await db.rows(

@@ -3,6 +3,7 @@
 const { createHash } = require("node:crypto");
 const ACTIONS = require("../../../rules/actions");
 const { STATUS_LABELS } = require("../../../rules/defectTerms");
+const { msg, t } = require("../../../rules/language");
 const { isSoAlready, refusalFor } = require("../../../rules/statusFlow");
 const db = require("../../database");
 const { Refusal, conflict, forbidden, notFound } = require("../../errors");
@@ -13,20 +14,27 @@ const { idsAround, jobsAround } = require("./wholeUnit");
 const requireNew = require("./requireNew");
 const once = require("../../database/once");
 
-const NOT_YOUR_FIRM =
-  "Only the firm that has this job can do that. Pass it to your own firm first.";
+const NOT_YOUR_FIRM = msg(
+  "Only the firm that has this job can do that. Pass it to your own firm first.",
+);
 const OUTSTANDING = "Still outstanding at the joint inspection.";
 const ACCEPTED = "Accepted at the joint inspection.";
 
 const nounFor = ({ role }) => (role === "contractor" ? "job" : "case");
 
 function wrongStatus(caller, { status }, action) {
-  const state = STATUS_LABELS[status].toLowerCase();
+  const state = t(STATUS_LABELS[status]).toLowerCase();
   const advice =
     action === "markDone" && status === "assigned"
-      ? "Start it before marking it done."
-      : "That step does not apply to it now.";
-  return conflict("wrongStatus", `This ${nounFor(caller)} is ${state}. ${advice}`);
+      ? t("Start it before marking it done.")
+      : t("That step does not apply to it now.");
+  const sentence = t(
+    caller.role === "contractor"
+      ? "This job is {state}. {advice}"
+      : "This case is {state}. {advice}",
+    { state, advice },
+  );
+  return conflict("wrongStatus", sentence);
 }
 
 /** Plans a request that a user made, if the rules allow it. */
@@ -41,7 +49,12 @@ async function planAllowed(batch, caller, defect, request) {
   if (refusal === "round") {
     throw conflict(
       "earlierRound",
-      `This ${nounFor(caller)} has since moved to round ${defect.round}. Look at it again first.`,
+      t(
+        caller.role === "contractor"
+          ? "This job has since moved to round {round}. Look at it again first."
+          : "This case has since moved to round {round}. Look at it again first.",
+        { round: defect.round },
+      ),
     );
   }
   if (!refusal) await batch.plan(defect, request);

@@ -1,5 +1,6 @@
 // "People at my unit": further names and numbers that owners and staff keep from contractors.
 
+const { t } = require("../../../rules/language");
 const { MOST_UNIT_PEOPLE } = require("../../../rules/unitPeople");
 const db = require("../../database");
 const { insertRecords } = require("../../database/records");
@@ -45,7 +46,10 @@ class UnitPeopleService {
       );
       if (added.length === 0) return;
       if (listed.size > MOST_UNIT_PEOPLE) {
-        throw conflict("listFull", `The list holds up to ${MOST_UNIT_PEOPLE} names and numbers.`);
+        throw conflict(
+          "listFull",
+          t("The list holds up to {most} names and numbers.", { most: MOST_UNIT_PEOPLE }),
+        );
       }
       const rows = added.map((entry) => ({ unitId, entry, listedBy: caller.id }));
       await insertRecords("unit_people", rows);

@@ -1,5 +1,6 @@
 // The firm that usually takes each category or item, and assigning to it at lodgement.
 
+const { t } = require("../../../rules/language");
 const db = require("../../database");
 const { Refusal, invalid } = require("../../errors");
 const Caller = require("../Caller");
@@ -32,7 +33,7 @@ class UsualContractorService {
       if (!firmId && !contractorId) return UsualContractor.destroy({ where: key });
       const firm = await lockFirm(developmentId, { firmId, contractorId });
       if (!firm || (contractorId && !firm.workers.has(contractorId))) {
-        throw invalid("Choose a contractor who works on this development.");
+        throw invalid(t("Choose a contractor who works on this development."));
       }
       return UsualContractor.upsert({ ...key, firmId: firm.id, contractorId });
     });

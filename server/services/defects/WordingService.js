@@ -1,5 +1,6 @@
 // A case's texts word by word, and people's choices about which words its contractor reads.
 
+const { t } = require("../../../rules/language");
 const db = require("../../database");
 const { insertRecords, updateRecords } = require("../../database/records");
 const { conflict, notFound } = require("../../errors");
@@ -82,7 +83,7 @@ class WordingService {
     if (count > MOST_CHOICES) {
       throw conflict(
         "tooManyWords",
-        "Too many words were chosen on this case. Staff can reword it.",
+        t("Too many words were chosen on this case. Staff can reword it."),
       );
     }
     await MaskedCopyService.remakeCases([defectId]);

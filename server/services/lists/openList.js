@@ -3,6 +3,7 @@
 
 const { isUtf8 } = require("node:buffer");
 const Papa = require("papaparse");
+const { msg, t } = require("../../../rules/language");
 const { LIMITS } = require("../../../rules/limits");
 const { NOT_UTF8 } = require("../../../rules/pastedTable");
 const { parseUnitList } = require("../../../rules/unitList");
@@ -14,9 +15,12 @@ const WORKBOOK = /^PK/;
 const NOT_READ = [
   [
     /^\xd0\xcf.\xe0\xa1\xb1/,
-    "That is an old XLS workbook, or one with a password. Save it as XLSX with no password.",
+    msg("That is an old XLS workbook, or one with a password. Save it as XLSX with no password."),
   ],
-  [/^%PDF/, "That is a PDF. Ask for the list as XLSX or CSV, or copy its rows and paste them."],
+  [
+    /^%PDF/,
+    msg("That is a PDF. Ask for the list as XLSX or CSV, or copy its rows and paste them."),
+  ],
 ];
 
 const notAList = (message) => invalid(message, { code: "notAList" });
@@ -30,9 +34,10 @@ async function openList(list, options) {
   if (WORKBOOK.test(opening) && start[2] < 9) return { sheets: await readWorkbook(list, options) };
   const refusal = NOT_READ.find(([pattern]) => pattern.test(opening));
   if (refusal) throw notAList(refusal[1]);
-  if (formatOf(start)) throw notAList("That is a picture. Choose the list itself, as XLSX or CSV.");
+  if (formatOf(start))
+    throw notAList(t("That is a picture. Choose the list itself, as XLSX or CSV."));
   if (list.size > LIMITS.bodyBytes) {
-    throw tooLarge("That file is not a workbook, and is over the limit of 1 MB for CSV.");
+    throw tooLarge(t("That file is not a workbook, and is over the limit of 1 MB for CSV."));
   }
   const bytes = isSpooled ? await list.read() : list;
   if (!isUtf8(bytes)) throw notAList(NOT_UTF8);

@@ -6,6 +6,7 @@ const { once } = require("node:events");
 const { promisify } = require("node:util");
 const zlib = require("node:zlib");
 const pLimit = require("p-limit");
+const { t } = require("../../../rules/language");
 const { LIMITS } = require("../../../rules/limits");
 const { Refusal, invalid, tooLarge, unusableImage } = require("../../errors");
 
@@ -38,17 +39,20 @@ async function ask(file, options) {
 const pictureAt = (file, place) => ({
   size: place?.size ?? 0,
   async read() {
-    if (!place) throw unusableImage("That picture is linked, and is not in the workbook itself.");
+    if (!place)
+      throw unusableImage(t("That picture is linked, and is not in the workbook itself."));
     const { start, packedSize, size, isDeflated } = place;
     if (Math.max(size, packedSize) > LIMITS.imageBytes) {
-      throw tooLarge(`That image is over the limit of ${LIMITS.imageBytes / 1024 / 1024} MB.`);
+      throw tooLarge(
+        t("That image is over the limit of {most} MB.", { most: LIMITS.imageBytes / 1024 / 1024 }),
+      );
     }
     const packed = Buffer.isBuffer(file)
       ? file.subarray(start, start + packedSize)
       : await file.readPart(start, packedSize);
     if (!isDeflated) return packed;
     return inflate(packed, { maxOutputLength: size || 1, chunkSize: 1024 * 1024 }).catch(() => {
-      throw unusableImage("That picture is damaged.");
+      throw unusableImage(t("That picture is damaged."));
     });
   },
 });
@@ -60,10 +64,11 @@ const pictureAt = (file, place) => ({
  */
 module.exports = async function readWorkbook(file, options) {
   const answer = await inTurn(ask, file, options);
-  if (!answer) throw tooLarge("That workbook is too large to read. Copy the list into a new one.");
+  if (!answer)
+    throw tooLarge(t("That workbook is too large to read. Copy the list into a new one."));
   if (answer.refusal) throw new Refusal(...answer.refusal);
   if (!answer.sheets) {
-    throw invalid("That workbook is damaged. Open it, save it again as XLSX, and try that.", {
+    throw invalid(t("That workbook is damaged. Open it, save it again as XLSX, and try that."), {
       code: "damagedWorkbook",
     });
   }

@@ -1,8 +1,9 @@
 // Uploading images and attaching them.
 
 const { randomUUID } = require("node:crypto");
+const { t } = require("../../../rules/language");
 const { LIMITS } = require("../../../rules/limits");
-const { countOf } = require("../../../rules/wording");
+const { formatCount } = require("../../../rules/wording");
 const db = require("../../database");
 const { insertRecords } = require("../../database/records");
 const { invalid } = require("../../errors");
@@ -22,10 +23,14 @@ class MediaService {
       { id: caller.id },
     );
     if (waiting >= LIMITS.unattachedPhotos) {
-      const most = countOf(LIMITS.unattachedPhotos, "photo");
-      throw invalid(`You are at the limit of ${most} uploaded but not yet used.`, {
-        code: "tooManyPhotos",
-      });
+      throw invalid(
+        t("You are at the limit of {count} photos uploaded but not yet used.", {
+          count: formatCount(LIMITS.unattachedPhotos),
+        }),
+        {
+          code: "tooManyPhotos",
+        },
+      );
     }
     const key = randomUUID();
     await MediaStore.put(key, await reencode(image));
@@ -45,7 +50,7 @@ class MediaService {
     );
     const photoKeys = keys.filter((key) => !taken.some(({ storageKey }) => storageKey === key));
     if (photoKeys.length > 0) {
-      throw invalid("A photo was used before or is not one you uploaded. Add it again.", {
+      throw invalid(t("A photo was used before or is not one you uploaded. Add it again."), {
         code: "photoUnusable",
         photoKeys,
       });

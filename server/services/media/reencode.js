@@ -3,8 +3,9 @@
 
 const pLimit = require("p-limit");
 const sharp = require("sharp");
+const { t } = require("../../../rules/language");
 const { LIMITS } = require("../../../rules/limits");
-const { countOf } = require("../../../rules/wording");
+const { formatCount } = require("../../../rules/wording");
 const { tooLarge, unusableImage } = require("../../errors");
 const decodeHeic = require("./decodeHeic");
 const formatOf = require("./formatOf");
@@ -22,15 +23,19 @@ const spareBuffers = [];
 sharp.cache(false);
 
 function refuse() {
-  throw unusableImage("That file is not a usable image. Use a JPEG, PNG, WebP or HEIC photo.");
+  throw unusableImage(t("That file is not a usable image. Use a JPEG, PNG, WebP or HEIC photo."));
 }
 
 function requireAtMost(most, { width, height }) {
   if (width * height > most) {
-    throw tooLarge(`That image is over the limit of ${most / 1e6} megapixels.`);
+    throw tooLarge(t("That image is over the limit of {most} megapixels.", { most: most / 1e6 }));
   }
   if (Math.max(width, height) > LIMITS.imageEdge) {
-    throw tooLarge(`That image is over the limit of ${countOf(LIMITS.imageEdge, "pixel")} a side.`);
+    throw tooLarge(
+      t("That image is over the limit of {count} pixels a side.", {
+        count: formatCount(LIMITS.imageEdge),
+      }),
+    );
   }
 }
 
@@ -47,7 +52,9 @@ async function weigh(bytes) {
   const weight = width * height * channels * (format === "jpeg" || depth === "ushort" ? 2 : 1);
   if (isProgressive && weight > LIMITS.unpackedImageBytes) {
     const most = LIMITS.unpackedImageBytes / MB;
-    throw tooLarge(`That image unpacks to over the limit of ${most} MB. Save it as a plain JPEG.`);
+    throw tooLarge(
+      t("That image unpacks to over the limit of {most} MB. Save it as a plain JPEG.", { most }),
+    );
   }
   return weight;
 }

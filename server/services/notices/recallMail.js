@@ -4,6 +4,7 @@
 const { addDays, instantAt, todayIn } = require("../../../rules/dates");
 const { UNDER_REPAIR } = require("../../../rules/statusFlow");
 const db = require("../../database");
+const { inLanguage } = require("../../language");
 const NoticeSerializer = require("../../serializers/NoticeSerializer");
 const MailQueue = require("../mail/MailQueue");
 const { quietUntil } = require("./mailHours");
@@ -61,7 +62,10 @@ async function writeRecall({ about }) {
     { ...during(day, site), userId },
   );
   if (stops.length === 0) return null;
-  return quietUntil(site.timezone) ?? NoticeSerializer.recall(reader, { site, day, stops });
+  return (
+    quietUntil(site.timezone) ??
+    inLanguage(reader.language, () => NoticeSerializer.recall(reader, { site, day, stops }))
+  );
 }
 
 module.exports = { queueRecalls, writeRecall };

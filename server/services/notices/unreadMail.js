@@ -3,6 +3,7 @@
 
 const { instantAt, todayIn } = require("../../../rules/dates");
 const db = require("../../database");
+const { inLanguage } = require("../../language");
 const MessageSerializer = require("../../serializers/MessageSerializer");
 const NoticeSerializer = require("../../serializers/NoticeSerializer");
 const MailQueue = require("../mail/MailQueue");
@@ -42,28 +43,32 @@ async function queueUnread({ id: developmentId, timezone }) {
   await MailQueue.add("notices", userIds);
 }
 
-async function unreadOf(caller) {
+async function unreadOf({ caller, language }) {
   const { messages } = await MessageService.list(caller);
   return messages
     .filter(({ readAt }) => !readAt)
-    .map((message) => MessageSerializer.forRecipient(message, caller));
+    .map((message) => inLanguage(language, () => MessageSerializer.forRecipient(message, caller)));
 }
 
 /** About a user's id. */
 async function writeUnread({ about: userId }) {
   const reader = await readerOf(userId);
-  const messages = reader ? await unreadOf(reader.caller) : [];
+  const messages = reader ? await unreadOf(reader) : [];
   if (messages.length === 0) return null;
   const { timezone } = reader.caller.siteOf(messages[0].developmentId);
-  return quietUntil(timezone) ?? NoticeSerializer.unread(reader, messages);
+  return (
+    quietUntil(timezone) ??
+    inLanguage(reader.language, () => NoticeSerializer.unread(reader, messages))
+  );
 }
 
 /** About a user's id. */
 async function writeChange({ about: userId }) {
   const reader = await readerOf(userId);
-  const unread = reader ? await unreadOf(reader.caller) : [];
+  const unread = reader ? await unreadOf(reader) : [];
   const changes = unread.filter(({ kind }) => MAILED_AT_ONCE.includes(kind));
-  return changes.length > 0 ? NoticeSerializer.change(reader, changes) : null;
+  if (changes.length === 0) return null;
+  return inLanguage(reader.language, () => NoticeSerializer.change(reader, changes));
 }
 
 module.exports = { queueUnread, writeUnread, writeChange };

@@ -1,6 +1,7 @@
 // Floor plans: keeping them, finding the one that a pin is on, and who may see each.
 
 const { randomUUID } = require("node:crypto");
+const { t } = require("../../../rules/language");
 const db = require("../../database");
 const { insertRecords } = require("../../database/records");
 const { invalid } = require("../../errors");
@@ -44,7 +45,7 @@ class PlanService {
       { developmentId, planKey, unitIds: unitId ? [unitId] : [] },
     );
     if (found && unitId) return found.plan;
-    throw invalid("There is no floor plan here to put a pin on.", { code: "noPlan" });
+    throw invalid(t("There is no floor plan here to put a pin on."), { code: "noPlan" });
   }
 
   /** Staff see their development's plans, an owner their units', and a contractor their jobs'. */

@@ -1,6 +1,7 @@
 // A visit or a booking, as an entry for its owner's calendar.
 
 const { KIND_LABELS } = require("../../../rules/bookings");
+const { t, term } = require("../../../rules/language");
 const { UNDER_REPAIR } = require("../../../rules/statusFlow");
 const db = require("../../database");
 const { conflict } = require("../../errors");
@@ -19,9 +20,9 @@ class CalendarEntryService {
   static async ofBooking(caller, id) {
     const booking = await BookingListService.find(caller, id);
     const { unitId, kind, status, startsAt, endsAt } = booking;
-    if (status !== "booked") throw conflict("notBooked", "This booking no longer stands.");
+    if (status !== "booked") throw conflict("notBooked", t("This booking no longer stands."));
     return {
-      ...{ id: `${kind}-${unitId}`, title: KIND_LABELS[kind], startsAt, endsAt },
+      ...{ id: `${kind}-${unitId}`, title: t(KIND_LABELS[kind]), startsAt, endsAt },
       place: await addressOf(booking),
       path: "/appointments",
     };
@@ -33,7 +34,7 @@ class CalendarEntryService {
     const defect = caller.inScope(found, "case");
     const { unitId, visitAt, status } = defect;
     if (!visitAt || !UNDER_REPAIR.includes(status)) {
-      throw conflict("noVisit", "No visit is set for this case.");
+      throw conflict("noVisit", t("No visit is set for this case."));
     }
     const jobs = await db.rows(
       `SELECT id, round, room, item FROM defects
@@ -44,10 +45,10 @@ class CalendarEntryService {
     const [first = defect] = jobs;
     return {
       id: `visit-${first.id}-${first.round}`,
-      title: "Contractor visit",
+      title: t("Contractor visit"),
       startsAt: visitAt,
       endsAt: new Date(+visitAt + VISIT_MS),
-      notes: jobs.map(({ room, item }) => `${room}: ${item}`).join("\n"),
+      notes: jobs.map(({ room, item }) => `${term(room)}: ${term(item)}`).join("\n"),
       place: await addressOf(defect),
       path: `/cases/${first.id}`,
     };

@@ -63,7 +63,9 @@ async function sign(config) {
 /** A Wi-Fi sign-in page answers every call. Neither its yes nor its no may count as a reply. */
 function believe(response) {
   if (response.headers[REPLY_MARK]) return response;
-  const notOurs = t("Something other than the server answered. This Wi-Fi may need you to sign in.");
+  const notOurs = t(
+    "Something other than the server answered. This Wi-Fi may need you to sign in.",
+  );
   throw new ApiError(notOurs, { status: 0, code: "offline" });
 }
 

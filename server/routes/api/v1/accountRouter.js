@@ -1,6 +1,7 @@
 // The signed-in user's own details, password and passkeys.
 
 const { z } = require("zod");
+const { LANGUAGES } = require("../../../../rules/language");
 const AccountSerializer = require("../../../serializers/AccountSerializer");
 const AccountService = require("../../../services/access/AccountService");
 const PasskeyService = require("../../../services/access/PasskeyService");
@@ -8,6 +9,8 @@ const { newPassword, passkey, phone, secret } = require("../../accessFields");
 const { byId, label } = require("../../fields");
 const { EVERY_ROLE: roles, guardedRouter } = require("../../guardedRouter");
 const inPasswordLine = require("../../passwordLine");
+
+const language = z.enum(Object.keys(LANGUAGES));
 
 const router = guardedRouter();
 
@@ -20,9 +23,9 @@ router.get("/me", { summary: "Read your account and memberships", roles }, me);
 router.patch(
   "/me",
   {
-    summary: "Change your name or phone, or turn mailed notices on or off",
+    summary: "Change your name, phone or the language of your mail, or turn notices on or off",
     roles,
-    body: z.object({ displayName: label, phone, mailNotices: z.boolean() }).partial(),
+    body: z.object({ displayName: label, phone, mailNotices: z.boolean(), language }).partial(),
   },
   async ({ caller, body }) => {
     await AccountService.update(caller, body);

@@ -1,6 +1,7 @@
 // Signing in and out, and resetting a password. There is no sign-up.
 
 const { z } = require("zod");
+const { msg } = require("../../../../rules/language");
 const PasswordResetService = require("../../../services/access/PasswordResetService");
 const SignInService = require("../../../services/access/SignInService");
 const SessionService = require("../../../services/access/SessionService");
@@ -34,7 +35,7 @@ router.post(
       })
       .refine(
         (body) => body.passkey || (body.email && body.password),
-        "Enter your email and password.",
+        msg("Enter your email and password."),
       ),
   },
   inPasswordLine(async ({ body, req }, res) =>

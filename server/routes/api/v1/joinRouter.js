@@ -1,6 +1,7 @@
 // What the holder of an invite link can do. The code goes in the body, so that no log holds it.
 
 const { z } = require("zod");
+const { msg } = require("../../../../rules/language");
 const { MOST_UNIT_PEOPLE } = require("../../../../rules/unitPeople");
 const PeopleSerializer = require("../../../serializers/PeopleSerializer");
 const JoinService = require("../../../services/access/JoinService");
@@ -19,7 +20,7 @@ const invite = z.object({ code: secret.trim(), email: email.nullish() });
 const credential = z
   .object({ password: secret, passkey })
   .partial()
-  .refine((given) => given.password || given.passkey, "Enter a password, or use a passkey.");
+  .refine((given) => given.password || given.passkey, msg("Enter a password, or use a passkey."));
 
 router.post(
   "/invites/preview",

@@ -1,6 +1,7 @@
 // A checker's list of defects, and reading a workbook for the other lists.
 
 const { z } = require("zod");
+const { msg } = require("../../../../rules/language");
 const { LIMITS } = require("../../../../rules/limits");
 const CheckerListSerializer = require("../../../serializers/CheckerListSerializer");
 const DefectSerializer = require("../../../serializers/DefectSerializer");
@@ -34,7 +35,7 @@ const rows = z
   .refine((all) => {
     const keys = all.flatMap(({ photoKeys }) => photoKeys);
     return new Set(keys).size === keys.length;
-  }, "Each photo can be added only once.");
+  }, msg("Each photo can be added only once."));
 
 async function lodgedReply(caller, lodged) {
   const defects = await DefectReadService.findAll(caller, await lodged);

@@ -1,6 +1,7 @@
 // Finding the firm and worker for a job, and telling those whom it leaves and reaches.
 
 const { changesHands } = require("../../../../rules/caseModel");
+const { t } = require("../../../../rules/language");
 const { forbidden, invalid } = require("../../../errors");
 
 const notAContractor = (message) => invalid(message, { code: "notAContractor" });
@@ -23,9 +24,9 @@ async function usualHolder(defect, lookups) {
 
 async function chosenHolder({ developmentId }, { firmId, contractorId }, lookups) {
   const firm = await lookups.firm(developmentId, { firmId, contractorId });
-  if (!firm) throw notAContractor("Choose a contractor who works on this development.");
+  if (!firm) throw notAContractor(t("Choose a contractor who works on this development."));
   if (contractorId && !firm.workers.has(contractorId)) {
-    throw notAContractor(`That person does not work for ${firm.name}.`);
+    throw notAContractor(t("That person does not work for {firm}.", { firm: firm.name }));
   }
   return holding(firm, contractorId);
 }
@@ -77,9 +78,11 @@ module.exports = {
   passOn: {
     async lookUp({ developmentId }, { firmId }, { caller, lookups }) {
       const site = caller.siteOf(developmentId);
-      if (site.firmIds.length === 1) throw forbidden("Only a main contractor can pass a job on.");
+      if (site.firmIds.length === 1)
+        throw forbidden(t("Only a main contractor can pass a job on."));
       const firm = site.firmIds.includes(firmId) && (await lookups.firm(developmentId, { firmId }));
-      if (!firm) throw notAContractor("Choose one of your firms that has a worker on this site.");
+      if (!firm)
+        throw notAContractor(t("Choose one of your firms that has a worker on this site."));
       return holding(firm);
     },
     follow: handOver,

@@ -3,6 +3,7 @@
 
 const { randomUUID } = require("node:crypto");
 const { addresseesOf, askersOf, commentProblem } = require("../../../../rules/conversation");
+const { t } = require("../../../../rules/language");
 const { LIMITS } = require("../../../../rules/limits");
 const { READY_COMMENTS } = require("../../../../rules/readyComments");
 const { conflict, invalid } = require("../../../errors");
@@ -14,14 +15,14 @@ async function requireRoom({ id }) {
   if ((await CommentService.count(id)) < LIMITS.commentsPerCase) return;
   throw conflict(
     "tooManyComments",
-    `This case is at its limit of ${LIMITS.commentsPerCase} comments.`,
+    t("This case is at its limit of {most} comments.", { most: LIMITS.commentsPerCase }),
   );
 }
 
 function requireSendable(defect, { role, to, note, ready, photoKeys }) {
   if (!addresseesOf(role, defect).includes(to)) {
     const message =
-      role === to ? "Choose someone else to write to." : "Common property has no owner.";
+      role === to ? t("Choose someone else to write to.") : t("Common property has no owner.");
     throw invalid(message, { code: "noAddressee" });
   }
   const problem = commentProblem({ note, ready, photoCount: photoKeys?.length });

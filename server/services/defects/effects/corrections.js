@@ -1,6 +1,7 @@
 // A correction: the catalogue's wording, a record of what stood before, and a new masked copy.
 
 const { photosProblem } = require("../../../../rules/inputs");
+const { t } = require("../../../../rules/language");
 const { mergedPhotos } = require("../../../../rules/photos");
 const { invalid } = require("../../../errors");
 const PlanService = require("../../plans/PlanService");
@@ -17,7 +18,8 @@ async function keysAfter(defectId, earlierKeys, { photoKeys, seenPhotoKeys }) {
   const [wanted, seen] = [photoKeys.map(own), seenPhotoKeys?.map(own)];
   const photos = mergedPhotos(asPhotos(earlierKeys), asPhotos(wanted), seen);
   const problem = photosProblem(photos.length, "before");
-  if (problem) throw invalid(`Someone else has changed this case's photos. ${problem}`);
+  if (problem)
+    throw invalid(t("Someone else has changed this case's photos. {problem}", { problem }));
   return photos.map(({ storageKey }) => storageKey);
 }
 

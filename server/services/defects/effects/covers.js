@@ -2,6 +2,7 @@
 
 const { randomUUID } = require("node:crypto");
 const { coversAfter } = require("../../../../rules/covers");
+const { t } = require("../../../../rules/language");
 const { forbidden } = require("../../../errors");
 const CoverService = require("../../covers/CoverService");
 const flagHidden = require("../../covers/flagHidden");
@@ -30,7 +31,7 @@ module.exports = {
   withholdPhoto: {
     lookUp(defect, facts) {
       if (facts.withheld || facts.role === "staff") return lookUp(defect, facts);
-      throw forbidden("Only staff can release a photo to the contractor.");
+      throw forbidden(t("Only staff can release a photo to the contractor."));
     },
     follow: ({ after, facts: { photo, withheld } }) => ({
       detail: { storageKey: photo.storageKey, withheld },

@@ -2,11 +2,13 @@
 
 const { CANT_DO_LABELS } = require("../../../../rules/defectTerms");
 const { judgeOf } = require("../../../../rules/actions/terms");
+const { msg } = require("../../../../rules/language");
 const { invalid } = require("../../../errors");
 const repeatedProof = require("../repeatedProof");
 
-const REPEATED =
-  "A photo here was already sent for an earlier attempt. Take a new one of the repair.";
+const REPEATED = msg(
+  "A photo here was already sent for an earlier attempt. Take a new one of the repair.",
+);
 
 module.exports = {
   markDone: {

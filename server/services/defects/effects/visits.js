@@ -2,15 +2,19 @@
 // to, as they were before it.
 
 const { formatInstant } = require("../../../../rules/dates");
+const { t } = require("../../../../rules/language");
 const { asInstant, isAhead } = require("../../../../rules/visitOffers");
 const { conflict, invalid } = require("../../../errors");
 const refuseHoliday = require("../refuseHoliday");
 
 async function requireUsable(defect, time, { now, timezone }, lookups) {
   if (!isAhead(time, now)) {
-    throw invalid(`${formatInstant(time, timezone)} has passed. Choose a later time.`, {
-      code: "timePassed",
-    });
+    throw invalid(
+      t("{when} has passed. Choose a later time.", { when: formatInstant(time, timezone) }),
+      {
+        code: "timePassed",
+      },
+    );
   }
   await refuseHoliday(defect, time, timezone, lookups);
 }
@@ -20,7 +24,7 @@ function refuseOnceAgreed({ jobs, now, timezone }) {
   const agreed = jobs.find(({ visitAt }) => visitAt && isAhead(visitAt, now));
   if (!agreed || jobs.some(({ offeredTimes }) => offeredTimes)) return;
   const when = formatInstant(agreed.visitAt, timezone);
-  throw conflict("visitAgreed", `The visit has already been set for ${when}.`);
+  throw conflict("visitAgreed", t("The visit has already been set for {when}.", { when }));
 }
 
 const visitNews = (visitAt) =>
@@ -50,7 +54,10 @@ module.exports = {
       const isSet = facts.jobs.some(({ visitAt }) => visitAt && asInstant(visitAt) === time);
       if (!isOffered && !isSet) {
         refuseOnceAgreed(facts);
-        throw conflict("notOffered", "That time is no longer on offer. Look at the times again.");
+        throw conflict(
+          "notOffered",
+          t("That time is no longer on offer. Look at the times again."),
+        );
       }
       await requireUsable(defect, time, facts, lookups);
     },

@@ -5,8 +5,9 @@ const path = require("node:path").posix;
 const { crc32 } = require("node:zlib");
 const { SaxesParser } = require("saxes");
 const yauzl = require("yauzl");
+const { t } = require("../../../../rules/language");
 const { LIMITS } = require("../../../../rules/limits");
-const { countOf } = require("../../../../rules/wording");
+const { formatCount } = require("../../../../rules/wording");
 const { tooLarge } = require("../../../errors");
 
 const MOST_PARTS = 20_000;
@@ -28,7 +29,9 @@ class Package {
     const opened = new Package();
     opened.#zip = await (bytes ? yauzl.fromBufferPromise(bytes) : yauzl.fromFdPromise(fd));
     if (opened.#zip.entryCount > MOST_PARTS) {
-      throw tooLarge(`That workbook is over the limit of ${countOf(MOST_PARTS, "part")}.`);
+      throw tooLarge(
+        t("That workbook is over the limit of {count} parts.", { count: formatCount(MOST_PARTS) }),
+      );
     }
     let unpacked = 0;
     for await (const entry of opened.#zip.eachEntry()) {
@@ -37,7 +40,9 @@ class Package {
     }
     if (unpacked > LIMITS.unpackedWorkbookBytes) {
       const most = LIMITS.unpackedWorkbookBytes / 1024 / 1024;
-      throw tooLarge(`That workbook unpacks to over the limit of ${most} MB. Split it in two.`);
+      throw tooLarge(
+        t("That workbook unpacks to over the limit of {most} MB. Split it in two.", { most }),
+      );
     }
     return opened;
   }
@@ -54,7 +59,7 @@ class Package {
     if (!this.has(name)) return;
     const entry = this.#entries.get(name.toLowerCase());
     if (entry.uncompressedSize > MOST_XML_BYTES) {
-      throw tooLarge("That workbook has too many cells to read. Copy the list into a new one.");
+      throw tooLarge(t("That workbook has too many cells to read. Copy the list into a new one."));
     }
     const [opening, closing] = [open, close].map((each) => new Map(Object.entries(each)));
     const parser = new SaxesParser({ position: false });

@@ -1,5 +1,6 @@
 // The process that readWorkbook starts for one workbook.
 
+const { plural, t } = require("../../../../rules/language");
 const { LIMITS } = require("../../../../rules/limits");
 const { countOf } = require("../../../../rules/wording");
 const { Refusal, invalid, tooLarge } = require("../../../errors");
@@ -14,7 +15,7 @@ const MOST_CHARACTERS = 4 * LIMITS.bodyBytes;
 async function readSheets({ source, mostRows, withPictures }) {
   const book = await Package.open(source);
   if (!book.has(BOOK)) {
-    throw invalid("That file is not an Excel workbook. Save the list as XLSX or CSV.", {
+    throw invalid(t("That file is not an Excel workbook. Save the list as XLSX or CSV."), {
       code: "notAList",
     });
   }
@@ -27,9 +28,15 @@ async function readSheets({ source, mostRows, withPictures }) {
       characters += cells.reduce((sum, text) => sum + text.length, 0);
       // Titles, headings and totals take rows too.
       if (rowCount > mostRows * 2) {
-        throw tooLarge(`That workbook is over the limit of ${countOf(mostRows, "row")}. Split it.`);
+        throw tooLarge(
+          plural(
+            mostRows,
+            "That workbook is over the limit of {count} row. Split it.",
+            "That workbook is over the limit of {count} rows. Split it.",
+          ),
+        );
       }
-      if (characters > MOST_CHARACTERS) throw tooLarge("That workbook holds too much text.");
+      if (characters > MOST_CHARACTERS) throw tooLarge(t("That workbook holds too much text."));
     },
   };
 
