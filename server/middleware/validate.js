@@ -64,7 +64,7 @@ module.exports = function validate(schema, input) {
     const [{ path, message }] = error.issues;
     const field = path.filter((step) => typeof step === "string").join(".");
     const subject = field ? `"${field}"` : "The request";
-    throw invalid(/^[A-Z]/.test(message) ? message : `${subject} ${message}.`, { field });
+    throw invalid(/^[a-z]/.test(message) ? `${subject} ${message}.` : message, { field });
   }
   if (Object.values(data).some(isTooLong)) {
     throw invalid(`A list can have at most ${LONGEST_LIST.toLocaleString("en-SG")} entries.`);

@@ -40,17 +40,19 @@ const answer =
       body: body && validate(body, req.body ?? {}),
       req,
     };
-    // Reading an upload leaves the language that the request began in.
-    const reply = await inLanguageOf(req, () => handler(input, res));
+    const reply = await handler(input, res);
     if (!res.headersSent) res.status(status).json(reply ?? {});
   };
+
+/** Reading an upload can lose the language that the request began in. */
+const keepLanguage = (req, res, next) => inLanguageOf(req, next);
 
 /** The Express router that serves a table of declared routes. */
 function mountRoutes(routes) {
   const router = express.Router();
   for (const route of routes) {
     const { method, path, roles, callerOf, before = [] } = route;
-    router[method](path, gate(roles, callerOf), before, readJson, answer(route));
+    router[method](path, gate(roles, callerOf), before, readJson, keepLanguage, answer(route));
   }
   return router;
 }

@@ -3,10 +3,11 @@
 
 const pLimit = require("p-limit");
 const sharp = require("sharp");
-const { t } = require("../../../rules/language");
+const { currentLanguage, t } = require("../../../rules/language");
 const { LIMITS } = require("../../../rules/limits");
 const { formatCount } = require("../../../rules/wording");
 const { tooLarge, unusableImage } = require("../../errors");
+const { inLanguage } = require("../../language");
 const decodeHeic = require("./decodeHeic");
 const formatOf = require("./formatOf");
 
@@ -97,8 +98,10 @@ const copiesIfLight = async (bytes, edge) =>
 
 /** @param {Buffer | object} image its bytes, or a `req.file`, which is read when its turn comes */
 module.exports = async function reencode(image, edge = LIMITS.photoEdge) {
-  const copies = await inLightTurn(withBytes, image, copiesIfLight, edge);
-  return copies ?? inHeavyTurn(withBytes, image, copiesOf, edge);
+  // A turn begins as the one before it ends, and would take that request's language.
+  const language = currentLanguage();
+  const using = (make) => inLanguage(language, () => withBytes(image, make, edge));
+  return (await inLightTurn(using, copiesIfLight)) ?? inHeavyTurn(using, copiesOf);
 };
 
 module.exports.thumbnailOf = thumbnailOf;

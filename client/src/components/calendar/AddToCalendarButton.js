@@ -1,5 +1,6 @@
 // Hands one of the server's calendar files to the share sheet, or downloads it in a browser.
 
+import { t } from "handover-rules/language";
 import { ExportButton } from "../shared";
 
 export default function AddToCalendarButton({ path, ...button }) {
@@ -7,7 +8,7 @@ export default function AddToCalendarButton({ path, ...button }) {
     <ExportButton
       compact
       icon="calendar"
-      title="Add to calendar"
+      title={t("Add to calendar")}
       path={path}
       filename={path.split("/").at(-1)}
       mimeType="text/calendar"

@@ -1,6 +1,7 @@
 // A form field for a day, chosen from the calendar.
 
 import { formatDay } from "handover-rules/dates";
+import { t } from "handover-rules/language";
 import { useState } from "react";
 import { Button, Dialog, PickerField } from "../shared";
 import DayCalendar from "./DayCalendar";
@@ -10,7 +11,7 @@ export default function DateField({
   value,
   onChange,
   clearable,
-  placeholder = "Choose a date",
+  placeholder = t("Choose a date"),
   error,
   hint,
   style,
@@ -42,7 +43,7 @@ export default function DateField({
         onDismiss={() => setChoosing(false)}
         actions={
           clearable &&
-          value && <Button variant="text" title="Clear date" onPress={() => choose(null)} />
+          value && <Button variant="text" title={t("Clear date")} onPress={() => choose(null)} />
         }
       >
         <DayCalendar value={value || null} onChange={choose} {...calendar} />

@@ -3,6 +3,7 @@
 import { HANDOVER_LABELS } from "handover-rules/bookings";
 import { dayOf, formatDay, formatInstant } from "handover-rules/dates";
 import { OUTCOME_LABELS } from "handover-rules/inspections";
+import { inEnglish } from "handover-rules/language";
 import { markup } from "../../services/reports/markup";
 import { printPage, printTiles } from "../../services/reports/printPage";
 import { PLAN_STYLE, printPlans } from "../../services/reports/printPlans";
@@ -62,7 +63,7 @@ const inspectionLine = ({ signedAt, outcome, signerName }, timezone) =>
   markup`<p>Joint inspection on ${formatInstant(signedAt, timezone, "D MMM YYYY")}: ${OUTCOME_LABELS[outcome]}, signed by ${signerName}.</p>`;
 
 /** `history` is what `gatherHistory` gives, its reader's `role`, and what `printPage` needs. */
-export function historyHtml({ unit, defects, plans, inspections, role, ...page }) {
+function write({ unit, defects, plans, inspections, role, ...page }) {
   const today = dayOf(page.madeAt, page.timezone);
   const { handoverStatus, liabilityEndsOn, hasEarlierOwner } = unit;
   const body = markup`${tally(defects, today)}
@@ -82,3 +83,5 @@ export function historyHtml({ unit, defects, plans, inspections, role, ...page }
     ${defects.map((defect) => historyCase(defect, today))}`;
   return printPage({ ...page, title: "Unit history", style: STYLE, body });
 }
+
+export const historyHtml = (contents) => inEnglish(() => write(contents));

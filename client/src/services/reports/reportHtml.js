@@ -2,6 +2,7 @@
 
 import { formatInstant } from "handover-rules/dates";
 import { CLOSED_HOW_LABELS, STATUS_LABELS } from "handover-rules/defectTerms";
+import { inEnglish } from "handover-rules/language";
 import { levelLabel } from "handover-rules/unitRefs";
 import { countOf } from "handover-rules/wording";
 import { groupByArea } from "../../utils/groupByArea";
@@ -72,7 +73,7 @@ function tally(defects, lodgedCount) {
 }
 
 /** `report` is what `gatherReport` gives, and what `printPage` needs. */
-export function reportHtml({ defects, plans = [], lodgedCount, inspection, ...page }) {
+function write({ defects, plans = [], lodgedCount, inspection, ...page }) {
   const body = markup`${tally(defects, lodgedCount)}
     ${lodgedCount > 0 && markup`<p class="muted">The rows leave out ${countOf(lodgedCount, "open defect")} not yet assigned.</p>`}
     ${printPlans(plans, defects)}
@@ -80,3 +81,5 @@ export function reportHtml({ defects, plans = [], lodgedCount, inspection, ...pa
     ${inspection && signOffHtml(inspection, page.timezone)}`;
   return printPage({ ...page, title: "Sign-off report", style: STYLE, body });
 }
+
+export const reportHtml = (contents) => inEnglish(() => write(contents));
