@@ -34,7 +34,10 @@ test("a missing sentence, and a missing singular, are found", () => {
 });
 
 test("what a user typed stays as it was typed", () => {
-  const typed = fc.oneof(fc.string(), fc.constantFrom("{text}", "$& $1", "$t(Done)", "<b>", "a::b"));
+  const typed = fc.oneof(
+    fc.string(),
+    fc.constantFrom("{text}", "$& $1", "$t(Done)", "<b>", "a::b"),
+  );
   fc.assert(
     fc.property(typed, typed, (line, text) => {
       const write = () => t("Line {line}: {text}", { line, text });

@@ -3,7 +3,7 @@
 const { LANGUAGE_HEADER } = require("../../../rules/languageHeader");
 const { settings } = require("../../config/settings");
 const db = require("../../database");
-const { defectIn, lodge, move, sendPhoto } = require("../support/defects");
+const { defectIn, lodge, move, sendPhoto, upload } = require("../support/defects");
 const MailServer = require("../support/mailServer");
 const { AN_HOUR_LATER, collectMail, zoneAt } = require("../support/notices");
 const { api, useServer } = require("../support/server");
@@ -27,7 +27,8 @@ const said = async (request, language) => (await request.set(LANGUAGE_HEADER, la
 test("a refusal is English unless our own header names a language that we have", async () => {
   const job = await defectIn(site, "assigned");
   await contractor.patch("/me", { language: "bn" }).expect(200);
-  const early = () => move(contractor, job, "markDone", { photoKeys: [] });
+  const photoKeys = [await upload(contractor)];
+  const early = () => move(contractor, job, "markDone", { photoKeys });
 
   const { body: english } = await early().set("Accept-Language", "zh");
   expect(english.error).toBe("This job is assigned. Start it before marking it done.");
