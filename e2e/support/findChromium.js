@@ -3,11 +3,14 @@
 const fs = require("node:fs");
 const path = require("node:path");
 
+// The shell opens no browser window for each test's pages, which saves over a second of CPU apiece.
+const NAMES = ["chromium-headless-shell", "chromium"];
+
 module.exports = function findChromium() {
   const { CHROMIUM, PATH } = process.env;
   const candidates = CHROMIUM
     ? [CHROMIUM]
-    : PATH.split(path.delimiter).map((folder) => path.join(folder, "chromium"));
+    : NAMES.flatMap((name) => PATH.split(path.delimiter).map((folder) => path.join(folder, name)));
   const found = candidates.find((file) => fs.existsSync(file));
   if (found) return found;
   throw new Error(
