@@ -35,14 +35,29 @@ test("acceptance check 2: last slot taken", async ({ page, site }) => {
   const [slot] = await openSlots(site);
   await signIn(page, site.owner, "/book");
   await chooseSlot(page, slot);
-  await book(site.staff, slot, site.otherUnit);
+  await page.route("**/api/v1/bookings", async (route) => {
+    await book(site.staff, slot, site.otherUnit);
+    await route.continue();
+  });
+  const answer = page.waitForResponse("**/api/v1/bookings");
   await button(page, "Confirm booking").click();
 
+  expect((await answer).status()).toBe(409);
   await expect(page.getByRole("alert")).toContainText("Slot just filled");
   await expect(page.getByRole("radio", { name: /Full/ })).toBeDisabled();
   await expect(button(page, "Confirm booking")).toBeDisabled();
   await expectAccessible(page);
   expect(await bookingsOf(site, site.unit)).toEqual([]);
+});
+
+test("a slot that fills after it was chosen says so at once", async ({ page, site }) => {
+  const [slot] = await openSlots(site);
+  await signIn(page, site.owner, "/book");
+  await chooseSlot(page, slot);
+  await book(site.staff, slot, site.otherUnit);
+
+  await expect(page.getByRole("alert")).toContainText("Slot just filled");
+  await expect(button(page, "Confirm booking")).toBeDisabled();
 });
 
 test("acceptance check 3: reschedule cutoff", async ({ page, site }) => {

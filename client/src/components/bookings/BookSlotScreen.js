@@ -46,6 +46,7 @@ function BookSlot({ unit, kind, booking, movingId, navigation }) {
   const form = useSlotForm({
     unit,
     kind,
+    slots: query.data,
     booking,
     movingId,
     onBooked() {

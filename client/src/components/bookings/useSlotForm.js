@@ -1,6 +1,7 @@
 // The choice of a slot, and its booking. When no answer comes the booking may have been made all the
 // same, so the form is `unsure` until a second try or the unit's own bookings say which.
 
+import { t } from "handover-rules/language";
 import { useEffect, useEffectEvent, useState } from "react";
 import { mayHaveGoneThrough, useTakeSlot } from "../../hooks/bookingChanges";
 import useForm from "../../hooks/useForm";
@@ -11,7 +12,7 @@ const NO_CHOICE = { day: null, slotId: null, reason: null };
  * @param {object} [slotForm.booking] the unit's live booking of this kind
  * @param {string} [slotForm.movingId] the booking that the user set out to move
  */
-export default function useSlotForm({ unit, kind, booking, movingId, onBooked }) {
+export default function useSlotForm({ unit, kind, slots, booking, movingId, onBooked }) {
   const takeSlot = useTakeSlot().mutateAsync;
   const [unanswered, setUnanswered] = useState([]);
 
@@ -41,5 +42,11 @@ export default function useSlotForm({ unit, kind, booking, movingId, onBooked })
     if (wentThrough) finish();
   }, [wentThrough]);
 
-  return { ...form, unsure: unanswered.length > 0 };
+  const unsure = unanswered.length > 0;
+  // The slots are live, so the chosen one can fill before the server has been asked for it.
+  const chosen = slots?.find(({ id }) => id === form.values.slotId);
+  const filled = chosen?.placesLeft <= 0 && chosen.id !== booking?.slotId;
+  const lost = filled && !unsure && !form.saving ? new Error(t("Slot just filled")) : null;
+
+  return { ...form, unsure, error: form.error ?? lost };
 }
