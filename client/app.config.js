@@ -1,4 +1,4 @@
-// The app's native and web configuration. Its settings are SERVER_URL and APP_ID: see docs/phones.md.
+// The app's native and web configuration. Its settings are SERVER_URL and APP_ID: see docs/operators.md.
 
 const crashReports = require("./crashReports.config");
 const { version } = require("./package.json");

@@ -1,5 +1,5 @@
 // Signs an Android release with the publisher's own key, named by Gradle properties (see
-// docs/phones.md). The template would use its debug key, which everybody has.
+// docs/operators.md). The template would use its debug key, which everybody has.
 
 const { withAppBuildGradle } = require("expo/config-plugins");
 

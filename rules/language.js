@@ -1,5 +1,5 @@
 // Puts a sentence in the reader's language. The English sentence is its own key, so English needs
-// no file and no library. See docs/languages.md.
+// no file and no library. See docs/maintainers.md#languages.
 
 const { formatCount } = require("./wording");
 

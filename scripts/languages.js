@@ -1,4 +1,4 @@
-// Keeps the translation files in step with the source. See docs/languages.md.
+// Keeps the translation files in step with the source. See docs/maintainers.md#languages.
 //   languages.js [PATH...]   lists what is missing or wrong, in the files under those paths
 //   languages.js merge       adds the rows on stdin: English | Chinese | Malay | Tamil | Bengali
 //   languages.js prune       removes what the source no longer says

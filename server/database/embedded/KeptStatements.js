@@ -1,5 +1,5 @@
 // Names the embedded database's recurring statements, so that it parses and plans each only once.
-// Planning is most of what a short statement costs there: see docs/performance.md.
+// Planning is most of what a short statement costs there.
 
 const { randomUUID } = require("node:crypto");
 const Conditions = require("../Conditions");

@@ -1,5 +1,5 @@
 // Keys of the cached reads that several features share. The outbox writes replies into the
-// defect and job ones, so their shapes are fixed: see docs/offline.md.
+// defect and job ones, so their shapes are fixed.
 
 export const queryKeys = {
   defects: ["defects"],

@@ -1,4 +1,4 @@
-// The outbox's records, and the rules for one defect's queue of them. docs/offline.md has the format.
+// The outbox's records, and the rules for one defect's queue of them. Format: docs/maintainers.md.
 
 import { placeOf } from "handover-rules/unitRefs";
 
