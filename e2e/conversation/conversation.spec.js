@@ -110,6 +110,7 @@ test("an owner reads why it is not a defect without scrolling, and disputes it",
 test("a duplicate links to the case that it repeats", async ({ page, site }) => {
   const [original, copy] = [await site.lodge(), await site.lodge()];
   await signIn(page, site.staff, `/cases/${copy.id}`);
+  await button(page, "More").click();
   await button(page, "Close").click();
   await choice(page, "Duplicate").click();
   await button(page, /^Duplicate of/).click();
