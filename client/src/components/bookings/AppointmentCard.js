@@ -2,7 +2,8 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { KIND_LABELS, stageProblem } from "handover-rules/bookings";
-import { isLive } from "./appointments";
+import { t } from "handover-rules/language";
+import { BOOK_TITLES, isLive } from "./appointments";
 import { Button, Card, Chip, Text } from "../shared";
 import BookingActions from "./BookingActions";
 import BookingTime from "./BookingTime";
@@ -12,7 +13,7 @@ export default function AppointmentCard({ kind, unit, bookings, children, otherw
   const navigation = useNavigation();
   const booking = bookings.find((each) => each.kind === kind && isLive(each));
   const problem = stageProblem(kind, unit.handoverStatus);
-  const title = KIND_LABELS[kind];
+  const title = t(KIND_LABELS[kind]);
 
   if (problem) {
     return (
@@ -23,7 +24,10 @@ export default function AppointmentCard({ kind, unit, bookings, children, otherw
     );
   }
   return (
-    <Card title={title} action={booking && <Chip label="Booked" tone="primary" icon="check" />}>
+    <Card
+      title={title}
+      action={booking && <Chip label={t("Booked")} tone="primary" icon="check" />}
+    >
       {booking ? (
         <>
           <BookingTime booking={booking} unit={unit} />
@@ -32,7 +36,7 @@ export default function AppointmentCard({ kind, unit, bookings, children, otherw
       ) : (
         <Button
           icon="calendar"
-          title={`Book ${title.toLowerCase()}`}
+          title={t(BOOK_TITLES[kind])}
           onPress={() => navigation.navigate("BookSlot", { kind, unitId: unit.id })}
         />
       )}

@@ -2,6 +2,7 @@
 
 import { KIND_LABELS } from "handover-rules/bookings";
 import { formatInstant } from "handover-rules/dates";
+import { t } from "handover-rules/language";
 import { useMembership } from "../../context/SessionContext";
 import { useUnitBookings } from "../../hooks/bookingQueries";
 import useRefreshBookings from "./useRefreshBookings";
@@ -15,11 +16,11 @@ function EarlierBookings({ unit, bookings }) {
   const earlier = bookings.filter((booking) => !isLive(booking)).reverse();
   if (earlier.length === 0) return null;
   return (
-    <Card flush title="Earlier bookings">
+    <Card flush title={t("Earlier bookings")}>
       {earlier.map((booking) => (
         <ListRow
           key={booking.id}
-          title={KIND_LABELS[booking.kind]}
+          title={t(KIND_LABELS[booking.kind])}
           detail={formatInstant(booking.startsAt, unit.timezone, "D MMM YYYY, h:mm a")}
           right={<BookingStatusChip booking={booking} />}
         />
@@ -52,7 +53,11 @@ export default function AppointmentsScreen() {
       {membership ? (
         <Appointments unitId={membership.unitId} />
       ) : (
-        <EmptyState icon="home" title="No unit" hint="Ask your managing agent for an invite." />
+        <EmptyState
+          icon="home"
+          title={t("No unit")}
+          hint={t("Ask your managing agent for an invite.")}
+        />
       )}
     </Screen>
   );

@@ -1,18 +1,14 @@
 // Books a slot for a unit or, given a booking, moves it. The server has the last word on places.
 
-import {
-  KIND_LABELS,
-  MOVE_REASON_LABELS,
-  finalWarning,
-  stageProblem,
-} from "handover-rules/bookings";
+import { MOVE_REASON_LABELS, finalWarning, stageProblem } from "handover-rules/bookings";
 import { useEffect, useRef } from "react";
+import { msg, t } from "handover-rules/language";
 import { useMembership, useUser } from "../../context/SessionContext";
 import { mayHaveGoneThrough } from "../../hooks/bookingChanges";
 import { useSlots, useUnitBookings } from "../../hooks/bookingQueries";
 import useIsOnline from "../../hooks/useIsOnline";
 import { spacing } from "../../services/styles/tokens";
-import { appointmentTime, isLive, nextKind } from "./appointments";
+import { appointmentName, appointmentTime, isLive, nextKind } from "./appointments";
 import {
   Button,
   Card,
@@ -33,7 +29,7 @@ import useSlotForm from "./useSlotForm";
 const REASONS = Object.entries(MOVE_REASON_LABELS).map(([value, label]) => ({ value, label }));
 
 const NO_SLOTS_HINTS = {
-  owner: "Your managing agent has not opened any dates yet. Check again later.",
+  owner: msg("Your managing agent has not opened any dates yet. Check again later."),
   staff: "Add weekly slots under Setup.",
 };
 
@@ -50,7 +46,7 @@ function BookSlot({ unit, kind, booking, movingId, navigation }) {
     booking,
     movingId,
     onBooked() {
-      toast("Booking confirmed");
+      toast(t("Booking confirmed"));
       if (navigation.isFocused()) navigation.goBack();
     },
   });
@@ -65,8 +61,8 @@ function BookSlot({ unit, kind, booking, movingId, navigation }) {
   const footer = query.data?.length > 0 && (
     <>
       {form.unsure && (
-        <Notice tone="warning" icon="wifi-off" title="No answer came">
-          It may have gone through. Confirm again to find out: nothing is booked twice.
+        <Notice tone="warning" icon="wifi-off" title={t("No answer came")}>
+          {t("It may have gone through. Confirm again to find out: nothing is booked twice.")}
         </Notice>
       )}
       {form.error && !mayHaveGoneThrough(form.error) && <ErrorNotice error={form.error} />}
@@ -81,9 +77,9 @@ function BookSlot({ unit, kind, booking, movingId, navigation }) {
         </Text>
       ) : null}
       <Button
-        title={moving ? "Confirm new time" : "Confirm booking"}
+        title={moving ? t("Confirm new time") : t("Confirm booking")}
         disabled={!slot}
-        disabledReason={online ? null : "Connection needed"}
+        disabledReason={online ? null : t("Connection needed")}
         loading={form.saving}
         onPress={form.submit}
       />
@@ -93,10 +89,12 @@ function BookSlot({ unit, kind, booking, movingId, navigation }) {
   return (
     <Screen scrollRef={scroller} footer={footer} onRefresh={query.refetch}>
       <Stack gap="xs">
-        <Text variant="strong">{`${KIND_LABELS[kind]} for ${unit.ref}`}</Text>
+        <Text variant="strong">{appointmentName(kind, unit.ref)}</Text>
         {moving && !form.unsure ? (
           <Text variant="small" tone="muted">
-            {`Booked for ${appointmentTime(booking, unit.timezone)}. That stands until the new time is confirmed.`}
+            {t("Booked for {time}. That stands until the new time is confirmed.", {
+              time: appointmentTime(booking, unit.timezone),
+            })}
           </Text>
         ) : null}
       </Stack>
@@ -104,7 +102,11 @@ function BookSlot({ unit, kind, booking, movingId, navigation }) {
       <QueryState query={query}>
         {(slots) =>
           slots.length === 0 ? (
-            <EmptyState icon="calendar" title="No dates are open" hint={NO_SLOTS_HINTS[role]} />
+            <EmptyState
+              icon="calendar"
+              title={t("No dates are open")}
+              hint={t(NO_SLOTS_HINTS[role])}
+            />
           ) : (
             <SlotPicker
               unit={unit}
@@ -137,7 +139,7 @@ export default function BookSlotScreen({ route: { params = {} }, navigation }) {
   const { unit, bookings } = query.data ?? {};
 
   useEffect(() => {
-    if (params.bookingId) navigation.setOptions({ title: "Reschedule" });
+    if (params.bookingId) navigation.setOptions({ title: t("Reschedule") });
   }, [navigation, params.bookingId]);
 
   const kind = unit && nextKind(unit);
@@ -156,7 +158,7 @@ export default function BookSlotScreen({ route: { params = {} }, navigation }) {
   return (
     <Screen>
       <QueryState query={query}>
-        {() => <EmptyState icon="calendar" title="This cannot be booked" hint={problem} />}
+        {() => <EmptyState icon="calendar" title={t("This cannot be booked")} hint={problem} />}
       </QueryState>
     </Screen>
   );

@@ -10,6 +10,7 @@ import {
 } from "handover-rules/bookings";
 import { formatInstant } from "handover-rules/dates";
 import { StyleSheet } from "react-native";
+import { msg, t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import { useSetBookingStatus, useUndoMark } from "../../hooks/bookingChanges";
 import AddToCalendarButton from "../calendar/AddToCalendarButton";
@@ -17,12 +18,20 @@ import { isLive } from "./appointments";
 import { statusQuestion, undoQuestion } from "./bookingQuestions";
 import { Button, ErrorNotice, Notice, Row, Text, useConfirm, useToast } from "../shared";
 
+const MARKED = {
+  cancelled: msg("Booking marked cancelled"),
+  attended: "Booking marked attended",
+  noShow: "Booking marked no-show",
+};
+
 function CutoffNote({ booking, unit, problem }) {
   if (problem) return <Notice icon="clock">{problem}</Notice>;
   const cutoff = cutoffOf(booking.startsAt, unit.rescheduleCutoffHours);
   return (
     <Text variant="small" tone="muted">
-      {`You can reschedule or cancel until ${formatInstant(cutoff, unit.timezone)}.`}
+      {t("You can reschedule or cancel until {time}.", {
+        time: formatInstant(cutoff, unit.timezone),
+      })}
     </Text>
   );
 }
@@ -34,7 +43,7 @@ export default function BookingActions({ booking, unit, onDone }) {
   const toast = useToast();
   const [confirm, confirmDialog] = useConfirm();
   const change = useSetBookingStatus((reply, { status }) => {
-    toast(`Booking marked ${BOOKING_STATUS_LABELS[status].toLowerCase()}`);
+    toast(t(MARKED[status]));
     onDone?.();
   });
   const undo = useUndoMark(() => {
@@ -75,12 +84,12 @@ export default function BookingActions({ booking, unit, onDone }) {
         {isLive(booking) && (
           <Button
             {...shared}
-            title={isStaff ? "Move" : "Reschedule"}
+            title={isStaff ? "Move" : t("Reschedule")}
             disabled={disabled}
             onPress={reschedule}
           />
         )}
-        {statusButton("cancelled", "Cancel booking")}
+        {statusButton("cancelled", t("Cancel booking"))}
         {!isStaff && isLive(booking) && (
           <AddToCalendarButton path={`/bookings/${bookingId}/booking.ics`} style={styles.action} />
         )}

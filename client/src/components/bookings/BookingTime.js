@@ -1,12 +1,13 @@
 // When a booking is, with a warning if its day has since become a holiday.
 
 import { formatDay } from "handover-rules/dates";
+import { msg, t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import { timeRange } from "./appointments";
 import { Notice, Stack, Text } from "../shared";
 
 const HOLIDAY_ADVICE = {
-  owner: "Your managing agent will move this appointment.",
+  owner: msg("Your managing agent will move this appointment."),
   staff: "Move this booking to another day.",
 };
 
@@ -20,8 +21,11 @@ export default function BookingTime({ booking, unit, detail }) {
         <Text>{timeRange(booking, unit.timezone)}</Text>
       </Stack>
       {booking.holidayName ? (
-        <Notice tone="warning" title={`This day is now a holiday: ${booking.holidayName}`}>
-          {HOLIDAY_ADVICE[role]}
+        <Notice
+          tone="warning"
+          title={t("This day is now a holiday: {name}", { name: booking.holidayName })}
+        >
+          {t(HOLIDAY_ADVICE[role])}
         </Notice>
       ) : null}
     </>

@@ -1,5 +1,6 @@
 // The steps from booking the keys to signing off, with those already done ticked.
 
+import { t } from "handover-rules/language";
 import { useUnitBookings } from "../../hooks/bookingQueries";
 import useUnitDefects from "../../hooks/useUnitDefects";
 import { isLive } from "./appointments";
@@ -11,11 +12,11 @@ function stepsOf({ handoverStatus }, bookings, defects) {
   const inspected = signedOff || handoverStatus === "inspected";
   const hasBooked = (kind) => bookings.some((booking) => booking.kind === kind && isLive(booking));
   return [
-    ["Book key collection", hasKeys || hasBooked("keyCollection")],
-    ["Collect your keys", hasKeys],
-    ["Check each room and lodge any defects", inspected || defects.length > 0],
-    ["Book a joint inspection", inspected || hasBooked("jointInspection")],
-    ["Sign off the work", signedOff],
+    [t("Book key collection"), hasKeys || hasBooked("keyCollection")],
+    [t("Collect your keys"), hasKeys],
+    [t("Check each room and lodge any defects"), inspected || defects.length > 0],
+    [t("Book a joint inspection"), inspected || hasBooked("jointInspection")],
+    [t("Sign off the work"), signedOff],
   ];
 }
 
@@ -23,7 +24,7 @@ export default function HandoverChecklistCard({ membership }) {
   const { data: { unit = membership, bookings = [] } = {} } = useUnitBookings(membership.unitId);
   const { defects } = useUnitDefects(membership.unitId);
   return (
-    <Card title="Handover checklist">
+    <Card title={t("Handover checklist")}>
       {stepsOf(unit, bookings, defects).map(([step, done]) => (
         <ChecklistRow key={step} role="group" title={step} done={done} />
       ))}

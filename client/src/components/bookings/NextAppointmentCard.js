@@ -2,9 +2,10 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { KIND_LABELS } from "handover-rules/bookings";
+import { t } from "handover-rules/language";
 import { useUnitBookings } from "../../hooks/bookingQueries";
 import useOpenTab from "../../hooks/useOpenTab";
-import { isLive, nextKind } from "./appointments";
+import { BOOK_TITLES, isLive, nextKind } from "./appointments";
 import { Button, Card, QueryState, Text } from "../shared";
 import BookingTime from "./BookingTime";
 
@@ -15,8 +16,12 @@ function NextAppointment({ unit, bookings }) {
   if (booking) {
     return (
       <>
-        <BookingTime booking={booking} unit={unit} detail={KIND_LABELS[booking.kind]} />
-        <Button variant="grey" title="Manage appointment" onPress={() => openTab("Appointments")} />
+        <BookingTime booking={booking} unit={unit} detail={t(KIND_LABELS[booking.kind])} />
+        <Button
+          variant="grey"
+          title={t("Manage appointment")}
+          onPress={() => openTab("Appointments")}
+        />
       </>
     );
   }
@@ -24,12 +29,12 @@ function NextAppointment({ unit, bookings }) {
   const kind = nextKind(unit);
   return (
     <>
-      <Text tone="muted">Nothing is booked.</Text>
+      <Text tone="muted">{t("Nothing is booked.")}</Text>
       {unit.handoverStatus !== "signedOff" && (
         <Button
           variant={kind === "keyCollection" ? "primary" : "grey"}
           icon="calendar"
-          title={`Book ${KIND_LABELS[kind].toLowerCase()}`}
+          title={t(BOOK_TITLES[kind])}
           onPress={() => navigation.navigate("BookSlot", { kind, unitId: unit.id })}
         />
       )}
@@ -40,7 +45,7 @@ function NextAppointment({ unit, bookings }) {
 export default function NextAppointmentCard({ membership }) {
   const query = useUnitBookings(membership.unitId);
   return (
-    <Card title="Next appointment">
+    <Card title={t("Next appointment")}>
       <QueryState query={query}>{(data) => <NextAppointment {...data} />}</QueryState>
     </Card>
   );

@@ -1,8 +1,8 @@
 // A calendar of the days that have slots, and the chosen day's times.
 
 import { formatDay } from "handover-rules/dates";
-import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
+import { plural, t } from "handover-rules/language";
 import useToday from "../../hooks/useToday";
 import { colors, radius } from "../../services/styles/tokens";
 import { timeRange } from "./appointments";
@@ -11,14 +11,17 @@ import { Card, Icon, ListRow, Stack, Text } from "../shared";
 
 function SlotRow({ slot, timezone, chosen, current, onPress }) {
   const free = slot.placesLeft > 0 && !current;
-  const places = slot.placesLeft > 0 ? `${countOf(slot.placesLeft, "place")} left` : "Full";
+  const places =
+    slot.placesLeft > 0
+      ? plural(slot.placesLeft, "{count} place left", "{count} places left")
+      : t("Full::day");
   return (
     <ListRow
       role="radio"
       aria-checked={chosen}
       disabled={!free}
       title={timeRange(slot, timezone)}
-      detail={current ? "Current booking" : places}
+      detail={current ? t("Current booking") : places}
       chevron={false}
       right={free && <Icon name={chosen ? "check-circle" : "circle"} color={colors.primary[700]} />}
       onPress={onPress}
@@ -36,12 +39,14 @@ export default function SlotPicker({ unit, slots, currentSlotId, choice, onChoos
   function describeDay(day) {
     if (slotsOn(day).length === 0) return { disabled: true };
     const open = slotsOn(day).some((slot) => slot.placesLeft > 0);
-    return open ? { caption: "Open", tone: "primary" } : { caption: "Full", disabled: true };
+    return open
+      ? { caption: t("Open::day"), tone: "primary" }
+      : { caption: t("Full::day"), disabled: true };
   }
 
   return (
     <>
-      <Card title="Choose a day">
+      <Card title={t("Choose a day")}>
         <DayCalendar
           developmentId={unit.developmentId}
           timezone={unit.timezone}
@@ -54,9 +59,9 @@ export default function SlotPicker({ unit, slots, currentSlotId, choice, onChoos
         />
       </Card>
       {times.length > 0 && (
-        <Card key={choice.day} title="Choose a time" onLayout={onShowTimes}>
+        <Card key={choice.day} title={t("Choose a time")} onLayout={onShowTimes}>
           <Text tone="muted">{formatDay(choice.day, "dddd D MMMM")}</Text>
-          <Stack gap="sm" role="radiogroup" aria-label="Time">
+          <Stack gap="sm" role="radiogroup" aria-label={t("Time")}>
             {times.map((slot) => (
               <SlotRow
                 key={slot.id}

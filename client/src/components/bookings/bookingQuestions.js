@@ -1,20 +1,16 @@
 // What is asked before a booking is settled, a walk-in recorded, or either taken back.
 
-import {
-  BOOKING_STATUS_LABELS,
-  KIND_LABELS,
-  collectedKeys,
-  earlyWarning,
-} from "handover-rules/bookings";
+import { BOOKING_STATUS_LABELS, collectedKeys, earlyWarning } from "handover-rules/bookings";
 import { todayIn } from "handover-rules/dates";
-import { appointmentTime } from "./appointments";
+import { t } from "handover-rules/language";
+import { appointmentName, appointmentTime } from "./appointments";
 
 const KEPT = "The mistake and its undoing both stay in the unit's history.";
 
 const sentences = (...parts) => parts.filter(Boolean).join(" ");
 
 const nameOf = (booking, timezone) =>
-  `${KIND_LABELS[booking.kind]} for ${booking.unitRef}, ${appointmentTime(booking, timezone)}.`;
+  `${appointmentName(booking.kind, booking.unitRef)}, ${appointmentTime(booking, timezone)}.`;
 
 /** Leads with a warning when the booking's day has not come. */
 function warnedIfEarly(question, booking, timezone) {
@@ -27,10 +23,10 @@ export function statusQuestion(status, booking, timezone) {
   const name = nameOf(booking, timezone);
   if (status === "cancelled") {
     return {
-      title: "Cancel this booking?",
-      message: `${name} The place will be offered to others.`,
-      confirmTitle: "Yes, cancel it",
-      cancelTitle: "Keep booking",
+      title: t("Cancel this booking?"),
+      message: sentences(name, t("The place will be offered to others.")),
+      confirmTitle: t("Yes, cancel it"),
+      cancelTitle: t("Keep booking"),
       danger: true,
     };
   }

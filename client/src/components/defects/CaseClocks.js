@@ -4,6 +4,7 @@ import { formatCents, noticeEndsOn } from "handover-rules/clocks";
 import { formatDay } from "handover-rules/dates";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "handover-rules/language";
 import useToday from "../../hooks/useToday";
 import { tones } from "../../services/styles/tokens";
 import { ABOUT_THE_CLOCKS, monthStanding, noticeStanding } from "../caseParts/clockWords";
@@ -14,7 +15,11 @@ function OwnersNotice({ defect, today }) {
   const { text, tone } = noticeStanding(defect, today);
   return (
     <Notice icon="file-text" title={text} tone={tone === "danger" || closedAt ? tone : "warning"}>
-      {`Dated ${formatDay(noticeOn)}, with an estimate of ${formatCents(noticeCents)}. Its last day is ${formatDay(noticeEndsOn(noticeOn))}.`}
+      {t("Dated {noticeOn}, with an estimate of {amount}. Its last day is {noticeEndsOn}.", {
+        noticeOn: formatDay(noticeOn),
+        amount: formatCents(noticeCents),
+        noticeEndsOn: formatDay(noticeEndsOn(noticeOn)),
+      })}
     </Notice>
   );
 }
@@ -37,17 +42,20 @@ export default function CaseClocks({ defect }) {
             </Text>
           </Row>
           <Text variant="small" tone="muted">
-            {`Received ${formatDay(defect.receivedOn)}, to rectify by ${formatDay(defect.rectifyBy)}`}
+            {t("Received {receivedOn}, to rectify by {rectifyBy}", {
+              receivedOn: formatDay(defect.receivedOn),
+              rectifyBy: formatDay(defect.rectifyBy),
+            })}
           </Text>
         </Stack>
         <IconButton
           repeats
           icon="info"
-          label="About the one month"
+          label={t("About the one month")}
           onPress={() => setExplained(!explained)}
         />
       </Row>
-      {explained && <Notice tone="neutral">{ABOUT_THE_CLOCKS}</Notice>}
+      {explained && <Notice tone="neutral">{t(ABOUT_THE_CLOCKS)}</Notice>}
       {defect.noticeOn ? <OwnersNotice defect={defect} today={today} /> : null}
     </>
   );

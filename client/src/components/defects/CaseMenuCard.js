@@ -1,6 +1,7 @@
 // What else can be done from a case.
 
 import { useNavigation } from "@react-navigation/native";
+import { t } from "handover-rules/language";
 import { mayAct } from "handover-rules/statusFlow";
 import { Fragment, useState } from "react";
 import { Card, Divider, ListRow } from "../shared";
@@ -17,30 +18,30 @@ export default function CaseMenuCard({ defect, role, onWithdraw, onDispute }) {
       !defect.disputedAt &&
       !wasClosedByStaff(defect) && {
         icon: "alert-circle",
-        title: "The repair has failed",
-        detail: "Ask your managing agent to reopen it",
+        title: t("The repair has failed"),
+        detail: t("Ask your managing agent to reopen it"),
         onPress: onDispute,
       },
     mayAct("correct", role, defect) && {
       icon: "edit-2",
-      title: "Correct",
-      detail: isCommon ? "Place, description or photos" : "Room, item, note or photos",
+      title: t("Correct"),
+      detail: isCommon ? t("Place, description or photos") : t("Room, item, note or photos"),
       onPress: () => navigate("Correct", { id }),
     },
     !isCommon && {
       icon: "copy",
-      title: "Same again",
-      detail: "For another spot",
+      title: t("Same again"),
+      detail: t("For another spot"),
       onPress: () => navigate("Lodge", { sameAs: id }),
     },
     !isCommon && {
       icon: "plus",
-      title: "Lodge another in this room",
+      title: t("Lodge another in this room"),
       onPress: () => navigate("Lodge", { unitId, room }),
     },
     !unsent && {
       icon: "eye",
-      title: "What the contractor sees",
+      title: t("What the contractor sees"),
       detail: role === "staff" ? "Reword the note or withhold a photo" : undefined,
       onPress: () => navigate("ContractorView", { id }),
     },
@@ -52,8 +53,8 @@ export default function CaseMenuCard({ defect, role, onWithdraw, onDispute }) {
     },
     mayAct("withdraw", role, defect) && {
       icon: "corner-up-left",
-      title: "Withdraw",
-      detail: "If it was lodged by mistake",
+      title: t("Withdraw"),
+      detail: t("If it was lodged by mistake"),
       onPress: onWithdraw,
     },
   ];

@@ -1,6 +1,7 @@
 // One case from lodgement to closure, for its owner and for staff.
 
 import { useNavigation, useRoute } from "@react-navigation/native";
+import { t } from "handover-rules/language";
 import { mayAct } from "handover-rules/statusFlow";
 import { useLayoutEffect, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -43,10 +44,10 @@ function StaleNotice({ defect, query: { error, refetch } }) {
     <Notice
       icon={error.offline ? "wifi-off" : "alert-triangle"}
       tone={error.offline ? "neutral" : "warning"}
-      action={{ title: "Retry", onPress: refetch }}
+      action={{ title: t("Retry"), onPress: refetch }}
     >
       {error.offline
-        ? "The timeline and any other photos load when you are online."
+        ? t("The timeline and any other photos load when you are online.")
         : error.message}
     </Notice>
   );
@@ -151,7 +152,7 @@ function Case({ defect, query, narrow, onWithdraw }) {
 export default function CaseScreen({ route, navigation, narrow }) {
   const { defect, ...query } = useDefect(route.params.id);
   const [withdrawing, setWithdrawing] = useState(false);
-  const title = defect ? caseNameOf(defect) : "Case";
+  const title = defect ? caseNameOf(defect) : t("Case");
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
   useWriteInHeader(defect);
 

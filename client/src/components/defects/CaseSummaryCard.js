@@ -1,7 +1,9 @@
 // What is wrong, where, and by when it is to be put right.
 
-import { SEVERITY_LABELS } from "handover-rules/defectTerms";
+import { t } from "handover-rules/language";
 import { placeOf } from "handover-rules/unitRefs";
+import ItemInEnglish from "../caseParts/ItemInEnglish";
+import { SEVERITY_NAMES } from "./severityNames";
 import { areaOf, isNamedByNote, titleOf } from "../caseParts/jobWords";
 import { Card, Chip, Divider, Stack, Text } from "../shared";
 import DefectChips from "../caseParts/DefectChips";
@@ -22,15 +24,16 @@ export default function CaseSummaryCard({ defect }) {
         <Text selectable variant={namedByNote ? "strong" : "heading"}>
           {titleOf(defect)}
         </Text>
+        <ItemInEnglish defect={defect} />
         {locationNote && !namedByNote ? <Text selectable>{locationNote}</Text> : null}
       </Stack>
       <DefectChips defect={defect}>
-        {severity && !severityIsMarked ? (
-          <Chip label={`${SEVERITY_LABELS[severity]} severity`} />
-        ) : null}
-        {defect.fromEarlierOwner && <Chip label="Earlier owner’s details hidden" icon="eye-off" />}
+        {severity && !severityIsMarked ? <Chip label={t(SEVERITY_NAMES[severity])} /> : null}
+        {defect.fromEarlierOwner && (
+          <Chip label={t("Earlier owner’s details hidden")} icon="eye-off" />
+        )}
         {afterLiability && (
-          <Chip label="Lodged after the liability period" tone="warning" icon="shield-off" />
+          <Chip label={t("Lodged after the liability period")} tone="warning" icon="shield-off" />
         )}
       </DefectChips>
       <Divider />

@@ -1,24 +1,25 @@
 // Why staff closed a case, the case that it repeats, and how a dispute of it stands.
 
 import { useNavigation } from "@react-navigation/native";
+import { msg, t } from "handover-rules/language";
 import { mayAct } from "handover-rules/statusFlow";
 import useOutboxState from "../../hooks/useOutboxState";
 import { Button, Card, Fact, Row, Text } from "../shared";
 
 /** For each way in which staff close a case. */
 const HEADINGS = {
-  notADefect: "Not a defect, so not repaired",
-  duplicate: "Already lodged as another case",
-  fixed: "Staff found it fixed",
-  staff: "Staff closed this case",
+  notADefect: msg("Not a defect, so not repaired"),
+  duplicate: msg("Already lodged as another case"),
+  fixed: msg("Staff found it fixed"),
+  staff: msg("Staff closed this case"),
 };
 
 const STANDING = {
-  owner: "Your managing agent will reopen the case, or say why it stays closed.",
+  owner: msg("Your managing agent will reopen the case, or say why it stays closed."),
   staff: "Reopen the case, or uphold the closure with a reason.",
 };
 
-const DISPUTE_LABELS = { owner: "Your dispute", staff: "The owner's dispute" };
+const DISPUTE_LABELS = { owner: msg("Your dispute"), staff: "The owner's dispute" };
 
 export const wasClosedByStaff = ({ closedHow }) => closedHow in HEADINGS;
 
@@ -46,15 +47,15 @@ export default function ClosureCard({ defect, role, onDispute }) {
   const upheld = !disputedAt && wordsOf("uphold");
   if (status !== "closed" || !(byStaff || disputedAt || upheld)) return null;
 
-  const facts = Object.entries({
-    "Reason given by staff": byStaff && wordsOf("close"),
-    [DISPUTE_LABELS[role]]: (disputedAt || upheld) && wordsOf("dispute"),
-    "Why it stays closed": upheld,
-  }).filter(([, words]) => words);
+  const facts = [
+    [t("Reason given by staff"), byStaff && wordsOf("close")],
+    [t(DISPUTE_LABELS[role]), (disputedAt || upheld) && wordsOf("dispute")],
+    [t("Why it stays closed"), upheld],
+  ].filter(([, words]) => words);
   const mayDispute = byStaff && !disputedAt && mayAct("dispute", role, defect);
 
   return (
-    <Card title={HEADINGS[closedHow] ?? "The repair was reported to have failed"}>
+    <Card title={t(HEADINGS[closedHow]) ?? t("The repair was reported to have failed")}>
       {facts.map(([label, words]) => (
         <Fact key={label} label={label}>
           {words}
@@ -62,7 +63,7 @@ export default function ClosureCard({ defect, role, onDispute }) {
       ))}
       {disputedAt ? (
         <Text variant="small" tone="muted">
-          {STANDING[role]}
+          {t(STANDING[role])}
         </Text>
       ) : null}
       {duplicateOf || mayDispute ? (
@@ -70,7 +71,11 @@ export default function ClosureCard({ defect, role, onDispute }) {
           {duplicateOf ? (
             <Button
               compact
-              title={duplicateOfNumber ? `Open case ${duplicateOfNumber}` : "Open the other case"}
+              title={
+                duplicateOfNumber
+                  ? t("Open case {number}", { number: duplicateOfNumber })
+                  : t("Open the other case")
+              }
               onPress={() => navigation.push("Case", { id: duplicateOf })}
             />
           ) : null}
@@ -78,7 +83,7 @@ export default function ClosureCard({ defect, role, onDispute }) {
             <Button
               compact
               variant="grey"
-              title={upheld ? "Dispute again" : "Dispute this"}
+              title={upheld ? t("Dispute again") : t("Dispute this")}
               onPress={onDispute}
             />
           )}

@@ -4,6 +4,8 @@ import { formatInstant } from "handover-rules/dates";
 import { CLOSED_HOW_LABELS } from "handover-rules/defectTerms";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "handover-rules/language";
+import ItemInEnglish from "../caseParts/ItemInEnglish";
 import { spacing } from "../../services/styles/tokens";
 import { joinDetails } from "../../utils/words";
 import { categoryOf, isNamedByNote, titleLinesOf, titleOf } from "../caseParts/jobWords";
@@ -17,7 +19,7 @@ function DefectCard({ defect, onOpen }) {
   const closed = defect.status === "closed";
   const about = [
     caseNameOf(defect),
-    closed ? CLOSED_HOW_LABELS[defect.closedHow] : categoryOf(defect),
+    closed ? t(CLOSED_HOW_LABELS[defect.closedHow]) : categoryOf(defect),
   ];
 
   return (
@@ -30,6 +32,7 @@ function DefectCard({ defect, onOpen }) {
           <Text variant={closed ? "label" : "strong"} preview={titleLinesOf(defect)}>
             {titleOf(defect)}
           </Text>
+          <ItemInEnglish defect={defect} />
           <Text variant="caption" tone="muted">
             {joinDetails(...about)}
           </Text>

@@ -1,8 +1,8 @@
 // Narrows an owner's list by words, room and view.
 
-import { countOf } from "handover-rules/wording";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import { plural, t, term } from "handover-rules/language";
 import { VIEWS } from "./defectViews";
 import { groupByArea } from "../../utils/groupByArea";
 import PlanLink from "../plans/PlanLink";
@@ -17,29 +17,29 @@ export default function DefectFilters({ filters, onChange, defects, counts }) {
     () =>
       groupByArea(defects).map((room) => ({
         value: room.area,
-        label: room.area,
-        detail: countOf(room.defects.length, "defect"),
+        label: term(room.area),
+        detail: plural(room.defects.length, "{count} defect", "{count} defects"),
       })),
     [defects],
   );
   const views = Object.entries(VIEWS)
     .filter(([view, { always }]) => always || counts[view] > 0 || view === filters.view)
-    .map(([view, { label }]) => ({ value: view, label, count: counts[view] }));
+    .map(([view, { label }]) => ({ value: view, label: t(label), count: counts[view] }));
 
   return (
     <>
       <Row wrap>
         <View style={styles.search}>
           <SearchField
-            label="Search defects"
+            label={t("Search defects")}
             value={filters.search}
             onChangeText={(search) => change({ search })}
           />
         </View>
         <Select
           pill
-          label="Room"
-          clearLabel="All rooms"
+          label={t("Room")}
+          clearLabel={t("All rooms")}
           value={filters.room}
           options={rooms}
           onChange={(room) => change({ room })}
@@ -51,7 +51,7 @@ export default function DefectFilters({ filters, onChange, defects, counts }) {
         />
       </Row>
       <FilterPills
-        label="Defects to show"
+        label={t("Defects to show")}
         value={filters.view}
         options={views}
         onChange={(view) => change({ view })}

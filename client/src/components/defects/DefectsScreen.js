@@ -1,5 +1,6 @@
 // The owner's defects, room by room. Its filters and search run on the device.
 
+import { t } from "handover-rules/language";
 import { searchRows } from "handover-rules/search";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -43,7 +44,7 @@ function DefectsScreen({ membership, route, navigation }) {
 
   const open = useCallback((id) => navigation.navigate("Case", { id }), [navigation]);
   const lodge = {
-    title: "Lodge a defect",
+    title: t("Lodge a defect"),
     icon: "plus",
     onPress: () => navigation.navigate("Lodge", { unitId: membership.unitId }),
   };
@@ -55,7 +56,7 @@ function DefectsScreen({ membership, route, navigation }) {
         <Button
           compact
           variant="grey"
-          title={`${totals.toConfirm} to confirm`}
+          title={t("{count} to confirm", { count: totals.toConfirm })}
           onPress={() => navigation.navigate("ToConfirm")}
           style={styles.button}
         />
@@ -83,15 +84,15 @@ function DefectsScreen({ membership, route, navigation }) {
           hasAny ? (
             <EmptyState
               icon="search"
-              title="No defects match"
-              hint="Nothing fits this search and these filters."
-              action={{ title: "Clear filters", onPress: () => setFilters(NO_FILTERS) }}
+              title={t("No defects match")}
+              hint={t("Nothing fits this search and these filters.")}
+              action={{ title: t("Clear filters"), onPress: () => setFilters(NO_FILTERS) }}
             />
           ) : (
             <EmptyState
               icon="clipboard"
-              title="No defects lodged yet"
-              hint="Go through your home room by room, and photograph whatever needs fixing."
+              title={t("No defects lodged yet")}
+              hint={t("Go through your home room by room, and photograph whatever needs fixing.")}
               action={lodge}
             />
           )

@@ -1,5 +1,6 @@
 // An owner disputes a closure by staff, or says that a repair they accepted has failed.
 
+import { msg, t } from "handover-rules/language";
 import { wasClosedByStaff } from "./ClosureCard";
 import NoteModal from "./NoteModal";
 
@@ -9,16 +10,16 @@ export default function DisputeModal({ defect, onClose }) {
     <NoteModal
       defect={defect}
       action="dispute"
-      title={byStaff ? "Dispute this closure" : "The repair has failed"}
-      intro="The case stays closed until your managing agent reopens it, or says why not."
+      title={byStaff ? t("Dispute this closure") : t("The repair has failed")}
+      intro={t("The case stays closed until your managing agent reopens it, or says why not.")}
       field={{
         required: true,
-        label: byStaff ? "Why should it be reopened?" : "What has gone wrong?",
-        hint: "Your managing agent reads this. The contractor does not.",
+        label: byStaff ? t("Why should it be reopened?") : t("What has gone wrong?"),
+        hint: t("Your managing agent reads this. The contractor does not."),
       }}
-      photosLabel="Photos (optional)"
-      submit={{ action: "Send dispute" }}
-      success="Dispute sent"
+      photosLabel={t("Photos (optional)")}
+      submit={{ action: msg("Send dispute") }}
+      success={t("Dispute sent")}
       onQueued={onClose}
       onDismiss={onClose}
     />

@@ -1,7 +1,8 @@
 // Where a case stands: how far it has come, who has the next move, or how it closed.
 
 import { formatDay, formatInstant } from "handover-rules/dates";
-import { CANT_DO_LABELS, CLOSED_HOW_LABELS, UNREPAIRED_LABELS } from "handover-rules/defectTerms";
+import { CLOSED_HOW_LABELS, UNREPAIRED_LABELS } from "handover-rules/defectTerms";
+import { msg, t } from "handover-rules/language";
 import { OPEN, UNDER_REPAIR } from "handover-rules/statusFlow";
 import { StyleSheet, View } from "react-native";
 import useToday from "../../hooks/useToday";
@@ -13,23 +14,31 @@ import { waitedOf, waitingForOf } from "../caseParts/caseWords";
 const STAGES = [...OPEN, "closed"];
 
 const NEXT_MOVES = {
-  lodged: "No contractor is assigned yet.",
-  assigned: "The repair has not started yet.",
-  inProgress: "The repair has started.",
-  done: "The repair is marked done, and needs checking.",
+  lodged: msg("No contractor is assigned yet."),
+  assigned: msg("The repair has not started yet."),
+  inProgress: msg("The repair has started."),
+  done: msg("The repair is marked done, and needs checking."),
+};
+
+const HELD_UP = {
+  noAccess: msg("The contractor is held up: no access."),
+  wrongTrade: msg("The contractor is held up: wrong trade."),
+  waitingForParts: msg("The contractor is held up: waiting for parts."),
+  withinTolerance: msg("The contractor is held up: within tolerance."),
+  cannotFind: msg("The contractor is held up: cannot find it."),
 };
 
 function nextMoveOf({ status, unsent, refused, blockedReason, questions, disputedAt }) {
-  if (unsent) return refused ? "Correct it to send it again." : "It is sent when you are online.";
-  if (questions) return "A question has not been answered yet.";
-  if (disputedAt) return "The closure is disputed.";
-  if (!blockedReason) return NEXT_MOVES[status];
-  return `The contractor is held up: ${CANT_DO_LABELS[blockedReason].toLowerCase()}.`;
+  if (unsent)
+    return refused ? t("Correct it to send it again.") : t("It is sent when you are online.");
+  if (questions) return t("A question has not been answered yet.");
+  if (disputedAt) return t("The closure is disputed.");
+  return blockedReason ? t(HELD_UP[blockedReason]) : t(NEXT_MOVES[status]);
 }
 
 function headlineOf(defect, role) {
-  if (defect.unsent) return "Saved on this device";
-  return waitingForOf(defect, role) || CLOSED_HOW_LABELS[defect.closedHow];
+  if (defect.unsent) return t("Saved on this device");
+  return waitingForOf(defect, role) || t(CLOSED_HOW_LABELS[defect.closedHow]);
 }
 
 /** It repeats the status chip for the eye alone. */
@@ -48,14 +57,14 @@ function factsOf(defect, today) {
   const { status, contractorName, workerName, visitAt, lodgedAt, targetDate, timezone } = defect;
   const underRepair = UNDER_REPAIR.includes(status);
   const waited = waitedOf(defect, today);
-  return Object.entries({
-    Waiting: waited && waited[0].toUpperCase() + waited.slice(1),
-    Contractor: status !== "lodged" && contractorName,
-    Worker: status !== "lodged" && workerName !== contractorName && workerName,
-    Visit: underRepair && (visitAt ? formatInstant(visitAt, timezone) : "Not set yet"),
-    "Lodged on": lodgedAt && formatInstant(lodgedAt, timezone, "D MMM YYYY"),
-    "Target was": status === "closed" && targetDate && formatDay(targetDate),
-  }).filter(([, value]) => value);
+  return [
+    [t("Waiting"), waited && waited[0].toUpperCase() + waited.slice(1)],
+    [t("Contractor"), status !== "lodged" && contractorName],
+    [t("Worker"), status !== "lodged" && workerName !== contractorName && workerName],
+    [t("Visit"), underRepair && (visitAt ? formatInstant(visitAt, timezone) : t("Not set yet"))],
+    [t("Lodged on"), lodgedAt && formatInstant(lodgedAt, timezone, "D MMM YYYY")],
+    [t("Target was"), status === "closed" && targetDate && formatDay(targetDate)],
+  ].filter(([, value]) => value);
 }
 
 export default function NextMoveCard({ defect, role, children }) {

@@ -1,6 +1,7 @@
 // The dialog of a move that comes with a note and, given a `photosLabel`, with photos.
 
 import { noteProblem } from "handover-rules/inputs";
+import { t } from "handover-rules/language";
 import useAnnouncement from "../outbox/useAnnouncement";
 import useForm from "../../hooks/useForm";
 import useOutbox from "../../hooks/useOutbox";
@@ -10,8 +11,8 @@ import usePreparingPhotos from "../photos/usePreparingPhotos";
 import { Button, FormDialog, Text, TextField } from "../shared";
 
 /**
- * `submit` is `{ action, danger }` for the dialog's button. `fields` go with the note, and `success`
- * is said once it is accepted.
+ * `submit` is `{ action, danger }` for the dialog's button, where `action` is a `msg`, since it
+ * also names the draft. `fields` go with the note, and `success` is said once it is accepted.
  */
 export default function NoteModal({
   defect,
@@ -53,8 +54,9 @@ export default function NoteModal({
       form={form}
       title={title}
       {...submit}
+      action={t(submit.action)}
       busy={preparing}
-      extra={<Button variant="text" title="Cancel" onPress={onDismiss} />}
+      extra={<Button variant="text" title={t("Cancel")} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
       <Text tone="muted">{intro}</Text>

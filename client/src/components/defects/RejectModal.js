@@ -1,5 +1,6 @@
 // Sends a repair back, with a reason and any photos of what is still wrong.
 
+import { msg, t } from "handover-rules/language";
 import { titleOf } from "../caseParts/jobWords";
 import NoteModal from "./NoteModal";
 
@@ -8,16 +9,20 @@ export default function RejectModal({ defect, onClose }) {
     <NoteModal
       defect={defect}
       action="reject"
-      title="Reject this repair"
-      intro={`“${titleOf(defect)}” goes back to the contractor, with the same target date.`}
+      title={t("Reject this repair")}
+      intro={t("“{item}” goes back to the contractor, with the same target date.", {
+        item: titleOf(defect),
+      })}
       field={{
         required: true,
-        label: "What is still wrong?",
-        hint: "The contractor sees this and your photos. Your name and contact details are hidden from the text.",
+        label: t("What is still wrong?"),
+        hint: t(
+          "The contractor sees this and your photos. Your name and contact details are hidden from the text.",
+        ),
       }}
-      photosLabel="Photos (optional)"
-      submit={{ action: "Reject repair", danger: true }}
-      success="Repair rejected"
+      photosLabel={t("Photos (optional)")}
+      submit={{ action: msg("Reject repair"), danger: true }}
+      success={t("Repair rejected")}
       onQueued={onClose}
       onDismiss={onClose}
     />

@@ -3,6 +3,8 @@
 import { CLOSED_HOW_LABELS } from "handover-rules/defectTerms";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { msg, t } from "handover-rules/language";
+import ItemInEnglish from "../caseParts/ItemInEnglish";
 import useRepairPhotos from "./useRepairPhotos";
 import { spacing, tones, TOUCH } from "../../services/styles/tokens";
 import { isToConfirm } from "./defectViews";
@@ -15,7 +17,7 @@ import { Card, Checkbox, Icon, Row, Text, Touchable } from "../shared";
 import { caseNameOf } from "../caseParts/caseWords";
 import JudgeButtons from "./JudgeButtons";
 
-const VERDICTS = { ...CLOSED_HOW_LABELS, confirmed: "Confirmed" };
+const VERDICTS = { ...CLOSED_HOW_LABELS, confirmed: msg("Confirmed") };
 
 function Verdict({ defect }) {
   const closed = defect.status === "closed";
@@ -24,7 +26,7 @@ function Verdict({ defect }) {
     <Row wrap aria-live="polite" style={styles.verdict}>
       <Icon name={closed ? "check-circle" : "rotate-ccw"} color={tones[tone].text} />
       <Text variant="strong" tone={tone}>
-        {closed ? VERDICTS[defect.closedHow] : "Sent back"}
+        {closed ? t(VERDICTS[defect.closedHow]) : t("Sent back")}
       </Text>
       <PendingBadge row={defect} />
     </Row>
@@ -36,7 +38,7 @@ function RepairCard({ defect, selected, onSelect, onOpen, onReject, onConfirm })
   const name = caseNameOf(defect);
   const waiting = isToConfirm(defect);
   const round = photos.after[0]?.round;
-  const about = [name, areaOf(defect), round > 1 && `Round ${round}`];
+  const about = [name, areaOf(defect), round > 1 && t("Round {round}", { round })];
 
   return (
     <Card>
@@ -45,6 +47,7 @@ function RepairCard({ defect, selected, onSelect, onOpen, onReject, onConfirm })
           <Text variant="strong" preview={titleLinesOf(defect)}>
             {titleOf(defect)}
           </Text>
+          <ItemInEnglish defect={defect} />
           <Text variant="caption" tone="muted">
             {joinDetails(...about)}
           </Text>
@@ -56,7 +59,7 @@ function RepairCard({ defect, selected, onSelect, onOpen, onReject, onConfirm })
         </Touchable>
         <Checkbox
           hideLabel
-          label={`Select ${name}`}
+          label={t("Select {name}", { name })}
           checked={waiting && selected}
           disabled={!waiting}
           onChange={(checked) => onSelect(defect.id, checked)}

@@ -1,7 +1,7 @@
 // The room that heads its defects in the list, with their counts.
 
-import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
+import { plural, t, term } from "handover-rules/language";
 import { spacing } from "../../services/styles/tokens";
 import { countsOf } from "./defectViews";
 import { joinDetails } from "../../utils/words";
@@ -10,14 +10,14 @@ import { Row, Text } from "../shared";
 export default function RoomHeading({ area, defects, today }) {
   const { all, open, overdue } = countsOf(defects, today);
   const counts = [
-    countOf(all, "defect"),
-    open > 0 && open < all && `${open} open`,
-    overdue > 0 && `${overdue} overdue`,
+    plural(all, "{count} defect", "{count} defects"),
+    open > 0 && open < all && t("{count} open", { count: open }),
+    overdue > 0 && t("{count} overdue", { count: overdue }),
   ];
   return (
     <Row wrap between style={styles.heading}>
       <Text variant="heading" style={styles.shrink}>
-        {area}
+        {term(area)}
       </Text>
       <Text variant="small" tone="muted" style={styles.shrink}>
         {joinDetails(...counts)}

@@ -1,5 +1,6 @@
 // One round of a case: its photos, before beside after, and why the round was needed.
 
+import { msg, t } from "handover-rules/language";
 import { defectPhotosOf, photosOf } from "../caseParts/jobHistory";
 import DefectPhotos from "../caseParts/DefectPhotos";
 import { lacksPhoto } from "../caseParts/stickerMarks";
@@ -7,7 +8,7 @@ import BeforeAfter from "../photos/BeforeAfter";
 import { Card, Fact, Stack, Text } from "../shared";
 import MissingPhoto from "./MissingPhoto";
 
-const RETURNS = { reject: "Sent back because", reopen: "Reopened because" };
+const RETURNS = { reject: msg("Sent back because"), reopen: msg("Reopened because") };
 
 /** A rejection is recorded in the round that it ends, and a reopening in the one that it starts. */
 const startOfRound = ({ timeline }, round) =>
@@ -24,7 +25,7 @@ function RoundPhotos({ defect, round }) {
   return (
     <Stack gap="xs">
       <Text variant="label" tone="muted">
-        {before[0]?.round > 1 ? "Sent back with the rejection" : "Before"}
+        {before[0]?.round > 1 ? t("Sent back with the rejection") : t("Before")}
       </Text>
       {lacksPhoto(defect) && round === defect.round ? (
         <MissingPhoto defect={defect} />
@@ -38,9 +39,9 @@ function RoundPhotos({ defect, round }) {
 export default function RoundCard({ defect, round }) {
   const returned = startOfRound(defect, round);
   return (
-    <Card title={defect.round > 1 ? `Round ${round}` : undefined}>
+    <Card title={defect.round > 1 ? t("Round {round}", { round }) : undefined}>
       <RoundPhotos defect={defect} round={round} />
-      {returned?.note ? <Fact label={RETURNS[returned.action]}>{returned.note}</Fact> : null}
+      {returned?.note ? <Fact label={t(RETURNS[returned.action])}>{returned.note}</Fact> : null}
     </Card>
   );
 }

@@ -2,6 +2,7 @@
 
 import { targetHasMoved } from "handover-rules/clocks";
 import { formatDay } from "handover-rules/dates";
+import { t } from "handover-rules/language";
 import DueLabel from "../caseParts/DueLabel";
 import { Row, Stack, Text } from "../shared";
 
@@ -9,7 +10,7 @@ export default function TargetLine({ defect }) {
   if (defect.unsent) {
     return (
       <Text variant="small" tone="muted">
-        It gets its target date once it is sent.
+        {t("It gets its target date once it is sent.")}
       </Text>
     );
   }
@@ -19,13 +20,13 @@ export default function TargetLine({ defect }) {
         <DueLabel defect={defect} />
         {defect.status !== "closed" && (
           <Text variant="small" tone="muted">
-            {`Target ${formatDay(defect.targetDate)}`}
+            {t("Target {date}", { date: formatDay(defect.targetDate) })}
           </Text>
         )}
       </Row>
       {targetHasMoved(defect) && (
         <Text variant="small" tone="muted">
-          {`The target was first ${formatDay(defect.firstTargetDate)}.`}
+          {t("The target was first {date}.", { date: formatDay(defect.firstTargetDate) })}
         </Text>
       )}
     </Stack>

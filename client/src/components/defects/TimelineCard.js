@@ -1,5 +1,6 @@
 // A case's audit trail and its conversation, oldest first, then whatever this device has yet to send.
 
+import { t } from "handover-rules/language";
 import useOutboxState from "../../hooks/useOutboxState";
 import { commentEntry, isSaid, unsentCommentEntry } from "../conversation/commentEntries";
 import Timeline from "../conversation/Timeline";
@@ -21,7 +22,7 @@ const unsentEntry = ({ id, action, fields, shown }, timezone) => ({
   icon: "upload-cloud",
   tone: "warning",
   note: fields.note,
-  byline: "You · waiting to be sent",
+  byline: t("You · waiting to be sent"),
 });
 
 export default function TimelineCard({ defect, role }) {
@@ -43,8 +44,8 @@ export default function TimelineCard({ defect, role }) {
   if (entries.length === 0) return null;
 
   return (
-    <Card title="Timeline">
-      <Timeline label="Timeline" entries={entries} />
+    <Card title={t("Timeline")}>
+      <Timeline label={t("Timeline")} entries={entries} />
       {!defect.unsent && <WriteButton defect={defect} />}
     </Card>
   );

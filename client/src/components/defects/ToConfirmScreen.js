@@ -1,7 +1,7 @@
 // The repairs that wait for the owner, room by room, to confirm or reject singly or together.
 
-import { countOf } from "handover-rules/wording";
 import { useCallback, useMemo, useState } from "react";
+import { plural, t } from "handover-rules/language";
 import useJudging from "./useJudging";
 import useUnitDefects from "../../hooks/useUnitDefects";
 import { spacing } from "../../services/styles/tokens";
@@ -40,29 +40,29 @@ function ToConfirmScreen({ membership, navigation }) {
 
   async function confirmSelected() {
     const agreed = await ask({
-      title: `Confirm ${countOf(selected.length, "repair")}?`,
-      message: "A confirmed case is closed. Only your managing agent can reopen it.",
-      confirmTitle: "Yes, confirm",
+      title: plural(selected.length, "Confirm {count} repair?", "Confirm {count} repairs?"),
+      message: t("A confirmed case is closed. Only your managing agent can reopen it."),
+      confirmTitle: t("Yes, confirm"),
     });
     if (agreed) confirmAll(selected);
   }
 
   function footer() {
     if (selected.length > 0) {
-      const title = `Confirm ${selected.length} selected`;
+      const title = t("Confirm {count} selected", { count: selected.length });
       return <Button icon="check" title={title} loading={confirming} onPress={confirmSelected} />;
     }
     const finished = repairs.length > 0 && waiting.length === 0;
-    return finished && <Button title="All checked. Go back" onPress={navigation.goBack} />;
+    return finished && <Button title={t("All checked. Go back")} onPress={navigation.goBack} />;
   }
 
   const header = repairs.length > 0 && (
     <Row wrap between>
       <Text variant="strong" aria-live="polite">
-        {countOf(waiting.length, "repair")} to confirm
+        {plural(waiting.length, "{count} repair to confirm", "{count} repairs to confirm")}
       </Text>
       <Checkbox
-        label="Select all"
+        label={t("Select all")}
         disabled={waiting.length === 0}
         checked={selected.length > 0 && (selected.length === waiting.length || "mixed")}
         onChange={selectAll}
@@ -90,8 +90,8 @@ function ToConfirmScreen({ membership, navigation }) {
         empty={
           <EmptyState
             icon="check-circle"
-            title="Nothing to confirm"
-            hint="When a contractor marks a repair done, it comes here for you to check."
+            title={t("Nothing to confirm")}
+            hint={t("When a contractor marks a repair done, it comes here for you to check.")}
           />
         }
       />

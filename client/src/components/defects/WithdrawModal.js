@@ -1,5 +1,6 @@
 // Takes back a defect that nobody has been given yet.
 
+import { msg, t } from "handover-rules/language";
 import NoteModal from "./NoteModal";
 
 export default function WithdrawModal({ defect, onDismiss, onWithdrawn }) {
@@ -7,15 +8,15 @@ export default function WithdrawModal({ defect, onDismiss, onWithdrawn }) {
     <NoteModal
       defect={defect}
       action="withdraw"
-      title="Withdraw this defect?"
+      title={t("Withdraw this defect?")}
       intro={
         defect.unsent
-          ? "It has not been sent yet. It is removed from this device, with its photos."
-          : "The case is closed with no repair. Only your managing agent can reopen it."
+          ? t("It has not been sent yet. It is removed from this device, with its photos.")
+          : t("The case is closed with no repair. Only your managing agent can reopen it.")
       }
-      field={{ label: "Reason (optional)" }}
-      submit={{ action: "Withdraw defect", danger: true }}
-      success="Defect withdrawn"
+      field={{ label: t("Reason (optional)") }}
+      submit={{ action: msg("Withdraw defect"), danger: true }}
+      success={t("Defect withdrawn")}
       onQueued={onWithdrawn}
       onDismiss={onDismiss}
     />

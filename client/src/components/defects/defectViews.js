@@ -1,6 +1,7 @@
 // Sorts and sifts a unit's defects on the device. `today` is the day in the unit's timezone.
 
 import { askersOf } from "handover-rules/conversation";
+import { msg } from "handover-rules/language";
 import { isRework, mayAct } from "handover-rules/statusFlow";
 import { isOverdue } from "handover-rules/targets";
 import { groupByArea } from "../../utils/groupByArea";
@@ -13,17 +14,17 @@ export const isToAnswer = (defect) => askersOf(defect, "owner").length > 0;
 
 /** A view that is not `always` offered shows only while it holds something. */
 export const VIEWS = {
-  all: { label: "All", always: true, holds: () => true },
-  open: { label: "Open", always: true, holds: isOpen },
+  all: { label: msg("All"), always: true, holds: () => true },
+  open: { label: msg("Open::status"), always: true, holds: isOpen },
   overdue: {
-    label: "Overdue",
+    label: msg("Overdue"),
     holds: (defect, today) => !defect.unsent && isOverdue(defect, today),
   },
-  toConfirm: { label: "To confirm", holds: isToConfirm },
-  toAnswer: { label: "To answer", holds: isToAnswer },
-  rework: { label: "Rework", holds: (defect) => isOpen(defect) && isRework(defect) },
-  unsent: { label: "Unsent", holds: ({ pending, refused }) => Boolean(pending || refused) },
-  closed: { label: "Closed", always: true, holds: (defect) => !isOpen(defect) },
+  toConfirm: { label: msg("To confirm"), holds: isToConfirm },
+  toAnswer: { label: msg("To answer"), holds: isToAnswer },
+  rework: { label: msg("Rework"), holds: (defect) => isOpen(defect) && isRework(defect) },
+  unsent: { label: msg("Unsent"), holds: ({ pending, refused }) => Boolean(pending || refused) },
+  closed: { label: msg("Closed"), always: true, holds: (defect) => !isOpen(defect) },
 };
 
 export const inView = (defects, view, today) =>

@@ -2,8 +2,8 @@
 
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { countOf } from "handover-rules/wording";
 import { useCallback } from "react";
+import { plural } from "handover-rules/language";
 import { useToast } from "../shared";
 import useAnnouncement from "../outbox/useAnnouncement";
 import useOutbox from "../../hooks/useOutbox";
@@ -18,7 +18,10 @@ export default function useJudging() {
     async mutationFn(defects) {
       // Several are confirmed only after a question. One takes a single tap, so it can be undone.
       const entries = await moveAll(defects, "confirm", {}, { undoable: defects.length === 1 });
-      announce(entries, `${countOf(defects.length, "repair")} confirmed`);
+      announce(
+        entries,
+        plural(defects.length, "{count} repair confirmed", "{count} repairs confirmed"),
+      );
     },
     onError: (error) => toast(error.message, { tone: "danger" }),
   });

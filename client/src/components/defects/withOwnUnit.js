@@ -1,5 +1,6 @@
 // Gives an owner's screen the unit in view, and starts it afresh when that changes.
 
+import { t } from "handover-rules/language";
 import { useMembership } from "../../context/SessionContext";
 import { EmptyState, Screen } from "../shared";
 
@@ -11,8 +12,8 @@ export default function withOwnUnit(UnitScreen) {
       <Screen>
         <EmptyState
           icon="home"
-          title="This account has no unit"
-          hint="Ask your managing agent for an invite to your unit."
+          title={t("This account has no unit")}
+          hint={t("Ask your managing agent for an invite to your unit.")}
         />
       </Screen>
     );

@@ -1,6 +1,7 @@
 // The owner's way to their unit's printed history.
 
 import { useNavigation } from "@react-navigation/native";
+import { t } from "handover-rules/language";
 import { Card, ListRow } from "../shared";
 
 export default function HistoryCard({ unitId }) {
@@ -9,8 +10,8 @@ export default function HistoryCard({ unitId }) {
     <Card flush>
       <ListRow
         icon="printer"
-        title="Unit history"
-        detail="A PDF of every case, with its dates and photos"
+        title={t("Unit history")}
+        detail={t("A PDF of every case, with its dates and photos")}
         onPress={() => navigation.navigate("UnitHistory", { unitId })}
       />
     </Card>

@@ -1,6 +1,7 @@
 // The owner's home: their unit, what needs them now, and what comes next.
 
 import { useQueryClient } from "@tanstack/react-query";
+import { t } from "handover-rules/language";
 import { useSession } from "../../context/SessionContext";
 import useOpenTab from "../../hooks/useOpenTab";
 import useUnitOverview from "../defects/useUnitOverview";
@@ -22,8 +23,8 @@ function DefectTiles({ counts }) {
   const tileOf = (view) => ({ value: counts[view], onPress: () => openTab("Defects", { view }) });
   return (
     <Row wrap gap="md">
-      <Tile label="Open defects" {...tileOf("open")} />
-      <Tile label="Closed" tone="success" {...tileOf("closed")} />
+      <Tile label={t("Open defects")} {...tileOf("open")} />
+      <Tile label={t("Closed")} tone="success" {...tileOf("closed")} />
     </Row>
   );
 }

@@ -1,8 +1,8 @@
 // The end of the defects liability period, if staff have entered it.
 
 import { formatDay } from "handover-rules/dates";
+import { plural, t } from "handover-rules/language";
 import { daysRemaining } from "handover-rules/targets";
-import { countOf } from "handover-rules/wording";
 import { Notice } from "../shared";
 
 const ENDING_SOON_DAYS = 30;
@@ -15,9 +15,9 @@ export default function LiabilityNotice({ endsOn, today }) {
       <Notice
         tone="neutral"
         icon="shield-off"
-        title={`Liability period ended ${formatDay(endsOn)}`}
+        title={t("Liability period ended {date}", { date: formatDay(endsOn) })}
       >
-        You can still lodge a defect. It is flagged for your managing agent to consider.
+        {t("You can still lodge a defect. It is flagged for your managing agent to consider.")}
       </Notice>
     );
   }
@@ -25,10 +25,15 @@ export default function LiabilityNotice({ endsOn, today }) {
     <Notice
       tone={days <= ENDING_SOON_DAYS ? "warning" : "primary"}
       icon="shield"
-      title={`Liability period ends ${formatDay(endsOn)}`}
+      title={t("Liability period ends {date}", { date: formatDay(endsOn) })}
     >
-      {days === 0 ? "That is today." : `That is in ${countOf(days, "day")}.`} Lodge your defects by
-      then.
+      {days === 0
+        ? t("That is today. Lodge your defects by then.")
+        : plural(
+            days,
+            "That is in {count} day. Lodge your defects by then.",
+            "That is in {count} days. Lodge your defects by then.",
+          )}
     </Notice>
   );
 }

@@ -1,7 +1,7 @@
 // What the owner should look at now.
 
 import { useNavigation } from "@react-navigation/native";
-import { countOf } from "handover-rules/wording";
+import { plural, t, term } from "handover-rules/language";
 import useOpenTab from "../../hooks/useOpenTab";
 import { joinDetails } from "../../utils/words";
 import { isToAnswer } from "../defects/defectViews";
@@ -21,15 +21,17 @@ export default function NeedsYouCard({ defects, counts: { toConfirm, overdue } }
     ...unlodged.map(({ value, about }) => ({
       icon: "edit-3",
       tone: "warning",
-      title: "Unfinished defect",
-      detail: joinDetails(about.detail, value.room, value.item, "Not sent"),
+      title: t("Unfinished defect"),
+      detail: joinDetails(about.detail, term(value.room), term(value.item), t("Not sent")),
       onPress: () => navigation.navigate("Lodge", about.route.params),
     })),
     asked.length > 0 && {
       icon: "help-circle",
       tone: "accent",
-      title: `${countOf(asked.length, "question")} to answer`,
-      detail: onlyAsked ? joinDetails(onlyAsked.room, onlyAsked.item) : "These cases wait for you",
+      title: plural(asked.length, "{count} question to answer", "{count} questions to answer"),
+      detail: onlyAsked
+        ? joinDetails(term(onlyAsked.room), term(onlyAsked.item))
+        : t("These cases wait for you"),
       onPress: () =>
         onlyAsked
           ? navigation.navigate("Case", { id: onlyAsked.id })
@@ -38,36 +40,40 @@ export default function NeedsYouCard({ defects, counts: { toConfirm, overdue } }
     toConfirm > 0 && {
       icon: "check-square",
       tone: "accent",
-      title: `${countOf(toConfirm, "repair")} to confirm`,
-      detail: "Compare before and after",
+      title: plural(toConfirm, "{count} repair to confirm", "{count} repairs to confirm"),
+      detail: t("Compare before and after"),
       onPress: () => navigation.navigate("ToConfirm"),
     },
     refused.length > 0 && {
       icon: "alert-circle",
       tone: "danger",
-      title: `${countOf(refused.length, "change")} not accepted`,
-      detail: "See why, and what to do",
+      title: plural(refused.length, "{count} change not accepted", "{count} changes not accepted"),
+      detail: t("See why, and what to do"),
       onPress: () => navigation.navigate("Unsent"),
     },
     waiting.length > 0 && {
       icon: "upload-cloud",
       tone: "warning",
-      title: `${countOf(waiting.length, "change")} pending upload`,
-      detail: "Saved on this device until sent",
+      title: plural(
+        waiting.length,
+        "{count} change pending upload",
+        "{count} changes pending upload",
+      ),
+      detail: t("Saved on this device until sent"),
       onPress: () => navigation.navigate("Unsent"),
     },
     overdue > 0 && {
       icon: "clock",
       tone: "danger",
-      title: `${countOf(overdue, "defect")} overdue`,
-      detail: "Past the target date",
+      title: plural(overdue, "{count} defect overdue", "{count} defects overdue"),
+      detail: t("Past the target date"),
       onPress: () => openTab("Defects", { view: "overdue" }),
     },
   ].filter(Boolean);
   if (needs.length === 0) return null;
 
   return (
-    <Card flush title="For your attention">
+    <Card flush title={t("For your attention")}>
       {needs.map(({ icon, tone, ...row }) => (
         <ListRow
           key={row.title + row.detail}

@@ -2,9 +2,9 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { dayOf, formatInstant } from "handover-rules/dates";
+import { plural, t, term } from "handover-rules/language";
 import { hasKeyAtOffice } from "handover-rules/unitAccess";
 import { hasPassed, visitsOf } from "handover-rules/visits";
-import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
 import { useNow } from "../../hooks/useToday";
 import { spacing } from "../../services/styles/tokens";
@@ -25,21 +25,26 @@ export default function NextVisitCard({ unitId, defects, today }) {
 
   const { visitAt, defects: visited } = next;
   const [{ timezone }] = visited;
-  const rooms = [...new Set(visited.map(({ room }) => room))].join(", ");
+  const rooms = [...new Set(visited.map(({ room }) => term(room)))].join(", ");
   const isToday = dayOf(visitAt, timezone) === today;
   return (
     <Card
       flush
-      title="Next contractor visit"
-      action={isToday && <Chip label="Today" tone="accent" />}
+      title={t("Next contractor visit")}
+      action={isToday && <Chip label={t("Today")} tone="accent" />}
     >
       <Stack gap="sm" style={styles.when}>
         <Text variant="strong">{formatInstant(visitAt, timezone, "dddd D MMMM, h:mm a")}</Text>
         <Text variant="small" tone="muted">
-          For {countOf(visited.length, "defect")} ({rooms}).{" "}
+          {plural(
+            visited.length,
+            "For {count} defect ({rooms}).",
+            "For {count} defects ({rooms}).",
+            { rooms },
+          )}{" "}
           {hasKeyAtOffice(unit)
-            ? "They can use the key at the office."
-            : "Someone needs to be home."}
+            ? t("They can use the key at the office.")
+            : t("Someone needs to be home.")}
         </Text>
         <AgreedVisitActions defect={visited.find((each) => each.speaksForUnit) ?? visited[0]} />
       </Stack>
@@ -48,7 +53,7 @@ export default function NextVisitCard({ unitId, defects, today }) {
           key={defect.id}
           left={<Photo photo={defect.photos[0]} size={44} />}
           title={titleOf(defect)}
-          detail={defect.room}
+          detail={term(defect.room)}
           onPress={() => navigation.navigate("Case", { id: defect.id })}
         />
       ))}

@@ -1,18 +1,25 @@
 // The owner's unit, how far its repairs have come, and the way to lodge another defect.
 
 import { useNavigation } from "@react-navigation/native";
-import { countOf } from "handover-rules/wording";
+import { plural, t } from "handover-rules/language";
 import { Button, Card, ProgressBar, Stack, Text } from "../shared";
 
 export default function UnitCard({ membership: { unitId, unitRef }, counts }) {
   const navigation = useNavigation();
-  const progress = `${counts.closed} of ${countOf(counts.all, "defect")} closed`;
+  const progress = plural(
+    counts.all,
+    "{closed} of {count} defect closed",
+    "{closed} of {count} defects closed",
+    { closed: counts.closed },
+  );
   return (
     <Card>
       <Text variant="title">{unitRef}</Text>
       {counts.all > 0 && (
         <Stack gap="sm">
-          <Text variant="strong">{countOf(counts.open, "open defect")}</Text>
+          <Text variant="strong">
+            {plural(counts.open, "{count} open defect", "{count} open defects")}
+          </Text>
           <ProgressBar tone="success" value={counts.closed / counts.all} label={progress} />
           <Text variant="small" tone="muted">
             {progress}
@@ -21,7 +28,7 @@ export default function UnitCard({ membership: { unitId, unitRef }, counts }) {
       )}
       <Button
         icon="plus"
-        title="Lodge a defect"
+        title={t("Lodge a defect")}
         onPress={() => navigation.navigate("Lodge", { unitId })}
       />
     </Card>

@@ -1,12 +1,13 @@
 // How a signed inspection came out.
 
 import { OUTCOME_LABELS } from "handover-rules/inspections";
+import { t } from "handover-rules/language";
 import { Chip } from "../shared";
 
 export default function OutcomeChip({ outcome }) {
   return (
     <Chip
-      label={OUTCOME_LABELS[outcome]}
+      label={t(OUTCOME_LABELS[outcome])}
       tone={outcome === "allAccepted" ? "success" : "warning"}
     />
   );

@@ -1,6 +1,7 @@
 // A signed inspection, exactly as it was signed, whether or not it has left this device.
 
 import { markLabel } from "handover-rules/inspections";
+import { t, term } from "handover-rules/language";
 import { useInspection } from "../../hooks/bookingQueries";
 import { Card, Chip, EmptyState, Fact, PagedList, Screen, Text, hasShowableData } from "../shared";
 import { areaRows, rowType } from "./areaRows";
@@ -15,7 +16,7 @@ function SignedItem({ item }) {
         defect={item}
         chip={<Chip label={markLabel(item)} tone={item.accepted ? "success" : "warning"} />}
       />
-      {item.note ? <Fact label="Still to do">{item.note}</Fact> : null}
+      {item.note ? <Fact label={t("Still to do")}>{item.note}</Fact> : null}
     </Card>
   );
 }
@@ -29,9 +30,13 @@ function Record({ inspection, query }) {
         items={areaRows(items)}
         getItemType={rowType}
         header={inspection && <SigningCard inspection={inspection} />}
-        empty={<EmptyState icon="check-circle" title="No defects had been lodged" />}
+        empty={<EmptyState icon="check-circle" title={t("No defects had been lodged")} />}
         renderItem={({ item }) =>
-          item.heading ? <Text variant="heading">{item.heading}</Text> : <SignedItem item={item} />
+          item.heading ? (
+            <Text variant="heading">{term(item.heading)}</Text>
+          ) : (
+            <SignedItem item={item} />
+          )
         }
       />
     </Screen>

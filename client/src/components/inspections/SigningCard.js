@@ -2,8 +2,10 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { formatInstant } from "handover-rules/dates";
-import { UNAPPLIED_LABELS, itemLabel } from "handover-rules/inspections";
+import { UNAPPLIED_LABELS } from "handover-rules/inspections";
 import { StyleSheet } from "react-native";
+import { t, term } from "handover-rules/language";
+import { caseNameOf } from "../caseParts/caseWords";
 import { colors } from "../../services/styles/tokens";
 import UnitLink from "../caseParts/UnitLink";
 import Photo from "../photos/Photo";
@@ -16,14 +18,14 @@ function UnsentNotice({ refused }) {
   const navigation = useNavigation();
   if (!refused) {
     return (
-      <Notice tone="warning" icon="upload-cloud" title="Saved, waiting to send">
-        It goes by itself once there is a connection. Its defects change when it arrives.
+      <Notice tone="warning" icon="upload-cloud" title={t("Saved, waiting to send")}>
+        {t("It goes by itself once there is a connection. Its defects change when it arrives.")}
       </Notice>
     );
   }
-  const action = { title: "See what is unsent", onPress: () => navigation.navigate("Unsent") };
+  const action = { title: t("See what is unsent"), onPress: () => navigation.navigate("Unsent") };
   return (
-    <Notice tone="danger" title="This sign-off was not accepted" action={action}>
+    <Notice tone="danger" title={t("This sign-off was not accepted")} action={action}>
       {refused}
     </Notice>
   );
@@ -33,15 +35,15 @@ function Unapplied({ unapplied }) {
   const navigation = useNavigation();
   return (
     <>
-      <Notice tone="warning" title="The defects had moved on when this arrived">
-        The record is as it was signed, but it did not sign the unit off.
+      <Notice tone="warning" title={t("The defects had moved on when this arrived")}>
+        {t("The record is as it was signed, but it did not sign the unit off.")}
       </Notice>
-      <Card flush title="Left as they were">
+      <Card flush title={t("Left as they were")}>
         {unapplied.map(({ defectId: id, why, ...each }) => (
           <ListRow
             key={id}
-            title={itemLabel(each)}
-            detail={UNAPPLIED_LABELS[why]}
+            title={[caseNameOf(each), term(each.room), term(each.item)].join(", ")}
+            detail={t(UNAPPLIED_LABELS[why])}
             onPress={why === "missing" ? undefined : () => navigation.navigate("Case", { id })}
           />
         ))}
@@ -70,23 +72,23 @@ export default function SigningCard({ inspection }) {
             full
             contentFit="contain"
             photo={inspection.signature}
-            label={`Signature of ${signerName}`}
+            label={t("Signature of {name}", { name: signerName })}
             style={styles.signature}
           />
         )}
-        <Fact label="Signed by">{signerName}</Fact>
-        <Fact label="Signed on">{formatInstant(signedAt, timezone)}</Fact>
+        <Fact label={t("Signed by")}>{signerName}</Fact>
+        <Fact label={t("Signed on")}>{formatInstant(signedAt, timezone)}</Fact>
         {Date.parse(receivedAt) - Date.parse(signedAt) > WORTH_SAYING_MS && (
-          <Fact label="Received on">{formatInstant(receivedAt, timezone)}</Fact>
+          <Fact label={t("Received on")}>{formatInstant(receivedAt, timezone)}</Fact>
         )}
         {inspection.conductedByName ? (
-          <Fact label="Inspected with">{inspection.conductedByName}</Fact>
+          <Fact label={t("Inspected with")}>{inspection.conductedByName}</Fact>
         ) : null}
         {!pending && (
           <Button
             variant="grey"
             icon="file-text"
-            title="Sign-off report"
+            title={t("Sign-off report")}
             onPress={() => navigation.navigate("Report", { unitId })}
           />
         )}

@@ -4,6 +4,7 @@
 import { SOMETHING_ELSE } from "handover-rules/defectTerms";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { t, term } from "handover-rules/language";
 import { colors } from "../../services/styles/tokens";
 import {
   categoriesOf,
@@ -26,8 +27,8 @@ function rowsFor({ step, room, category }, catalogue, search, defects) {
   const scope = step === "room" ? undefined : room;
   const choices = choicesIn(catalogue, scope);
   const itemRow = (choice) => ({
-    title: choice.item,
-    detail: search && joinDetails(!scope && choice.room, choice.category),
+    name: choice.item,
+    detail: search && joinDetails(!scope && term(choice.room), term(choice.category)),
     alreadyOpen: openDefectsLike(defects, choice).length,
     changes: { ...choice, step: "note" },
   });
@@ -35,14 +36,14 @@ function rowsFor({ step, room, category }, catalogue, search, defects) {
   if (search) return searchChoices(choices, search).map(itemRow);
   if (step === "item") return choices.filter((each) => each.category === category).map(itemRow);
   if (step === "category") {
-    return categoriesOf(choices).map((title) => ({
-      title,
-      changes: { ...NO_ITEM, category: title, step: "item" },
+    return categoriesOf(choices).map((name) => ({
+      name,
+      changes: { ...NO_ITEM, category: name, step: "item" },
     }));
   }
-  return roomsOf(catalogue).map((title) => ({
-    title,
-    changes: { ...NO_ITEM, room: title, category: null, step: "category" },
+  return roomsOf(catalogue).map((name) => ({
+    name,
+    changes: { ...NO_ITEM, room: name, category: null, step: "category" },
   }));
 }
 
@@ -55,13 +56,13 @@ export default function ChoiceStep({ draft, catalogue, defects, onChoose }) {
   return (
     <>
       <SearchField
-        label={inRoom ? "Search this room’s items" : "Search all items"}
+        label={inRoom ? t("Search this room’s items") : t("Search all items")}
         value={search}
         onChangeText={setSearch}
       />
       {draft.step === "category" && !search && (
         <CommonestItems
-          title="Likely in this room"
+          title={t("Likely in this room")}
           room={draft.room}
           {...{ catalogue, defects }}
           onChoose={(choice) => onChoose({ ...choice, step: "note" })}
@@ -69,19 +70,27 @@ export default function ChoiceStep({ draft, catalogue, defects, onChoose }) {
       )}
       {rows.length === 0 && (
         <Text tone="muted">
-          Nothing matches. Try another word, or choose {inRoom ? "" : "the room and then "}“
-          {SOMETHING_ELSE}”.
+          {t(
+            inRoom
+              ? "Nothing matches. Try another word, or choose “{choice}”."
+              : "Nothing matches. Try another word, or choose the room and then “{choice}”.",
+            { choice: term(SOMETHING_ELSE) },
+          )}
         </Text>
       )}
       <Card flush>
-        {shown.map(({ title, detail, alreadyOpen, changes }, index) => (
+        {shown.map(({ name, detail, alreadyOpen, changes }, index) => (
           <ListRow
-            key={changes.catalogueItemId ?? title}
-            title={title}
-            detail={detail}
+            key={changes.catalogueItemId ?? name}
+            title={term(name)}
+            detail={joinDetails(term(name) !== name && name, detail)}
             right={
               alreadyOpen > 0 && (
-                <Chip tone="warning" label={`${alreadyOpen} open`} style={styles.chip} />
+                <Chip
+                  tone="warning"
+                  label={t("{count} open", { count: alreadyOpen })}
+                  style={styles.chip}
+                />
               )
             }
             onPress={() => onChoose(changes)}
@@ -90,8 +99,8 @@ export default function ChoiceStep({ draft, catalogue, defects, onChoose }) {
         ))}
         {inRoom && (
           <ListRow
-            title={SOMETHING_ELSE}
-            detail="Describe it in your own words"
+            title={term(SOMETHING_ELSE)}
+            detail={t("Describe it in your own words")}
             onPress={() => onChoose({ ...somethingElseIn(draft.room), step: "note" })}
             style={shown.length > 0 && styles.ruled}
           />
@@ -99,7 +108,10 @@ export default function ChoiceStep({ draft, catalogue, defects, onChoose }) {
       </Card>
       {shown.length < rows.length && (
         <Text variant="small" tone="muted">
-          Showing {shown.length} of {rows.length}. Add a word to narrow it down.
+          {t("Showing {shown} of {total}. Add a word to narrow it down.", {
+            shown: shown.length,
+            total: rows.length,
+          })}
         </Text>
       )}
     </>

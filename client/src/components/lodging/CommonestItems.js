@@ -1,5 +1,6 @@
 // A room's likeliest items, each of which answers category and item in one tap.
 
+import { term } from "handover-rules/language";
 import { Pill, Row, Stack, Text } from "../shared";
 import commonestChoices from "./commonestChoices";
 
@@ -17,7 +18,7 @@ export default function CommonestItems({ title, catalogue, room, defects, onChoo
             key={choice.catalogueItemId}
             role="button"
             aria-checked={undefined}
-            label={`${choice.category} › ${choice.item}`}
+            label={`${term(choice.category)} › ${term(choice.item)}`}
             onPress={() => onChoose(choice)}
           />
         ))}

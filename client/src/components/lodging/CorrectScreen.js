@@ -1,13 +1,15 @@
 // Corrects a defect's room, item, note and photos: for its owner while it is pending or lodged,
 // and for staff at any time.
 
+import { msg, t } from "handover-rules/language";
 import { mayAct } from "handover-rules/statusFlow";
 import { placeOf } from "handover-rules/unitRefs";
+import { caseNameOf } from "../caseParts/caseWords";
 import { useUser } from "../../context/SessionContext";
 import useDefect from "../../hooks/useDefect";
 import useForm from "../../hooks/useForm";
 import useOutbox from "../../hooks/useOutbox";
-import { WAITING_TO_SEND } from "../../utils/words";
+import { joinDetails, WAITING_TO_SEND } from "../../utils/words";
 import caseDraft from "../caseParts/caseDraft";
 import DraftCard from "../outbox/DraftCard";
 import { Button, EmptyState, Notice, QueryState, Row, Screen, Text, useToast } from "../shared";
@@ -16,7 +18,7 @@ import DefectForm, { defectProblems } from "./DefectForm";
 import useBlocks from "./useBlocks";
 
 const draftOf = (defect) => ({
-  ...caseDraft("correct", defect, "Correction", "Correct"),
+  ...caseDraft("correct", defect, msg("Correction"), "Correct"),
   holdsWork: () => true,
 });
 
@@ -43,7 +45,7 @@ function Correction({ defect, navigation }) {
       // Saving a refused lodge offers it to the server again, even unchanged.
       if (Object.keys(request).length === 0 && !defect.unsent) return;
       const sent = await move(defect, "correct", request, { shown, wait: !defect.unsent });
-      toast(sent ? "Correction saved" : WAITING_TO_SEND);
+      toast(sent ? t("Correction saved") : t(WAITING_TO_SEND));
     },
     onSaved: () => navigation.isFocused() && navigation.goBack(),
   });
@@ -56,17 +58,16 @@ function Correction({ defect, navigation }) {
   };
 
   return (
-    <DefectForm form={form} photoField={photoField} submitTitle="Save correction">
+    <DefectForm form={form} photoField={photoField} submitTitle={t("Save correction")}>
       <Row between wrap>
         <Text variant="heading">
-          {defect.caseNumber ? `Case ${defect.caseNumber} · ` : ""}
-          {placeOf(defect)}
+          {joinDetails(defect.caseNumber && caseNameOf(defect), placeOf(defect))}
         </Text>
         {!form.restored && (
           <Button
             compact
             variant="text"
-            title="Undo edits"
+            title={t("Undo edits")}
             disabled={!form.edited}
             onPress={form.startAgain}
           />
@@ -86,8 +87,8 @@ export default function CorrectScreen({ route, navigation }) {
       <Screen>
         <EmptyState
           icon="lock"
-          title="This case can no longer be corrected here"
-          hint="It has moved on since it was lodged. Your managing agent can still correct it."
+          title={t("This case can no longer be corrected here")}
+          hint={t("It has moved on since it was lodged. Your managing agent can still correct it.")}
         />
         <DraftCard name={draftOf(defect).name} />
       </Screen>

@@ -1,6 +1,7 @@
 // A defect on one page: its fields, its photos, and a button that checks them before it submits.
 
 import { photosProblem } from "handover-rules/inputs";
+import { t } from "handover-rules/language";
 import usePreparingPhotos from "../photos/usePreparingPhotos";
 import { locationNoteProblem } from "../../utils/catalogueChoices";
 import { placeProblems } from "./commonPlace";
@@ -14,7 +15,9 @@ import PrivacyLine from "./PrivacyLine";
 import StickerField from "./StickerField";
 
 export const defectProblems = (form, blocks) => ({
-  ...(form.isCommon ? placeProblems(form, blocks) : { item: form.item ? null : "Choose an item." }),
+  ...(form.isCommon
+    ? placeProblems(form, blocks)
+    : { item: form.item ? null : t("Choose an item.") }),
   locationNote: locationNoteProblem(form),
   photos: photosProblem(form.photos.length, "before"),
 });
@@ -29,7 +32,7 @@ export default function DefectForm({ form, photoField, submitTitle, children }) 
       <ErrorNotice error={form.error} />
       {form.invalid && (
         <Text variant="small" tone="danger" center>
-          Check the fields marked in red.
+          {t("Check the fields marked in red.")}
         </Text>
       )}
       <Button title={submitTitle} loading={form.saving || preparing} onPress={form.submit} />
@@ -54,7 +57,9 @@ export default function DefectForm({ form, photoField, submitTitle, children }) 
         )}
         {values.partial ? (
           // This device knows only the first of them.
-          <Notice icon="image">The photos can be changed once this case has loaded in full.</Notice>
+          <Notice icon="image">
+            {t("The photos can be changed once this case has loaded in full.")}
+          </Notice>
         ) : (
           <PhotoPicker {...photoField} />
         )}

@@ -1,5 +1,6 @@
 // A lodged defect's room and item, as two fields.
 
+import { t, term } from "handover-rules/language";
 import useUnitCatalogue from "../../hooks/useUnitCatalogue";
 import { choiceOf, choicesIn, roomsOf, somethingElseIn } from "../../utils/catalogueChoices";
 import { ErrorNotice, Select } from "../shared";
@@ -26,18 +27,20 @@ export default function ItemFields({ form, error, onChange }) {
     <>
       {!query.data && <ErrorNotice error={query.error} onRetry={query.refetch} />}
       <Select
-        label="Room"
+        label={t("Room")}
         value={form.room}
-        options={rooms.map((room) => ({ value: room, label: room }))}
+        options={rooms.map((room) => ({ value: room, label: term(room) }))}
         onChange={moveTo}
       />
       <Select
-        label="Item"
+        label={t("Item")}
         value={keyOf(form)}
         error={error}
         options={choices.map((choice) => ({
           value: keyOf(choice),
-          label: choice.catalogueItemId ? `${choice.category}: ${choice.item}` : choice.item,
+          label: choice.catalogueItemId
+            ? `${term(choice.category)}: ${term(choice.item)}`
+            : term(choice.item),
         }))}
         onChange={(key) => onChange(choices.find((choice) => keyOf(choice) === key))}
       />

@@ -1,6 +1,7 @@
 // Settles which unit a defect is for and where the wizard starts, and then opens the wizard, or
 // another `Form` for lodging in a unit.
 
+import { t } from "handover-rules/language";
 import { useMembership, useUser } from "../../context/SessionContext";
 import useDefect from "../../hooks/useDefect";
 import useUnitCatalogue from "../../hooks/useUnitCatalogue";
@@ -30,8 +31,8 @@ function UnitWizard({
         ) : (
           <EmptyState
             icon="list"
-            title="The defect catalogue is empty"
-            hint="Defects can be lodged once the managing agent has added its rooms and items."
+            title={t("The defect catalogue is empty")}
+            hint={t("Defects can be lodged once the managing agent has added its rooms and items.")}
           />
         )
       }
@@ -53,8 +54,8 @@ function Lodging({ unitId, navigation, ...form }) {
     return (
       <EmptyState
         icon="home"
-        title="Nowhere to lodge yet"
-        hint="This account has no unit or development."
+        title={t("Nowhere to lodge yet")}
+        hint={t("This account has no unit or development.")}
       />
     );
   }

@@ -2,6 +2,7 @@
 
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { t } from "handover-rules/language";
 import useLodgeWizard from "./useLodgeWizard";
 import useUnitDefects from "../../hooks/useUnitDefects";
 import { Button, Screen, Stack } from "../shared";
@@ -35,7 +36,7 @@ export default function LodgeWizard({ unit, start, catalogue }) {
     <Screen>
       <LodgedCard id={lodged.id} />
       <CommonestItems
-        title="Next in this room"
+        title={t("Next in this room")}
         room={lodged.room}
         {...{ catalogue, defects }}
         onChoose={(choice) => lodgeNext({ choice })}
@@ -43,17 +44,22 @@ export default function LodgeWizard({ unit, start, catalogue }) {
       <Stack gap="sm">
         <Button
           icon="plus"
-          title="Lodge another in this room"
+          title={t("Lodge another in this room")}
           onPress={() => lodgeNext({ room: lodged.room })}
         />
         <Button
           variant="grey"
           icon="repeat"
-          title="Same again"
+          title={t("Same again")}
           onPress={() => lodgeNext({ sameAs: lodged })}
         />
-        <Button variant="grey" icon="grid" title="Another room" onPress={() => lodgeNext({})} />
-        <Button variant="text" title="Finish" onPress={() => navigation.goBack()} />
+        <Button
+          variant="grey"
+          icon="grid"
+          title={t("Another room")}
+          onPress={() => lodgeNext({})}
+        />
+        <Button variant="text" title={t("Finish")} onPress={() => navigation.goBack()} />
       </Stack>
     </Screen>
   );

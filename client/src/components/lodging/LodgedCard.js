@@ -1,6 +1,7 @@
 // What became of the defect that was just submitted, as the outbox takes it to the server.
 
 import { formatDay } from "handover-rules/dates";
+import { t, term } from "handover-rules/language";
 import { placeOf } from "handover-rules/unitRefs";
 import { StyleSheet } from "react-native";
 import useDefect from "../../hooks/useDefect";
@@ -16,21 +17,23 @@ export default function LodgedCard({ id }) {
   return (
     <Card>
       <Text variant="title" aria-live="polite">
-        {defect.caseNumber ? `Lodged as case ${defect.caseNumber}` : "Saved on this device"}
+        {defect.caseNumber
+          ? t("Lodged as case {number}", { number: defect.caseNumber })
+          : t("Saved on this device")}
       </Text>
       <Row top gap="md">
-        <Photo photo={defect.photos[0]} size={72} label="First photo" />
+        <Photo photo={defect.photos[0]} size={72} label={t("First photo")} />
         <Stack gap="xs" style={styles.words}>
           <Text variant="strong" preview={defect.catalogueItemId ? undefined : 2}>
-            {defect.catalogueItemId ? defect.item : defect.locationNote}
+            {defect.catalogueItemId ? term(defect.item) : defect.locationNote}
           </Text>
           <Text variant="small" tone="muted">
-            {defect.room ?? placeOf(defect)}
+            {term(defect.room) ?? placeOf(defect)}
           </Text>
           <Text variant="small">
             {defect.targetDate
-              ? `Target ${formatDay(defect.targetDate)}`
-              : "Target set once it is sent"}
+              ? t("Target {date}", { date: formatDay(defect.targetDate) })
+              : t("Target set once it is sent")}
           </Text>
           <Row wrap style={styles.status}>
             <PendingBadge row={defect} />

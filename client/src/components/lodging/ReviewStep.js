@@ -1,13 +1,14 @@
 // The wizard's last step: everything that will be lodged, with a way to change each part.
 
 import { StyleSheet } from "react-native";
+import { t, term } from "handover-rules/language";
 import { useUnitType } from "../../hooks/useUnitTypes";
 import PhotoStrip from "../photos/PhotoStrip";
 import PlanPreview from "../plans/PlanPreview";
-import { Button, Card, Divider, Row, Stack, Text } from "../shared";
+import { Button, Card, Divider, InEnglish, Row, Stack, Text } from "../shared";
 import NoteFields from "./NoteFields";
 
-function Part({ label, onChange, children }) {
+function Part({ label, changeLabel, onChange, children }) {
   return (
     <Row top>
       <Stack gap="xs" style={styles.part}>
@@ -16,13 +17,7 @@ function Part({ label, onChange, children }) {
         </Text>
         {children}
       </Stack>
-      <Button
-        compact
-        variant="text"
-        title="Change"
-        label={`Change ${label.toLowerCase()}`}
-        onPress={onChange}
-      />
+      <Button compact variant="text" title={t("Change")} label={changeLabel} onPress={onChange} />
     </Row>
   );
 }
@@ -31,24 +26,27 @@ export default function ReviewStep({ unit, draft, noteError, onChange, onGoTo })
   const { plan } = useUnitType(unit.developmentId, unit.unitId);
   return (
     <Card>
-      <Part label="Item" onChange={() => onGoTo("room")}>
-        <Text variant="strong">{draft.item}</Text>
+      <Part label={t("Item")} changeLabel={t("Change item")} onChange={() => onGoTo("room")}>
+        <Text variant="strong">{term(draft.item)}</Text>
         <Text variant="small">
-          {draft.catalogueItemId ? `${draft.room} · ${draft.category}` : draft.room}
+          {draft.catalogueItemId
+            ? `${term(draft.room)} · ${term(draft.category)}`
+            : term(draft.room)}
         </Text>
+        <InEnglish terms={[draft.room, draft.item]} />
       </Part>
       <Divider />
-      <Part label="Photos" onChange={() => onGoTo("photos")}>
+      <Part label={t("Photos")} changeLabel={t("Change photos")} onChange={() => onGoTo("photos")}>
         <PhotoStrip photos={draft.photos} size={64} />
       </Part>
       {(plan ?? draft.plan) && (
         <>
           <Divider />
-          <Part label="Pin" onChange={() => onGoTo("note")}>
+          <Part label={t("Pin")} changeLabel={t("Change pin")} onChange={() => onGoTo("note")}>
             {draft.pin ? (
               <PlanPreview plan={draft.plan} pin={draft.pin} share={0.2} />
             ) : (
-              <Text>None</Text>
+              <Text>{t("None::pin")}</Text>
             )}
           </Part>
         </>

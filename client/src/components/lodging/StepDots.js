@@ -2,12 +2,18 @@
 
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "handover-rules/language";
 import { colors, radius } from "../../services/styles/tokens";
 import { Icon, Text } from "../shared";
 
 export default function StepDots({ count, index }) {
   return (
-    <View accessible role="img" aria-label={`Step ${index + 1} of ${count}`} style={styles.row}>
+    <View
+      accessible
+      role="img"
+      aria-label={t("Step {step} of {total}", { step: index + 1, total: count })}
+      style={styles.row}
+    >
       {Array.from({ length: count }, (unused, position) => (
         <Fragment key={position}>
           {position > 0 && <View style={[styles.line, position <= index && styles.reached]} />}

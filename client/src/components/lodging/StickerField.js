@@ -1,5 +1,6 @@
 // A defect's sticker number. Most have none, so the field stays closed until it is wanted.
 
+import { t } from "handover-rules/language";
 import { LIMITS } from "handover-rules/limits";
 import { typedSticker } from "handover-rules/stickers";
 import { useState } from "react";
@@ -14,7 +15,7 @@ export default function StickerField({ value, error, onChange }) {
         compact
         variant="text"
         icon="tag"
-        title="Add a sticker number"
+        title={t("Add a sticker number")}
         onPress={() => setOpened(true)}
         style={styles.opener}
       />
@@ -22,8 +23,8 @@ export default function StickerField({ value, error, onChange }) {
   }
   return (
     <TextField
-      label="Sticker number (optional)"
-      hint="The contractor sees it, and looks for it on site."
+      label={t("Sticker number (optional)")}
+      hint={t("The contractor sees it, and looks for it on site.")}
       autoFocus={opened}
       autoCapitalize="characters"
       autoCorrect={false}

@@ -5,6 +5,7 @@ import { useMutation } from "@tanstack/react-query";
 import { photosProblem } from "handover-rules/inputs";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { msg, t, term } from "handover-rules/language";
 import { holdsWork } from "../../services/offline/drafts";
 import { STEPS } from "./useLodgeWizard";
 import usePreparingPhotos from "../photos/usePreparingPhotos";
@@ -22,20 +23,20 @@ import StepDots from "./StepDots";
 import UnfinishedDefect from "./UnfinishedDefect";
 
 const QUESTIONS = {
-  room: "Which room?",
-  category: "Which part of it?",
-  item: "What is wrong?",
-  note: "Where exactly?",
-  photos: "Add photos",
-  review: "Check and submit",
+  room: msg("Which room?"),
+  category: msg("Which part of it?"),
+  item: msg("What is wrong?"),
+  note: msg("Where exactly?"),
+  photos: msg("Add photos"),
+  review: msg("Check and submit"),
 };
 
-const FORWARD_TITLES = { note: "Next", photos: "Review", review: "Submit" };
+const FORWARD_TITLES = { note: msg("Next"), photos: msg("Review"), review: msg("Submit") };
 
 /** What has been chosen before this step. "Something else" is both category and item. */
 function trailOf({ step, room, category, item }, unitRef) {
   const chosen = step === "review" ? [] : [room, category, item].slice(0, STEPS.indexOf(step));
-  return [unitRef, ...new Set(chosen)].join(" › ");
+  return [unitRef, ...new Set(chosen.map(term))].join(" › ");
 }
 
 const stepBefore = ({ step, catalogueItemId }) =>
@@ -62,9 +63,9 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
 
   async function startAgain() {
     const question = {
-      title: "Start again?",
-      message: "The note and photos of the unfinished defect will be lost.",
-      confirmTitle: "Discard it",
+      title: t("Start again?"),
+      message: t("The note and photos of the unfinished defect will be lost."),
+      confirmTitle: t("Discard it"),
       danger: true,
     };
     if (!holdsWork(draft) || (await confirm(question))) wizard.restart();
@@ -87,12 +88,12 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
         <Button
           variant="grey"
           icon="chevron-left"
-          title="Previous"
+          title={t("Previous")}
           onPress={() => goTo(stepBefore(draft))}
         />
         {FORWARD_TITLES[step] && (
           <Button
-            title={FORWARD_TITLES[step]}
+            title={t(FORWARD_TITLES[step])}
             loading={submission.isPending || preparing}
             onPress={forward}
             style={styles.forward}
@@ -106,8 +107,8 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
     <Screen footer={footer}>
       <StepDots count={STEPS.length} index={STEPS.indexOf(step)} />
       {wizard.resumed && step !== "room" && (
-        <Notice action={{ title: "Start again", disabled: preparing, onPress: startAgain }}>
-          This is the defect that you had not finished.
+        <Notice action={{ title: t("Start again"), disabled: preparing, onPress: startAgain }}>
+          {t("This is the defect that you had not finished.")}
         </Notice>
       )}
       <Stack gap="xs">
@@ -115,7 +116,7 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
           {trailOf(draft, unit.unitRef)}
         </Text>
         <Text variant="title" aria-live="polite">
-          {step === "note" && !draft.catalogueItemId ? QUESTIONS.item : QUESTIONS[step]}
+          {step === "note" && !draft.catalogueItemId ? t(QUESTIONS.item) : t(QUESTIONS[step])}
         </Text>
       </Stack>
       {step === "room" && (
@@ -123,7 +124,7 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
           compact
           variant="text"
           icon="file-text"
-          title="Lodge a checker’s list instead"
+          title={t("Lodge a checker’s list instead")}
           onPress={() => navigation.replace("CheckerList", { unitId: unit.unitId })}
           style={styles.aside}
         />
@@ -144,7 +145,11 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
       )}
       {step === "photos" && (
         <Card>
-          <PhotoPicker label="A close-up, and a wider view" {...wizard.photoField} error={error} />
+          <PhotoPicker
+            label={t("A close-up, and a wider view")}
+            {...wizard.photoField}
+            error={error}
+          />
         </Card>
       )}
       {step === "review" && (

@@ -2,6 +2,7 @@
 
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
+import { msg } from "handover-rules/language";
 import { choiceFields, choiceOf } from "../../utils/catalogueChoices";
 import { pinFields } from "../../utils/pins";
 import useDraft from "../../hooks/useDraft";
@@ -31,7 +32,7 @@ export default function useLodgeWizard(unit, start) {
   const { unitId, unitRef } = unit;
   const name = lodgeDraftName(unitId);
   const route = { name: "Lodge", params: { unitId } };
-  const about = { title: "New defect", detail: unitRef, route, holdsWork };
+  const about = { title: msg("New defect"), detail: unitRef, route, holdsWork };
   const { draft: saved, setDraft, clearDraft } = useDraft(name, null, about);
   const [fresh] = useState(() => freshDraft(start));
   const [touched, setTouched] = useState(false);

@@ -2,6 +2,7 @@
 
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "handover-rules/language";
 import { PIN_LOOKS } from "../../services/styles/pointers";
 import { colors, radius } from "../../services/styles/tokens";
 import { Icon, Text } from "../shared";
@@ -17,7 +18,7 @@ export const pinOf = ({ id, pin, caseNumber, status }) => ({
   ...pin,
   id,
   status,
-  label: caseNumber ? String(caseNumber) : "New",
+  label: caseNumber ? String(caseNumber) : t("New"),
 });
 
 /** A pin with no `label` is the one being placed. */

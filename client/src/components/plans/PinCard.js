@@ -1,6 +1,7 @@
 // Where a defect or job is pinned. It opens the plan of its unit, where the reader has one.
 
 import { useNavigation } from "@react-navigation/native";
+import { t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import { Button, Card } from "../shared";
 import PlanPreview from "./PlanPreview";
@@ -13,10 +14,10 @@ export default function PinCard({ defect: { id, unitId, pin, plan } }) {
   const open = () =>
     role === "contractor" ? navigate("JobPlan", { id }) : navigate("UnitPlan", { unitId, at: id });
   const action = (role === "contractor" || Boolean(unitId)) && (
-    <Button compact variant="text" icon="zoom-in" title="Open the plan" onPress={open} />
+    <Button compact variant="text" icon="zoom-in" title={t("Open the plan")} onPress={open} />
   );
   return (
-    <Card title="Where" action={action}>
+    <Card title={t("Where")} action={action}>
       <PlanPreview plan={plan} pin={pin} />
     </Card>
   );

@@ -2,6 +2,7 @@
 
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "handover-rules/language";
 import useUnitDefects from "../../hooks/useUnitDefects";
 import { useUnitType } from "../../hooks/useUnitTypes";
 import { pinnedInRoom } from "../../utils/pins";
@@ -35,11 +36,11 @@ function PinOnPlan({ unitId, plan, form: { id, room, pin }, onChange }) {
   return (
     <Card>
       <Text variant="label" aria-live="polite">
-        {pin ? "Pinned. Tap again to move it." : "Tap the spot on the plan (optional)"}
+        {pin ? t("Pinned. Tap again to move it.") : t("Tap the spot on the plan (optional)")}
       </Text>
       <PlanViewer
         plan={plan}
-        label="Floor plan"
+        label={t("Floor plan")}
         share={SHARE_OF_WINDOW}
         pins={pins}
         focus={focus ?? others[0]?.pin}
@@ -49,7 +50,7 @@ function PinOnPlan({ unitId, plan, form: { id, room, pin }, onChange }) {
           <Button
             compact
             variant="text"
-            title="Remove pin"
+            title={t("Remove pin")}
             onPress={() => onChange({ pin: null, plan: null })}
             style={styles.start}
           />
@@ -61,7 +62,7 @@ function PinOnPlan({ unitId, plan, form: { id, room, pin }, onChange }) {
         <Button
           compact
           variant="text"
-          title="Place it with buttons"
+          title={t("Place it with buttons")}
           onPress={() => setByButtons(true)}
         />
       )}

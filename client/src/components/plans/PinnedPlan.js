@@ -3,6 +3,7 @@
 import { STATUS_LABELS } from "handover-rules/defectTerms";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t, term } from "handover-rules/language";
 import { PIN_LOOKS } from "../../services/styles/pointers";
 import { radius } from "../../services/styles/tokens";
 import { isOnPlan } from "../../utils/pins";
@@ -21,7 +22,7 @@ function Legend({ pins }) {
         .map(([status, { fill, edge }]) => (
           <Row key={status} gap="xs">
             <View style={[styles.swatch, { backgroundColor: fill, borderColor: edge }]} />
-            <Text variant="caption">{STATUS_LABELS[status]}</Text>
+            <Text variant="caption">{t(STATUS_LABELS[status])}</Text>
           </Row>
         ))}
     </Row>
@@ -31,7 +32,7 @@ function Legend({ pins }) {
 const optionOf = (row) => ({
   value: row.id,
   label: titleOf(row),
-  detail: joinDetails(caseNameOf(row), row.room, STATUS_LABELS[row.status]),
+  detail: joinDetails(caseNameOf(row), term(row.room), t(STATUS_LABELS[row.status])),
 });
 
 /**
@@ -57,11 +58,11 @@ export default function PinnedPlan({ plans, rows, at, share, onOpen }) {
     <Card>
       {plans.length > 1 && (
         <FilterPills
-          label="Plan"
+          label={t("Plan")}
           value={plan.storageKey}
           options={plans.map((each, index) => ({
             value: each.storageKey,
-            label: index === 0 ? "Latest plan" : "Earlier plan",
+            label: index === 0 ? t("Latest plan") : t("Earlier plan"),
             count: rows.filter(isOnPlan(each)).length,
           }))}
           onChange={setChosenKey}
@@ -70,7 +71,7 @@ export default function PinnedPlan({ plans, rows, at, share, onOpen }) {
       <PlanViewer
         plan={plan}
         share={share}
-        label="Floor plan. Each pin is also in the list."
+        label={t("Floor plan. Each pin is also in the list.")}
         pins={pins}
         focus={pins.find((pin) => pin.picked)}
         onTap={openOneOf}
@@ -79,7 +80,7 @@ export default function PinnedPlan({ plans, rows, at, share, onOpen }) {
       </PlanViewer>
       <ChoiceDialog
         visible={crowd.length > 0}
-        title="Which one?"
+        title={t("Which one?")}
         options={crowd}
         onChoose={onOpen}
         onDismiss={() => setCrowd([])}

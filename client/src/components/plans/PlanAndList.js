@@ -3,6 +3,7 @@
 import { STATUS_LABELS } from "handover-rules/defectTerms";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { t, term } from "handover-rules/language";
 import useWide from "../../hooks/useWide";
 import { spacing, widths } from "../../services/styles/tokens";
 import { plansOf } from "../../utils/pins";
@@ -22,11 +23,11 @@ const openFirst = (a, b) =>
 function statusOptions(rows) {
   const counted = Object.entries(STATUS_LABELS).map(([value, label]) => ({
     value,
-    label,
+    label: t(label),
     count: rows.filter(({ status }) => status === value).length,
   }));
   return [
-    { value: ALL, label: "All", count: rows.length },
+    { value: ALL, label: t("All"), count: rows.length },
     ...counted.filter(({ count }) => count),
   ];
 }
@@ -49,8 +50,8 @@ export default function PlanAndList({ rows, current, at, onOpen }) {
       <Screen>
         <EmptyState
           icon="map"
-          title="No floor plan for this unit"
-          hint="It shows here once the managing agent has added one to the unit’s type."
+          title={t("No floor plan for this unit")}
+          hint={t("It shows here once the managing agent has added one to the unit’s type.")}
         />
       </Screen>
     );
@@ -66,7 +67,7 @@ export default function PlanAndList({ rows, current, at, onOpen }) {
           {options.length > 2 && (
             <FilterPills
               wrap={wide}
-              label="Pins to show"
+              label={t("Pins to show")}
               {...{ options }}
               value={status}
               onChange={setChosen}
@@ -74,7 +75,7 @@ export default function PlanAndList({ rows, current, at, onOpen }) {
           )}
           {pinned.length > 0 && pinned.length < rows.length && (
             <Text variant="small" tone="muted">
-              {`With no pin, and so not shown: ${rows.length - pinned.length}`}
+              {t("With no pin, and so not shown: {count}", { count: rows.length - pinned.length })}
             </Text>
           )}
         </>
@@ -82,15 +83,15 @@ export default function PlanAndList({ rows, current, at, onOpen }) {
       empty={
         <EmptyState
           icon="map-pin"
-          title="No pins yet"
-          hint="A defect can be pinned as it is lodged or corrected."
+          title={t("No pins yet")}
+          hint={t("A defect can be pinned as it is lodged or corrected.")}
         />
       }
       renderItem={({ item }) => (
         <Card flush>
           <ListRow
             title={titleOf(item)}
-            detail={joinDetails(caseNameOf(item), item.room)}
+            detail={joinDetails(caseNameOf(item), term(item.room))}
             right={
               <View>
                 <StatusChip status={item.status} closedHow={item.closedHow} />

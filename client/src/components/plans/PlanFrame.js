@@ -2,6 +2,7 @@
 
 import { useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { t } from "handover-rules/language";
 import { spacing, widths } from "../../services/styles/tokens";
 import { Notice, Spinner } from "../shared";
 import { layoutFor } from "./planGeometry";
@@ -28,10 +29,12 @@ export default function PlanFrame({ plan, share, children }) {
       {uri ? children({ uri, layout }) : null}
       {uri === undefined && (
         <View style={[styles.waiting, { height: layout.frame.height }]}>
-          <Spinner aria-label="Loading the floor plan" />
+          <Spinner aria-label={t("Loading the floor plan")} />
         </View>
       )}
-      {uri === null && <Notice icon="cloud-off">The floor plan loads when you are online.</Notice>}
+      {uri === null && (
+        <Notice icon="cloud-off">{t("The floor plan loads when you are online.")}</Notice>
+      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 // A button that opens a unit's plan. It shows only where there is one.
 
 import { useNavigation } from "@react-navigation/native";
+import { t } from "handover-rules/language";
 import { useUnitType } from "../../hooks/useUnitTypes";
 import { Button } from "../shared";
 
@@ -13,7 +14,7 @@ export default function PlanLink({ developmentId, unitId, defects = [] }) {
       compact
       variant="grey"
       icon="map"
-      title="Floor plan"
+      title={t("Floor plan")}
       onPress={() => navigate("UnitPlan", { unitId })}
     />
   );

@@ -4,6 +4,7 @@ import { useRef } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useSharedValue } from "react-native-reanimated";
+import { t } from "handover-rules/language";
 import useWheel from "../../services/device/useWheel";
 import { colors, radius, TOUCH } from "../../services/styles/tokens";
 import { IconButton, Row, Stack } from "../shared";
@@ -80,20 +81,20 @@ function Viewer({ uri, layout, label, pins, focus, onTap, children }) {
         <IconButton
           repeats
           icon="zoom-out"
-          label="Zoom out"
+          label={t("Zoom out")}
           disabled={!isZoomed}
           onPress={() => view.zoomBy(1 / ZOOM_STEP)}
         />
         <IconButton
           repeats
           icon="zoom-in"
-          label="Zoom in"
+          label={t("Zoom in")}
           disabled={view.zoom >= MOST_ZOOM}
           onPress={() => view.zoomBy(ZOOM_STEP)}
         />
         <IconButton
           icon="maximize"
-          label="Show the whole plan"
+          label={t("Show the whole plan")}
           disabled={!isZoomed}
           onPress={view.showWhole}
         />

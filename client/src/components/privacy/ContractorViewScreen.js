@@ -1,6 +1,7 @@
 // A case exactly as its contractor receives it. Its owner and staff change that from here.
 
 import { StyleSheet, View } from "react-native";
+import { msg, t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import useDefect from "../../hooks/useDefect";
 import useWide from "../../hooks/useWide";
@@ -16,8 +17,9 @@ import WordsBar from "./WordsBar";
 import WordsCard from "./WordsCard";
 
 const PROMISES = {
-  owner:
+  owner: msg(
     "Your name, email and phone number are not sent. Names and numbers in a note show as [hidden], and writing in a photo is covered. If anything personal is left, hide it here. Comments between staff and the contractor are not shown here, but words that you hide are hidden in those too.",
+  ),
   staff:
     "The owner's name, email and phone number are not sent. Names and numbers in a note show as [hidden], and writing in a photo is covered.",
 };
@@ -37,8 +39,8 @@ export default function ContractorViewScreen({ route }) {
       footer={defect && choices.count > 0 ? <WordsBar choices={choices} /> : null}
     >
       <RefusalNotice id={id} />
-      <Notice icon="shield" title="This is all that the contractor gets">
-        {PROMISES[role]}
+      <Notice icon="shield" title={t("This is all that the contractor gets")}>
+        {t(PROMISES[role])}
       </Notice>
       <View style={[styles.parts, beside && styles.beside]}>
         <View style={beside && styles.half}>

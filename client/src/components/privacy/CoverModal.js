@@ -1,6 +1,7 @@
 // Covers parts of one photo by drag, tap or name. Staff can take covers off as well.
 
 import { boxAround, cornersOf } from "handover-rules/covers";
+import { t } from "handover-rules/language";
 import { LIMITS } from "handover-rules/limits";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
@@ -18,7 +19,7 @@ function PartsByName({ changes, mayUncover }) {
       {PARTS.map(({ name, box }) => (
         <Pill
           key={name}
-          label={`Cover ${name}`}
+          label={t("Cover {part}", { part: t(name) })}
           selected={boxes.includes(box)}
           onPress={() => (boxes.includes(box) ? changes.takeBack(box) : changes.add(box))}
         />
@@ -71,10 +72,10 @@ export default function CoverModal({ defect, photo, name, mayUncover, onClose })
 
   async function dismiss() {
     const question = {
-      title: "Discard these changes?",
-      message: "The photo's covers stay as they were.",
-      confirmTitle: "Discard",
-      cancelTitle: "Keep editing",
+      title: t("Discard these changes?"),
+      message: t("The photo's covers stay as they were."),
+      confirmTitle: t("Discard"),
+      cancelTitle: t("Keep editing"),
       danger: true,
     };
     if (!changes.isChanged || (await confirm(question))) onClose();
@@ -87,7 +88,7 @@ export default function CoverModal({ defect, photo, name, mayUncover, onClose })
       onDismiss={dismiss}
       actions={
         <Button
-          title="Save covers"
+          title={t("Save covers")}
           disabled={!changes.isChanged}
           loading={save.isPending}
           onPress={() => save.mutate(changes)}
@@ -95,24 +96,31 @@ export default function CoverModal({ defect, photo, name, mayUncover, onClose })
       }
     >
       <Text variant="small" tone="muted">
-        Drag over what the contractor should not see.{" "}
+        {t("Drag over what the contractor should not see.")}{" "}
         {mayUncover
           ? "Tap a cover to take it off."
-          : "Tap a new cover to take it back. Once it is saved, only staff can."}
+          : t("Tap a new cover to take it back. Once it is saved, only staff can.")}
       </Text>
       <PhotoSurface photo={photo} label={name} onTap={changes.tap} onDrag={changes.drag}>
         {(size, drag) => <Shapes changes={changes} size={size} drag={drag} />}
       </PhotoSurface>
       {changes.isFull && (
         <Notice tone="warning">
-          A photo can have {LIMITS.coversPerPhoto} covers. To hide more, withhold it.
+          {t("A photo can have {count} covers. To hide more, withhold it.", {
+            count: LIMITS.coversPerPhoto,
+          })}
         </Notice>
       )}
       {save.error && <ErrorNotice error={save.error} />}
       {byName ? (
         <PartsByName changes={changes} mayUncover={mayUncover} />
       ) : (
-        <Button compact variant="text" title="Choose from a list" onPress={() => setByName(true)} />
+        <Button
+          compact
+          variant="text"
+          title={t("Choose from a list")}
+          onPress={() => setByName(true)}
+        />
       )}
       {confirmDialog}
     </Dialog>

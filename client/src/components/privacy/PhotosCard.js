@@ -1,45 +1,48 @@
 // Each of a case's photos, with what is hidden of it and the ways to hide more.
 
-import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { msg, plural, t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import useOutbox from "../../hooks/useOutbox";
-import { PHASE_LABELS } from "../../utils/words";
 import PendingBadge from "../outbox/PendingBadge";
 import PhotoStrip from "../photos/PhotoStrip";
 import { Button, Card, Row, Stack, Text, useConfirm, useToast } from "../shared";
 import CoverModal from "./CoverModal";
 
-const FOR_GOOD = {
-  title: "Withhold this photo?",
-  message: "It stays on the case, but the contractor will not get it. Only staff can undo this.",
-  confirmTitle: "Withhold",
+const forGoodQuestion = () => ({
+  title: t("Withhold this photo?"),
+  message: t("It stays on the case, but the contractor will not get it. Only staff can undo this."),
+  confirmTitle: t("Withhold"),
+});
+
+const NAMES = {
+  before: msg("Before photo {number}"),
+  after: msg("After photo {number}"),
+  comment: msg("Comment photo {number}"),
+  other: msg("Other photo {number}"),
 };
 
 const reachesContractor = ({ authorRole, to }) => [authorRole, to].includes("contractor");
 
 function nameOf(photo, { photos, round }) {
   const alike = photos.filter((each) => each.phase === photo.phase && each.round === photo.round);
-  const name = `${PHASE_LABELS[photo.phase] ?? "Other"} photo ${alike.indexOf(photo) + 1}`;
-  return round > 1 ? `${name}, round ${photo.round}` : name;
+  const name = t(NAMES[photo.phase] ?? NAMES.other, { number: alike.indexOf(photo) + 1 });
+  return round > 1 ? t("{photo}, round {round}", { photo: name, round: photo.round }) : name;
 }
 
 function stateOf({ withheld, unreadable, covers = [] }) {
-  if (unreadable) return "Withheld, because it could not be checked for writing";
-  if (withheld) return "Withheld from the contractor";
-  return covers.length > 0 ? `${countOf(covers.length, "part")} covered` : null;
+  if (unreadable) return t("Withheld, because it could not be checked for writing");
+  if (withheld) return t("Withheld from the contractor");
+  return covers.length > 0
+    ? plural(covers.length, "{count} part covered", "{count} parts covered")
+    : null;
 }
 
 function PhotoRow({ photo, name, isStaff, onCover, onWithhold }) {
-  const button = (title, onPress) => (
-    <Button
-      compact
-      variant="grey"
-      title={title}
-      label={`${title} ${name.toLowerCase()}`}
-      onPress={onPress}
-    />
+  const named = { photo: name.toLowerCase() };
+  const button = (title, label, onPress) => (
+    <Button compact variant="grey" title={title} label={label} onPress={onPress} />
   );
   const release = photo.unreadable ? "Check again" : "Release";
   return (
@@ -53,9 +56,12 @@ function PhotoRow({ photo, name, isStaff, onCover, onWithhold }) {
           </Text>
         )}
         <Row wrap>
-          {(isStaff || !photo.withheld) && button("Cover", onCover)}
-          {!photo.withheld && button("Withhold", () => onWithhold(true))}
-          {photo.withheld && isStaff && button(release, () => onWithhold(false))}
+          {(isStaff || !photo.withheld) && button(t("Cover"), t("Cover {photo}", named), onCover)}
+          {!photo.withheld &&
+            button(t("Withhold"), t("Withhold {photo}", named), () => onWithhold(true))}
+          {photo.withheld &&
+            isStaff &&
+            button(release, `${release} ${named.photo}`, () => onWithhold(false))}
         </Row>
       </Stack>
     </Row>
@@ -75,17 +81,18 @@ export default function PhotosCard({ defect }) {
   if (photos.length === 0) return null;
 
   async function withhold({ storageKey }, withheld) {
-    if (!isStaff && !(await confirm(FOR_GOOD))) return;
+    if (!isStaff && !(await confirm(forGoodQuestion()))) return;
     await move(defect, "withholdPhoto", { storageKey, withheld }).catch((error) =>
       toast(error.message, { tone: "danger" }),
     );
   }
 
   return (
-    <Card title="Hide more in photos" action={<PendingBadge row={defect} />}>
+    <Card title={t("Hide more in photos")} action={<PendingBadge row={defect} />}>
       <Text variant="small" tone="muted">
-        Writing that is found in a photo is covered for you. Cover a face or anything else personal,
-        or withhold the photo. The original stays on the case.
+        {t(
+          "Writing that is found in a photo is covered for you. Cover a face or anything else personal, or withhold the photo. The original stays on the case.",
+        )}
       </Text>
       {photos.map((photo) => (
         <PhotoRow

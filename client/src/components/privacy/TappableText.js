@@ -2,6 +2,7 @@
 // hidden can be tapped to uncover it.
 
 import { StyleSheet, View } from "react-native";
+import { t } from "handover-rules/language";
 import { colors, radius, spacing, tones, TOUCH } from "../../services/styles/tokens";
 import { Icon, Text, Touchable } from "../shared";
 
@@ -23,7 +24,7 @@ function Word({ part, chosen, onPress }) {
     <Touchable
       role="checkbox"
       aria-checked={chosen}
-      aria-label={`${state === "shown" ? "Hide" : "Uncover"} ${text}`}
+      aria-label={state === "shown" ? t("Hide {word}", { word: text }) : `Uncover ${text}`}
       onPress={onPress}
       style={style}
     >

@@ -1,6 +1,7 @@
 // The way to a unit's list of people.
 
 import { useNavigation } from "@react-navigation/native";
+import { t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import { ListRow } from "../shared";
 
@@ -8,12 +9,12 @@ import { ListRow } from "../shared";
 export default function UnitPeopleRow({ unitId, unitRef }) {
   const navigation = useNavigation();
   const { role } = useUser();
-  const place = unitRef ?? (role === "owner" ? "my unit" : "this unit");
+  const unnamed = role === "owner" ? t("People at my unit") : "People at this unit";
   return (
     <ListRow
       icon="users"
-      title={`People at ${place}`}
-      detail="Other names and numbers to keep from contractors"
+      title={unitRef ? t("People at {unit}", { unit: unitRef }) : unnamed}
+      detail={t("Other names and numbers to keep from contractors")}
       onPress={() => navigation.navigate("UnitPeople", { unitId })}
     />
   );

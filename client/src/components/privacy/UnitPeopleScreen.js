@@ -1,5 +1,6 @@
 // The names and numbers, beside the owners' own, that are kept from a unit's contractors.
 
+import { msg, t } from "handover-rules/language";
 import { entriesIn, entriesProblem } from "handover-rules/unitPeople";
 import { Fragment } from "react";
 import { useUser } from "../../context/SessionContext";
@@ -21,7 +22,7 @@ import {
 import useUnitPeople from "./useUnitPeople";
 
 const ALREADY_HIDDEN = {
-  owner: "Your own name, email and phone are hidden already.",
+  owner: msg("Your own name, email and phone are hidden already."),
   staff: "The names, emails and phones of owners, past and present, are hidden already.",
 };
 
@@ -30,21 +31,23 @@ function AddCard({ add }) {
     initial: { typed: "" },
     check({ typed }) {
       const entries = entriesIn(typed);
-      return { typed: entries.length > 0 ? entriesProblem(entries) : "Enter a name or a number." };
+      return {
+        typed: entries.length > 0 ? entriesProblem(entries) : t("Enter a name or a number."),
+      };
     },
     save: ({ typed }) => add.mutateAsync(entriesIn(typed)),
   });
   return (
     <Card>
       <TextField
-        label="Names or phone numbers"
-        hint="Put a comma between them."
+        label={t("Names or phone numbers")}
+        hint={t("Put a comma between them.")}
         autoCapitalize="words"
         autoCorrect={false}
         {...form.text("typed")}
       />
       <ErrorNotice error={form.error} />
-      <Button icon="plus" title="Add" loading={form.saving} onPress={form.submit} />
+      <Button icon="plus" title={t("Add")} loading={form.saving} onPress={form.submit} />
     </Card>
   );
 }
@@ -52,14 +55,18 @@ function AddCard({ add }) {
 function PeopleCard({ people, remove }) {
   const [confirm, confirmDialog] = useConfirm();
   async function ask({ id, entry }) {
-    const message = `Contractors may then read "${entry}" in this unit's notes, old and new.`;
-    if (await confirm({ title: "Remove from the list?", message, confirmTitle: "Remove" })) {
+    const message = t('Contractors may then read "{name}" in this unit\'s notes, old and new.', {
+      name: entry,
+    });
+    if (await confirm({ title: t("Remove from the list?"), message, confirmTitle: t("Remove") })) {
       remove.mutate(id);
     }
   }
 
   if (people.length === 0) {
-    return <EmptyState icon="users" title="Nobody listed" hint="Add a name or number above." />;
+    return (
+      <EmptyState icon="users" title={t("Nobody listed")} hint={t("Add a name or number above.")} />
+    );
   }
   return (
     <>
@@ -73,7 +80,7 @@ function PeopleCard({ people, remove }) {
               right={
                 <IconButton
                   icon="trash-2"
-                  label={`Remove ${person.entry}`}
+                  label={t("Remove {name}", { name: person.entry })}
                   onPress={() => ask(person)}
                 />
               }
@@ -94,8 +101,11 @@ export default function UnitPeopleScreen({ route }) {
       <QueryState query={query}>
         {({ people }) => (
           <>
-            <Notice icon="shield" title="Kept from contractors">
-              {`List family, tenants, a helper, nicknames and Chinese names. They are hidden in every note about the unit, old and new. ${ALREADY_HIDDEN[role]}`}
+            <Notice icon="shield" title={t("Kept from contractors")}>
+              {t(
+                "List family, tenants, a helper, nicknames and Chinese names. They are hidden in every note about the unit, old and new.",
+              )}{" "}
+              {t(ALREADY_HIDDEN[role])}
             </Notice>
             <AddCard add={add} />
             <PeopleCard people={people} remove={remove} />

@@ -1,5 +1,6 @@
 // Sends the words that were tapped, or lets them go.
 
+import { plural, t } from "handover-rules/language";
 import { countOf } from "handover-rules/wording";
 import { StyleSheet } from "react-native";
 import { Button, Row, useToast } from "../shared";
@@ -7,11 +8,11 @@ import { Button, Row, useToast } from "../shared";
 export default function WordsBar({ choices }) {
   const toast = useToast();
   const title = choices.hiding
-    ? `Hide ${countOf(choices.count, "word")}`
+    ? plural(choices.count, "Hide {count} word", "Hide {count} words")
     : `Uncover ${countOf(choices.count, "part")}`;
   return (
     <Row wrap>
-      <Button variant="grey" title="Cancel" onPress={choices.clear} />
+      <Button variant="grey" title={t("Cancel")} onPress={choices.clear} />
       <Button
         icon={choices.hiding ? "eye-off" : "eye"}
         title={title}

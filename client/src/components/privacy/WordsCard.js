@@ -1,6 +1,7 @@
 // Every text that a case's contractor gets, with the ways to change what they read of it.
 
 import { useState } from "react";
+import { msg, t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import useOutbox from "../../hooks/useOutbox";
 import PendingBadge from "../outbox/PendingBadge";
@@ -10,7 +11,7 @@ import TappableText from "./TappableText";
 import { labelled } from "./textLabels";
 
 const HINTS = {
-  owner: "Tap a word to hide it everywhere in this case. Only staff can show it again.",
+  owner: msg("Tap a word to hide it everywhere in this case. Only staff can show it again."),
   staff:
     "Tap a word to hide it everywhere in this case, or a dark one to uncover it. The unit's own people stay hidden.",
 };
@@ -53,9 +54,9 @@ export default function WordsCard({ defect, query, choices }) {
   const mayReword = (text) => role === "staff" && text.kind !== "place";
 
   return (
-    <Card title="Hide more words" action={<PendingBadge row={defect} />}>
+    <Card title={t("Hide more words")} action={<PendingBadge row={defect} />}>
       <Text variant="small" tone="muted">
-        {HINTS[role]}
+        {t(HINTS[role])}
       </Text>
       <QueryState query={query}>
         {(texts) =>
@@ -65,7 +66,9 @@ export default function WordsCard({ defect, query, choices }) {
               <Stack key={text.id} gap="xs">
                 <Row between wrap>
                   <Text variant="label">
-                    {text.reworded ? `${text.label}, reworded by staff` : text.label}
+                    {text.reworded
+                      ? t("{text}, reworded by staff", { text: text.label })
+                      : text.label}
                   </Text>
                   {mayReword(text) && (
                     <RewordButtons
@@ -77,7 +80,7 @@ export default function WordsCard({ defect, query, choices }) {
                 </Row>
                 <TappableText parts={text.parts} choices={choices} />
                 {text.reworded && text.original ? (
-                  <Fact label="As written">{text.original}</Fact>
+                  <Fact label={t("As written")}>{text.original}</Fact>
                 ) : null}
               </Stack>
             ))

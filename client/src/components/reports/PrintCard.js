@@ -2,6 +2,7 @@
 
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
+import { t } from "handover-rules/language";
 import { PRINT_LABEL, printPdf } from "../../services/device/print";
 import { Button, Card, ErrorNotice, Notice, ProgressBar, Text } from "../shared";
 
@@ -43,15 +44,17 @@ export default function PrintCard({ ifEmpty, children, ...document }) {
       <Text tone="muted">{children}</Text>
       {isPending && progress ? (
         <>
-          <ProgressBar label="Photos loaded" value={progress.done / progress.total} />
-          <Text variant="small">{`Loading photos: ${progress.done} of ${progress.total}`}</Text>
+          <ProgressBar label={t("Photos loaded")} value={progress.done / progress.total} />
+          <Text variant="small">
+            {t("Loading photos: {done} of {total}", { done: progress.done, total: progress.total })}
+          </Text>
         </>
       ) : null}
-      {data?.isEmpty && <Notice title="Nothing to report yet">{ifEmpty}</Notice>}
+      {data?.isEmpty && <Notice title={t("Nothing to report yet")}>{ifEmpty}</Notice>}
       <ErrorNotice error={error} />
       <Button
         icon="file-text"
-        title={PRINT_LABEL}
+        title={t(PRINT_LABEL)}
         disabled={isPending}
         loading={isPending && !progress}
         onPress={mutate}

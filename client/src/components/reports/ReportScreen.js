@@ -1,5 +1,6 @@
 // Makes the sign-off report for a unit or, for staff, for common property.
 
+import { t } from "handover-rules/language";
 import { useMembership, useUser } from "../../context/SessionContext";
 import useUnits from "../../hooks/useUnits";
 import { gatherReport } from "../../services/reports/gatherReport";
@@ -20,9 +21,13 @@ function ReportCard({ site, unitId, subject }) {
     <PrintCard
       {...{ site, subject, make }}
       name="sign-off"
-      ifEmpty="A defect is listed once it is assigned or closed."
+      ifEmpty={t("A defect is listed once it is assigned or closed.")}
     >
-      {`Every defect that has moved past lodged, grouped by ${unitId ? "room" : "area"}, with its before and after photos and columns for sign-off and date.`}
+      {unitId
+        ? t(
+            "Every defect that has moved past lodged, grouped by room, with its before and after photos and columns for sign-off and date.",
+          )
+        : "Every defect that has moved past lodged, grouped by area, with its before and after photos and columns for sign-off and date."}
     </PrintCard>
   );
 }

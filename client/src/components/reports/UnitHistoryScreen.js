@@ -1,5 +1,6 @@
 // Prints a unit's history, for its owner or for staff.
 
+import { msg, t } from "handover-rules/language";
 import { useUser } from "../../context/SessionContext";
 import { gatherHistory } from "../../services/reports/gatherHistory";
 import { Screen } from "../shared";
@@ -8,8 +9,9 @@ import OfUnit from "./OfUnit";
 import PrintCard from "./PrintCard";
 
 const CONTENTS = {
-  owner:
+  owner: msg(
     "Every case at your unit, with its dates, targets, rounds, comments and photos. Anything that this device has yet to send is left out.",
+  ),
   staff:
     "Every case at this unit, with its dates, targets, rounds, comments and photos. It holds only what an owner may read, so notes among staff and contractors are left out.",
 };
@@ -27,8 +29,13 @@ export default function UnitHistoryScreen({ route }) {
     <Screen>
       <OfUnit key={unitId} unitId={unitId}>
         {(about) => (
-          <PrintCard {...about} name="history" make={make} ifEmpty="No defect has been lodged.">
-            {CONTENTS[role]}
+          <PrintCard
+            {...about}
+            name="history"
+            make={make}
+            ifEmpty={t("No defect has been lodged.")}
+          >
+            {t(CONTENTS[role])}
           </PrintCard>
         )}
       </OfUnit>

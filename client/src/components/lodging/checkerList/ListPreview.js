@@ -1,7 +1,7 @@
 // A list as it will be lodged. Any row can be mended or left out first.
 
-import { countOf } from "handover-rules/wording";
 import { useMemo, useState } from "react";
+import { plural, t } from "handover-rules/language";
 import useUnitDefects from "../../../hooks/useUnitDefects";
 import { Button, ErrorNotice, FilterPills, PagedList, Screen } from "../../shared";
 import ListProgress from "./ListProgress";
@@ -20,7 +20,7 @@ export default function ListPreview({ unit, catalogue, list }) {
   );
 
   const views = Object.entries(VIEWS)
-    .map(([value, { label, has }]) => ({ value, label, count: rows.filter(has).length }))
+    .map(([value, { label, has }]) => ({ value, label: t(label), count: rows.filter(has).length }))
     .filter(({ count }) => count > 0);
   const countIn = (view) => views.find(({ value }) => value === view)?.count ?? 0;
   const view = countIn(chosenView) > 0 ? chosenView : "all";
@@ -45,13 +45,13 @@ export default function ListPreview({ unit, catalogue, list }) {
       <ErrorNotice error={list.error} />
       {countIn("problem") > 0 ? (
         <Button
-          title={`Fix ${countOf(countIn("problem"), "row")} first`}
+          title={plural(countIn("problem"), "Fix {count} row first", "Fix {count} rows first")}
           disabled={list.busy}
           onPress={() => setOpened(rows.find(VIEWS.problem.has).id)}
         />
       ) : (
         <Button
-          title={`Lodge ${countOf(count, "defect")}`}
+          title={plural(count, "Lodge {count} defect", "Lodge {count} defects")}
           disabled={count === 0 || list.busy}
           onPress={list.lodge}
         />
@@ -71,7 +71,12 @@ export default function ListPreview({ unit, catalogue, list }) {
           <>
             <PreviewHeader unit={unit} list={list} rows={rows} />
             {views.length > 1 && (
-              <FilterPills label="Rows to show" options={views} value={view} onChange={setView} />
+              <FilterPills
+                label={t("Rows to show")}
+                options={views}
+                value={view}
+                onChange={setView}
+              />
             )}
           </>
         }

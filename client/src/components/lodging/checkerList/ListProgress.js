@@ -1,13 +1,14 @@
 // How far the work on a list has come.
 
+import { t } from "handover-rules/language";
 import { ProgressBar, Row, Spinner, Stack, Text } from "../../shared";
 
 const WORDS = {
-  sending: ({ share }) => `Sending the file: ${Math.round(share * 100)}%`,
-  reading: () => "Reading the list and its pictures",
-  preparing: ({ done, total }) => `Preparing photo ${done + 1} of ${total}`,
-  uploading: ({ done, total }) => `Sending photo ${done + 1} of ${total}`,
-  lodging: () => "Lodging the whole list",
+  sending: ({ share }) => t("Sending the file: {percent}%", { percent: Math.round(share * 100) }),
+  reading: () => t("Reading the list and its pictures"),
+  preparing: ({ done, total }) => t("Preparing photo {done} of {total}", { done: done + 1, total }),
+  uploading: ({ done, total }) => t("Sending photo {done} of {total}", { done: done + 1, total }),
+  lodging: () => t("Lodging the whole list"),
 };
 
 export default function ListProgress({ progress }) {
@@ -21,7 +22,7 @@ export default function ListProgress({ progress }) {
   );
   return share === undefined ? (
     <Row role="status">
-      <Spinner aria-label="Working" size={18} />
+      <Spinner aria-label={t("Working")} size={18} />
       {text}
     </Row>
   ) : (

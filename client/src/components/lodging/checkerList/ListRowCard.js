@@ -1,30 +1,36 @@
 // One row of a previewed list: what it will be lodged as, and whatever should be checked first.
 
 import { SOMETHING_ELSE } from "handover-rules/defectTerms";
-import { countOf } from "handover-rules/wording";
 import { StyleSheet, View } from "react-native";
+import { plural, t, term } from "handover-rules/language";
 import { spacing } from "../../../services/styles/tokens";
 import { joinDetails } from "../../../utils/words";
 import { stickerMark, NO_PHOTO_MARK } from "../../caseParts/stickerMarks";
 import Photo from "../../photos/Photo";
-import { Card, Checkbox, Chip, Icon, Row, Stack, Text, Touchable } from "../../shared";
+import { Card, Checkbox, Chip, Icon, InEnglish, Row, Stack, Text, Touchable } from "../../shared";
 
-export const rowNameOf = ({ sheet, line }) => joinDetails(sheet, `Row ${line}`);
+export const rowNameOf = ({ sheet, line }) =>
+  joinDetails(sheet, t("Row {number}", { number: line }));
 
 function twinLabelOf([{ caseNumber }, ...others]) {
-  if (others.length > 0) return `Like ${others.length + 1} open cases`;
-  return caseNumber ? `Like open case ${caseNumber}` : "Like an unsent defect";
+  if (others.length > 0) return t("Like {count} open cases", { count: others.length + 1 });
+  return caseNumber
+    ? t("Like open case {number}", { number: caseNumber })
+    : t("Like an unsent defect");
 }
 
 const marksOf = (row) =>
   [
     stickerMark(row),
-    row.skipped && { label: "Left out", icon: "slash" },
+    row.skipped && { label: t("Left out"), icon: "slash" },
     row.twins.length > 0 && { label: twinLabelOf(row.twins), tone: "warning", icon: "copy" },
     !row.isSure &&
-      !row.skipped && { label: "Unsure of the match", tone: "warning", icon: "help-circle" },
-    row.photos.length === 0 && NO_PHOTO_MARK,
-    row.photos.length > 1 && { label: countOf(row.photos.length, "photo"), icon: "image" },
+      !row.skipped && { label: t("Unsure of the match"), tone: "warning", icon: "help-circle" },
+    row.photos.length === 0 && { ...NO_PHOTO_MARK, label: t(NO_PHOTO_MARK.label) },
+    row.photos.length > 1 && {
+      label: plural(row.photos.length, "{count} photo", "{count} photos"),
+      icon: "image",
+    },
   ].filter(Boolean);
 
 export default function ListRowCard({ row, disabled, onOpen, onSkip }) {
@@ -33,7 +39,7 @@ export default function ListRowCard({ row, disabled, onOpen, onSkip }) {
     <Card style={styles.card}>
       <Checkbox
         hideLabel
-        label={`Lodge ${rowNameOf(row)}`}
+        label={t("Lodge {row}", { row: rowNameOf(row) })}
         checked={!row.skipped}
         disabled={disabled}
         onChange={(checked) => onSkip(row.id, !checked)}
@@ -48,9 +54,10 @@ export default function ListRowCard({ row, disabled, onOpen, onSkip }) {
             )}
             <View style={styles.words}>
               <Text variant="caption" tone="primary">
-                {joinDetails(row.room, row.category !== SOMETHING_ELSE && row.category)}
+                {joinDetails(term(row.room), row.category !== SOMETHING_ELSE && term(row.category))}
               </Text>
-              <Text variant="strong">{row.item}</Text>
+              <Text variant="strong">{term(row.item)}</Text>
+              <InEnglish terms={[row.room, row.item]} />
               <Text variant="small" tone="muted" preview={2}>
                 {row.locationNote}
               </Text>

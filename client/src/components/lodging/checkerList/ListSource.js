@@ -1,6 +1,7 @@
 // Where a checker's list comes from: a file, or pasted cells.
 
 import { useMutation } from "@tanstack/react-query";
+import { t } from "handover-rules/language";
 import useForm from "../../../hooks/useForm";
 import { pickList } from "../../../services/device/pickFiles";
 import {
@@ -25,7 +26,7 @@ export default function ListSource({ unit, list }) {
   const form = useForm({
     draft: { name: `checkerText:${unit.unitId}` },
     initial: { text: "" },
-    check: ({ text }) => ({ text: text.trim() ? null : "Paste the list’s rows here first." }),
+    check: ({ text }) => ({ text: text.trim() ? null : t("Paste the list’s rows here first.") }),
     save: ({ text }) => list.read(text),
   });
 
@@ -35,29 +36,30 @@ export default function ListSource({ unit, list }) {
         <Text variant="small" tone="muted">
           {unit.unitRef}
         </Text>
-        <Text variant="title">Lodge a whole list at once</Text>
-        <Text tone="muted">You check every row before anything is lodged.</Text>
+        <Text variant="title">{t("Lodge a whole list at once")}</Text>
+        <Text tone="muted">{t("You check every row before anything is lodged.")}</Text>
       </Stack>
-      <Card title="From a file">
+      <Card title={t("From a file")}>
         <Text variant="small" tone="muted">
-          XLSX or CSV, just as the checker sent it, with up to 1,000 rows. Pictures in a workbook
-          come with their rows.
+          {t(
+            "XLSX or CSV, just as the checker sent it, with up to 1,000 rows. Pictures in a workbook come with their rows.",
+          )}
         </Text>
         <Button
           icon="upload"
-          title="Choose a file"
+          title={t("Choose a file")}
           disabled={list.busy}
           onPress={() => file.mutate()}
         />
         {!form.saving && <ListProgress progress={list.progress} />}
         <ErrorNotice error={file.error} />
       </Card>
-      <Card title="Or paste its rows">
+      <Card title={t("Or paste its rows")}>
         <DraftNotice form={form} />
         <TextField
           multiline
           numberOfLines={5}
-          label="Copied cells"
+          label={t("Copied cells")}
           autoCapitalize="none"
           autoCorrect={false}
           placeholder={"Sticker, Room, Description\n1, MBR, Hairline crack on wall"}
@@ -67,7 +69,7 @@ export default function ListSource({ unit, list }) {
         <ErrorNotice error={form.error} />
         <Button
           variant="grey"
-          title="Read the rows"
+          title={t("Read the rows")}
           loading={form.saving}
           disabled={list.busy}
           onPress={form.submit}

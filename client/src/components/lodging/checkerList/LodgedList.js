@@ -1,7 +1,7 @@
 // What became of a list that the server has accepted.
 
 import { useNavigation } from "@react-navigation/native";
-import { countOf } from "handover-rules/wording";
+import { plural, t } from "handover-rules/language";
 import { useUser } from "../../../context/SessionContext";
 import useOpenTab from "../../../hooks/useOpenTab";
 import { Button, Card, Notice, Screen, Stack, Text } from "../../shared";
@@ -16,27 +16,28 @@ export default function LodgedList({ unit: { unitId, unitRef }, defects }) {
   return (
     <Screen>
       <Card>
-        <Text
-          variant="title"
-          aria-live="polite"
-        >{`${countOf(defects.length, "defect")} lodged`}</Text>
+        <Text variant="title" aria-live="polite">
+          {plural(defects.length, "{count} defect lodged", "{count} defects lodged")}
+        </Text>
         <Text tone="muted">
           {first === last
-            ? `Case ${first} in ${unitRef}`
-            : `Cases ${first} to ${last} in ${unitRef}`}
+            ? t("Case {first} in {unit}", { first, unit: unitRef })
+            : t("Cases {first} to {last} in {unit}", { first, last, unit: unitRef })}
         </Text>
       </Card>
       {bare > 0 && (
         <Notice tone="warning" icon="camera-off">
-          {`Cases with no photo are marked so (${bare}). Open one to add a photo at any time.`}
+          {t("Cases with no photo are marked so ({count}). Open one to add a photo at any time.", {
+            count: bare,
+          })}
         </Notice>
       )}
       <Stack gap="sm">
         <Button
-          title="See the defects"
+          title={t("See the defects")}
           onPress={() => (role === "staff" ? openTab("Cases", { unitId }) : openTab("Defects"))}
         />
-        <Button variant="text" title="Finish" onPress={() => navigation.goBack()} />
+        <Button variant="text" title={t("Finish")} onPress={() => navigation.goBack()} />
       </Stack>
     </Screen>
   );

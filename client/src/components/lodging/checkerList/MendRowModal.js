@@ -1,6 +1,7 @@
 // Changes one row of a previewed list.
 
 import { rowProblems } from "handover-rules/checkerRows";
+import { t, term } from "handover-rules/language";
 import { tidySticker } from "handover-rules/stickers";
 import useForm from "../../../hooks/useForm";
 import { joinDetails } from "../../../utils/words";
@@ -25,7 +26,10 @@ export default function MendRowModal({
   const preparing = usePreparingPhotos();
   const form = useForm({
     initial: { ...row, movesAll: true },
-    check: (values) => ({ ...rowProblems(values), item: values.item ? null : "Choose an item." }),
+    check: (values) => ({
+      ...rowProblems(values),
+      item: values.item ? null : t("Choose an item."),
+    }),
     save: ({ movesAll, ...values }) =>
       onSave(
         { ...values, sticker: tidySticker(values.sticker), isSure: true, photoProblem: null },
@@ -38,10 +42,10 @@ export default function MendRowModal({
   return (
     <FormDialog form={form} title={rowNameOf(row)} busy={preparing} onDismiss={onDismiss}>
       {twins.length > 0 && (
-        <Notice tone="warning" icon="copy" title="Already open in this room">
+        <Notice tone="warning" icon="copy" title={t("Already open in this room")}>
           {twins
             .slice(0, MOST_TWINS)
-            .map((twin) => joinDetails(caseNameOf(twin), twin.item, twin.locationNote))
+            .map((twin) => joinDetails(caseNameOf(twin), term(twin.item), twin.locationNote))
             .join("\n")}
         </Notice>
       )}
@@ -52,7 +56,7 @@ export default function MendRowModal({
       />
       {roommates > 0 && values.room !== row.room && (
         <Checkbox
-          label={`Also move the other rows (${roommates}) that had this room`}
+          label={t("Also move the other rows ({count}) that had this room", { count: roommates })}
           {...form.tick("movesAll")}
         />
       )}

@@ -1,8 +1,8 @@
 // Above a previewed list: what was read and what was not, and what can be added to it as a whole.
 
-import { countOf } from "handover-rules/wording";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { plural, t } from "handover-rules/language";
 import {
   Button,
   Card,
@@ -20,12 +20,12 @@ import ReceivedField from "../ReceivedField";
 import { VIEWS } from "./listRows";
 import usePhotoBatch from "./usePhotoBatch";
 
-const START_AGAIN = {
-  title: "Start again?",
-  message: "This preview and your changes to it will be lost.",
-  confirmTitle: "Discard it",
+const startAgainQuestion = () => ({
+  title: t("Start again?"),
+  message: t("This preview and your changes to it will be lost."),
+  confirmTitle: t("Discard it"),
   danger: true,
-};
+});
 
 /** A row that shows the first of its `lines`, and all of them on a tap. */
 function LinesRow({ icon, title, lines }) {
@@ -59,19 +59,21 @@ export default function PreviewHeader({ unit, list, rows }) {
           <Text variant="small" tone="muted">
             {unit.unitRef}
           </Text>
-          <Text variant="title">{`Check ${countOf(rows.length, "row")}`}</Text>
+          <Text variant="title">
+            {plural(rows.length, "Check {count} row", "Check {count} rows")}
+          </Text>
         </Stack>
         <Button
           compact
           variant="text"
-          title="Start again"
+          title={t("Start again")}
           disabled={list.busy}
-          onPress={async () => (await confirm(START_AGAIN)) && list.startAgain()}
+          onPress={async () => (await confirm(startAgainQuestion())) && list.startAgain()}
         />
       </Row>
       {list.restored && (
         <Notice tone="warning" icon="edit-3">
-          This is the list that you were checking earlier.
+          {t("This is the list that you were checking earlier.")}
         </Notice>
       )}
       {(lacksPhotos || outcome || leftOut.length > 0) && (
@@ -79,8 +81,8 @@ export default function PreviewHeader({ unit, list, rows }) {
           {lacksPhotos && (
             <ListRow
               icon="image"
-              title="Add a batch of photos"
-              detail="Named by sticker number, such as 12.jpg"
+              title={t("Add a batch of photos")}
+              detail={t("Named by sticker number, such as 12.jpg")}
               disabled={list.busy}
               onPress={() => choose()}
             />
@@ -88,12 +90,21 @@ export default function PreviewHeader({ unit, list, rows }) {
           {outcome && (
             <LinesRow
               icon={outcome.unused.length > 0 ? "alert-triangle" : "check"}
-              title={`${outcome.added} of ${countOf(outcome.added + outcome.unused.length, "photo")} matched a row`}
+              title={plural(
+                outcome.added + outcome.unused.length,
+                "{added} of {count} photo matched a row",
+                "{added} of {count} photos matched a row",
+                { added: outcome.added },
+              )}
               lines={outcome.unused.map(({ fileName, reason }) => `${fileName}: ${reason}`)}
             />
           )}
           {leftOut.length > 0 && (
-            <LinesRow icon="eye-off" title={`Not read (${leftOut.length})`} lines={leftOut} />
+            <LinesRow
+              icon="eye-off"
+              title={t("Not read ({count})", { count: leftOut.length })}
+              lines={leftOut}
+            />
           )}
         </Card>
       )}
@@ -102,7 +113,9 @@ export default function PreviewHeader({ unit, list, rows }) {
       <PrivacyLine />
       {repeats > 0 && (
         <Text variant="small" tone="warning">
-          {`Rows that repeat an open case are left out (${repeats}). Tick one to lodge it anyway.`}
+          {t("Rows that repeat an open case are left out ({count}). Tick one to lodge it anyway.", {
+            count: repeats,
+          })}
         </Text>
       )}
       {confirmDialog}

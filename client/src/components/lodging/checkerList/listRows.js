@@ -1,6 +1,7 @@
 // The rows of a previewed list: what stands out about each, and what is sent of it.
 
 import { rowProblem } from "handover-rules/checkerRows";
+import { msg } from "handover-rules/language";
 import { isRepeatOf, twinsOf } from "handover-rules/twins";
 import { choiceFields } from "../../../utils/catalogueChoices";
 
@@ -28,13 +29,13 @@ const kept = (test) => (row) => !row.skipped && Boolean(test(row));
 
 /** The preview's filters. */
 export const VIEWS = {
-  all: { label: "All", has: () => true },
-  problem: { label: "To fix", has: kept((row) => row.problem) },
-  twin: { label: "Already open?", has: kept((row) => row.twins.length > 0) },
-  unsure: { label: "Unsure", has: kept((row) => !row.isSure) },
-  unlisted: { label: "Something else", has: kept((row) => !row.catalogueItemId) },
-  bare: { label: "No photo", has: kept((row) => row.photos.length === 0) },
-  skipped: { label: "Left out", has: (row) => row.skipped },
+  all: { label: msg("All"), has: () => true },
+  problem: { label: msg("To fix"), has: kept((row) => row.problem) },
+  twin: { label: msg("Already open?"), has: kept((row) => row.twins.length > 0) },
+  unsure: { label: msg("Unsure"), has: kept((row) => !row.isSure) },
+  unlisted: { label: msg("Something else::term"), has: kept((row) => !row.catalogueItemId) },
+  bare: { label: msg("No photo"), has: kept((row) => row.photos.length === 0) },
+  skipped: { label: msg("Left out"), has: (row) => row.skipped },
 };
 
 export function requestRowOf(row) {

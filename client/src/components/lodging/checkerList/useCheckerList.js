@@ -5,6 +5,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import pLimit from "p-limit";
 import { useState } from "react";
+import { msg, t } from "handover-rules/language";
 import useDraft from "../../../hooks/useDraft";
 import { unitDefectsQuery } from "../../../hooks/useUnitDefects";
 import { discardUploads, lodgeRows, previewList } from "../../../services/api/checkerLists";
@@ -14,15 +15,17 @@ import { releasePhotos, unsentPhotos } from "../../../services/offline/storedPho
 import { draftRows, photosField, requestRowOf } from "./listRows";
 
 const UPLOADS_AT_ONCE = 2;
-const PHOTO_GONE =
-  "A photo is no longer available, so it was taken off its row. Lodge the list again.";
-const ALREADY_LODGED =
-  "This list was already lodged, before your last changes. Start again to clear it from here.";
+const PHOTO_GONE = msg(
+  "A photo is no longer available, so it was taken off its row. Lodge the list again.",
+);
+const ALREADY_LODGED = msg(
+  "This list was already lodged, before your last changes. Start again to clear it from here.",
+);
 
 export default function useCheckerList({ unitId, unitRef }) {
   const queryClient = useQueryClient();
   const route = { name: "CheckerList", params: { unitId } };
-  const about = { title: "A checker’s list", detail: unitRef, route };
+  const about = { title: msg("A checker’s list"), detail: unitRef, route };
   const { draft, setDraft, clearDraft, restored } = useDraft(`checkerList:${unitId}`, null, about);
   const [progress, setProgress] = useState(null);
 
@@ -63,7 +66,7 @@ export default function useCheckerList({ unitId, unitRef }) {
       const part = await unsentPhotos.formPart(localName);
       if (!part) {
         changePhotos((photos) => photos.filter((photo) => photo.localName !== localName));
-        throw new Error(PHOTO_GONE);
+        throw new Error(t(PHOTO_GONE));
       }
       keys.set(localName, await uploadPhoto(part));
     }
@@ -77,7 +80,7 @@ export default function useCheckerList({ unitId, unitRef }) {
   }
 
   function explain(error) {
-    if (error.code === "requestIdReused") throw new Error(ALREADY_LODGED);
+    if (error.code === "requestIdReused") throw new Error(t(ALREADY_LODGED));
     if (error.code !== "photoUnusable") throw error;
     // The server keeps an unused upload for a month. A photo that is also on the device goes again.
     const isGone = ({ storageKey }) => error.data.photoKeys.includes(storageKey);
@@ -86,7 +89,7 @@ export default function useCheckerList({ unitId, unitRef }) {
         .filter((photo) => photo.localName || !isGone(photo))
         .map((photo) => (isGone(photo) ? { ...photo, storageKey: undefined } : photo)),
     );
-    throw new Error(PHOTO_GONE);
+    throw new Error(t(PHOTO_GONE));
   }
 
   /** The server keeps those of the list's uploads that a defect has taken. */

@@ -1,6 +1,7 @@
 // Gives a batch of photos to the rows whose sticker numbers are in their names.
 
 import { useMutation } from "@tanstack/react-query";
+import { t } from "handover-rules/language";
 import { LIMITS } from "handover-rules/limits";
 import { stickerMatcher } from "handover-rules/stickers";
 import { measured, pickNamedPhotos } from "../../../services/device/pickFiles";
@@ -12,9 +13,9 @@ const SAVED_EVERY = 10;
 const byName = (a, b) => a.fileName.localeCompare(b.fileName, "en", { numeric: true });
 
 function reasonNotToAdd(rows, count) {
-  if (rows.length === 0) return "no row has its number";
-  if (rows.length > 1) return "several rows have its number";
-  return count >= LIMITS.photosPerPhase ? "its row is full" : null;
+  if (rows.length === 0) return t("no row has its number");
+  if (rows.length > 1) return t("several rows have its number");
+  return count >= LIMITS.photosPerPhase ? t("its row is full") : null;
 }
 
 /** `outcome` is `{ added, unused: [{ fileName, reason }] }`. */
