@@ -10,6 +10,8 @@ const {
   PHONE,
   DESK,
 } = require("../support/fixtures");
+const tamil = require("../../rules/languages/ta.json");
+const signInReading = require("../languages/signInReading");
 const { startServer } = require("../support/server");
 const { PASSWORD } = require("../support/site");
 const { accountOf, visitsOf } = require("./addresses");
@@ -33,9 +35,9 @@ const FAILED = /^(Something went wrong|This did not load|Not found)/;
 test.describe.configure({ timeout: 600_000 });
 
 /** Waits until nothing loads and the page has stood still for a few frames. */
-async function settle(page) {
+async function settle(page, loading = "Loading") {
   await expect(page.getByRole("heading").first()).toBeVisible();
-  await expect(page.getByLabel("Loading").filter({ visible: true })).toHaveCount(0);
+  await expect(page.getByLabel(loading).filter({ visible: true })).toHaveCount(0);
   await page.evaluate(async () => {
     let still = 0;
     const watcher = new MutationObserver(() => (still = 0));
@@ -81,6 +83,24 @@ for (const role of [undefined, "owner", "contractor", "staff"]) {
       await expect(page.getByRole("heading", { name: FAILED }), name).toHaveCount(0);
     }
     await expect(page.getByRole("heading").first()).toHaveCSS("font-size", /^(36|48)px$/);
+    expect(faults).toEqual([]);
+  });
+}
+
+// Tamil has the longest words and the tallest lines.
+for (const role of ["owner", "contractor"]) {
+  test(`every screen is whole in Tamil with text at 200%: ${role}`, async ({ pageOf, server }) => {
+    const visits = await visitsOf(server, role);
+    const page = await pageOf(null, { locale: "ta-SG", viewport: PHONE });
+    await signInReading("ta", page, accountOf(role));
+    await (await devtoolsOf(page)).send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+
+    const faults = [];
+    for (const { name, address } of visits) {
+      await page.goto(address);
+      await settle(page, tamil.Loading);
+      faults.push(...(await page.evaluate(cutOffText)).map((fault) => `${name}: ${fault}`));
+    }
     expect(faults).toEqual([]);
   });
 }

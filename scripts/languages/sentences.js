@@ -68,4 +68,4 @@ function findSentences() {
   return found;
 }
 
-module.exports = { ROOT, findSentences };
+module.exports = { ROOT, SYNTAX, findSentences };
