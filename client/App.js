@@ -3,7 +3,6 @@
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import AccessEndedDialog from "./src/components/access/AccessEndedDialog";
@@ -13,6 +12,7 @@ import { AccountDataProvider } from "./src/context/AccountDataContext";
 import { SessionProvider, useAccessKey } from "./src/context/SessionContext";
 import AppNavigator from "./src/navigation/AppNavigator";
 import ScreenBoundary from "./src/navigation/ScreenBoundary";
+import GestureRoot from "./src/services/device/GestureRoot";
 import { FONT_FILES } from "./src/services/styles/fontFiles";
 import { paperSettings, paperTheme } from "./src/services/styles/themes";
 
@@ -33,7 +33,7 @@ export default function App() {
   if (!fontsLoaded && !fontError) return null;
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <SafeAreaProvider>
         <PaperProvider theme={paperTheme} settings={paperSettings}>
           <StatusBar style="light" />
@@ -48,7 +48,7 @@ export default function App() {
           </ToastProvider>
         </PaperProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -39,6 +39,8 @@ function importsOf(file) {
 
 const imports = ["client/src", "server", "rules"]
   .flatMap(sourcesIn)
+  // This table names screens for loading later, and imports nothing as it loads.
+  .filter((file) => !file.startsWith("client/src/services/device/parts."))
   .flatMap(importsOf)
   .filter(({ from, to }) => from !== to);
 

@@ -18,6 +18,7 @@ import AppHeader from "./AppHeader";
 import OutOfReachWhenHidden from "./OutOfReachWhenHidden";
 import ScreenBoundary from "./ScreenBoundary";
 import TabBar from "./TabBar";
+import usePartsAtHand from "./usePartsAtHand";
 import useTabsAtHand from "./useTabsAtHand";
 
 const Tab = createBottomTabNavigator();
@@ -49,6 +50,7 @@ export default function RoleTabs({ tabs: allTabs }) {
   const language = useLanguage();
   const hasOpened = useHasOpened();
   useFollowChanges();
+  usePartsAtHand();
   useReadyToLodge();
   useDefectsAtHand();
   useInspectionsAtHand();

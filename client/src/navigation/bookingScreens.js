@@ -1,15 +1,6 @@
 // The booking, inspection and report screens, as entries for the navigator's table.
 
-import AppointmentsScreen from "../components/bookings/AppointmentsScreen";
-import BookingsScreen from "../components/bookings/BookingsScreen";
-import BookSlotScreen from "../components/bookings/BookSlotScreen";
-import HolidaysScreen from "../components/bookings/HolidaysScreen";
-import SlotTemplatesScreen from "../components/bookings/SlotTemplatesScreen";
-import InspectionRunScreen from "../components/inspections/InspectionRunScreen";
-import SignOffScreen from "../components/inspections/SignOffScreen";
-import ReportScreen from "../components/reports/ReportScreen";
-import UnitHistoryScreen from "../components/reports/UnitHistoryScreen";
-import UnitScreen from "../components/unit/UnitScreen";
+import { fromPart } from "../components/shared";
 
 const screenFor =
   (...roles) =>
@@ -17,18 +8,18 @@ const screenFor =
 const [owner, staff, both] = [screenFor("owner"), screenFor("staff"), screenFor("owner", "staff")];
 
 export const BOOKING_SCREENS = {
-  Appointments: owner(AppointmentsScreen, "Appointments", "appointments"),
-  BookSlot: both(BookSlotScreen, "Book", "book"),
-  Bookings: staff(BookingsScreen, "Bookings", "bookings"),
-  UnitHandover: staff(UnitScreen, "Unit", "units/:unitId"),
-  UnitHistory: both(UnitHistoryScreen, "Unit history", "units/:unitId/history"),
-  SlotTemplates: staff(SlotTemplatesScreen, "Weekly slots", "setup/slots"),
-  Holidays: staff(HolidaysScreen, "Holidays", "setup/holidays"),
+  Appointments: owner(fromPart("owner", "AppointmentsScreen"), "Appointments", "appointments"),
+  BookSlot: both(fromPart("occasional", "BookSlotScreen"), "Book", "book"),
+  Bookings: staff(fromPart("staff", "BookingsScreen"), "Bookings", "bookings"),
+  UnitHandover: staff(fromPart("staff", "UnitScreen"), "Unit", "units/:unitId"),
+  UnitHistory: both(fromPart("occasional", "UnitHistoryScreen"), "Unit history", "units/:unitId/history"),
+  SlotTemplates: staff(fromPart("staff", "SlotTemplatesScreen"), "Weekly slots", "setup/slots"),
+  Holidays: staff(fromPart("staff", "HolidaysScreen"), "Holidays", "setup/holidays"),
   InspectionRun: {
-    ...staff(InspectionRunScreen, "Joint inspection", "units/:unitId/inspection"),
+    ...staff(fromPart("staff", "InspectionRunScreen"), "Joint inspection", "units/:unitId/inspection"),
     // From iOS 26 a swipe to the right goes back from anywhere, the signature pad included.
     gestureEnabled: false,
   },
-  SignOff: both(SignOffScreen, "Sign-off record", "sign-offs/:id"),
-  Report: both(ReportScreen, "Sign-off report", "report"),
+  SignOff: both(fromPart("occasional", "SignOffScreen"), "Sign-off record", "sign-offs/:id"),
+  Report: both(fromPart("occasional", "ReportScreen"), "Sign-off report", "report"),
 };

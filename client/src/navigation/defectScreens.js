@@ -1,44 +1,38 @@
 // The owner's home, and the screens that follow a defect.
 
-import CaseScreen from "../components/defects/CaseScreen";
-import ContractorViewScreen from "../components/privacy/ContractorViewScreen";
-import DefectsScreen from "../components/defects/DefectsScreen";
-import ToConfirmScreen from "../components/defects/ToConfirmScreen";
-import HomeScreen from "../components/home/HomeScreen";
-import UnitPeopleScreen from "../components/privacy/UnitPeopleScreen";
-import UnitPlanScreen from "../components/plans/UnitPlanScreen";
+import { fromPart } from "../components/shared";
 import useToConfirmCount from "../components/defects/useToConfirmCount";
 
 export const DEFECT_SCREENS = {
-  Home: { component: HomeScreen, title: "Home", path: "home", roles: ["owner"] },
+  Home: { component: fromPart("owner", "HomeScreen"), title: "Home", path: "home", roles: ["owner"] },
   Defects: {
-    component: DefectsScreen,
+    component: fromPart("owner", "DefectsScreen"),
     title: "Defects",
     path: "defects",
     roles: ["owner"],
     useBadge: useToConfirmCount,
   },
   ToConfirm: {
-    component: ToConfirmScreen,
+    component: fromPart("owner", "ToConfirmScreen"),
     title: "To confirm",
     path: "to-confirm",
     roles: ["owner"],
   },
-  Case: { component: CaseScreen, title: "Case", path: "cases/:id", roles: ["owner"] },
+  Case: { component: fromPart("owner", "CaseScreen"), title: "Case", path: "cases/:id", roles: ["owner"] },
   ContractorView: {
-    component: ContractorViewScreen,
+    component: fromPart("occasional", "ContractorViewScreen"),
     title: "What the contractor sees",
     path: "cases/:id/contractor-view",
     roles: ["owner", "staff"],
   },
   UnitPlan: {
-    component: UnitPlanScreen,
+    component: fromPart("occasional", "UnitPlanScreen"),
     title: "Floor plan",
     path: "plan/:unitId",
     roles: ["owner", "staff"],
   },
   UnitPeople: {
-    component: UnitPeopleScreen,
+    component: fromPart("occasional", "UnitPeopleScreen"),
     title: "People at the unit",
     path: "unit-people/:unitId",
     roles: ["owner", "staff"],

@@ -2,15 +2,7 @@
 // Those that tabs.js names for a role are its tabs; the rest open over them.
 
 import AccountScreen from "../components/account/AccountScreen";
-import DayScreen from "../components/jobs/DayScreen";
-import JobPlanScreen from "../components/jobs/JobPlanScreen";
-import JobScreen from "../components/jobs/JobScreen";
-import JobsScreen from "../components/jobs/JobsScreen";
-import WorkloadScreen from "../components/jobs/WorkloadScreen";
-import CheckerListScreen from "../components/lodging/checkerList/CheckerListScreen";
-import CommonFeedbackScreen from "../components/lodging/CommonFeedbackScreen";
-import CorrectScreen from "../components/lodging/CorrectScreen";
-import LodgeScreen from "../components/lodging/LodgeScreen";
+import { fromPart } from "../components/shared";
 import UnsentScreen from "../components/outbox/UnsentScreen";
 import MessageCasesScreen from "../components/messages/MessageCasesScreen";
 import MessagesScreen from "../components/messages/MessagesScreen";
@@ -40,41 +32,41 @@ export const SCREENS = {
     path: "messages/:id",
     roles: ["owner", "contractor"],
   },
-  Jobs: { component: JobsScreen, title: "Jobs", path: "jobs", roles: ["contractor"] },
-  Day: { component: DayScreen, title: "Day", path: "day", roles: ["contractor"] },
+  Jobs: { component: fromPart("contractor", "JobsScreen"), title: "Jobs", path: "jobs", roles: ["contractor"] },
+  Day: { component: fromPart("contractor", "DayScreen"), title: "Day", path: "day", roles: ["contractor"] },
   Workload: {
-    component: WorkloadScreen,
+    component: fromPart("contractor", "WorkloadScreen"),
     title: "Your firms",
     path: "firms",
     roles: ["contractor"],
   },
-  Job: { component: JobScreen, title: "Job", path: "jobs/:id", roles: ["contractor"] },
+  Job: { component: fromPart("contractor", "JobScreen"), title: "Job", path: "jobs/:id", roles: ["contractor"] },
   JobPlan: {
-    component: JobPlanScreen,
+    component: fromPart("contractor", "JobPlanScreen"),
     title: "Floor plan",
     path: "jobs/:id/plan",
     roles: ["contractor"],
   },
   Lodge: {
-    component: LodgeScreen,
+    component: fromPart("owner", "LodgeScreen"),
     title: "Lodge a defect",
     path: "lodge",
     roles: ["owner", "staff"],
   },
   CheckerList: {
-    component: CheckerListScreen,
+    component: fromPart("occasional", "CheckerListScreen"),
     title: "A checker’s list",
     path: "lodge/list",
     roles: ["owner", "staff"],
   },
   Correct: {
-    component: CorrectScreen,
+    component: fromPart("occasional", "CorrectScreen"),
     title: "Correct",
     path: "cases/:id/correct",
     roles: ["owner", "staff"],
   },
   CommonFeedback: {
-    component: CommonFeedbackScreen,
+    component: fromPart("staff", "CommonFeedbackScreen"),
     title: "Common property feedback",
     path: "common-feedback",
     roles: ["staff"],

@@ -1,28 +1,23 @@
 // The staff's dashboard and queue, as entries for the navigator's table.
 
-import DashboardScreen from "../components/dashboard/DashboardScreen";
-import WeeklyReportScreen from "../components/dashboard/WeeklyReportScreen";
-import CasesScreen from "../components/queue/CasesScreen";
-import UsualContractorsScreen from "../components/queue/UsualContractorsScreen";
-import StaffCaseScreen from "../components/triage/StaffCaseScreen";
-import TriageScreen from "../components/triage/TriageScreen";
+import { fromPart } from "../components/shared";
 
 const roles = ["staff"];
 
 export const STAFF_SCREENS = {
-  Dashboard: { component: DashboardScreen, title: "Dashboard", path: "dashboard", roles },
+  Dashboard: { component: fromPart("staff", "DashboardScreen"), title: "Dashboard", path: "dashboard", roles },
   WeeklyReport: {
-    component: WeeklyReportScreen,
+    component: fromPart("staff", "WeeklyReportScreen"),
     title: "Weekly report",
     path: "weekly-report",
     roles,
   },
-  Cases: { component: CasesScreen, title: "Cases", path: "cases", roles },
-  Triage: { component: TriageScreen, title: "Triage", path: "cases/triage", roles },
+  Cases: { component: fromPart("staff", "CasesScreen"), title: "Cases", path: "cases", roles },
+  Triage: { component: fromPart("staff", "TriageScreen"), title: "Triage", path: "cases/triage", roles },
   // Owners have a screen of the same name, with no list beside it.
-  StaffCase: { name: "Case", component: StaffCaseScreen, title: "Case", path: "cases/:id", roles },
+  StaffCase: { name: "Case", component: fromPart("staff", "StaffCaseScreen"), title: "Case", path: "cases/:id", roles },
   UsualContractors: {
-    component: UsualContractorsScreen,
+    component: fromPart("staff", "UsualContractorsScreen"),
     title: "Usual contractors",
     path: "setup/usual-contractors",
     roles,

@@ -5,12 +5,13 @@ import { addDays, formatDay } from "handover-rules/dates";
 import { t } from "handover-rules/language";
 import { createContext, use, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Calendar from "react-native-calendars/src/calendar";
 import useHolidays from "../../hooks/useHolidays";
 import useToday from "../../hooks/useToday";
 import { colors, spacing } from "../../services/styles/tokens";
 import CalendarDay from "./CalendarDay";
-import { IconButton, Row, Stack, Text } from "../shared";
+import { fromPart, IconButton, Row, Stack, Text } from "../shared";
+
+const Calendar = fromPart("calendar", "Calendar");
 
 const A_MONDAY = "2024-01-01";
 const A_WEEK = Array.from({ length: 7 }, (_, days) => addDays(A_MONDAY, days));

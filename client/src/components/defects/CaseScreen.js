@@ -15,8 +15,7 @@ import useWriteInHeader from "../conversation/useWriteInHeader";
 import WriteModal from "../conversation/WriteModal";
 import RefusalNotice from "../outbox/RefusalNotice";
 import PinCard from "../plans/PinCard";
-import StaffActions from "../queue/StaffActions";
-import { Loading, Notice, QueryState, Row, Screen, Stack } from "../shared";
+import { fromPart, Loading, Notice, QueryState, Row, Screen, Stack } from "../shared";
 import AgreedVisitActions from "../visits/AgreedVisitActions";
 import OwnersVisit from "../visits/OwnersVisit";
 import StaffsVisit, { AboutTheUnit } from "../visits/StaffsVisit";
@@ -31,6 +30,8 @@ import RejectModal from "./RejectModal";
 import RoundCard from "./RoundCard";
 import TimelineCard from "./TimelineCard";
 import WithdrawModal from "./WithdrawModal";
+
+const StaffActions = fromPart("staff", "StaffActions");
 
 /** Newest first. A case opened from its list row may lack the photos of some. */
 const earlierRoundsOf = ({ round, photos }) =>

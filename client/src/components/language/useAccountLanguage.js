@@ -5,7 +5,6 @@ import { useEffect, useRef } from "react";
 import useIsOnline from "../../hooks/useIsOnline";
 import useLanguage from "../../hooks/useLanguage";
 import { updateAccount } from "../../services/api/account";
-import { keepAppFiles } from "../../services/device/appFiles";
 import { isWantedLanguage } from "../../services/language/languageStore";
 import { getSession, updateUser } from "../../services/session/sessionStore";
 
@@ -24,7 +23,7 @@ export default function useAccountLanguage() {
     }
     if (lastSeen.current !== language) {
       lastSeen.current = language;
-      Promise.allSettled([queryClient.invalidateQueries(), keepAppFiles()]);
+      queryClient.invalidateQueries();
     }
   }, [language, online, queryClient]);
 }

@@ -3,10 +3,11 @@
 import { t } from "handover-rules/language";
 import { LIMITS } from "handover-rules/limits";
 import { useState } from "react";
-import { Button, Dialog, Notice, Pill, Row, Text } from "../shared";
+import { Button, Dialog, fromPart, Notice, Pill, Row, Text } from "../shared";
 import MarkShapes from "./MarkShapes";
 import { PARTS } from "./photoParts";
-import PhotoSurface from "./PhotoSurface";
+
+const PhotoSurface = fromPart("gestures", "PhotoSurface");
 
 const rounded = (fraction) => Math.round(fraction * 1000) / 1000;
 const pointOf = ([x, y]) => ({ x: rounded(x), y: rounded(y) });

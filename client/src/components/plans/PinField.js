@@ -6,10 +6,11 @@ import { t } from "handover-rules/language";
 import useUnitDefects from "../../hooks/useUnitDefects";
 import { useUnitType } from "../../hooks/useUnitTypes";
 import { pinnedInRoom } from "../../utils/pins";
-import { Button, Card, Text } from "../shared";
+import { Button, Card, fromPart, Text } from "../shared";
 import { pinOf } from "./Pin";
 import PinButtons from "./PinButtons";
-import PlanViewer from "./PlanViewer";
+
+const PlanViewer = fromPart("gestures", "PlanViewer");
 
 /** The fields below still show on a small phone. */
 const SHARE_OF_WINDOW = 0.34;

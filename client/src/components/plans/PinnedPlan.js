@@ -10,9 +10,10 @@ import { isOnPlan } from "../../utils/pins";
 import { joinDetails } from "../../utils/words";
 import { caseNameOf } from "../caseParts/caseWords";
 import { titleOf } from "../caseParts/jobWords";
-import { Card, ChoiceDialog, FilterPills, Row, Text } from "../shared";
+import { Card, ChoiceDialog, FilterPills, fromPart, Row, Text } from "../shared";
 import { pinOf } from "./Pin";
-import PlanViewer from "./PlanViewer";
+
+const PlanViewer = fromPart("gestures", "PlanViewer");
 
 function Legend({ pins }) {
   return (

@@ -7,10 +7,11 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import useOutbox from "../../hooks/useOutbox";
 import { PARTS, partHolding } from "../photos/photoParts";
-import PhotoSurface from "../photos/PhotoSurface";
-import { Button, Dialog, ErrorNotice, Notice, Pill, Row, Text, useConfirm } from "../shared";
+import { Button, Dialog, ErrorNotice, fromPart, Notice, Pill, Row, Text, useConfirm } from "../shared";
 import CoverShape from "./CoverShape";
 import useCoverChanges from "./useCoverChanges";
+
+const PhotoSurface = fromPart("gestures", "PhotoSurface");
 
 function PartsByName({ changes, mayUncover }) {
   const { covers, boxes, coverIds } = changes;

@@ -1,7 +1,9 @@
 // Gives a set-up screen the development in view as `site`, and starts it afresh on a switch.
 
+import { fromPart } from "../shared";
 import { useMembership } from "../../context/SessionContext";
-import FirstDevelopmentScreen from "./FirstDevelopmentScreen";
+
+const FirstDevelopmentScreen = fromPart("staff", "FirstDevelopmentScreen");
 
 export default function inDevelopment(SiteScreen) {
   return function InDevelopment(props) {

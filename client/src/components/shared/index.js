@@ -22,6 +22,7 @@ export { default as Fact } from "./layout/Fact";
 export { default as Field } from "./form/Field";
 export { default as FilterPills } from "./form/FilterPills";
 export { default as FormDialog } from "./form/FormDialog";
+export { default as fromPart } from "./feedback/fromPart";
 export { default as Icon } from "./layout/Icon";
 export { default as IconButton } from "./form/IconButton";
 export { default as IconTile } from "./layout/IconTile";

@@ -11,14 +11,15 @@ import useKeys, { HAS_KEYS } from "../../services/device/useKeys";
 import { colors, spacing } from "../../services/styles/tokens";
 import { joinDetails } from "../../utils/words";
 import { caseNameOf } from "../caseParts/caseWords";
-import CaseScreen from "../defects/CaseScreen";
 import { chosenIn, sortIn } from "../queue/queueFilters";
 import useQueue from "../queue/useQueue";
-import { EmptyState, PagedList, Row, Text } from "../shared";
+import { EmptyState, fromPart, PagedList, Row, Text } from "../shared";
 import Beside, { useRoom } from "./Beside";
 import KeyCap from "./KeyCap";
 import SideRow from "./SideRow";
 import useKeptInView from "./useKeptInView";
+
+const CaseScreen = fromPart("owner", "CaseScreen");
 
 function standingOf({ status, closedHow, blockedReason, overdue, daysRemaining }) {
   const state = UNREPAIRED_LABELS[closedHow] ?? CANT_DO_LABELS[blockedReason];

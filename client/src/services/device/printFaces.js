@@ -1,7 +1,6 @@
 // The weights of the app's typeface that printed documents use, and how a page is given them.
 
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_400Regular, Inter_600SemiBold } from "../styles/interFiles";
 
 export const PRINT_FACES = { 400: Inter_400Regular, 600: Inter_600SemiBold };
 

@@ -1,7 +1,7 @@
 // What the device holds for the signed-in account: its cached reads and photos, outbox and drafts.
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { keepAppFiles } from "../device/appFiles";
+import { loadPart } from "../device/parts";
 import { withLock } from "../device/tabs";
 import { getSession } from "../session/sessionStore";
 import { clearBulkPlans } from "./bulkPlans";
@@ -42,6 +42,8 @@ export default function accountDataFor(user) {
     const mine = [];
     const isCurrent = () => stops === mine;
     stops = mine;
+    // The role's screens load meanwhile. If that fails, each says so.
+    if (user) Promise.allSettled([loadPart(user.role)]);
     // The app works without its caches, so a failure to read or empty them does not stop it.
     await Promise.allSettled([withLock(CACHE_OWNER, () => claimCaches(cacheOwner))]);
     if (!user) return;
@@ -51,7 +53,7 @@ export default function accountDataFor(user) {
     if (!isCurrent()) return;
     afterCrash = suspectRestoredReads(queryClient);
     mine.push(savedReads.follow(), outbox.start(), drafts.start());
-    Promise.allSettled([sweepStoredPhotos(), trimPhotoCache(), keepAppFiles()]);
+    Promise.allSettled([sweepStoredPhotos(), trimPhotoCache()]);
   }
 
   function close() {

@@ -1,0 +1,5 @@
+// The month grid's library.
+
+export default {
+  Calendar: () => require("react-native-calendars/src/calendar"),
+};
