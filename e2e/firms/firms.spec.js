@@ -8,6 +8,7 @@ const {
   DESK,
   PHONE,
 } = require("../support/fixtures");
+const { savedReads } = require("../support/storedFiles");
 const { inDays } = require("../staff/steps");
 
 const reread = async (site, { id }) => (await site.staff.get(`/defects/${id}`)).defect;
@@ -120,6 +121,7 @@ test("a main contractor sees each firm's overdue work and passes it all on", asy
   const page = await pageOf(main, { viewport: PHONE });
 
   await expect(button(page, /^Your firms.*22 to do, 21 overdue/)).toBeVisible();
+  await expect(shown(page, "No jobs to do")).toBeVisible();
   await button(page, /^Your firms/).click();
   await expectAccessible(page);
   await button(page, "Ace Tiling: 21 Overdue").click();
@@ -142,4 +144,13 @@ test("a main contractor sees each firm's overdue work and passes it all on", asy
   await button(page, /By the hob.*Ace Tiling/).click();
   await expect(button(page, "Pass on")).toBeVisible();
   await expect(button(page, "Mark done")).toHaveCount(0);
+
+  await button(page, "Pass on").click();
+  await choose(page, /^Firm(?!:)|^Firm: Choose/, /Keystone Builders/);
+  await button(page.getByRole("dialog"), "Pass on").click();
+  await button(page, "Back").click();
+  await page.getByRole("searchbox").fill("");
+  await expect(page.getByRole("radio", { name: "1 To do" })).toBeVisible();
+  await expect.poll(() => savedReads(page)).toContain("By the hob");
+  expect(await savedReads(page)).not.toContain("Under the sink");
 });

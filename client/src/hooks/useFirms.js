@@ -2,10 +2,11 @@
 
 import { useQuery } from "@tanstack/react-query";
 import { fetchFirms } from "../services/api/firms";
+import { queryKeys } from "../services/api/queryKeys";
 
 export default function useFirms(developmentId, select) {
   return useQuery({
-    queryKey: ["firms", developmentId ?? "mine"],
+    queryKey: queryKeys.firms(developmentId),
     queryFn: () => fetchFirms(developmentId),
     select,
     meta: { follows: ["member"] },

@@ -176,6 +176,9 @@ describe("a main contractor", () => {
     expect(await jobIdsOf(main, { overdue: true })).toEqual(ids.slice(0, 2));
     expect(await jobIdsOf(main, { q: "hollow" })).toEqual(ids);
     expect(await jobIdsOf(main, { firmId: otherContractor.firmId })).toEqual([]);
+    const own = await jobIdsOf(main, { firmId: main.firmId });
+    expect(await jobIdsOf(main, { own: true })).toEqual(own);
+    expect(await jobIdsOf(sibling, { own: true })).toEqual([ids[0], ids[4]]);
     expect(await jobIdsOf(sibling, { firmId: contractor.firmId })).toEqual([]);
     const { workload } = (await main.get("/firms/workload").expect(200)).body;
     expect(workload).toHaveLength(3);

@@ -36,11 +36,13 @@ const sortKeyOf = (job) => [
 const heldBy = (caller) => new Conditions().oneOf("j.firm_id", caller.firmIds);
 
 /** The caller's firms that a list is narrowed to. */
-function firmsFor(caller, { developmentId, firmId }) {
+function firmsFor(caller, { developmentId, firmId, own }) {
   const sites = caller.memberships.filter(
     (site) => !developmentId || site.developmentId === developmentId,
   );
-  return sites.flatMap(({ firmIds }) => firmIds).filter((id) => !firmId || id === firmId);
+  return sites
+    .flatMap(({ firmIds }) => firmIds)
+    .filter((id) => (!firmId || id === firmId) && (!own || caller.worksFor(id)));
 }
 
 /**

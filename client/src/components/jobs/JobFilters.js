@@ -29,7 +29,7 @@ export default function JobFilters({ filters, onChange, sites, blocks, firms, of
           <Select
             pill
             label={t("Firm")}
-            clearLabel={t("All firms")}
+            clearLabel={t("Your own firm")}
             value={filters.firmId}
             options={firms.map(({ id, name }) => ({ value: id, label: name }))}
             onChange={(firmId) => change({ firmId })}

@@ -6,13 +6,15 @@ import { useLayoutEffect, useMemo } from "react";
 import PlanAndList from "../plans/PlanAndList";
 import { EmptyState, Loading, QueryState } from "../shared";
 import { stopOf } from "./jobOrder";
+import useCrew from "./useCrew";
 import useJob from "./useJob";
 import useOpenJobs from "./useOpenJobs";
 
 export default function JobPlanScreen({ route, navigation }) {
   const { id } = route.params;
   const { query, job } = useJob(id);
-  const { jobs } = useOpenJobs();
+  const isOverseen = useCrew().isOverseen(job ?? {});
+  const { jobs } = useOpenJobs({ firmId: isOverseen ? job.firmId : undefined });
   const rows = useMemo(
     () => job && [job, ...jobs.filter((each) => each.id !== id && stopOf(each) === stopOf(job))],
     [id, job, jobs],

@@ -71,7 +71,7 @@ function JobList({ navigation, route: { params = {} } }) {
   const crew = useCrew();
   const [mine, setMine] = useMineOnly(crew, params);
   const workerId = mine ? crew.userId : undefined;
-  const { query, stops, partial, sites, blocks, countOf } = useJobList(view, {
+  const { query, stops, partial, lacksMatches, sites, blocks, countOf } = useJobList(view, {
     ...filters,
     workerId,
   });
@@ -135,11 +135,16 @@ function JobList({ navigation, route: { params = {} } }) {
             <WhoseJobs crew={crew} mine={mine} onChange={setMine} selection={selection} />
             <JobFilters
               {...{ filters, sites, blocks, offerOverdue }}
-              firms={crew.isMain ? crew.firms : []}
+              firms={crew.firms.filter(({ id, own }) => !own || (crew.isMain && id === filters.firmId))}
               onChange={setFilters}
             />
             <LeftPhotosNotice />
             <JobQuestionsCard onOpen={open} />
+            {lacksMatches && (
+              <Notice icon="search">
+                {t("Your firms may have more jobs that match. Choose a firm to search all of its jobs.")}
+              </Notice>
+            )}
             {partial && (
               <Notice icon="download">
                 {t("These are your first jobs. The rest are loading.")}

@@ -30,7 +30,7 @@ function FirmsRow() {
 export default function WhoseJobs({ crew, mine, onChange, selection }) {
   if (crew.isAlone) return null;
   const options = [
-    { value: false, label: crew.isMain ? t("All firms") : t("Firm's jobs") },
+    { value: false, label: t("Firm's jobs") },
     { value: true, label: t("My jobs") },
   ];
   return (

@@ -4,8 +4,10 @@ import { useMemo } from "react";
 import { useUser } from "../../context/SessionContext";
 import { blocksOf, filterJobs, stopsInWorkOrder, stopsOf, VIEWS } from "./jobOrder";
 import useClosedJobs from "./useClosedJobs";
+import useCrew from "./useCrew";
 import useDebounced from "../../hooks/useDebounced";
 import useOpenJobs from "./useOpenJobs";
+import useOverseenMatches from "./useOverseenMatches";
 import { useTodays } from "../../hooks/useToday";
 
 /** The server searches all closed jobs. Until it answers, or if it cannot, the saved ones serve. */
@@ -13,6 +15,7 @@ function useClosedStops(wanted, { site, block, firmId, workerId, search }) {
   const { memberships } = useUser();
   const q = useDebounced(search.trim());
   const developmentId = memberships.find((each) => each.developmentName === site)?.developmentId;
+  const { isMain } = useCrew();
   const saved = useClosedJobs();
   const found = useClosedJobs(
     wanted
@@ -20,6 +23,7 @@ function useClosedStops(wanted, { site, block, firmId, workerId, search }) {
           developmentId,
           block: block ?? undefined,
           firmId: firmId ?? undefined,
+          own: (isMain && !firmId && !q) || undefined,
           mine: workerId && true,
           q: q || undefined,
         }
@@ -39,13 +43,16 @@ function useClosedStops(wanted, { site, block, firmId, workerId, search }) {
 export default function useJobList(view, filters) {
   const { memberships } = useUser();
   const today = useTodays(memberships.map((each) => each.timezone));
-  const open = useOpenJobs({ firstPage: true });
+  const overseen = useCrew().isOverseen(filters) ? filters.firmId : undefined;
+  const open = useOpenJobs({ firstPage: true, firmId: overseen });
+  const found = useOverseenMatches(filters.firmId || view === "closed" ? "" : filters.search);
+  const jobs = useMemo(() => [...open.jobs, ...found.jobs], [open.jobs, found.jobs]);
   const closed = useClosedStops(view === "closed", filters);
 
   const { site, block, firmId, workerId, overdue, search } = filters;
   const matching = useMemo(
-    () => filterJobs(open.jobs, { site, block, firmId, workerId, overdue, search }, today),
-    [open.jobs, site, block, firmId, workerId, overdue, search, today],
+    () => filterJobs(jobs, { site, block, firmId, workerId, overdue, search }, today),
+    [jobs, site, block, firmId, workerId, overdue, search, today],
   );
   const stops = useMemo(
     () => stopsInWorkOrder(matching.filter(VIEWS[view].holds)),
@@ -58,6 +65,7 @@ export default function useJobList(view, filters) {
 
   return {
     ...(view === "closed" ? closed : { query: open.query, stops, partial: open.partial }),
+    lacksMatches: !found.isWhole,
     blocks,
     sites: [...new Set(memberships.map((each) => each.developmentName))],
     countOf: (name) =>

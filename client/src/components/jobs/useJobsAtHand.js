@@ -10,7 +10,6 @@ import { plansOf } from "../../utils/pins";
 import { defectPhotosOf } from "../caseParts/jobHistory";
 import { isToDo, stopsInWorkOrder } from "./jobOrder";
 import useClosedJobs from "./useClosedJobs";
-import useCrew from "./useCrew";
 import useOpenJobs from "./useOpenJobs";
 import useSoonAfter from "../../hooks/useSoonAfter";
 
@@ -56,7 +55,6 @@ async function fetchPhotosAhead({ jobs, notes }) {
 
 export default function useJobsAtHand() {
   const queryClient = useQueryClient();
-  const crew = useCrew();
   const open = useOpenJobs().query;
   const closed = useClosedJobs();
   const lists = useMemo(() => [open.data, closed.jobs], [open.data, closed.jobs]);
@@ -67,11 +65,7 @@ export default function useJobsAtHand() {
     // The screens work without either, and the next list tries again.
     Promise.allSettled([
       dropAllBut(queryClient, [...open.data.jobs, ...closed.jobs], notes),
-      // A main contractor does not go to the jobs that it only oversees.
-      fetchPhotosAhead({
-        ...open.data,
-        jobs: open.data.jobs.filter((job) => !crew.isOverseen(job)),
-      }),
+      fetchPhotosAhead(open.data),
     ]);
   });
 }

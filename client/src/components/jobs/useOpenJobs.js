@@ -1,38 +1,46 @@
-// All of a contractor's open jobs in one read, so that the list, its search and each job's screen
-// work with no signal.
+// All of a firm's open jobs in one read. The contractor's own are kept on the device, so that the
+// list, its search and each job's screen work with no signal. A firm under theirs is read when asked.
 
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import { fetchOpenJobs } from "../../services/api/jobs";
 import { queryKeys } from "../../services/api/queryKeys";
-import { OPEN_JOBS } from "../../services/offline/cachedJobs";
+import { openJobsOf } from "../../services/offline/cachedJobs";
 import useWithOutbox from "../../hooks/useWithOutbox";
 
-// It has a key of its own, so that nothing counts it, saves it or takes it for the whole list.
-const FIRST_PAGE = queryKeys.jobList({ status: "open", page: "first" });
+const meta = { follows: ["defect"], patchedInFull: true };
+const PASSING = { meta: { ...meta, persist: false }, gcTime: 5 * 60_000 };
 
-async function readOpenJobs(queryClient, signal) {
+// It has a key of its own, so that nothing counts it, saves it or takes it for the whole list.
+const firstPageOf = (firmId) => queryKeys.jobList({ status: "open", firmId, page: "first" });
+
+async function readOpenJobs(queryClient, firmId, signal) {
   const showFirst = (page) =>
-    queryClient.getQueryData(OPEN_JOBS) || queryClient.setQueryData(FIRST_PAGE, page);
+    queryClient.getQueryData(openJobsOf(firmId)) ||
+    queryClient.setQueryData(firstPageOf(firmId), page);
   try {
-    return await fetchOpenJobs(signal, showFirst);
+    return await fetchOpenJobs(firmId, signal, showFirst);
   } finally {
-    queryClient.resetQueries({ queryKey: FIRST_PAGE });
+    queryClient.resetQueries({ queryKey: firstPageOf(firmId), exact: true });
   }
 }
 
-/** With `firstPage`, and no copy on the device, a long list is `partial` until all of it is in. */
-export default function useOpenJobs({ firstPage = false } = {}) {
+/**
+ * With `firstPage`, and no copy on the device, a long list is `partial` until all of it is in.
+ * `firmId` names a firm that the contractor oversees.
+ */
+export default function useOpenJobs({ firstPage = false, firmId } = {}) {
   const queryClient = useQueryClient();
   const query = useQuery({
-    queryKey: OPEN_JOBS,
-    queryFn: ({ signal }) => readOpenJobs(queryClient, signal),
+    queryKey: openJobsOf(firmId),
+    queryFn: ({ signal }) => readOpenJobs(queryClient, firmId, signal),
     // Thousands of jobs run to megabytes, so they are read again only when the feed calls for it.
     staleTime: Infinity,
     structuralSharing: false,
-    meta: { follows: ["defect"], patchedInFull: true },
+    meta,
+    ...(firmId && PASSING),
   });
   const first = useQuery({
-    queryKey: FIRST_PAGE,
+    queryKey: firstPageOf(firmId),
     queryFn: skipToken,
     meta: { follows: [], persist: false },
   });

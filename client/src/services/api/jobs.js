@@ -8,7 +8,9 @@ export const fetchJob = (id, signal) => api.get(`/jobs/${id}`, { signal }).then(
 
 export const fetchJobs = (params, signal) => api.get("/jobs", { params, signal }).then(withFacts);
 
-export function fetchOpenJobs(signal, onFirstOfMany) {
-  const fetchPage = (page) => fetchJobs({ status: "open", ...page }, signal);
+/** Those of the contractor's own firms, or of one that works under them. */
+export function fetchOpenJobs(firmId, signal, onFirstOfMany) {
+  const whose = firmId ? { firmId } : { own: true };
+  const fetchPage = (page) => fetchJobs({ status: "open", ...whose, ...page }, signal);
   return allPages(fetchPage, ["jobs", "notes"], onFirstOfMany);
 }

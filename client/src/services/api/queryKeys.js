@@ -12,6 +12,7 @@ export const queryKeys = {
   jobList: (filters) => ["jobs", "list", filters],
   jobDetails: ["jobs", "detail"],
   job: (id) => ["jobs", "detail", id],
+  firms: (developmentId) => ["firms", developmentId ?? "mine"],
   catalogue: (developmentId) => ["catalogue", developmentId],
   units: (developmentId) => ["units", developmentId],
 };

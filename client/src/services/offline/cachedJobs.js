@@ -6,7 +6,8 @@ import { queryKeys } from "../api/queryKeys";
 import { changePages, isAlike, listsUnder, photoKeysOf } from "./cachedLists";
 import { dropPhotos } from "./photoCache";
 
-export const OPEN_JOBS = queryKeys.jobList({ status: "open" });
+/** The key of all the open jobs of the contractor's own firms, or of one that they oversee. */
+export const openJobsOf = (firmId) => queryKeys.jobList({ status: "open", firmId });
 export const NO_JOB = { job: null, notes: [] };
 
 const isClosed = ({ status }) => status === "closed";
@@ -42,13 +43,18 @@ function replaceIn(page, isReplaced, fresh) {
 export async function keepJobs(queryClient, ids, fresh) {
   const asked = new Set(ids);
   const photosBefore = [];
+  const firms = queryClient.getQueryData(queryKeys.firms()) ?? [];
+  const wholeListOf = ({ firmId }) =>
+    openJobsOf(firms.find(({ id, own }) => id === firmId && !own)?.id);
 
   for (const list of listsUnder(queryClient, queryKeys.jobLists)) {
     const fits = (job) => isClosed(job) === isClosed(list.queryKey.at(-1));
-    const isWhole = list.queryHash === hashKey(OPEN_JOBS);
+    const isWhole = list.queryHash === hashKey(openJobsOf(list.queryKey.at(-1).firmId));
+    const isWholeFor = (job) => list.queryHash === hashKey(wholeListOf(job));
     changePages(queryClient, list, (page) => {
       const held = partOf(page, (id) => asked.has(id));
-      const isListed = (job) => isWhole || held.jobs.some(({ id }) => id === job.id);
+      const isHeld = (job) => held.jobs.some(({ id }) => id === job.id);
+      const isListed = isWhole ? isWholeFor : isHeld;
       const staying = fresh.jobs.filter((job) => asked.has(job.id) && fits(job) && isListed(job));
       const now = partOf(fresh, (id) => staying.some((job) => job.id === id));
       photosBefore.push(...keysIn(held));

@@ -22,6 +22,7 @@ const jobFilters = filters
   .extend({
     ids: ids.optional(),
     mine: flag.optional(),
+    own: flag.optional(),
     status: z.enum(["open", "closed"]).optional(),
     ...paging,
   });
