@@ -6,14 +6,14 @@ const vm = require("node:vm");
 
 const NAVIGATION = path.join(__dirname, "../../client/src/navigation");
 
-/** The exports of a module in the navigation folder. What it imports from elsewhere is undefined. */
+/** The exports of a module in the navigation folder. What it imports from elsewhere does nothing. */
 function exportsOf(file) {
   const scope = {};
   const source = fs
     .readFileSync(path.join(NAVIGATION, `${file}.js`), "utf8")
     .replace(/^import ([^;]+) from "(.+)";$/gm, (line, names, from) => {
       const table = from.startsWith("./") ? exportsOf(from) : {};
-      for (const name of names.match(/\w+/g)) scope[name] = table[name];
+      for (const name of names.match(/\w+/g)) scope[name] = table[name] ?? (() => {});
       return "";
     })
     .replace(/^export const /gm, "var ")

@@ -1,5 +1,5 @@
 // The month grid's library.
 
 export default {
-  Calendar: () => require("react-native-calendars/src/calendar"),
+  Calendar: () => require("react-native-calendars/src/calendar").default,
 };

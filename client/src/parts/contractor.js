@@ -1,9 +1,9 @@
 // The contractor's screens.
 
 export default {
-  DayScreen: () => require("../components/jobs/DayScreen"),
-  JobPlanScreen: () => require("../components/jobs/JobPlanScreen"),
-  JobScreen: () => require("../components/jobs/JobScreen"),
-  JobsScreen: () => require("../components/jobs/JobsScreen"),
-  WorkloadScreen: () => require("../components/jobs/WorkloadScreen"),
+  DayScreen: () => require("../components/jobs/DayScreen").default,
+  JobPlanScreen: () => require("../components/jobs/JobPlanScreen").default,
+  JobScreen: () => require("../components/jobs/JobScreen").default,
+  JobsScreen: () => require("../components/jobs/JobsScreen").default,
+  WorkloadScreen: () => require("../components/jobs/WorkloadScreen").default,
 };

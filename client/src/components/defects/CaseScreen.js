@@ -18,7 +18,6 @@ import PinCard from "../plans/PinCard";
 import { fromPart, Loading, Notice, QueryState, Row, Screen, Stack } from "../shared";
 import AgreedVisitActions from "../visits/AgreedVisitActions";
 import OwnersVisit from "../visits/OwnersVisit";
-import StaffsVisit, { AboutTheUnit } from "../visits/StaffsVisit";
 import CaseMenuCard from "./CaseMenuCard";
 import CaseSummaryCard from "./CaseSummaryCard";
 import { caseNameOf } from "../caseParts/caseWords";
@@ -31,6 +30,8 @@ import RoundCard from "./RoundCard";
 import TimelineCard from "./TimelineCard";
 import WithdrawModal from "./WithdrawModal";
 
+const AboutTheUnit = fromPart("staff", "AboutTheUnit");
+const StaffsVisit = fromPart("staff", "StaffsVisit");
 const StaffActions = fromPart("staff", "StaffActions");
 
 /** Newest first. A case opened from its list row may lack the photos of some. */

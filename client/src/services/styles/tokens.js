@@ -1,5 +1,6 @@
 // The design tokens: every colour, size and typeface in the app.
 
+import { FALLBACK } from "./interFiles";
 import { colors } from "./palette";
 
 export { colors };
@@ -27,10 +28,10 @@ export const radius = { sm: 8, md: 12, lg: 16, pill: 999 };
 
 /** Each weight is a family of its own, so styles name a family and never a `fontWeight`. */
 export const fonts = {
-  regular: "Inter_400Regular",
-  medium: "Inter_500Medium",
-  semibold: "Inter_600SemiBold",
-  bold: "Inter_700Bold",
+  regular: `Inter_400Regular${FALLBACK}`,
+  medium: `Inter_500Medium${FALLBACK}`,
+  semibold: `Inter_600SemiBold${FALLBACK}`,
+  bold: `Inter_700Bold${FALLBACK}`,
 };
 
 export const typeScale = {

@@ -44,7 +44,7 @@ export default function fromPart(part, name) {
     const [onLoad] = useState(() => () => setLoaded(true));
     const components = partAtHand(part);
     if (!components) return <Awaited part={part} onLoad={onLoad} onClose={props.onClose} />;
-    return createElement(components[name]().default, props);
+    return createElement(components[name](), props);
   };
 }
 
