@@ -17,20 +17,18 @@ import { FONT_FILES } from "./src/services/styles/fontFiles";
 import { paperSettings, paperTheme } from "./src/services/styles/themes";
 
 /** Everything that belongs to one account, or to nobody while signed out. */
-function CurrentAccount() {
+function CurrentAccount({ hasFonts }) {
   return (
     <AccountDataProvider key={useAccessKey()}>
-      <ScreenBoundary>
-        <AppNavigator />
-      </ScreenBoundary>
+      <ScreenBoundary>{hasFonts && <AppNavigator />}</ScreenBoundary>
       <AccessEndedDialog />
     </AccountDataProvider>
   );
 }
 
 export default function App() {
+  // What the device has stored is read while the fonts load.
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  if (!fontsLoaded && !fontError) return null;
 
   return (
     <GestureRoot style={styles.root}>
@@ -41,7 +39,7 @@ export default function App() {
             <SessionProvider>
               <LanguageGate>
                 <ErrorBoundary>
-                  <CurrentAccount />
+                  <CurrentAccount hasFonts={fontsLoaded || Boolean(fontError)} />
                 </ErrorBoundary>
               </LanguageGate>
             </SessionProvider>

@@ -7,6 +7,8 @@ const MOST_KILOBYTES = 500;
 const NOT_LOADED = "This part of the app did not load";
 const A_LATER_PART = new RegExp(`/(${LATER.join("|")})-[0-9a-f]+\\.js$`);
 
+const GESTURES = /\/gestures-[0-9a-f]+\.js$/;
+
 const keptFiles = (page) =>
   page.evaluate(async () => (await (await caches.open("app-files")).keys()).map(({ url }) => url));
 
@@ -42,7 +44,7 @@ for (const [role, list] of [
 
 test("a part that cannot be fetched says so, and can be tried again", async ({ page, site }) => {
   const { id } = await site.lodge();
-  await page.route(A_LATER_PART, (route) => route.abort());
+  await page.route(GESTURES, (route) => route.abort());
   await signIn(page, site.owner, `/cases/${id}`);
   await openPhoto(page);
   await expect(shown(page, NOT_LOADED)).toBeVisible();
@@ -51,14 +53,14 @@ test("a part that cannot be fetched says so, and can be tried again", async ({ p
   await openPhoto(page);
   await expect(shown(page, NOT_LOADED)).toBeVisible();
 
-  await page.unroute(A_LATER_PART);
+  await page.unroute(GESTURES);
   await button(page, "Try again").click();
   await expectViewer(page);
 });
 
 test("a page left open over an upgrade reloads for a part that has gone", async ({ page, site }) => {
   const { id } = await site.lodge();
-  await page.route(A_LATER_PART, (route) => route.fulfill({ status: 404 }));
+  await page.route(GESTURES, (route) => route.fulfill({ status: 404 }));
   await signIn(page, site.owner, `/cases/${id}`);
   await openPhoto(page);
   await expect(shown(page, NOT_LOADED)).toBeVisible();

@@ -4,7 +4,7 @@ const { gzipSync } = require("node:zlib");
 
 const SCRIPT = /\/_expo\/static\/js\/web\/([^/]+)-[0-9a-f]+\.js$/;
 /** The parts that every role fetches once its first screen is drawn. */
-const LATER = ["occasional", "calendar", "gestures"];
+const LATER = ["details", "gestures"];
 
 /** Gives a map that fills with each script's address, by the name of its part. */
 function watchScripts(page) {

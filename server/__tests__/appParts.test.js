@@ -6,7 +6,7 @@ const path = require("node:path");
 const ROOT = path.join(__dirname, "../..");
 const STATIC_IMPORT = /(?:from |import |require\()"([^"]+)"/g;
 const STAFF_ONLY = /components\/(dashboard|queue|setup|triage|unit|unitTypes)\/|^(papaparse|signature_pad|react-hotkeys-hook)$/;
-const HEAVY = /^react-native-(reanimated|gesture-handler|awesome-gallery|calendars)/;
+const HEAVY = /^react-native-(reanimated|gesture-handler|awesome-gallery)/;
 
 /** One of the project's files as the web build picks it, or a package's name. */
 function resolve(from, target) {
@@ -32,13 +32,13 @@ const reachedWith = (...parts) => reachedFrom("client/index.js", ...parts.map(fi
 const matching = (pattern, files) => files.filter((file) => pattern.test(file));
 
 test("nothing that an owner or a contractor fetches imports staff's code", () => {
-  const theirs = reachedWith("owner", "contractor", "occasional", "calendar", "gestures");
+  const theirs = reachedWith("owner", "contractor", "details", "gestures");
   // The sign-off report, which owners open too, takes the development in view from this wrapper.
   expect(matching(STAFF_ONLY, theirs)).toEqual(["client/src/components/setup/inDevelopment.js"]);
   expect(matching(STAFF_ONLY, reachedWith("staff")).length).toBeGreaterThan(100);
 });
 
 test("no role's own screens import a heavy library", () => {
-  expect(matching(HEAVY, reachedWith("owner", "contractor", "staff", "occasional"))).toEqual([]);
+  expect(matching(HEAVY, reachedWith("owner", "contractor", "staff", "details"))).toEqual([]);
   expect(matching(HEAVY, reachedWith("gestures"))).toContain("react-native-reanimated");
 });

@@ -11,12 +11,18 @@ import { startServer } from "../../../e2e/support/server";
 import { makeSite } from "../../../e2e/support/site";
 import App from "../../App";
 import http from "../../src/services/api/http";
+import { partAtHand } from "../../src/services/device/parts";
 import { adoptSession, endSession } from "../../src/services/session/sessionStore";
 import { isOnline, setOnline } from "./device";
 import { camera } from "./fakeCamera";
 import { downloads, phoneFormData, wipeFileSystem } from "./fakeFileSystem";
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Jest can take longer to compile a screen than a test waits for it, so all are loaded beforehand.
+for (const part of ["owner", "contractor", "staff", "details", "gestures"]) {
+  Object.values(partAtHand(part)).forEach((load) => load());
+}
 
 global.FormData = phoneFormData(global.NodeFormData, Blob);
 

@@ -8,11 +8,11 @@ const screenFor =
 const [owner, staff, both] = [screenFor("owner"), screenFor("staff"), screenFor("owner", "staff")];
 
 export const BOOKING_SCREENS = {
-  Appointments: owner(fromPart("owner", "AppointmentsScreen"), "Appointments", "appointments"),
-  BookSlot: both(fromPart("occasional", "BookSlotScreen"), "Book", "book"),
+  Appointments: owner(fromPart("details", "AppointmentsScreen"), "Appointments", "appointments"),
+  BookSlot: both(fromPart("details", "BookSlotScreen"), "Book", "book"),
   Bookings: staff(fromPart("staff", "BookingsScreen"), "Bookings", "bookings"),
   UnitHandover: staff(fromPart("staff", "UnitScreen"), "Unit", "units/:unitId"),
-  UnitHistory: both(fromPart("occasional", "UnitHistoryScreen"), "Unit history", "units/:unitId/history"),
+  UnitHistory: both(fromPart("details", "UnitHistoryScreen"), "Unit history", "units/:unitId/history"),
   SlotTemplates: staff(fromPart("staff", "SlotTemplatesScreen"), "Weekly slots", "setup/slots"),
   Holidays: staff(fromPart("staff", "HolidaysScreen"), "Holidays", "setup/holidays"),
   InspectionRun: {
@@ -20,6 +20,6 @@ export const BOOKING_SCREENS = {
     // From iOS 26 a swipe to the right goes back from anywhere, the signature pad included.
     gestureEnabled: false,
   },
-  SignOff: both(fromPart("occasional", "SignOffScreen"), "Sign-off record", "sign-offs/:id"),
-  Report: both(fromPart("occasional", "ReportScreen"), "Sign-off report", "report"),
+  SignOff: both(fromPart("details", "SignOffScreen"), "Sign-off record", "sign-offs/:id"),
+  Report: both(fromPart("details", "ReportScreen"), "Sign-off report", "report"),
 };

@@ -1,10 +1,7 @@
 // Every screen behind sign-in: its title, its address in a browser, and the roles that have it.
 // Those that tabs.js names for a role are its tabs; the rest open over them.
 
-import AccountScreen from "../components/account/AccountScreen";
 import { fromPart } from "../components/shared";
-import UnsentScreen from "../components/outbox/UnsentScreen";
-import MessageCasesScreen from "../components/messages/MessageCasesScreen";
 import MessagesScreen from "../components/messages/MessagesScreen";
 import { useUnreadCount } from "../components/messages/useMessages";
 import { BOOKING_SCREENS } from "./bookingScreens";
@@ -27,40 +24,40 @@ export const SCREENS = {
     useBadge: useUnreadCount,
   },
   MessageCases: {
-    component: MessageCasesScreen,
+    component: fromPart("details", "MessageCasesScreen"),
     title: "Message",
     path: "messages/:id",
     roles: ["owner", "contractor"],
   },
   Jobs: { component: fromPart("contractor", "JobsScreen"), title: "Jobs", path: "jobs", roles: ["contractor"] },
-  Day: { component: fromPart("contractor", "DayScreen"), title: "Day", path: "day", roles: ["contractor"] },
+  Day: { component: fromPart("details", "DayScreen"), title: "Day", path: "day", roles: ["contractor"] },
   Workload: {
-    component: fromPart("contractor", "WorkloadScreen"),
+    component: fromPart("details", "WorkloadScreen"),
     title: "Your firms",
     path: "firms",
     roles: ["contractor"],
   },
-  Job: { component: fromPart("contractor", "JobScreen"), title: "Job", path: "jobs/:id", roles: ["contractor"] },
+  Job: { component: fromPart("details", "JobScreen"), title: "Job", path: "jobs/:id", roles: ["contractor"] },
   JobPlan: {
-    component: fromPart("contractor", "JobPlanScreen"),
+    component: fromPart("details", "JobPlanScreen"),
     title: "Floor plan",
     path: "jobs/:id/plan",
     roles: ["contractor"],
   },
   Lodge: {
-    component: fromPart("owner", "LodgeScreen"),
+    component: fromPart("details", "LodgeScreen"),
     title: "Lodge a defect",
     path: "lodge",
     roles: ["owner", "staff"],
   },
   CheckerList: {
-    component: fromPart("occasional", "CheckerListScreen"),
+    component: fromPart("details", "CheckerListScreen"),
     title: "A checker’s list",
     path: "lodge/list",
     roles: ["owner", "staff"],
   },
   Correct: {
-    component: fromPart("occasional", "CorrectScreen"),
+    component: fromPart("details", "CorrectScreen"),
     title: "Correct",
     path: "cases/:id/correct",
     roles: ["owner", "staff"],
@@ -71,6 +68,6 @@ export const SCREENS = {
     path: "common-feedback",
     roles: ["staff"],
   },
-  Unsent: { component: UnsentScreen, title: "Unsent work", path: "unsent", roles: EVERYONE },
-  Account: { component: AccountScreen, title: "Account", path: "account", roles: EVERYONE },
+  Unsent: { component: fromPart("details", "UnsentScreen"), title: "Unsent work", path: "unsent", roles: EVERYONE },
+  Account: { component: fromPart("details", "AccountScreen"), title: "Account", path: "account", roles: EVERYONE },
 };

@@ -7,15 +7,9 @@ import useLanguage from "../hooks/useLanguage";
 import { keepAppFiles } from "../services/device/appFiles";
 import { loadPart } from "../services/device/parts";
 
-const PARTS_OF = {
-  owner: ["occasional", "calendar", "gestures"],
-  contractor: ["calendar", "gestures"],
-  staff: ["owner", "occasional", "calendar", "gestures"],
-};
-
+/** One at a time, so that on a slow connection what is likelier to be needed comes first. */
 async function fetchAhead(role) {
-  await loadPart(role);
-  await Promise.all(PARTS_OF[role].map(loadPart));
+  for (const part of [role, "details", "gestures"]) await loadPart(part);
   await keepAppFiles();
 }
 

@@ -11,7 +11,7 @@ import { colors, spacing } from "../../services/styles/tokens";
 import CalendarDay from "./CalendarDay";
 import { fromPart, IconButton, Row, Stack, Text } from "../shared";
 
-const Calendar = fromPart("calendar", "Calendar");
+const Calendar = fromPart("details", "Calendar");
 
 const A_MONDAY = "2024-01-01";
 const A_WEEK = Array.from({ length: 7 }, (_, days) => addDays(A_MONDAY, days));

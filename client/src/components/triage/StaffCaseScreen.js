@@ -19,7 +19,7 @@ import KeyCap from "./KeyCap";
 import SideRow from "./SideRow";
 import useKeptInView from "./useKeptInView";
 
-const CaseScreen = fromPart("owner", "CaseScreen");
+const CaseScreen = fromPart("details", "CaseScreen");
 
 function standingOf({ status, closedHow, blockedReason, overdue, daysRemaining }) {
   const state = UNREPAIRED_LABELS[closedHow] ?? CANT_DO_LABELS[blockedReason];

@@ -4,8 +4,7 @@ const PARTS = {
   owner: () => require("../../parts/owner"),
   contractor: () => require("../../parts/contractor"),
   staff: () => require("../../parts/staff"),
-  occasional: () => require("../../parts/occasional"),
-  calendar: () => require("../../parts/calendar"),
+  details: () => require("../../parts/details"),
   gestures: () => require("../../parts/gestures"),
 };
 

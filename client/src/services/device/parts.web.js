@@ -5,8 +5,7 @@ const PARTS = {
   owner: () => import("../../parts/owner"),
   contractor: () => import("../../parts/contractor"),
   staff: () => import("../../parts/staff"),
-  occasional: () => import("../../parts/occasional"),
-  calendar: () => import("../../parts/calendar"),
+  details: () => import("../../parts/details"),
   gestures: () => import("../../parts/gestures"),
 };
 
