@@ -15,7 +15,11 @@ const keptFiles = (page) =>
 const untilKept = (page) => page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
 
 const openPhoto = (page) =>
-  page.getByRole("button", { name: /photo 1/i }).filter({ visible: true }).first().click();
+  page
+    .getByRole("button", { name: /photo 1/i })
+    .filter({ visible: true })
+    .first()
+    .click();
 
 const expectViewer = (page) => expect(button(page, "Close photos")).toBeVisible();
 
@@ -48,7 +52,6 @@ test("a part that cannot be fetched says so, and can be tried again", async ({ p
   await signIn(page, site.owner, `/cases/${id}`);
   await openPhoto(page);
   await expect(shown(page, NOT_LOADED)).toBeVisible();
-  await page.screenshot({ path: "/tmp/w1/failed.png" });
   await button(page, "Close").click();
   await openPhoto(page);
   await expect(shown(page, NOT_LOADED)).toBeVisible();
@@ -58,7 +61,10 @@ test("a part that cannot be fetched says so, and can be tried again", async ({ p
   await expectViewer(page);
 });
 
-test("a page left open over an upgrade reloads for a part that has gone", async ({ page, site }) => {
+test("a page left open over an upgrade reloads for a part that has gone", async ({
+  page,
+  site,
+}) => {
   const { id } = await site.lodge();
   await page.route(GESTURES, (route) => route.fulfill({ status: 404 }));
   await signIn(page, site.owner, `/cases/${id}`);
@@ -94,7 +100,6 @@ test.describe("with the server stopped", () => {
   test("parts that were never opened open after a restart", async ({ page, server, site }) => {
     await signIn(page, site.staff);
     await untilKept(page);
-    await page.screenshot({ path: "/tmp/w1/staff.png" });
     await server.halt();
     for (const path of ["/setup", "/lodge", `/lodge/list?unitId=${site.unit.id}`]) {
       await page.goto(path);

@@ -5,7 +5,8 @@ const path = require("node:path");
 
 const ROOT = path.join(__dirname, "../..");
 const STATIC_IMPORT = /(?:from |import |require\()"([^"]+)"/g;
-const STAFF_ONLY = /components\/(dashboard|queue|setup|triage|unit|unitTypes)\/|^(papaparse|signature_pad|react-hotkeys-hook)$/;
+const STAFF_ONLY =
+  /components\/(dashboard|queue|setup|triage|unit|unitTypes)\/|^(papaparse|signature_pad|react-hotkeys-hook)$/;
 const HEAVY = /^react-native-(reanimated|gesture-handler|awesome-gallery)/;
 
 /** One of the project's files as the web build picks it, or a package's name. */

@@ -12,11 +12,19 @@ export const BOOKING_SCREENS = {
   BookSlot: both(fromPart("details", "BookSlotScreen"), "Book", "book"),
   Bookings: staff(fromPart("staff", "BookingsScreen"), "Bookings", "bookings"),
   UnitHandover: staff(fromPart("staff", "UnitScreen"), "Unit", "units/:unitId"),
-  UnitHistory: both(fromPart("details", "UnitHistoryScreen"), "Unit history", "units/:unitId/history"),
+  UnitHistory: both(
+    fromPart("details", "UnitHistoryScreen"),
+    "Unit history",
+    "units/:unitId/history",
+  ),
   SlotTemplates: staff(fromPart("staff", "SlotTemplatesScreen"), "Weekly slots", "setup/slots"),
   Holidays: staff(fromPart("staff", "HolidaysScreen"), "Holidays", "setup/holidays"),
   InspectionRun: {
-    ...staff(fromPart("staff", "InspectionRunScreen"), "Joint inspection", "units/:unitId/inspection"),
+    ...staff(
+      fromPart("staff", "InspectionRunScreen"),
+      "Joint inspection",
+      "units/:unitId/inspection",
+    ),
     // From iOS 26 a swipe to the right goes back from anywhere, the signature pad included.
     gestureEnabled: false,
   },

@@ -4,7 +4,12 @@ import { fromPart } from "../components/shared";
 import useToConfirmCount from "../components/defects/useToConfirmCount";
 
 export const DEFECT_SCREENS = {
-  Home: { component: fromPart("owner", "HomeScreen"), title: "Home", path: "home", roles: ["owner"] },
+  Home: {
+    component: fromPart("owner", "HomeScreen"),
+    title: "Home",
+    path: "home",
+    roles: ["owner"],
+  },
   Defects: {
     component: fromPart("owner", "DefectsScreen"),
     title: "Defects",
@@ -18,7 +23,12 @@ export const DEFECT_SCREENS = {
     path: "to-confirm",
     roles: ["owner"],
   },
-  Case: { component: fromPart("details", "CaseScreen"), title: "Case", path: "cases/:id", roles: ["owner"] },
+  Case: {
+    component: fromPart("details", "CaseScreen"),
+    title: "Case",
+    path: "cases/:id",
+    roles: ["owner"],
+  },
   ContractorView: {
     component: fromPart("details", "ContractorViewScreen"),
     title: "What the contractor sees",

@@ -29,15 +29,30 @@ export const SCREENS = {
     path: "messages/:id",
     roles: ["owner", "contractor"],
   },
-  Jobs: { component: fromPart("contractor", "JobsScreen"), title: "Jobs", path: "jobs", roles: ["contractor"] },
-  Day: { component: fromPart("details", "DayScreen"), title: "Day", path: "day", roles: ["contractor"] },
+  Jobs: {
+    component: fromPart("contractor", "JobsScreen"),
+    title: "Jobs",
+    path: "jobs",
+    roles: ["contractor"],
+  },
+  Day: {
+    component: fromPart("details", "DayScreen"),
+    title: "Day",
+    path: "day",
+    roles: ["contractor"],
+  },
   Workload: {
     component: fromPart("details", "WorkloadScreen"),
     title: "Your firms",
     path: "firms",
     roles: ["contractor"],
   },
-  Job: { component: fromPart("details", "JobScreen"), title: "Job", path: "jobs/:id", roles: ["contractor"] },
+  Job: {
+    component: fromPart("details", "JobScreen"),
+    title: "Job",
+    path: "jobs/:id",
+    roles: ["contractor"],
+  },
   JobPlan: {
     component: fromPart("details", "JobPlanScreen"),
     title: "Floor plan",
@@ -68,6 +83,16 @@ export const SCREENS = {
     path: "common-feedback",
     roles: ["staff"],
   },
-  Unsent: { component: fromPart("details", "UnsentScreen"), title: "Unsent work", path: "unsent", roles: EVERYONE },
-  Account: { component: fromPart("details", "AccountScreen"), title: "Account", path: "account", roles: EVERYONE },
+  Unsent: {
+    component: fromPart("details", "UnsentScreen"),
+    title: "Unsent work",
+    path: "unsent",
+    roles: EVERYONE,
+  },
+  Account: {
+    component: fromPart("details", "AccountScreen"),
+    title: "Account",
+    path: "account",
+    roles: EVERYONE,
+  },
 };

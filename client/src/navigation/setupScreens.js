@@ -2,7 +2,12 @@
 
 import { fromPart } from "../components/shared";
 
-const screen = (name, title, path) => ({ component: fromPart("staff", name), title, path, roles: ["staff"] });
+const screen = (name, title, path) => ({
+  component: fromPart("staff", name),
+  title,
+  path,
+  roles: ["staff"],
+});
 
 export const SETUP_SCREENS = {
   Setup: screen("SetupScreen", "Setup", "setup"),

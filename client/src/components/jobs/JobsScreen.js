@@ -135,14 +135,18 @@ function JobList({ navigation, route: { params = {} } }) {
             <WhoseJobs crew={crew} mine={mine} onChange={setMine} selection={selection} />
             <JobFilters
               {...{ filters, sites, blocks, offerOverdue }}
-              firms={crew.firms.filter(({ id, own }) => !own || (crew.isMain && id === filters.firmId))}
+              firms={crew.firms.filter(
+                ({ id, own }) => !own || (crew.isMain && id === filters.firmId),
+              )}
               onChange={setFilters}
             />
             <LeftPhotosNotice />
             <JobQuestionsCard onOpen={open} />
             {lacksMatches && (
               <Notice icon="search">
-                {t("Your firms may have more jobs that match. Choose a firm to search all of its jobs.")}
+                {t(
+                  "Your firms may have more jobs that match. Choose a firm to search all of its jobs.",
+                )}
               </Notice>
             )}
             {partial && (

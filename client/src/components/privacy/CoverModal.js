@@ -7,7 +7,17 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import useOutbox from "../../hooks/useOutbox";
 import { PARTS, partHolding } from "../photos/photoParts";
-import { Button, Dialog, ErrorNotice, fromPart, Notice, Pill, Row, Text, useConfirm } from "../shared";
+import {
+  Button,
+  Dialog,
+  ErrorNotice,
+  fromPart,
+  Notice,
+  Pill,
+  Row,
+  Text,
+  useConfirm,
+} from "../shared";
 import CoverShape from "./CoverShape";
 import useCoverChanges from "./useCoverChanges";
 
