@@ -16,7 +16,7 @@ const NAMES = /Handover|Blk/g;
 const sourceOf = (file) => fs.readFileSync(path.join(ROOT, file), "utf8");
 
 function importsOf(file) {
-  return [...sourceOf(file).matchAll(/from "(\.[^"]*)"/g)]
+  return [...sourceOf(file).matchAll(/(?:from |require\()"(\.[^"]*)"/g)]
     .map(([, target]) => path.posix.join(path.posix.dirname(file), target))
     .flatMap((stem) => [`${stem}.js`, `${stem}.web.js`, `${stem}/index.js`])
     .filter((each) => fs.existsSync(path.join(ROOT, each)));

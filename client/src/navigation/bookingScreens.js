@@ -1,5 +1,7 @@
 // The booking, inspection and report screens, as entries for the navigator's table.
+// Staff's own are titled in English.
 
+import { msg } from "handover-rules/language";
 import { fromPart } from "../components/shared";
 
 const screenFor =
@@ -8,13 +10,17 @@ const screenFor =
 const [owner, staff, both] = [screenFor("owner"), screenFor("staff"), screenFor("owner", "staff")];
 
 export const BOOKING_SCREENS = {
-  Appointments: owner(fromPart("details", "AppointmentsScreen"), "Appointments", "appointments"),
-  BookSlot: both(fromPart("details", "BookSlotScreen"), "Book", "book"),
+  Appointments: owner(
+    fromPart("details", "AppointmentsScreen"),
+    msg("Appointments"),
+    "appointments",
+  ),
+  BookSlot: both(fromPart("details", "BookSlotScreen"), msg("Book"), "book"),
   Bookings: staff(fromPart("staff", "BookingsScreen"), "Bookings", "bookings"),
   UnitHandover: staff(fromPart("staff", "UnitScreen"), "Unit", "units/:unitId"),
   UnitHistory: both(
     fromPart("details", "UnitHistoryScreen"),
-    "Unit history",
+    msg("Unit history"),
     "units/:unitId/history",
   ),
   SlotTemplates: staff(fromPart("staff", "SlotTemplatesScreen"), "Weekly slots", "setup/slots"),
@@ -28,6 +34,6 @@ export const BOOKING_SCREENS = {
     // From iOS 26 a swipe to the right goes back from anywhere, the signature pad included.
     gestureEnabled: false,
   },
-  SignOff: both(fromPart("details", "SignOffScreen"), "Sign-off record", "sign-offs/:id"),
-  Report: both(fromPart("details", "ReportScreen"), "Sign-off report", "report"),
+  SignOff: both(fromPart("details", "SignOffScreen"), msg("Sign-off record"), "sign-offs/:id"),
+  Report: both(fromPart("details", "ReportScreen"), msg("Sign-off report"), "report"),
 };

@@ -1,6 +1,7 @@
 // Every screen behind sign-in: its title, its address in a browser, and the roles that have it.
 // Those that tabs.js names for a role are its tabs; the rest open over them.
 
+import { msg } from "handover-rules/language";
 import { fromPart } from "../components/shared";
 import MessagesScreen from "../components/messages/MessagesScreen";
 import { useUnreadCount } from "../components/messages/useMessages";
@@ -18,80 +19,81 @@ export const SCREENS = {
   ...STAFF_SCREENS,
   Messages: {
     component: MessagesScreen,
-    title: "Messages",
+    title: msg("Messages"),
     path: "messages",
     roles: EVERYONE,
     useBadge: useUnreadCount,
   },
   MessageCases: {
     component: fromPart("details", "MessageCasesScreen"),
-    title: "Message",
+    title: msg("Message"),
     path: "messages/:id",
     roles: ["owner", "contractor"],
   },
   Jobs: {
     component: fromPart("contractor", "JobsScreen"),
-    title: "Jobs",
+    title: msg("Jobs"),
     path: "jobs",
     roles: ["contractor"],
   },
   Day: {
     component: fromPart("details", "DayScreen"),
-    title: "Day",
+    title: msg("Day"),
     path: "day",
     roles: ["contractor"],
   },
   Workload: {
     component: fromPart("details", "WorkloadScreen"),
-    title: "Your firms",
+    title: msg("Your firms"),
     path: "firms",
     roles: ["contractor"],
   },
   Job: {
     component: fromPart("details", "JobScreen"),
-    title: "Job",
+    title: msg("Job"),
     path: "jobs/:id",
     roles: ["contractor"],
   },
   JobPlan: {
     component: fromPart("details", "JobPlanScreen"),
-    title: "Floor plan",
+    title: msg("Floor plan"),
     path: "jobs/:id/plan",
     roles: ["contractor"],
   },
   Lodge: {
     component: fromPart("details", "LodgeScreen"),
-    title: "Lodge a defect",
+    title: msg("Lodge a defect"),
     path: "lodge",
     roles: ["owner", "staff"],
   },
   CheckerList: {
     component: fromPart("details", "CheckerListScreen"),
-    title: "A checker’s list",
+    title: msg("A checker’s list"),
     path: "lodge/list",
     roles: ["owner", "staff"],
   },
   Correct: {
     component: fromPart("details", "CorrectScreen"),
-    title: "Correct",
+    title: msg("Correct"),
     path: "cases/:id/correct",
     roles: ["owner", "staff"],
   },
   CommonFeedback: {
     component: fromPart("staff", "CommonFeedbackScreen"),
+    // Staff read it in English.
     title: "Common property feedback",
     path: "common-feedback",
     roles: ["staff"],
   },
   Unsent: {
     component: fromPart("details", "UnsentScreen"),
-    title: "Unsent work",
+    title: msg("Unsent work"),
     path: "unsent",
     roles: EVERYONE,
   },
   Account: {
     component: fromPart("details", "AccountScreen"),
-    title: "Account",
+    title: msg("Account"),
     path: "account",
     roles: EVERYONE,
   },

@@ -1,4 +1,4 @@
-// The set-up screens, as entries for the navigator's table.
+// The set-up screens, as entries for the navigator's table. Staff read them in English.
 
 import { fromPart } from "../components/shared";
 

@@ -1,4 +1,4 @@
-// The staff's dashboard and queue, as entries for the navigator's table.
+// The staff's dashboard and queue, as entries for the navigator's table. Staff read them in English.
 
 import { fromPart } from "../components/shared";
 
