@@ -9,7 +9,6 @@ import PhotoStrip from "../photos/PhotoStrip";
 import { Button, Card, Notice, Row, Stack, Text, useConfirm } from "../shared";
 import PendingBadge from "./PendingBadge";
 import SavePhotosButton from "./SavePhotosButton";
-import { caseNameOf } from "../caseParts/caseWords";
 
 // Those that only staff can take are not translated.
 const ACTION_LABELS = {
@@ -93,7 +92,8 @@ function UnsentCard({ entry }) {
   const { action, about, fields, photos = [], refusal } = entry;
   const words = fields.note || fields.locationNote;
   const uploaded = photos.filter((photo) => photo.storageKey).length;
-  const where = [about.caseNumber && caseNameOf(about), about.place, term(about.room)];
+  const number = about.caseNumber;
+  const where = [number && t("Case {number}", { number }), about.place, term(about.room)];
   return (
     <Card>
       <Row between wrap>

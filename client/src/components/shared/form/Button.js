@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   compact: { minHeight: TOUCH, paddingHorizontal: spacing.md },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   explained: { maxWidth: "100%" },
 });

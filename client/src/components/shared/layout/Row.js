@@ -21,7 +21,8 @@ export default function Row({ gap = "sm", wrap, between, top, style, ...props })
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  wrap: { flexWrap: "wrap" },
+  // Inside another row, it would otherwise grow past the edge and never wrap.
+  wrap: { flexWrap: "wrap", maxWidth: "100%" },
   between: { justifyContent: "space-between" },
   top: { alignItems: "flex-start" },
 });
