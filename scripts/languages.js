@@ -4,18 +4,23 @@
 //   languages.js prune       removes what the source no longer says
 
 const fs = require("node:fs");
+const { findBareEnglish } = require("./languages/bareEnglish");
 const { findSentences } = require("./languages/sentences");
 const { TRANSLATED, problemsOf, readBoth, sentenceOf, writeBoth } = require("./languages/tables");
 
 const sentences = findSentences();
 
 function list(paths) {
+  const isAskedFor = (file) => paths.length === 0 || paths.some((path) => file.includes(path));
   const lines = new Set();
   for (const { kind, language, key } of problemsOf(sentences)) {
     const { file = "", one } = sentences.get(sentenceOf(key)) ?? {};
-    if (paths.length > 0 && !paths.some((path) => file.includes(path))) continue;
+    if (!isAskedFor(file)) continue;
     const label = { missing: one ? "missing plural" : kind, placeholders: `${kind} (${language})` };
     lines.add(`${label[kind] ?? kind}: ${sentenceOf(key)}`);
+  }
+  for (const { file, text } of findBareEnglish().filter(({ file }) => isAskedFor(file))) {
+    lines.add(`not given to t, in ${file}: ${text}`);
   }
   console.log([...lines].join("\n") || "Every sentence is translated.");
 }

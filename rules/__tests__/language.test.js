@@ -1,4 +1,5 @@
 const fc = require("fast-check");
+const { bareEnglishIn, findBareEnglish } = require("../../scripts/languages/bareEnglish");
 const { findSentences } = require("../../scripts/languages/sentences");
 const { TRANSLATED, problemsOf } = require("../../scripts/languages/tables");
 const { inLanguage } = require("../../server/language");
@@ -31,6 +32,21 @@ test("a missing sentence, and a missing singular, are found", () => {
     "ta Never said",
     "zh Never said",
   ]);
+});
+
+test("no English skips the translator, unless scripts/languages/leftInEnglish.json lists it", () => {
+  expect(findBareEnglish()).toEqual([]);
+});
+
+test("bare English is found in text, labels, sentences and counts", () => {
+  const source = `
+    const HINTS = { owner: "Tap a word.", staff: "Only staff read this." };
+    const View = ({ n }) => (
+      <Card title={n ? "Open" : t("Closed")} icon="arrow-left" onPress={() => go("Home")}>
+        Hello {countOf(n, "day")} {\`\${n} left\`}
+      </Card>
+    );`;
+  expect(bareEnglishIn(source)).toEqual(["Tap a word.", "Open", "Hello", "countOf day", "… left"]);
 });
 
 test("what a user typed stays as it was typed", () => {

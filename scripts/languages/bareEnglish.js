@@ -4,12 +4,13 @@ const fs = require("node:fs");
 const path = require("node:path");
 const espree = require("espree");
 const { ROOT, SYNTAX } = require("./sentences");
+// What only staff read there, or is printed, or is no prose: a whole file, or some of its texts.
+const LEFT_IN_ENGLISH = require("./leftInEnglish.json");
 
-const PARTS = "client/src/parts";
-// Written over a statement or a property, or anywhere in a file's first comment.
-const MEANT = /\bin English\b/i;
+const STAFFS_PART = "client/src/parts/staff.js";
 const SPOKEN_PROPS = /^(title|label|placeholder|hint|detail|message|aria-label|\w+(Label|Title))$/;
 const SENTENCE = /^[A-Z][a-z']+[,:]? +\S*[a-z…]/;
+const WORDS = /^[A-Z][a-z]|[a-z]{2} | [a-z]{2}/;
 const TRANSLATORS = ["t", "plural", "msg"];
 const NAMES = /Handover|Blk/g;
 
@@ -23,48 +24,43 @@ function importsOf(file) {
 }
 
 function filesLoaded() {
-  const parts = fs.readdirSync(path.join(ROOT, PARTS)).filter((name) => !/^staff/.test(name));
-  const files = new Set(["client/App.js", ...parts.map((name) => `${PARTS}/${name}`)]);
-  for (const file of files) importsOf(file).forEach((each) => files.add(each));
+  const files = new Set(["client/App.js"]);
+  for (const file of files) {
+    for (const each of importsOf(file)) if (each !== STAFFS_PART) files.add(each);
+  }
   return [...files];
 }
 
 function textOf(node) {
   if (node.type === "TemplateLiteral") return node.quasis.map(({ value }) => value.raw).join("…");
-  return typeof node.value === "string" ? node.value.trim() : "";
+  return typeof node.value === "string" ? node.value.trim().replace(/\s+/g, " ") : "";
 }
 
 /** `spoken` is true where any word would be read by a user, and not only a whole sentence. */
-function* bareIn(node, isMeant, spoken = false) {
+function* bareIn(node, spoken = false) {
   const { type, callee, name, key } = node;
-  if (isMeant(node) || ["Error", ...TRANSLATORS].includes(callee?.name)) return;
+  if (key?.name === "staff" || ["Error", ...TRANSLATORS].includes(callee?.name)) return;
   const text = textOf(node);
-  const words = text.replace(NAMES, "");
-  const isBare =
-    type === "JSXText" ? /[a-z]{2}/ : spoken ? /^[A-Z][a-z]|[a-z]{2} | [a-z]{2}/ : SENTENCE;
-  if (isBare.test(words) || callee?.name === "countOf") yield { line: node.loc.start.line, text };
+  const pattern = type === "JSXText" ? /[a-z]{2}/ : spoken ? WORDS : SENTENCE;
+  if (pattern.test(text.replace(NAMES, ""))) yield text;
+  if (callee?.name === "countOf" && node.arguments[1]) yield `countOf ${textOf(node.arguments[1])}`;
 
   const passesOn = /^(Conditional|Logical|JSX)Expression/.test(type);
   const speaks = SPOKEN_PROPS.test(name?.name ?? key?.name) || type === "JSXElement";
   for (const child of espree.VisitorKeys[type].flatMap((field) => node[field] ?? [])) {
-    if (child) yield* bareIn(child, isMeant, speaks || (spoken && passesOn));
+    if (child) yield* bareIn(child, speaks || (spoken && passesOn));
   }
 }
 
-/** @returns {{ line, text }[]} */
-function bareEnglishIn(source) {
-  const tree = espree.parse(source, { ...SYNTAX, comment: true, loc: true });
-  if (MEANT.test(source.split("\n\n")[0])) return [];
-  const marks = tree.comments.filter(({ value }) => MEANT.test(value));
-  const isMeant = ({ type, loc }) =>
-    type !== "Program" && marks.some((mark) => mark.loc.end.line === loc.start.line - 1);
-  return [...bareIn(tree, isMeant)];
-}
+/** What stands under a key named `staff` is for staff, and is passed over. */
+const bareEnglishIn = (source) => [...new Set(bareIn(espree.parse(source, SYNTAX)))];
 
-/** Each as "FILE:LINE TEXT". */
+/** @returns {{ file, text }[]} */
 const findBareEnglish = () =>
-  filesLoaded().flatMap((file) =>
-    bareEnglishIn(sourceOf(file)).map(({ line, text }) => `${file}:${line} ${text}`),
-  );
+  filesLoaded().flatMap((file) => {
+    const left = LEFT_IN_ENGLISH[file] ?? [];
+    const texts = left === true ? [] : bareEnglishIn(sourceOf(file));
+    return texts.filter((text) => !left.includes(text)).map((text) => ({ file, text }));
+  });
 
 module.exports = { bareEnglishIn, findBareEnglish };

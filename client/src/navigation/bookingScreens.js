@@ -1,5 +1,4 @@
 // The booking, inspection and report screens, as entries for the navigator's table.
-// Staff's own are titled in English.
 
 import { msg } from "handover-rules/language";
 import { fromPart } from "../components/shared";

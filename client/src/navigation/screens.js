@@ -80,7 +80,6 @@ export const SCREENS = {
   },
   CommonFeedback: {
     component: fromPart("staff", "CommonFeedbackScreen"),
-    // Staff read it in English.
     title: "Common property feedback",
     path: "common-feedback",
     roles: ["staff"],

@@ -1,4 +1,4 @@
-// The set-up screens, as entries for the navigator's table. Staff read them in English.
+// The set-up screens, as entries for the navigator's table.
 
 import { fromPart } from "../components/shared";
 

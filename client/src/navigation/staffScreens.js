@@ -1,4 +1,4 @@
-// The staff's dashboard and queue, as entries for the navigator's table. Staff read them in English.
+// The staff's dashboard and queue, as entries for the navigator's table.
 
 import { fromPart } from "../components/shared";
 
