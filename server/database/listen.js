@@ -14,7 +14,7 @@ function onSharedConnection(channel, onNotice) {
     if (listening.has(connection)) return;
     listening.add(connection.on("notification", onNotice));
     // If the engine has halted, the query that wanted the connection reports it.
-    await connection.query(`LISTEN ${channel}`).then(onNotice, () => {});
+    await connection.query(`LISTEN ${channel}`).then(() => onNotice(), () => {});
   });
   return () => db.sequelize.removeHook("afterPoolAcquire", channel);
 }
@@ -50,7 +50,7 @@ function onOwnConnection(channel, onNotice) {
 }
 
 /**
- * Calls `onNotice` for each notification on `channel`, and whenever some may have been missed.
+ * Calls `onNotice` with each notification on `channel`, and with none when some may have been missed.
  * @returns a function that stops listening
  */
 module.exports = (channel, onNotice) =>

@@ -2,12 +2,15 @@
 
 const { forbidden } = require("../errors");
 const SessionService = require("../services/access/SessionService");
+const ChangeFeed = require("../services/changes/ChangeFeed");
+
+const callerNow = (sessionId) => ChangeFeed.current.callers.ofSession(sessionId);
 
 /**
  * `roles` is a list of roles, or "public" for a route that needs no session. `callerOf` gives a
  * session's caller, or refuses one that has ended.
  */
-module.exports = function gate(roles, callerOf = SessionService.callerOf) {
+module.exports = function gate(roles, callerOf = callerNow) {
   return async (req, res, next) => {
     if (roles !== "public") {
       const token = /^Bearer (.+)$/i.exec(req.get("authorization"))?.[1];

@@ -35,7 +35,11 @@ const audiencesOf = (caller, wishes) => [
   ...caller.memberships.flatMap((each) => OF_MEMBERSHIP[caller.role](each, caller, wishes)),
 ];
 
+/** Whatever alters a `Caller` must record one of these kinds of change for one of its audiences. */
+const ABOUT_CALLERS = ["access", "development", "unit"];
+
 module.exports = {
+  ABOUT_CALLERS,
   audiencesOf,
   session,
   user,

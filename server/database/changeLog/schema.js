@@ -26,7 +26,7 @@ const recording = ({ kind, audiences, id, join = "" }, rows) => `
     ${id ? `(array_agg(DISTINCT ${id}))[:${MOST_LISTED + 1}]` : "NULL"}
   FROM ${rows} r ${join}, unnest(${audiences}) told (audience)
   WHERE told.audience IS NOT NULL GROUP BY told.audience;
-  IF FOUND THEN NOTIFY ${CHANNEL}; END IF;`;
+  IF FOUND THEN NOTIFY ${CHANNEL}, '${kind}'; END IF;`;
 
 const unlessOnly = (columns) => `
   PERFORM FROM (SELECT to_jsonb(r) - '{${columns}}'::text[] FROM new_rows r

@@ -47,7 +47,7 @@ class SessionService {
     }
   }
 
-  /** A session's caller, read afresh so that sign-out takes effect at once. */
+  /** A session's caller, read afresh. One that has ended is refused. */
   static async callerOf(sessionId) {
     const caller = await Caller.ofSession(sessionId);
     if (!caller) throw signedOut();

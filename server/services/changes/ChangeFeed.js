@@ -4,11 +4,10 @@
 const db = require("../../database");
 const { audiencesOf } = require("../../database/changeLog/audiences");
 const { MOST_LISTED } = require("../../database/changeLog/schema");
-const SessionService = require("../access/SessionService");
+const KnownCallers = require("./KnownCallers");
 const Moment = require("./Moment");
 const RecentChanges = require("./RecentChanges");
 
-const MOST_SESSIONS = 20_000;
 const EVERYTHING = { kind: "all" };
 
 const isAboutAccess = ({ kind }) => kind === "access";
@@ -27,8 +26,7 @@ class ChangeFeed {
   static #current = null;
 
   #recent = new RecentChanges();
-  /** By session: its `caller`, as it was at some time `after` a moment. */
-  #sessions = new Map();
+  callers = new KnownCallers(this.#recent);
   #waits = new Set();
   #stopped = false;
 
@@ -50,26 +48,6 @@ class ChangeFeed {
     return this.#recent.now.cursor;
   }
 
-  /** A session's caller, read again only if the log shows that their access has changed. */
-  async callerOf(sessionId) {
-    if (!this.#recent.now) await this.#recent.catchUp();
-    for (;;) {
-      const known = this.#sessions.get(sessionId);
-      if (known && this.#stillHolds(known)) return known.caller;
-      this.#sessions.delete(sessionId);
-      if (this.#sessions.size >= MOST_SESSIONS) this.#sessions.clear();
-      const after = this.#recent.now;
-      this.#sessions.set(sessionId, { after, caller: await SessionService.callerOf(sessionId) });
-    }
-  }
-
-  #stillHolds(known) {
-    const entries = this.#recent.since(known.after, audiencesOf(known.caller, {}));
-    if (!entries || entries.some(isAboutAccess)) return false;
-    known.after = this.#recent.now;
-    return true;
-  }
-
   /**
    * What has changed since `cursor`, waiting up to `wait` seconds for something to.
    * @param {EventEmitter} reply its "close" ends the wait
@@ -79,7 +57,7 @@ class ChangeFeed {
     const atOnce = !moment || wait === 0;
     // A cursor from another process can be ahead of this one.
     if (atOnce || moment.next > this.#recent.now.next) await this.#recent.catchUp();
-    const audiences = async () => audiencesOf(await this.callerOf(sessionId), wishes);
+    const audiences = async () => audiencesOf(await this.callers.asLogged(sessionId), wishes);
     const answerFor = (told) => ({
       cursor: this.#recent.now.cursor,
       changes: moment ? listed(this.#recent.since(moment, told)) : [],

@@ -3,6 +3,7 @@
 const { EventEmitter } = require("node:events");
 const logger = require("../../config/logger");
 const db = require("../../database");
+const { ABOUT_CALLERS } = require("../../database/changeLog/audiences");
 const { CHANNEL } = require("../../database/changeLog/schema");
 const listen = require("../../database/listen");
 const transactionScope = require("../../database/transactionScope");
@@ -29,7 +30,17 @@ class RecentChanges {
   #reading = Promise.resolve();
   #nextRead = null;
   #timer = null;
-  #stopListening = listen(CHANNEL, () => this.#readIn(GATHER_MS));
+  /** How many notifications could be about a caller, and how many of those the log was read after. */
+  #aboutCallers = { heard: 0, read: 0 };
+  #stopListening = listen(CHANNEL, (notice) => {
+    if (!notice || ABOUT_CALLERS.includes(notice.payload)) this.#aboutCallers.heard += 1;
+    this.#readIn(GATHER_MS);
+  });
+
+  /** Whether a change that could alter a caller has been heard of, and not yet read. */
+  get lagsOnCallers() {
+    return this.#aboutCallers.read < this.#aboutCallers.heard;
+  }
 
   /** Resolves once all that was committed before the call has been read. */
   catchUp() {
@@ -53,8 +64,10 @@ class RecentChanges {
 
   async #read() {
     const { next = 0, underWay = [] } = this.now ?? {};
+    const { heard } = this.#aboutCallers;
     const { snapshot, horizon, entries } = await db.row(UNSEEN, { next, underWay });
     this.now = new Moment(snapshot);
+    this.#aboutCallers.read = heard;
     if (Number(horizon) > this.#horizon) this.#forgetUpTo(Number(horizon));
     const told = new Set();
     for (const { audience, xid, kind, ids } of entries ?? []) {
@@ -76,6 +89,7 @@ class RecentChanges {
 
   /** What these audiences have been told since `moment`, or null if the log cannot say. */
   since(moment, audiences) {
+    if (moment === this.now) return [];
     if (moment.next > this.now.next || !moment.hasSeenUpTo(this.#horizon, this.now)) return null;
     return audiences.flatMap(
       (audience) => this.#byAudience.get(audience)?.filter(({ xid }) => !moment.hasSeen(xid)) ?? [],

@@ -14,7 +14,7 @@ router.get(
   {
     summary: "Wait for a change to anything that you may see",
     roles: EVERY_ROLE,
-    callerOf: (sessionId) => ChangeFeed.current.callerOf(sessionId),
+    callerOf: (sessionId) => ChangeFeed.current.callers.asLogged(sessionId),
     query: z.object({
       cursor: z.string().max(8000).optional(),
       wait: z.coerce.number().int().min(0).max(LONGEST_WAIT).default(LONGEST_WAIT),

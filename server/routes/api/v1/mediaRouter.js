@@ -4,7 +4,7 @@ const { z } = require("zod");
 const { notFound } = require("../../../errors");
 const readImage = require("../../../middleware/readImage");
 const requireAccess = require("../../../middleware/requireAccess");
-const Caller = require("../../../services/Caller");
+const ChangeFeed = require("../../../services/changes/ChangeFeed");
 const CopyService = require("../../../services/covers/CopyService");
 const PhotoAccessService = require("../../../services/defects/PhotoAccessService");
 const { linksFor, isLiveLink } = require("../../../services/media/mediaLinks");
@@ -55,7 +55,8 @@ router.get(
   },
   async ({ params: { key, size }, query }, res) => {
     if (!isLiveLink(key, query)) throw notFound("photo");
-    const { isCopy } = await PhotoAccessService.requireAccess(await Caller.ofUser(query.user), key);
+    const caller = await ChangeFeed.current.callers.ofUser(query.user);
+    const { isCopy } = await PhotoAccessService.requireAccess(caller, key);
     await (isCopy ? sendCopy : sendImage)(res, key, size);
   },
 );
