@@ -1,5 +1,6 @@
 // Builds the Express app. It never listens: see serve.js.
 
+const { BROTLI_PARAM_QUALITY } = require("node:zlib").constants;
 const compression = require("compression");
 const express = require("express");
 const { REPLY_MARK } = require("../rules/replyMark");
@@ -14,6 +15,13 @@ const appLinks = require("./routes/appLinks");
 const { mountRoutes } = require("./routes/guardedRouter");
 const webApp = require("./routes/webApp");
 
+// The quickest levels. A reply under the threshold fits a connection's first packets as it is.
+const COMPRESSION = {
+  threshold: "8kb",
+  level: 1,
+  brotli: { params: { [BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 function apiHeaders(req, res, next) {
   res.set({ "Cache-Control": "no-store", [REPLY_MARK]: "1" });
   inLanguageOf(req, next);
@@ -27,7 +35,7 @@ module.exports = function buildApp() {
   return express()
     .set("trust proxy", settings.trustProxy)
     .set("etag", false)
-    .use(logRequests, securityHeaders(), compression({ level: 1 }))
+    .use(logRequests, securityHeaders(), compression(COMPRESSION))
     .use("/api/v1", apiHeaders, mountRoutes(routes))
     .use("/api", unknownAddress)
     .use(appLinks, webApp(), unknownAddress, answerErrors);

@@ -2,6 +2,8 @@
 
 const NAMES_FEW_ROWS = /\b(id|unit_id|user_id)$/;
 const ID = /^[\da-f-]{36}$/;
+/** Whatever their values, these are one range of an index that gives the queue's order. */
+const QUEUE_RANGE = /\b(development_id =|due_on <) \$v\d+/g;
 
 class Conditions {
   /** Opens a clause whose best plan depends on its values, for KeptStatements to know it by. */
@@ -37,7 +39,9 @@ class Conditions {
   toString() {
     const clause = this.#clauses.join(" AND ");
     const values = Object.values(this.bind).flat();
-    const hasOnePlan = this.#namesFewRows && values.every((value) => ID.test(value));
+    const hasOnePlan = this.#namesFewRows
+      ? values.every((value) => ID.test(value))
+      : values.length === clause.match(QUEUE_RANGE)?.length;
     return hasOnePlan ? clause : `${Conditions.MARK} ${clause}`;
   }
 }

@@ -14,7 +14,10 @@ function onSharedConnection(channel, onNotice) {
     if (listening.has(connection)) return;
     listening.add(connection.on("notification", onNotice));
     // If the engine has halted, the query that wanted the connection reports it.
-    await connection.query(`LISTEN ${channel}`).then(() => onNotice(), () => {});
+    await connection.query(`LISTEN ${channel}`).then(
+      () => onNotice(),
+      () => {},
+    );
   });
   return () => db.sequelize.removeHook("afterPoolAcquire", channel);
 }

@@ -30,7 +30,7 @@ async function caseReply(caller, id) {
   if (caller.role === "contractor") return jobReply(await JobService.find(caller, id), caller);
   const defect = await DefectReadService.find(caller, id);
   if (!defect) return { defect: null };
-  const said = await CommentService.ofCase(caller, defect);
+  const said = defect.hasComments ? await CommentService.ofCase(caller, defect) : [];
   const comments = said.map((comment) => CommentSerializer.onCase(comment, caller));
   return { defect: { ...DefectSerializer.detail(defect, caller), comments } };
 }

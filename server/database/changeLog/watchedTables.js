@@ -91,10 +91,12 @@ const WATCHED = {
   mails: [tell("invite", staff)],
   masking_rules: [],
   media: [ofPhoto],
-  memberships: [tell("access", to.user("r.user_id")), tell("member", staff, to.firm("r.firm_id")),
+  memberships: [
+    tell("access", to.user("r.user_id")),
+    tell("member", staff, to.firm("r.firm_id")),
     // Its owners' time begins with that of the longest-standing one.
     tell("unit", to.unitOwners("r.unit_id")),
-],
+  ],
   message_cases: [
     tell("message", through("messages m WHERE m.id = r.message_id", to.user("m.user_id"))),
   ],

@@ -1,11 +1,10 @@
-// A development's tiles, counted by the queue's own filters, and each named worker's figures.
+// A development's tiles and each named worker's figures. Cases are counted by the running totals.
 
 const { todayIn } = require("../../../rules/dates");
 const db = require("../../database");
 const BookingService = require("../bookings/BookingService");
-const DefectReadService = require("../defects/DefectReadService");
 const CaseHistory = require("../history/CaseHistory");
-const { COUNTS } = require("./firmFigures");
+const { COUNTS, sumOf } = require("./firmFigures");
 
 const BOOKING_DAYS = 14;
 
@@ -27,11 +26,12 @@ class DashboardService {
        FROM units WHERE development_id = $developmentId`,
       { developmentId },
     );
-    const [openDefects, overdue] = await DefectReadService.countEach(
-      caller,
-      { developmentId, status: "open" },
-      [{}, { overdue: true }],
-    );
+    await CaseHistory.catchUp();
+    const totals = await CaseHistory.totalsOn(developmentId, todayIn(timezone), [
+      "open",
+      "overdue",
+    ]);
+    const [openDefects, overdue] = [sumOf(totals.open), sumOf(totals.overdue)];
     const bookingsPerDay = await BookingService.countsPerDay(developmentId, timezone, BOOKING_DAYS);
     return { ...units, openDefects, overdue, bookingsPerDay };
   }

@@ -147,7 +147,9 @@ class DefectReadService {
   /** One defect with its photos and timeline, or null if the caller cannot reach it. */
   static async find(caller, id) {
     const defect = await db.row(
-      `SELECT ${FIELDS}, ${PHOTOS}, ${TIMELINE} FROM defects d WHERE d.id = $id`,
+      `SELECT ${FIELDS}, ${PHOTOS}, ${TIMELINE},
+         EXISTS (SELECT FROM comments WHERE defect_id = d.id) AS has_comments
+       FROM defects d WHERE d.id = $id`,
       { id },
     );
     if (!defect || !caller.reaches(defect)) return null;

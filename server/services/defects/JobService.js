@@ -22,6 +22,7 @@ const SORT_KEY = z.tuple([
 ]);
 const SEARCHED = {
   caseNumber: "j.case_number",
+  unitRef: "j.unit_ref",
   text: `searched_text(j.unit_ref, j.block, j.level,
     j.common_area, j.room, j.category, j.item, j.location_note, '[' || j.sticker || ']')`,
 };

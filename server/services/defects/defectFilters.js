@@ -32,7 +32,8 @@ const WAITING_ON = {
 };
 
 // The defects_waiting index holds the first line's expression. The second adds no condition, but
-// lets a count read the few cases that each of its parts has an index for.
+// lets a count read the few cases that each of its parts has an index for. For staff, the
+// defects_for_staff index holds the whole.
 const waitsOn = (side) => `(${IS_OPEN} OR d.questions IS NOT NULL OR d.disputed_at IS NOT NULL)
   AND (${WAITING_ON[side]} OR d.questions IS NOT NULL OR d.disputed_at IS NOT NULL)
   AND CASE WHEN d.questions IS NOT NULL THEN d.questions -> -1 ->> 'to' = '${side}'
@@ -132,7 +133,10 @@ function filterClause(where, sites, asked, text = "d.search_text") {
   if (filters.messageId) {
     clauses.push(`d.id IN (${MessageCases.openedBy(where.value(filters.messageId))})`);
   }
-  if (q) clauses.push(searchClause(where, q, { caseNumber: "d.case_number", text }));
+  if (q)
+    clauses.push(
+      searchClause(where, q, { caseNumber: "d.case_number", unitRef: "d.unit_ref", text }),
+    );
   return clauses.map((clause) => `(${clause})`).join(" AND ") || "true";
 }
 

@@ -46,6 +46,10 @@ class MessageService {
        ORDER BY m.at DESC, m.id`,
       where.bind,
     );
+    // Unless the list is full, it holds them all.
+    if (messages.length < SHOWN) {
+      return { messages, unread: messages.filter(({ readAt }) => !readAt).length };
+    }
     const { unread } = await db.row(
       `SELECT count(*)::int AS unread FROM ${from} WHERE ${where} AND ${MessageCases.IS_NEWS}`,
       where.bind,

@@ -1,7 +1,13 @@
 // The table of every API route. The server, the OpenAPI document and the tests all walk it.
 
 module.exports = [
-  // One router a line.
+  // One router a line. A request is tried against each route in turn, so the busiest come first.
+  require("./changesRouter"),
+  require("./mediaRouter"),
+  require("./listsRouter"),
+  require("./defectRouter"),
+  require("./messageRouter"),
+  require("./transitionRouter"),
   require("./healthRouter"),
   require("./authRouter"),
   require("./accountRouter"),
@@ -14,15 +20,9 @@ module.exports = [
   require("./unitTypesRouter"),
   require("./unitHistoryRouter"),
   require("./catalogueRouter"),
-  require("./mediaRouter"),
-  require("./listsRouter"),
-  require("./defectRouter"),
-  require("./transitionRouter"),
   require("./triageRouter"),
   require("./jobRouter"),
   require("./privacyRouter"),
-  require("./messageRouter"),
-  require("./changesRouter"),
   require("./dashboardRouter"),
   require("./weeklyReportRouter"),
   require("./usualContractorRouter"),
