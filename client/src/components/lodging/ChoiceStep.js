@@ -15,7 +15,7 @@ import {
   somethingElseIn,
 } from "../../utils/catalogueChoices";
 import { joinDetails } from "../../utils/words";
-import { Card, Chip, ListRow, SearchField, Text } from "../shared";
+import { Card, Chip, InEnglish, ListRow, SearchField, Text } from "../shared";
 import CommonestItems from "./CommonestItems";
 
 const MOST_MATCHES = 25;
@@ -83,7 +83,8 @@ export default function ChoiceStep({ draft, catalogue, defects, onChoose }) {
           <ListRow
             key={changes.catalogueItemId ?? name}
             title={term(name)}
-            detail={joinDetails(term(name) !== name && name, detail)}
+            underTitle={<InEnglish terms={[name]} />}
+            detail={detail}
             right={
               alreadyOpen > 0 && (
                 <Chip

@@ -84,7 +84,7 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
   const footer = step !== "room" && (
     <>
       <ErrorNotice error={submission.error} />
-      <Row>
+      <Row wrap>
         <Button
           variant="grey"
           icon="chevron-left"
@@ -168,4 +168,4 @@ export default function WizardStep({ wizard, unit, catalogue, defects, onSubmitt
   );
 }
 
-const styles = StyleSheet.create({ forward: { flex: 1 }, aside: { alignSelf: "flex-start" } });
+const styles = StyleSheet.create({ forward: { flexGrow: 1 }, aside: { alignSelf: "flex-start" } });

@@ -54,7 +54,7 @@ export default function PreviewHeader({ unit, list, rows }) {
 
   return (
     <>
-      <Row between top>
+      <Row between top wrap>
         <Stack gap="xs" style={styles.title}>
           <Text variant="small" tone="muted">
             {unit.unitRef}

@@ -27,7 +27,13 @@ export default function Checkbox({ label, checked = false, onChange, hideLabel, 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: TOUCH },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    maxWidth: "100%",
+    minHeight: TOUCH,
+  },
   alone: { width: TOUCH, justifyContent: "center" },
   disabled: { opacity: 0.5 },
   box: {
@@ -41,5 +47,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   checked: { borderColor: colors.primary[700], backgroundColor: colors.primary[700] },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
   padded: { padding: spacing.lg, gap: spacing.md },
   flush: { overflow: "hidden" },
   flushTitle: { padding: spacing.lg, paddingBottom: spacing.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

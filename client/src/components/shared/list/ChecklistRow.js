@@ -26,4 +26,4 @@ export default function ChecklistRow({ title, done, role }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({ title: { flex: 1, minWidth: 0 } });

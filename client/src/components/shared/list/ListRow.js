@@ -9,6 +9,7 @@ import Touchable from "../form/Touchable";
 
 export default function ListRow({
   title,
+  underTitle,
   detail,
   icon,
   left,
@@ -30,6 +31,7 @@ export default function ListRow({
       {left}
       <View style={styles.words}>
         <Text>{title}</Text>
+        {underTitle}
         {detail ? (
           <Text variant="small" tone="muted">
             {detail}
