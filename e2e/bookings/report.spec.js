@@ -77,7 +77,10 @@ test("a photo that does not arrive stops the report instead of going missing fro
   await expect((await openReport(page)).locator("img")).toHaveCount(2);
 });
 
-test("500 defects print with every photo and no row cut by a page, in under 25 MB", async ({
+// On a server of its own, so that later tests do not wait behind the reading of its photos.
+const alone = test.extend({ ownServer: {} });
+
+alone("500 defects print with every photo and no row cut by a page, in under 25 MB", async ({
   page,
   site,
 }) => {

@@ -9,7 +9,8 @@ const {
   signIn,
   test,
 } = require("../support/fixtures");
-const { lodgeRockingTile, submitWithPhotos } = require("../support/lodging");
+const { lodgeRockingTile } = require("../support/lodging");
+const { makePhoto } = require("../support/photos");
 const { namesIn, savedReads } = require("../support/storedFiles");
 
 const countOf = async ({ staff, developmentId }) =>
@@ -18,6 +19,21 @@ const countOf = async ({ staff, developmentId }) =>
 async function openWizard(page, site) {
   await signIn(page, site.owner, "/lodge");
   await expect(button(page, "Kitchen")).toBeVisible();
+}
+
+/** A key waits neither for a screen to stand still nor for the guard against double taps. */
+async function lodgeSameAgainByKeyboard(page) {
+  const control = (name) => page.locator(`button[aria-label="${name}"]:enabled:visible`);
+  await control("Same again").press("Enter");
+  const [chooser, buffer] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    makePhoto({ width: 160, height: 120 }),
+    control("Choose photos").press("Enter"),
+  ]);
+  await chooser.setFiles({ name: "tile.jpg", mimeType: "image/jpeg", buffer });
+  await control("Remove photo 1").waitFor();
+  await control("Review").press("Enter");
+  await control("Submit").press("Enter");
 }
 
 test("acceptance check 11: offline lodging", async ({ page, context, site }) => {
@@ -100,8 +116,7 @@ test("150 defects lodged offline all arrive, and the list is not refetched for e
   await context.setOffline(true);
   await lodgeRockingTile(page);
   for (let lodged = 1; lodged < 150; lodged += 1) {
-    await button(page, "Same again").click();
-    await submitWithPhotos(page, 1);
+    await lodgeSameAgainByKeyboard(page);
   }
   await expect(shown(page, "Offline. 150 changes waiting")).toBeVisible();
   await button(page, "Finish").click();

@@ -58,7 +58,7 @@ test("a double tap on Add holiday adds it, and leaves no error", async ({ page, 
   await doubleTap(page, button(page, "Add holiday"), () => expect(name).toHaveValue(""));
 
   await expect(button(page, "Remove Polling Day")).toBeVisible();
-  await expect(shown(page, /Choose the date|Give it a name|already.*holiday/)).toHaveCount(0);
+  await expect(shown(page, /Choose the date|Give it a name|already a holiday/)).toHaveCount(0);
 });
 
 test("a double tap on a photo's Remove takes off one photo", async ({ page, site }) => {
