@@ -80,32 +80,32 @@ test("a photo that does not arrive stops the report instead of going missing fro
 // On a server of its own, so that later tests do not wait behind the reading of its photos.
 const alone = test.extend({ ownServer: {} });
 
-alone("500 defects print with every photo and no row cut by a page, in under 25 MB", async ({
-  page,
-  site,
-}) => {
-  test.setTimeout(600_000);
-  await addRepaired(site, 500);
-  await signIn(page, site.staff, `/report?unitId=${site.unit.id}`);
-  const [report] = await Promise.all([
-    openReport(page, { timeout: 120_000 }),
-    expect(shown(page, /^Loading photos: \d+ of 1000$/)).toBeVisible(),
-  ]);
+alone(
+  "500 defects print with every photo and no row cut by a page, in under 25 MB",
+  async ({ page, site }) => {
+    test.setTimeout(600_000);
+    await addRepaired(site, 500);
+    await signIn(page, site.staff, `/report?unitId=${site.unit.id}`);
+    const [report] = await Promise.all([
+      openReport(page, { timeout: 120_000 }),
+      expect(shown(page, /^Loading photos: \d+ of 1000$/)).toBeVisible(),
+    ]);
 
-  await expect(report.locator(".row", { hasText: "陈美玲" })).toHaveCount(500);
-  await expect(report.getByText("Before", { exact: true })).toHaveCount(
-    await report.locator("h2").count(),
-  );
-  const pdf = await report.pdf({ preferCSSPageSize: true });
-  expect(pdf.toString("latin1").match(/\/Subtype \/Image/g)).toHaveLength(1000);
-  expect(pdf.length).toBeLessThan(25_000_000);
+    await expect(report.locator(".row", { hasText: "陈美玲" })).toHaveCount(500);
+    await expect(report.getByText("Before", { exact: true })).toHaveCount(
+      await report.locator("h2").count(),
+    );
+    const pdf = await report.pdf({ preferCSSPageSize: true });
+    expect(pdf.toString("latin1").match(/\/Subtype \/Image/g)).toHaveLength(1000);
+    expect(pdf.length).toBeLessThan(25_000_000);
 
-  // Columns the size of a page break by the same rules as pages, and can be measured.
-  await report.addStyleTag({
-    content: "body { width: 182mm; height: 269mm; columns: 182mm; column-fill: auto }",
-  });
-  const pieces = await report
-    .locator(".row")
-    .evaluateAll((rows) => rows.map((row) => row.getClientRects().length));
-  expect(new Set(pieces)).toEqual(new Set([1]));
-});
+    // Columns the size of a page break by the same rules as pages, and can be measured.
+    await report.addStyleTag({
+      content: "body { width: 182mm; height: 269mm; columns: 182mm; column-fill: auto }",
+    });
+    const pieces = await report
+      .locator(".row")
+      .evaluateAll((rows) => rows.map((row) => row.getClientRects().length));
+    expect(new Set(pieces)).toEqual(new Set([1]));
+  },
+);
