@@ -7,7 +7,10 @@ const { test, expect, button, PHONE } = require("../support/fixtures");
 const signInReading = require("./signInReading");
 
 for (const language of ["ta", "bn", "ms", "zh"]) {
-  test(`a job and its dialogs are whole with text at 200%: ${language}`, async ({ pageOf, site }) => {
+  test(`a job and its dialogs are whole with text at 200%: ${language}`, async ({
+    pageOf,
+    site,
+  }) => {
     const said = (sentence) => inLanguage(language, () => t(sentence));
     await site.addPerson("contractor", { displayName: "Rahim Uddin", companyName: "Ace Tiling" });
     const job = await site.lodge({ status: "assigned" });

@@ -1,7 +1,7 @@
 // A grey pill that turns teal when selected. It is a switch, unless it `opens` a dialog.
 
 import { StyleSheet } from "react-native";
-import { colors, radius, spacing, TOUCH } from "../../../services/styles/tokens";
+import { colors, spacing, TOUCH } from "../../../services/styles/tokens";
 import Icon from "../layout/Icon";
 import Text from "../layout/Text";
 import Touchable from "./Touchable";
@@ -36,7 +36,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    // Round ends on one line, and corners that clear the words on several.
+    borderRadius: TOUCH / 2,
     backgroundColor: colors.slate[200],
   },
   selected: { backgroundColor: colors.primary[700] },
