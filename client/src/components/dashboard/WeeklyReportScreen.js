@@ -128,6 +128,6 @@ const styles = StyleSheet.create({
   bar: { alignItems: "flex-end" },
   picker: { flexGrow: 1, flexShrink: 1, flexBasis: 300, maxWidth: 400, alignItems: "flex-end" },
   day: { flex: 1 },
-  print: { flexGrow: 1, maxWidth: 400 },
+  print: { flexGrow: 1, flexShrink: 1, maxWidth: 400 },
   outdated: { opacity: 0.5 },
 });
