@@ -35,12 +35,12 @@ test("an owner picks an item in Chinese, and the worker reads it in Bengali", as
   await signInReading("zh", owner, site.owner, "/lodge");
   await expect(owner.locator("html")).toHaveAttribute("lang", "zh");
   await button(owner, /^厨房/).click();
-  await button(owner, /^地面/).click();
+  await button(owner, /^地面(?! ›)/).click();
   await button(owner, /^瓷砖空鼓/).click();
-  await owner.getByLabel(zh("Location note")).fill("水槽下面");
+  await owner.getByLabel(zh("Location note (optional)")).fill("水槽下面");
   await button(owner, zh("Next")).click();
   await pickPhotos(owner, 1, button(owner, zh("Choose photos")));
-  await expect(owner.getByRole("img").first()).toBeVisible();
+  await expect(button(owner, zh("Remove photo {number}", { number: 1 }))).toBeVisible();
   await button(owner, zh("Review")).click();
   await button(owner, zh("Submit")).click();
 

@@ -95,7 +95,7 @@ test("dates are in each language's words and order, with Western digits", () => 
   expect(inEach(() => formatInstant(AT, "Asia/Singapore"))).toEqual([
     "2027年1月20日 周三，上午9:05",
     "Rab, 20 Jan 2027, 9:05 pagi",
-    "புத., 20 ஜன. 2027, காலை 9:05",
+    "புதன், 20 ஜன. 2027, காலை 9:05",
     "বুধ, 20 জানু 2027, সকাল 9:05",
   ]);
   const ages = () => [0, 60_000, 300_000].map((ms) => formatAge(Date.now() - ms));

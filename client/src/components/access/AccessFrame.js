@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl + OVERLAP,
     backgroundColor: colors.header,
   },
-  tagline: { color: colors.slate[300] },
+  tagline: { marginBottom: spacing.sm, color: colors.slate[300] },
   column: {
     alignSelf: "center",
     width: "100%",
