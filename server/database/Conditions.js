@@ -1,6 +1,6 @@
 // Builds a WHERE clause in which every value is bound, never pasted.
 
-const NAMES_FEW_ROWS = /\b(id|unit_id|user_id)$/;
+const NAMES_FEW_ROWS = /\b(id|unit_id|user_id) = \$v/;
 const ID = /^[\da-f-]{36}$/;
 /** Whatever their values, these are one range of an index that gives the queue's order. */
 const QUEUE_RANGE = /\b(development_id =|due_on <) \$v\d+/g;
@@ -11,7 +11,6 @@ class Conditions {
 
   bind = {};
   #clauses = [];
-  #namesFewRows = false;
 
   /** Binds a value and returns its placeholder. */
   value(value) {
@@ -26,7 +25,6 @@ class Conditions {
   }
 
   equals(column, value) {
-    this.#namesFewRows ||= NAMES_FEW_ROWS.test(column);
     return this.add(`${column} = ${this.value(value)}`);
   }
 
@@ -39,7 +37,7 @@ class Conditions {
   toString() {
     const clause = this.#clauses.join(" AND ");
     const values = Object.values(this.bind).flat();
-    const hasOnePlan = this.#namesFewRows
+    const hasOnePlan = NAMES_FEW_ROWS.test(clause)
       ? values.every((value) => ID.test(value))
       : values.length === clause.match(QUEUE_RANGE)?.length;
     return hasOnePlan ? clause : `${Conditions.MARK} ${clause}`;

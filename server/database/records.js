@@ -1,6 +1,7 @@
 // Writes many rows in one statement.
 
 const db = require(".");
+const amongIds = require("./amongIds");
 
 const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
@@ -35,7 +36,7 @@ async function updateRecords(table, fields, rows) {
   // The list of ids gives the planner the row count, which it cannot see in the JSON.
   await db.rows(
     `UPDATE ${table} SET ${assignments} FROM ${relation}
-     WHERE ${table}.id = given.id AND ${table}.id = ANY($ids::uuid[])`,
+     WHERE ${table}.id = given.id AND ${table}.id ${amongIds(rows)}`,
     { ...bind, ids: rows.map(({ id }) => id) },
   );
 }

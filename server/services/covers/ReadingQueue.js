@@ -3,6 +3,7 @@
 
 const { UNDER_REPAIR } = require("../../../rules/statusFlow");
 const db = require("../../database");
+const amongIds = require("../../database/amongIds");
 const { reachesContractors } = require("../../database/commentReaders");
 
 const [ASKED_FOR, ASSIGNED, UNASSIGNED] = [0, 1, 2];
@@ -26,7 +27,7 @@ class ReadingQueue {
     await join(
       `SELECT storage_key, CASE WHEN d.status = ANY($statuses) THEN ${ASSIGNED} ELSE ${UNASSIGNED} END
        FROM defects d JOIN photos p ON p.defect_id = d.id JOIN media USING (storage_key)
-       WHERE d.id = ANY($ids::uuid[]) AND p.removed_at IS NULL AND ${reachesContractors("p")}`,
+       WHERE d.id ${amongIds(ids)} AND p.removed_at IS NULL AND ${reachesContractors("p")}`,
       { ids, statuses: UNDER_REPAIR },
     );
   }

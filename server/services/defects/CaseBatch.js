@@ -7,6 +7,7 @@ const { afterAction, changesHands, startsAfresh } = require("../../../rules/case
 const { dayOf } = require("../../../rules/dates");
 const { isSoAlready } = require("../../../rules/statusFlow");
 const db = require("../../database");
+const amongIds = require("../../database/amongIds");
 const { insertRecords, updateRecords } = require("../../database/records");
 const ReadingQueue = require("../covers/ReadingQueue");
 const announce = require("../messages/announce");
@@ -39,7 +40,7 @@ class CaseBatch {
   /** Locks those of the defects that the caller can reach. Call inside a transaction. */
   static async lock(caller, ids) {
     const defects = await db.rows(
-      "SELECT * FROM defects WHERE id = ANY($ids::uuid[]) ORDER BY id FOR NO KEY UPDATE",
+      `SELECT * FROM defects WHERE id ${amongIds(ids)} ORDER BY id FOR NO KEY UPDATE`,
       { ids },
     );
     return new CaseBatch(caller, defects.filter(caller.reaches, caller));

@@ -1,6 +1,7 @@
 // A case's comments, as each side may read them. The caller must already reach the case.
 
 const db = require("../../database");
+const amongIds = require("../../database/amongIds");
 const { insertRecords } = require("../../database/records");
 const READERS = require("../../database/commentReaders");
 const EarlierOwners = require("./EarlierOwners");
@@ -63,7 +64,7 @@ class CommentService {
     return db.rows(
       `SELECT ${SHARED}, ${CONTRACTORS_TEXT} AS text, ${COPIES},
          ${IS_EARLIER_FIRM} AS earlier_firm
-       FROM comments c WHERE c.defect_id = ANY($ids::uuid[]) AND ${readBy(caller)} AND ${asHolder}
+       FROM comments c WHERE c.defect_id ${amongIds(jobs)} AND ${readBy(caller)} AND ${asHolder}
        ORDER BY c.at, c.id`,
       { ids: jobs.map(({ id }) => id), readerId: caller.id, firmIds: ownFirmsOf(caller) },
     );

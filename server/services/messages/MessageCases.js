@@ -3,6 +3,7 @@
 
 const { NOTICE_DAYS } = require("../../../rules/clocks");
 const db = require("../../database");
+const amongIds = require("../../database/amongIds");
 
 /** For message `m`, defect `d` and the row `c` that joins them. */
 const IS_SETTLED = `CASE
@@ -47,7 +48,7 @@ class MessageCases {
     if (ids.length === 0) return;
     await db.rows(
       `UPDATE message_cases c SET settled = true FROM messages m, defects d
-       WHERE c.defect_id = ANY($ids::uuid[]) AND NOT c.settled
+       WHERE c.defect_id ${amongIds(ids)} AND NOT c.settled
          AND m.id = c.message_id AND d.id = c.defect_id AND ${IS_SETTLED}`,
       { ids },
     );
