@@ -99,9 +99,12 @@ test("2,200 units come from a file, and can be searched and given a liability da
 
   await page.getByLabel("Search units").fill("29 #22-09");
   await button(page, /^Blk 29 #22-09/).click();
+  await button(page, /^Liability period/).click();
   await button(page, /^Defects liability period ends/).click();
   await button(dialog(page), /day 15 /).click();
   await button(page, "Save").click();
+  await expect(button(page, /^Liability end(s|ed) 15 .*own date/)).toBeVisible();
+  await button(page, "Back").click();
   await expect(button(page, /^Blk 29 #22-09.*Liability ends 15 /)).toBeVisible();
   await expectAccessible(page);
 });
