@@ -7,6 +7,7 @@ const ROOT = path.join(__dirname, "../..");
 const STATIC_IMPORT = /(?:from |import |require\()"([^"]+)"/g;
 const STAFF_ONLY =
   /components\/(dashboard|queue|setup|triage|unit|unitTypes)\/|^(papaparse|signature_pad|react-hotkeys-hook)$/;
+const TAKEN = /(?<=react_native_1\.)\w+/g;
 const HEAVY = /^react-native-(reanimated|gesture-handler|awesome-gallery)/;
 
 /** One of the project's files as the web build picks it, or a package's name. */
@@ -42,4 +43,15 @@ test("nothing that an owner or a contractor fetches imports staff's code", () =>
 test("no role's own screens import a heavy library", () => {
   expect(matching(HEAVY, reachedWith("owner", "contractor", "staff", "details"))).toEqual([]);
   expect(matching(HEAVY, reachedWith("gestures"))).toContain("react-native-reanimated");
+});
+
+test("FlashList is given all that it takes from React Native", () => {
+  const build = path.dirname(require.resolve("@shopify/flash-list", { paths: [`${ROOT}/client`] }));
+  const taken = fs
+    .readdirSync(build, { recursive: true })
+    .filter((file) => file.endsWith(".js") && !file.includes("__tests__"))
+    .flatMap((file) => fs.readFileSync(path.join(build, file), "utf8").match(TAKEN) ?? []);
+  const needs = path.join(ROOT, "client/src/components/shared/list/flashListNeeds.js");
+  const [, given] = fs.readFileSync(needs, "utf8").match(/export \{(.*)\}/s);
+  expect(new Set(given.match(/\w+/g))).toEqual(new Set(taken));
 });

@@ -1,7 +1,8 @@
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
-import { shareLink, shareText } from "../../src/services/device/share";
+import { shareText } from "../../src/services/device/share";
+import { shareLink } from "../../src/services/device/shareLink";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 

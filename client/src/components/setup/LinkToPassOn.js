@@ -2,7 +2,7 @@
 
 import { useState } from "react";
 import { Platform } from "react-native";
-import { shareLink } from "../../services/device/share";
+import { shareLink } from "../../services/device/shareLink";
 import { Button, Stack, TextField } from "../shared";
 
 export default function LinkToPassOn({ label, hint, link }) {

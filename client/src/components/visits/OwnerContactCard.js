@@ -4,7 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { formatAge } from "handover-rules/dates";
 import { Linking, Platform } from "react-native";
 import { api } from "../../services/api/http";
-import { shareLink } from "../../services/device/share";
+import { shareLink } from "../../services/device/shareLink";
 import { joinDetails } from "../../utils/words";
 import { Button, Card, QueryState, Row, Stack, Text, useToast } from "../shared";
 

@@ -1,8 +1,7 @@
-// Hands files and links to other apps through the phone's share sheet.
+// Hands files to other apps through the phone's share sheet.
 
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { Share } from "react-native";
 
 const IOS_TYPES = {
   "text/csv": "public.comma-separated-values-text",
@@ -18,9 +17,4 @@ export async function shareText({ filename, text, mimeType = "text/csv" }) {
   file.create({ overwrite: true });
   file.write(text);
   await shareFile(file.uri, mimeType);
-}
-
-export async function shareLink(url) {
-  await Share.share({ message: url });
-  return "shared";
 }

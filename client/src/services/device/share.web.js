@@ -1,6 +1,4 @@
-// A browser downloads files and copies links.
-
-import { setStringAsync } from "expo-clipboard";
+// A browser downloads files.
 
 const DOWNLOAD_START_MS = 60_000;
 
@@ -12,9 +10,4 @@ export async function shareText({ filename, text, mimeType = "text/csv" }) {
   const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
   await shareFile(href, mimeType, filename);
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
-}
-
-export async function shareLink(url) {
-  await setStringAsync(url);
-  return "copied";
 }

@@ -1,0 +1,8 @@
+// A browser copies a link.
+
+import { setStringAsync } from "expo-clipboard";
+
+export async function shareLink(url) {
+  await setStringAsync(url);
+  return "copied";
+}
