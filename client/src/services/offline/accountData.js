@@ -14,6 +14,8 @@ import { clearSavedReads, savedReadsOf } from "./savedReads";
 import { sweepStoredPhotos } from "./storedPhotos";
 
 const CACHE_OWNER = "cache-owner";
+/** Weighing thousands of photos would hold up the first screen, whose own wait in the same store. */
+const TRIM_AFTER_MS = 10_000;
 
 /** An account that loses a unit or a development counts as a new owner, and starts afresh. */
 const cacheOwnerOf = (user) =>
@@ -53,7 +55,9 @@ export default function accountDataFor(user) {
     if (!isCurrent()) return;
     afterCrash = suspectRestoredReads(queryClient);
     mine.push(savedReads.follow(), outbox.start(), drafts.start());
-    Promise.allSettled([sweepStoredPhotos(), trimPhotoCache()]);
+    Promise.allSettled([sweepStoredPhotos()]);
+    const trimming = setTimeout(() => Promise.allSettled([trimPhotoCache()]), TRIM_AFTER_MS);
+    mine.push(() => clearTimeout(trimming));
   }
 
   function close() {
