@@ -13,7 +13,8 @@ function aliasOf(name, { originModulePath }, platform) {
   if (platform !== "web") return name;
   // Its build for browsers is one module in place of sixty.
   if (name === "axios") return "axios/dist/browser/axios.cjs";
-  if (name.startsWith("react-native") && IN_FLASH_LIST.test(originModulePath)) return FLASH_LIST_NEEDS;
+  if (name.startsWith("react-native") && IN_FLASH_LIST.test(originModulePath))
+    return FLASH_LIST_NEEDS;
   return name;
 }
 

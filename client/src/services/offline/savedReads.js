@@ -18,7 +18,7 @@ const isDetail = ({ queryKey }) => queryKey[1] === "detail";
 
 // Single cases are apart, so that opening one does not write megabytes of lists again.
 const FILES = [
-  { name: "reads.json", maxCharacters: 8_000_000, holds: (query) => !isDetail(query) },
+  { name: "reads.json", maxCharacters: 16_000_000, holds: (query) => !isDetail(query) },
   { name: "cases.json", maxCharacters: 4_000_000, holds: isDetail },
 ];
 
