@@ -61,7 +61,7 @@ test("no part imports a part that leads back to it", () => {
 });
 
 test("an import that closes a cycle is found", () => {
-  const [from, to] = ["client/src/components/queue", "client/src/components/defects"];
+  const [from, to] = ["client/src/components/caseParts", "client/src/components/jobs"];
   expect(inCycles([...imports, { from, to }])).toContainEqual({ from, to });
 });
 
