@@ -1,8 +1,10 @@
-// The OpenAPI document, built from the same declarations that guard and validate the routes.
+// The OpenAPI document, built from the same declarations that guard and validate the routes, and
+// from replies/. A field that only some roles get has `x-roles`.
 
 const { OpenApiGeneratorV31 } = require("@asteasolutions/zod-to-openapi");
 const { z } = require("zod");
 const { version, description } = require("../../package.json");
+const REPLIES = require("./replies");
 
 const OTHER_BODIES = {
   "text/csv": { type: "string" },
@@ -28,6 +30,13 @@ function requestBodyOf({ body, consumes }) {
   return body && { content: { "application/json": { schema: body } } };
 }
 
+function successContentOf({ method, path }) {
+  const reply = REPLIES[`${method} ${path}`];
+  if (!reply) throw new Error(`Describe the reply of ${method} ${path} in server/routes/replies`);
+  if (typeof reply === "string") return { [reply]: {} };
+  return { "application/json": { schema: reply instanceof z.ZodType ? reply : z.object(reply) } };
+}
+
 function describe(route) {
   const { method, path, summary, roles, params, query, status = 200 } = route;
   const isPublic = roles === "public";
@@ -40,7 +49,7 @@ function describe(route) {
     security: isPublic ? [] : [{ accessToken: [] }],
     request: { params, query, body: requestBodyOf(route) },
     responses: {
-      [status]: { description: "Success" },
+      [status]: { description: "Success", content: successContentOf(route) },
       default: { description: "Failure", content: { "application/json": { schema: failure } } },
     },
   };
