@@ -9,7 +9,7 @@ const DefectReadService = require("../services/defects/DefectReadService");
 const JobService = require("../services/defects/JobService");
 
 async function notesOf(jobs, caller) {
-  const notes = (await JobService.notesOf(jobs)).map(JobSerializer.note);
+  const notes = (await JobService.notesOf(caller, jobs)).map(JobSerializer.note);
   const comments = await CommentService.ofJobs(caller, jobs);
   const said = comments.map((comment) => CommentSerializer.onJob(comment, caller));
   return [...notes, ...said].sort((a, b) => a.at - b.at);

@@ -55,7 +55,7 @@ class JobSerializer {
   }
 
   static note(note) {
-    return { ...pick(note, NOTE_FIELDS), text: note.maskedText };
+    return { ...pick(note, NOTE_FIELDS), text: note.shownText };
   }
 
   /** Rows under SCHEDULE_COLUMNS, by date, then time, then unit. */

@@ -47,6 +47,15 @@ describe("access", () => {
     await site.otherOwner.put(accessPath, { access: "keyAtOffice" }).expect(404);
   });
 
+  test("the leave to use the key ends with the last owner's access", async () => {
+    const coOwner = await addCoOwner();
+    await owner.put(accessPath, { access: "keyAtOffice" }).expect(200);
+    await staff.delete(`/memberships/${owner.membershipId}`).expect(200);
+    expect(await factsOf(first)).toMatchObject({ access: "keyAtOffice" });
+    await staff.delete(`/memberships/${coOwner.membershipId}`).expect(200);
+    expect(await factsOf(first)).toMatchObject({ access: "appointment" });
+  });
+
   test("a buyer's unit is by appointment again", async () => {
     await owner.put(accessPath, { access: "keyAtOffice" }).expect(200);
     const owners = [{ email: "buyer@example.com" }];

@@ -145,3 +145,62 @@ test("a transfer that cannot invite its owner changes nothing", async () => {
   await staff.post(`/units/${unitId}/transfer`, { owners: [{ email: staff.email }] }).expect(409);
   expect((await read(site.owner, `/defects/${id}`)).defect.fromEarlierOwner).toBeUndefined();
 });
+
+test("a note that the buyer corrects does not uncover the seller's in an inspection", async () => {
+  const defect = await lodge(site, { locationNote: "Loose, call Oliver 9123 4567" });
+  await staff.post("/walk-ins", { unitId }).expect(201);
+  const sellers = await sign("Oliver Tan", defect, "Still loose");
+  const buyer = await sell();
+  const before = await sign("Siti", defect, "Still loose");
+  await move(buyer, defect, "correct", { locationNote: "Loose, call Siti" }).expect(200);
+  const after = await sign("Siti", defect, "Still loose");
+
+  const noteIn = async ({ id }) =>
+    (await read(buyer, `/inspections/${id}`)).inspection.items[0].locationNote;
+  for (const inspection of [sellers, before]) {
+    expect(await noteIn(inspection)).toMatch(/^Loose, call/);
+    expect(await noteIn(inspection)).not.toMatch(SELLER);
+  }
+  expect(await noteIn(after)).toBe("Loose, call Siti");
+});
+
+test("the seller's name for a room reaches no calendar file, inspection or filter of the buyer's", async () => {
+  const room = "Oliver's room";
+  const defect = await defectIn(site, "assigned", { catalogueItemId: undefined, room });
+  await move(staff, defect, "setVisit", { visitAt: "2098-03-03T02:00:00Z" }).expect(200);
+  await staff.post("/walk-ins", { unitId }).expect(201);
+  const shown = { room, category: "Floor", item: "Hollow tile", locationNote: "Ask Oliver" };
+  const neverSent = { defectId: randomUUID(), status: "lodged", round: 1, accepted: false, shown };
+  const signing = { id: randomUUID(), unitId, signerName: "Oliver Tan", marks: [neverSent] };
+  const late = { signatureKey: await upload(staff), signedAt: new Date().toISOString() };
+  await staff.post("/inspections", { ...signing, ...late }).expect(201);
+  const buyer = await sell();
+
+  const { text } = await buyer.get(`/defects/${defect.id}/visit.ics`).expect(200);
+  expect(text).toMatch("[hidden]");
+  const { inspection } = await read(buyer, `/inspections/${signing.id}`);
+  expect(inspection.unapplied).toHaveLength(2);
+  expect(text + JSON.stringify(inspection)).not.toMatch(SELLER);
+  const countFor = async (person) => (await read(person, "/defects/count", { unitId, room })).count;
+  expect([await countFor(buyer), await countFor(staff)]).toEqual([0, 1]);
+});
+
+test("a contractor reads their own notes as typed, and everyone else a masked copy", async () => {
+  const { contractor, owner, developmentId } = site;
+  const workmate = await addPerson("contractor", { developmentId, companyName: "Ace Tiling" });
+  await owner.post(`/units/${unitId}/people`, { entries: ["Oliver"] }).expect(200);
+  const defect = await defectIn(site, "inProgress");
+  const note = "Ask Oliver";
+  await move(contractor, defect, "cantDo", { reason: "noAccess", note }).expect(200);
+  const photoKeys = [await upload(contractor)];
+  await move(contractor, defect, "markDone", { note, photoKeys }).expect(200);
+  await move(owner, defect, "reject", { note }).expect(200);
+
+  const notesAt = async (person, path) => (await read(person, path)).notes.map(({ text }) => text);
+  const masked = ["No access: Ask [hidden]", "Ask [hidden]", "Ask [hidden]"];
+  const [job, preview] = [`/jobs/${defect.id}`, `/defects/${defect.id}/contractor-view`];
+  expect(await notesAt(contractor, job)).toEqual([`No access: ${note}`, note, masked[2]]);
+  expect(await notesAt(workmate, job)).toEqual(masked);
+  expect(await notesAt(owner, preview)).toEqual(masked);
+  expect(await notesAt(await sell(), preview)).toEqual(masked);
+});

@@ -36,6 +36,14 @@ async function endLinksShownTo({ userId, developmentId }) {
   return (await findInvites("i.id = ANY($ids)", { ids })).filter(({ needsLink }) => needsLink);
 }
 
+/** The last owner's leave to use the key does not bind whoever comes next. */
+const endLeaveToEnter = ({ unitId }) =>
+  db.rows(
+    `UPDATE units SET access = DEFAULT WHERE id = $unitId
+       AND NOT EXISTS (SELECT FROM memberships WHERE unit_id = $unitId AND ended_at IS NULL)`,
+    { unitId },
+  );
+
 class MembershipService {
   /** A development's current members, of one role or all: staff, contractors, then owners. */
   static list(caller, developmentId, role) {
@@ -61,6 +69,7 @@ class MembershipService {
         { endedAt: new Date() },
         { where: { id, endedAt: null } },
       );
+      if (ended && membership.unitId) await endLeaveToEnter(membership);
       if (!ended || user.role !== "staff") return [];
       if ((await currentMembers(developmentId, "staff")).length === 0) {
         throw conflict("lastStaff", "A development needs one staff member. Invite another first.");

@@ -19,6 +19,7 @@ async function copiesOf(caller, ids) {
   if (bought(caller).length === 0) return new Map();
   const copies = await db.rows(
     `SELECT d.id, d.development_id, d.unit_id, d.masked_room, d.masked_sticker,
+       d.location_note AS present_note,
        CASE WHEN ${noteIsEarlier("unit.since")} THEN d.masked_note END AS masked_note,
        (SELECT coalesce(json_object_agg(storage_key, CASE WHEN NOT m.withheld THEN m.copy_key END), '{}')
          FROM photos JOIN media m USING (storage_key)
@@ -114,18 +115,42 @@ class EarlierOwners {
       caller,
       [...items, ...unapplied].map(({ defectId }) => defectId),
     );
-    const listed = (rows) => rows.map((row) => wordingIn(row, copies.get(row.defectId)));
-    const quoted = { ...inspection, items: listed(items), unapplied: listed(unapplied) };
-    if (!EarlierOwners.precedes(caller, unitId, signedAt)) return quoted;
-
-    const maskerOf = await maskersFor([inspection]);
+    const isEarlier = EarlierOwners.precedes(caller, unitId, signedAt);
+    const masker = (await maskersFor([inspection]))(inspection);
     const copyOf = await copierFor(copies);
-    // An item that never reached the server has no case, and so no stored copy.
-    const masked = (item) =>
-      copies.has(item.defectId)
-        ? { ...item, note: item.note && copyOf(item.defectId, item.note) }
-        : { ...item, locationNote: maskerOf(inspection).mask(item.locationNote ?? ""), note: null };
-    return { ...quoted, items: quoted.items.map(masked), signerName: SIGNER, signatureKey: null };
+
+    // A row that never reached the server has no case, and so no stored copy. Nor has a note that
+    // a present owner has since corrected.
+    function quoted(row) {
+      const copy = copies.get(row.defectId);
+      if (!copy && !isEarlier) return row;
+      const isOwn = !isEarlier && row.locationNote === copy.presentNote;
+      return {
+        ...row,
+        room: copy?.maskedRoom ?? masker.mask(row.room),
+        ...(row.locationNote && {
+          locationNote:
+            copy?.maskedNote ?? (isOwn ? row.locationNote : masker.mask(row.locationNote)),
+        }),
+        ...(isEarlier && row.note && { note: copy ? copyOf(row.defectId, row.note) : null }),
+      };
+    }
+    return {
+      ...inspection,
+      items: items.map(quoted),
+      unapplied: unapplied.map(quoted),
+      ...(isEarlier && { signerName: SIGNER, signatureKey: null }),
+    };
+  }
+
+  /** SQL that keeps a filter by room from confirming a guess at a room's name that is hidden. */
+  static roomIsShown(caller, where) {
+    const hidden = bought(caller).map(
+      ({ unitId, ownedFrom }) =>
+        `d.unit_id = ${where.value(unitId)} AND d.lodged_at < ${where.value(ownedFrom)}
+           AND d.room <> d.masked_room`,
+    );
+    return hidden.length === 0 ? "true" : `NOT (${hidden.join(" OR ")})`;
   }
 
   /** SQL for the text that the caller's search reads in `defects d`. Its values go in `where`. */

@@ -136,12 +136,19 @@ class JobService {
     return db.rows("SELECT * FROM contractor_jobs WHERE id = ANY($ids::uuid[])", { ids });
   }
 
-  /** The masked notes of jobs that came from this service, oldest first. */
-  static notesOf(jobs) {
+  /**
+   * The masked notes of jobs that came from this service, oldest first. A contractor's own come back
+   * as they were typed: masked, they would show which words are the unit's names.
+   */
+  static notesOf(caller, jobs) {
     return db.rows(
-      `SELECT id, defect_id, round, kind, masked_text, at FROM job_notes
+      `SELECT id, defect_id, round, kind, at,
+         CASE WHEN kind IN ('cantDo', 'markDone') AND EXISTS (SELECT FROM audit_entries a
+           WHERE a.defect_id = n.defect_id AND a.action = n.kind AND a.at = n.at
+             AND a.actor_id = $readerId) THEN text ELSE masked_text END AS shown_text
+       FROM job_notes n
        WHERE defect_id = ANY($ids::uuid[]) AND NOT left_behind ORDER BY at`,
-      { ids: jobs.map(({ id }) => id) },
+      { ids: jobs.map(({ id }) => id), readerId: caller.id },
     );
   }
 

@@ -146,6 +146,7 @@ function matching(caller, filters) {
   const where = new Conditions();
   where.oneOf("d.development_id", [...new Set(sites.map(({ developmentId }) => developmentId))]);
   if (caller.role !== "staff") where.oneOf("d.unit_id", caller.unitIds);
+  if (filters.room) where.add(EarlierOwners.roomIsShown(caller, where));
   const text = filters.q && EarlierOwners.searchedText(caller, where);
   return where.add(filterClause(where, sites, filters, text));
 }

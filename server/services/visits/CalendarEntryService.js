@@ -6,6 +6,7 @@ const { UNDER_REPAIR } = require("../../../rules/statusFlow");
 const db = require("../../database");
 const { conflict } = require("../../errors");
 const BookingListService = require("../bookings/BookingListService");
+const EarlierOwners = require("../defects/EarlierOwners");
 
 /** A visit has no set end. */
 const VISIT_MS = 60 * 60 * 1000;
@@ -36,12 +37,13 @@ class CalendarEntryService {
     if (!visitAt || !UNDER_REPAIR.includes(status)) {
       throw conflict("noVisit", t("No visit is set for this case."));
     }
-    const jobs = await db.rows(
+    const atVisit = await db.rows(
       `SELECT id, round, room, item FROM defects
        WHERE unit_id = $unitId AND visit_at = $visitAt AND status = ANY($statuses)
        ORDER BY case_number`,
       { unitId, visitAt, statuses: UNDER_REPAIR },
     );
+    const jobs = await EarlierOwners.defectsFor(caller, atVisit);
     const [first = defect] = jobs;
     return {
       id: `visit-${first.id}-${first.round}`,
