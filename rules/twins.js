@@ -17,10 +17,15 @@ function sayTheSame(one, other) {
 const placeOf = ({ unitId, block, level }) => unitId ?? `${block ?? ""} ${level}`;
 const areaOf = ({ room, commonArea }) => room ?? commonArea ?? "";
 
+/** A catalogue item is of one room, which may have been renamed between the two. */
+const inOneRoom = (one, other) =>
+  (Boolean(one.catalogueItemId) && one.catalogueItemId === other.catalogueItemId) ||
+  sameLabel(areaOf(one), areaOf(other));
+
 /** In one room: the same sticker, or else the same catalogue item, or else much the same words. */
 function areTwins(one, other) {
   if (one.sticker && other.sticker && one.sticker !== other.sticker) return false;
-  if (placeOf(one) !== placeOf(other) || !sameLabel(areaOf(one), areaOf(other))) return false;
+  if (placeOf(one) !== placeOf(other) || !inOneRoom(one, other)) return false;
   if (one.sticker && other.sticker) return true;
   if (one.catalogueItemId && other.catalogueItemId) {
     return one.catalogueItemId === other.catalogueItemId;

@@ -8,13 +8,16 @@ const JobService = require("../defects/JobService");
 
 const MOST_TWINS = 3;
 
-/** The open cases that share a room, or a level of common property, with any of these. */
+/** The open cases that share a room or its item, or a level of common property, with any of these. */
 function neighboursOf(developmentId, defects) {
   const inUnits = defects.filter(({ unitId }) => unitId);
   return db.rows(
     `SELECT d.* FROM (SELECT DISTINCT id, lower(name) AS name
          FROM unnest($unitIds::uuid[], $rooms::text[]) given (id, name)) room
        JOIN defects d ON d.unit_id = room.id AND lower(d.room) = room.name AND d.status <> 'closed'
+     UNION
+     SELECT d.* FROM defects d WHERE d.unit_id = ANY($unitIds::uuid[]) AND d.status <> 'closed'
+       AND d.catalogue_item_id = ANY($itemIds::uuid[])
      UNION ALL
      SELECT d.* FROM defects d WHERE d.development_id = $developmentId AND d.is_common
        AND d.due_on < 'infinity' AND d.level = ANY($levels::int[])
@@ -23,6 +26,7 @@ function neighboursOf(developmentId, defects) {
       developmentId,
       unitIds: inUnits.map(({ unitId }) => unitId),
       rooms: inUnits.map(({ room }) => room),
+      itemIds: inUnits.flatMap(({ catalogueItemId }) => catalogueItemId ?? []),
       levels: defects.filter(({ isCommon }) => isCommon).map(({ level }) => level),
     },
   );

@@ -1,6 +1,6 @@
 // Defects keep their wording when the catalogue changes, and the queue's filters still reach them.
 
-const { lodge } = require("../../support/defects");
+const { defectIn, lodge } = require("../../support/defects");
 const { useServer } = require("../../support/server");
 const { makeSite } = require("../../support/site");
 
@@ -28,4 +28,16 @@ test("a room finds the cases of its earlier names, but not of a new room with su
   expect(await numbersIn("Kitchen")).toEqual([1, 3]);
   const { body } = await staff.get("/defects/wording", { developmentId }).expect(200);
   expect(body).toEqual({ rooms: ["Kitchen", "Pantry"], categories: ["Something else"] });
+});
+
+test("triage finds a twin that was lodged under the room's earlier name", async () => {
+  const site = await makeSite();
+  const { developmentId, staff } = site;
+  const earlier = await defectIn(site, "assigned");
+  const renaming = { developmentId, room: "Kitchen", name: "Pantry" };
+  await staff.post("/catalogue/rename-room", renaming).expect(200);
+  await lodge(site);
+
+  const { cases } = (await staff.get("/triage", { developmentId }).expect(200)).body;
+  expect(cases).toMatchObject([{ defect: { room: "Pantry" }, twinIds: [earlier.id] }]);
 });
