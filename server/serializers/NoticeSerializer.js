@@ -52,7 +52,7 @@ class NoticeSerializer {
   }
 
   static change(reader, messages) {
-    const isVisit = messages[0].kind === "visit";
+    const isVisit = messages[0].kind !== "booking";
     const subject = isVisit ? t("A visit has been set or changed") : t("News of your appointment");
     return notice(reader, subject, listed(messages));
   }

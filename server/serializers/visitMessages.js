@@ -28,10 +28,37 @@ const VISIT_WORDING = {
     one: (m) => t("The owner asks for other times for {subject}.", { subject: m.subject }),
     many: (m) => t("Other visit times are asked for at {place}.", { place: m.scope }),
   },
+  visitOff: {
+    many: ({ count, detail, scope, timezone }) =>
+      count === 1
+        ? t("Your visit to {place} on {when} is off.", {
+            place: detail.unitRef ?? scope,
+            when: formatInstant(detail.visitAt, timezone),
+          })
+        : t("Several of your visits at {place} are off. Check your day before you go.", {
+            place: scope,
+          }),
+  },
+  visitOnHoliday: {
+    one: ({ subject, detail, timezone }) =>
+      t("The visit for {subject} on {when} now falls on a holiday, {holiday}. Agree another time.", {
+        subject,
+        when: formatInstant(detail.visitAt, timezone),
+        holiday: detail.holidayName,
+      }),
+    many: (m) =>
+      t("Visits at {place} now fall on a holiday. Agree other times.", { place: m.scope }),
+  },
   unitAccess: { many: (m) => ACCESS_NEWS[m.detail.access](m) },
 };
 
+const offHoliday = (m) =>
+  t("A visit at {place} fell on a holiday, and no longer does.", {
+    place: m.unitRef ?? m.developmentName,
+  });
+
 const VISIT_WORDING_ONCE_SETTLED = {
+  visitOnHoliday: { one: offHoliday, many: offHoliday },
   visitOffered: {
     one: (m) =>
       t("Times were offered for {subject}, and no longer wait for your answer.", {

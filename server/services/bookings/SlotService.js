@@ -4,6 +4,7 @@ const { t } = require("../../../rules/language");
 const { expandTemplates } = require("../../../rules/slots");
 const db = require("../../database");
 const { conflict, notFound } = require("../../errors");
+const flagVisits = require("../holidays/flagVisits");
 const HolidayService = require("../holidays/HolidayService");
 const BookingNotices = require("./BookingNotices");
 
@@ -45,6 +46,7 @@ class SlotService {
         { developmentId },
       );
       const result = await change();
+      await flagVisits(developmentId, timezone, now);
       await writeSlots(developmentId, timezone, now);
       await BookingNotices.tellOfHolidays(developmentId, now);
       return result;

@@ -16,6 +16,7 @@ const auditEntry = require("./auditEntry");
 const CaseLookups = require("./CaseLookups");
 const DefectPhotos = require("./DefectPhotos");
 const EFFECTS = require("./effects");
+const { leavesVisit, lostVisitNotices } = require("./lostVisits");
 
 class CaseBatch {
   #caller;
@@ -28,6 +29,7 @@ class CaseBatch {
   #notices = [];
   #writes = [];
   #handedOn = [];
+  #leftVisits = [];
 
   /** The demo plans past moves, with a clock and lookups of its own. */
   constructor(caller, defects, { now = new Date(), lookups = new CaseLookups(defects) } = {}) {
@@ -107,6 +109,7 @@ class CaseBatch {
     for (const notice of tell) {
       this.#notices.push({ defect, noteId: notice.to === "contractor" ? noteId : null, ...notice });
     }
+    if (leavesVisit(before, defect, this.#now)) this.#leftVisits.push({ before, after: defect });
     // The owner may be planning to stay home for it.
     if (startsAfresh(before, defect) && before.visitAt && new Date(before.visitAt) > this.#now) {
       this.#notices.push({ defect, to: "owner", kind: "visit", detail: { visitAt: null } });
@@ -142,7 +145,8 @@ class CaseBatch {
     await insertRecords("job_notes", this.#jobNotes);
     await MessageCases.settle(this.#changed.map(({ id }) => id));
     await MessageCases.takeFromContractors(this.#handedOn);
-    await announce(this.#notices, { actorId: this.#caller.id });
+    const lostVisits = await lostVisitNotices(this.#leftVisits);
+    await announce([...this.#notices, ...lostVisits], { actorId: this.#caller.id });
   }
 }
 

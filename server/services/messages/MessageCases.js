@@ -12,6 +12,8 @@ const IS_SETTLED = `CASE
   WHEN m.kind = 'noticeNear' THEN d.status = 'closed'
     OR d.notice_on + ${NOTICE_DAYS} IS DISTINCT FROM (c.detail ->> 'endsOn')::date
   WHEN m.kind = 'visitOffered' THEN d.offered_times IS NULL
+  WHEN m.kind = 'visitOnHoliday'
+    THEN d.status = 'done' OR d.visit_at IS DISTINCT FROM (c.detail ->> 'visitAt')::timestamptz
   WHEN m.kind = 'otherTimes' THEN d.wanted_times IS NULL
   WHEN m.kind IN ('done', 'reminder') THEN d.status <> 'done'
   WHEN m.kind = 'unassigned' THEN d.status <> 'lodged'

@@ -6,7 +6,7 @@ const MailQueue = require("../mail/MailQueue");
 const MessageCases = require("./MessageCases");
 
 /** Someone may be about to travel or stay home for these. Other kinds wait for the day's mail. */
-const MAILED_AT_ONCE = ["visit", "booking"];
+const MAILED_AT_ONCE = ["visit", "visitOff", "visitOnHoliday", "booking"];
 
 // While a message is unread, later ones of its kind join it instead of piling up.
 const JOIN_UNREAD = `

@@ -10,6 +10,8 @@ const LOOKS = {
   lodged: ["plus-circle", "primary"],
   assigned: ["tool", "primary"],
   visit: ["calendar", "primary"],
+  visitOff: ["calendar", "warning"],
+  visitOnHoliday: ["calendar", "warning"],
   target: ["flag", "primary"],
   done: ["check-circle", "accent"],
   comment: ["message-circle", "primary"],
