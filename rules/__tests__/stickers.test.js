@@ -43,10 +43,11 @@ test("twins are open, in one room, and not told apart by their stickers", () => 
     { ...tile, id: "again", sticker: "4" },
     { ...tile, id: "other sticker", sticker: "5" },
     { ...tile, id: "closed", status: "closed" },
-    { ...tile, id: "other room", room: "Foyer" },
+    { ...tile, id: "other room", room: "Foyer", catalogueItemId: null },
+    { ...tile, id: "renamed room", room: "Service yard", locationNote: "" },
   ];
   const row = { ...tile, sticker: "4" };
   const twins = twinsOf(row, others);
-  expect(twins.map(({ id }) => id)).toEqual(["same item", "same words", "again"]);
-  expect(twins.map((twin) => isRepeatOf(row, twin))).toEqual([false, false, true]);
+  expect(twins.map(({ id }) => id)).toEqual(["same item", "same words", "again", "renamed room"]);
+  expect(twins.map((twin) => isRepeatOf(row, twin))).toEqual([false, false, true, false]);
 });

@@ -41,11 +41,14 @@ const VISIT_WORDING = {
   },
   visitOnHoliday: {
     one: ({ subject, detail, timezone }) =>
-      t("The visit for {subject} on {when} now falls on a holiday, {holiday}. Agree another time.", {
-        subject,
-        when: formatInstant(detail.visitAt, timezone),
-        holiday: detail.holidayName,
-      }),
+      t(
+        "The visit for {subject} on {when} now falls on a holiday, {holiday}. Agree another time.",
+        {
+          subject,
+          when: formatInstant(detail.visitAt, timezone),
+          holiday: detail.holidayName,
+        },
+      ),
     many: (m) =>
       t("Visits at {place} now fall on a holiday. Agree other times.", { place: m.scope }),
   },

@@ -76,7 +76,10 @@ async function useLists({ staff, owner, developmentId, unit, item }) {
     const inUnit = () => ({ unitId: unit.id, requestId: randomUUID() });
     await paste(person, "/defects/import/preview", inUnit(), list);
     await paste(person, "/defects/import", inUnit(), list);
-    await person.post("/defects/import/rows", { ...inUnit(), rows: [{ catalogueItemId: item.id }] });
+    await person.post("/defects/import/rows", {
+      ...inUnit(),
+      rows: [{ catalogueItemId: item.id }],
+    });
     const { people } = await bodyOf(person.post(`/units/${unit.id}/people`, { entries: ["Ana"] }));
     await person.delete(`/unit-people/${people.at(-1).id}`);
   }
@@ -112,7 +115,8 @@ async function useCases(site) {
 }
 
 /** These take away records or access that other calls need. */
-const isFinal = ({ method, path }) => method === "delete" || /(merge|transfer|archive-room)$/.test(path);
+const isFinal = ({ method, path }) =>
+  method === "delete" || /(merge|transfer|archive-room)$/.test(path);
 
 /** `hasSucceeded(route, role)` says which changes need not be tried again. */
 module.exports = async function callEveryRoute(site, hasSucceeded) {

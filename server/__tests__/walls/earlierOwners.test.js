@@ -190,14 +190,14 @@ test("a contractor reads their own notes as typed, and everyone else a masked co
   const workmate = await addPerson("contractor", { developmentId, companyName: "Ace Tiling" });
   await owner.post(`/units/${unitId}/people`, { entries: ["Oliver"] }).expect(200);
   const defect = await defectIn(site, "inProgress");
-  const note = "Ask Oliver";
+  const note = "ask Oliver";
   await move(contractor, defect, "cantDo", { reason: "noAccess", note }).expect(200);
   const photoKeys = [await upload(contractor)];
   await move(contractor, defect, "markDone", { note, photoKeys }).expect(200);
   await move(owner, defect, "reject", { note }).expect(200);
 
   const notesAt = async (person, path) => (await read(person, path)).notes.map(({ text }) => text);
-  const masked = ["No access: Ask [hidden]", "Ask [hidden]", "Ask [hidden]"];
+  const masked = ["No access: ask [hidden]", "ask [hidden]", "ask [hidden]"];
   const [job, preview] = [`/jobs/${defect.id}`, `/defects/${defect.id}/contractor-view`];
   expect(await notesAt(contractor, job)).toEqual([`No access: ${note}`, note, masked[2]]);
   expect(await notesAt(workmate, job)).toEqual(masked);

@@ -26,7 +26,9 @@ async function lostVisitNotices(changes) {
   );
   const kept = new Set(standing.map(visitOf));
   const lost = changes.filter(({ before }) => !kept.has(visitOf(before)));
-  const byWorker = new Map(lost.map(({ before }) => [visitOf(before) + before.contractorId, before]));
+  const byWorker = new Map(
+    lost.map(({ before }) => [visitOf(before) + before.contractorId, before]),
+  );
   return [
     // The job may no longer be the firm's to read, so this names no defect.
     ...[...byWorker.values()].map((before) => ({
@@ -38,7 +40,12 @@ async function lostVisitNotices(changes) {
     // Owners hear of a job that starts afresh whether or not the visit stands for others.
     ...lost
       .filter(({ after }) => after.status === "closed")
-      .map(({ after }) => ({ to: "owner", kind: "visit", defect: after, detail: { visitAt: null } })),
+      .map(({ after }) => ({
+        to: "owner",
+        kind: "visit",
+        defect: after,
+        detail: { visitAt: null },
+      })),
   ];
 }
 

@@ -17,7 +17,12 @@ export const draftRows = (rows, unitId, defects) =>
 export function flagged(rows, unitId, defects) {
   const open = defects.filter(({ status }) => status !== "closed");
   const byRoom = new Map();
-  for (const defect of open) byRoom.set(defect.room, [...(byRoom.get(defect.room) ?? []), defect]);
+  // A case keeps its room's old name, and its item says what the room is called now.
+  const roomOfItem = new Map(rows.map((row) => [row.catalogueItemId, row.room]));
+  for (const defect of open) {
+    const room = (defect.catalogueItemId && roomOfItem.get(defect.catalogueItemId)) ?? defect.room;
+    byRoom.set(room, [...(byRoom.get(room) ?? []), defect]);
+  }
   return rows.map((row) => ({
     ...row,
     problem: rowProblem(row),
