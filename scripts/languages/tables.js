@@ -10,7 +10,7 @@ const FOLDERS = { app: "rules/languages", server: "server/languages" };
 // In the others a noun does not change after a number.
 const WITH_SINGULAR = ["ta"];
 // Always the last line, so that every other ends in a comma and git can merge by union.
-const ABOUT = { _about: "Model-made. To correct a line, see docs/languages.md." };
+const ABOUT = { _about: "Model-made. To correct a line, see Languages in docs/maintainers.md." };
 
 const fileOf = (side, language) => path.join(ROOT, FOLDERS[side], `${language}.json`);
 const sentenceOf = (key) => key.replace(/_one$/, "");

@@ -41,3 +41,7 @@ test("every source path that the docs give exists", () => {
   const generated = /client\/(\.env|ios|android|dist)|GROUP|LANGUAGE/;
   expect(brokenIn(/\.md$/, source).filter((each) => !generated.test(each))).toEqual([]);
 });
+
+test("every docs page that the code names exists", () => {
+  expect(brokenIn(/\.js(on)?$/, /\b(docs\/[\w-]+\.md)(?:#([\w-]+))?/g)).toEqual([]);
+});
