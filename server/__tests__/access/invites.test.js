@@ -176,6 +176,7 @@ describe("ending a membership", () => {
           id: site.otherContractor.id,
           displayName: "Test contractor",
           companyName: "Bright Paint",
+          firmId: site.otherContractor.firmId,
         },
       ],
     });

@@ -211,7 +211,14 @@ describe("walls", () => {
       .get("/developments")
       .expect(200, { developments: [{ id: developmentId, name: "Tembusu Rise", timezone }] });
     expect((await contractor.get("/me")).body.user.memberships).toEqual([
-      { id: expect.any(String), developmentId, developmentName: "Tembusu Rise", timezone },
+      {
+        id: expect.any(String),
+        developmentId,
+        developmentName: "Tembusu Rise",
+        timezone,
+        firmId: contractor.firmId,
+        firmName: "Ace Tiling",
+      },
     ]);
   });
 });
