@@ -52,11 +52,7 @@ export default function DayScreen({ route, navigation }) {
   const [mine, setMine] = useMineOnly(crew, { opened: route.params?.date });
   const workerId = mine ? crew.userId : undefined;
   const [offering, setOffering] = useState(null);
-  const plan = useMemo(() => {
-    // A main contractor also reads the jobs of the firms under it, but does not go to them.
-    const own = jobs.filter((job) => memberships.some(({ firmId }) => firmId === job.firmId));
-    return dayPlan(own, today, workerId);
-  }, [jobs, memberships, today, workerId]);
+  const plan = useMemo(() => dayPlan(jobs, today, workerId), [jobs, today, workerId]);
 
   const names = { [today]: t("Today"), [addDays(today, 1)]: t("Tomorrow") };
   const days = [...new Set([...Object.keys(names), ...plan.visits.keys()])].sort();

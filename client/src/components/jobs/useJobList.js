@@ -2,6 +2,7 @@
 
 import { useMemo } from "react";
 import { useUser } from "../../context/SessionContext";
+import { rowsOf } from "../../services/api/allPages";
 import { blocksOf, filterJobs, stopsInWorkOrder, stopsOf, VIEWS } from "./jobOrder";
 import useClosedJobs from "./useClosedJobs";
 import useCrew from "./useCrew";
@@ -46,7 +47,9 @@ export default function useJobList(view, filters) {
   const overseen = useCrew().isOverseen(filters) ? filters.firmId : undefined;
   const open = useOpenJobs({ firstPage: true, firmId: overseen });
   const found = useOverseenMatches(filters.firmId || view === "closed" ? "" : filters.search);
-  const jobs = useMemo(() => [...open.jobs, ...found.jobs], [open.jobs, found.jobs]);
+  const jobs = useMemo(
+    // A job that has just been passed on may be in both.
+    () => (found.jobs.length > 0 ? rowsOf([{ jobs: open.jobs }, { jobs: found.jobs }], "jobs") : open.jobs), [open.jobs, found.jobs]);
   const closed = useClosedStops(view === "closed", filters);
 
   const { site, block, firmId, workerId, overdue, search } = filters;
