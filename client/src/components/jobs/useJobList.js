@@ -49,7 +49,12 @@ export default function useJobList(view, filters) {
   const found = useOverseenMatches(filters.firmId || view === "closed" ? "" : filters.search);
   const jobs = useMemo(
     // A job that has just been passed on may be in both.
-    () => (found.jobs.length > 0 ? rowsOf([{ jobs: open.jobs }, { jobs: found.jobs }], "jobs") : open.jobs), [open.jobs, found.jobs]);
+    () =>
+      found.jobs.length > 0
+        ? rowsOf([{ jobs: open.jobs }, { jobs: found.jobs }], "jobs")
+        : open.jobs,
+    [open.jobs, found.jobs],
+  );
   const closed = useClosedStops(view === "closed", filters);
 
   const { site, block, firmId, workerId, overdue, search } = filters;
