@@ -90,8 +90,10 @@ test("two tabs follow one outbox, and send each photo once", async ({ page, cont
   await other.goto("/unsent");
   await expect(shown(other, "Everything has been sent")).toBeVisible();
   const uploads = [];
-  // A tab that has yet to notice the lost connection may make a try that reaches nobody.
-  context.on("response", (reply) => reply.url().endsWith("/api/v1/media") && uploads.push(reply));
+  context.on(
+    "request",
+    (request) => request.url().endsWith("/api/v1/media") && uploads.push(request),
+  );
 
   await context.setOffline(true);
   await lodgeRockingTile(page, { photos: 3 });

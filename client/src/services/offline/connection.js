@@ -7,6 +7,7 @@ import { MS_PER_DAY } from "handover-rules/dates";
 import { REPLY_MARK } from "handover-rules/replyMark";
 import { AppState } from "react-native";
 import { absoluteUrl } from "../api/http";
+import onNetworkSwitch from "../device/onNetworkSwitch";
 
 // Android calls a network without internet unreachable whatever NetInfo's settings, and
 // NetInfo keeps quiet about a probe that ends as the one before it did.
@@ -26,11 +27,15 @@ export function watchConnection() {
     useNativeReachability: false,
     shouldFetchWiFiSSID: false,
   });
-  onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-      setOnline(isConnected !== false && isInternetReachable !== false),
-    ),
-  );
+  onlineManager.setEventListener((setOnline) => {
+    const stops = [
+      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+        setOnline(isConnected !== false && isInternetReachable !== false),
+      ),
+      onNetworkSwitch(() => NetInfo.refresh()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  });
   focusManager.setEventListener((setFocused) => {
     const listener = AppState.addEventListener("change", (state) => setFocused(state === "active"));
     return () => listener.remove();
