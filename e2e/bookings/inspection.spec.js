@@ -22,6 +22,19 @@ const recordsOf = async ({ staff, unit }) =>
 const signedBy = (page, name) =>
   page.getByRole("img", { name: `Signature of ${name}`, exact: true });
 
+test("accepting the closed defects leaves a disputed one to be asked", async ({ page, site }) => {
+  const settled = await site.lodge({ status: "closed" });
+  const disputed = await site.lodge({ status: "closed", room: "Balcony", locationNote: "Railing" });
+  await site.move(site.owner, disputed, "dispute", { note: "It rocks again" });
+  await startInspection(page, site);
+
+  await button(page, "Accept the 1 already closed").click();
+  await expect(markGroup(page, settled).getByRole("radio", { name: "Accepted" })).toBeChecked();
+  await expect(shown(page, "The owner disputes this closure.")).toBeVisible();
+  await expect(shown(page, "Something else")).toHaveCount(0);
+  await expect(button(page, "Continue to signature")).toBeDisabled();
+});
+
 test("from booking the keys to a signed inspection and its report", async ({ pageOf, site }) => {
   const [keys] = await openSlots(site);
   const [visit] = await openSlots(site, { kind: "jointInspection", weekday: 4 });

@@ -33,6 +33,7 @@ export default function MarkCard({ defect, mark, changed, onMark }) {
             ),
         )}
       </Row>
+      {defect.disputedAt ? <Notice tone="warning">The owner disputes this closure.</Notice> : null}
       {changed && <Notice tone="warning">This changed after you marked it. Mark it again.</Notice>}
       <FilterPills
         wrap

@@ -13,7 +13,8 @@ export default function MarkStep({ unit, run, query }) {
   const navigation = useNavigation();
   const list = useRef(null);
   const { defects, unmarked, listChanged, changed } = run;
-  const closed = unmarked.filter((defect) => defect.status === "closed");
+  // The owner has objected to a disputed closure, so it needs a mark of its own.
+  const closed = unmarked.filter(({ status, disputedAt }) => status === "closed" && !disputedAt);
 
   const rows = areaRows(changed.length > 0 ? changed : defects);
   const plans = plansOf(defects);
