@@ -1,7 +1,7 @@
 // Words each kind of message, for one case and for several.
 
 const { formatDay, formatInstant } = require("../../rules/dates");
-const { CANT_DO_LABELS } = require("../../rules/defectTerms");
+const { CANT_DO_LABELS, SOMETHING_ELSE } = require("../../rules/defectTerms");
 const { plural, t, term } = require("../../rules/language");
 const { DUE_SOON_DAYS } = require("../../rules/targets");
 const { placeOf } = require("../../rules/unitRefs");
@@ -218,15 +218,20 @@ const ONCE_SETTLED = {
   },
 };
 
+/** An unlisted defect is named by its note, which no message quotes. */
+function subjectOf(message) {
+  const { item, caseNumber: number } = message;
+  const place = placeOf(message);
+  return item === SOMETHING_ELSE
+    ? t("Case {number} at {place}", { number, place })
+    : t("{item} at {place} (case {number})", { item: term(item), place, number });
+}
+
 function textOf(message, timezone) {
-  const { kind, defectId, item, caseNumber, unitRef, developmentName, note } = message;
+  const { kind, defectId, unitRef, developmentName, note } = message;
   const { one, many } = (message.settled && ONCE_SETTLED[kind]) || WORDING[kind];
   if (!defectId) return many({ ...message, timezone, scope: unitRef ?? developmentName });
-  const subject = t("{item} at {place} (case {number})", {
-    item: term(item),
-    place: placeOf(message),
-    number: caseNumber,
-  });
+  const subject = subjectOf(message);
   return one({ ...message, timezone, subject }) + (note ? ` “${note}”` : "");
 }
 

@@ -54,6 +54,15 @@ test("a disputed case stays closed and waits on staff, who uphold it with a reas
   await move(staff, defect, "uphold", { note: "Again" }).expect(409);
 });
 
+test("a message names an unlisted defect by its number, not as “Something else”", async () => {
+  const other = await makeSite();
+  const defect = await lodge(other, { catalogueItemId: undefined, room: "Study" });
+  await move(other.staff, defect, "close", { note: "Seen", reason: "notADefect" }).expect(200);
+  expect((await messagesOf(other.owner))[0]).toBe(
+    `Case ${defect.caseNumber} at ${other.unit.ref} was closed by staff.`,
+  );
+});
+
 test("reopening ends a dispute, and a question in between only holds it", async () => {
   const defect = await disputed();
   const say = (person, to, question) =>
