@@ -70,6 +70,9 @@ test.describe("on a new server", () => {
       unitRef: "Blk 12 #05-12",
     });
     await expectAccessible(page);
+
+    await page.goto("/setup");
+    await expect(page.getByLabel("Open times for key collection: to do")).toBeVisible();
   });
 });
 

@@ -1,8 +1,9 @@
-// The path from a new development to its first invites. It goes away once each step is done.
+// The path from a new development to its first bookings. It goes away once each step is done.
 
 import { useNavigation } from "@react-navigation/native";
 import { countOf } from "handover-rules/wording";
 import { useInvites, useMembers } from "./useSetup";
+import { useTemplates } from "../../hooks/bookingQueries";
 import useUnits from "../../hooks/useUnits";
 import { Button, Card, ChecklistRow, Stack } from "../shared";
 
@@ -11,7 +12,8 @@ export default function FirstStepsCard({ developmentId }) {
   const units = useUnits(developmentId).data;
   const invites = useInvites(developmentId).data?.invites;
   const members = useMembers(developmentId).data;
-  if (!units || !invites || !members) return null;
+  const templates = useTemplates(developmentId).data;
+  if (!units || !invites || !members || !templates) return null;
 
   const inviting = (role, title) => ({
     title,
@@ -27,6 +29,13 @@ export default function FirstStepsCard({ developmentId }) {
     },
     inviting("owner", "Invite owners"),
     inviting("contractor", "Invite contractors"),
+    {
+      title: "Open times for key collection",
+      // A development that hands over keys without bookings needs none.
+      done:
+        templates.length > 0 || units.some(({ handoverStatus }) => handoverStatus !== "pending"),
+      onPress: () => navigation.navigate("SlotTemplates"),
+    },
   ];
   const next = steps.find(({ done }) => !done);
   if (!next) return null;
