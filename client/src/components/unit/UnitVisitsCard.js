@@ -14,6 +14,13 @@ function standingOf({ visitAt, times, wanted, lapsed, lead }) {
   return lapsed ? "The times offered have passed" : "No visit set";
 }
 
+/** A job that was sent back, or came later, has no part in the visit. */
+function jobsOf({ jobs, visitAt, times }) {
+  const all = countOf(jobs.length, "job");
+  const covered = jobs.filter((job) => job.visitAt === visitAt).length;
+  return visitAt && times.length === 0 && covered < jobs.length ? `${covered} of ${all}` : all;
+}
+
 export default function UnitVisitsCard({ defects }) {
   const navigation = useNavigation();
   const arrangements = arrangementsOf(defects, useNow());
@@ -21,13 +28,13 @@ export default function UnitVisitsCard({ defects }) {
 
   return (
     <Card flush title="Contractors’ visits">
-      {arrangements.map(({ lead, jobs, ...arrangement }) => (
+      {arrangements.map((arrangement) => (
         <ListRow
-          key={lead.id}
+          key={arrangement.lead.id}
           icon={arrangement.visitAt ? "calendar" : "tool"}
-          title={lead.firmName ?? "A contractor"}
-          detail={joinDetails(standingOf({ lead, ...arrangement }), countOf(jobs.length, "job"))}
-          onPress={() => navigation.navigate("Case", { id: lead.id })}
+          title={arrangement.lead.firmName ?? "A contractor"}
+          detail={joinDetails(standingOf(arrangement), jobsOf(arrangement))}
+          onPress={() => navigation.navigate("Case", { id: arrangement.lead.id })}
         />
       ))}
     </Card>
