@@ -19,8 +19,6 @@ const STANDING = {
   staff: "Reopen the case, or uphold the closure with a reason.",
 };
 
-const DISPUTE_LABELS = { owner: msg("Your dispute"), staff: "The owner's dispute" };
-
 export const wasClosedByStaff = ({ closedHow }) => closedHow in HEADINGS;
 
 /** The latest words of each kind since the case last closed, this device's unsent ones included. */
@@ -34,22 +32,24 @@ function useWordsSinceClosing({ id, timeline, comments = [] }) {
     ...comments.filter(({ at }) => closing && at >= closing.at),
     ...queue
       .filter(({ refusal }) => !refusal)
-      .map(({ action, fields }) => ({ kind: action, text: fields.note })),
+      .map(({ action, fields }) => ({ kind: action, text: fields.note, mine: true })),
   ];
-  return (kind) => said.findLast((each) => each.kind === kind)?.text;
+  return (kind) => said.findLast((each) => each.kind === kind);
 }
 
 export default function ClosureCard({ defect, role, onDispute }) {
   const navigation = useNavigation();
-  const wordsOf = useWordsSinceClosing(defect);
+  const latest = useWordsSinceClosing(defect);
+  const wordsOf = (kind) => latest(kind)?.text;
   const { status, closedHow, disputedAt, duplicateOf, duplicateOfNumber } = defect;
   const byStaff = wasClosedByStaff(defect);
   const upheld = !disputedAt && wordsOf("uphold");
   if (status !== "closed" || !(byStaff || disputedAt || upheld)) return null;
 
+  const whose = latest("dispute")?.mine ? t("Your dispute") : t("The owner's dispute");
   const facts = [
     [t("Reason given by staff"), byStaff && wordsOf("close")],
-    [t(DISPUTE_LABELS[role]), (disputedAt || upheld) && wordsOf("dispute")],
+    [whose, (disputedAt || upheld) && wordsOf("dispute")],
     [t("Why it stays closed"), upheld],
   ].filter(([, words]) => words);
   const mayDispute = byStaff && !disputedAt && mayAct("dispute", role, defect);
