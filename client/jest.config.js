@@ -30,6 +30,8 @@ function project(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest would leave one of two cores idle.
+  maxWorkers: Math.max(2, require("node:os").availableParallelism() - 1),
   workerIdleMemoryLimit: "1GB",
   projects: [
     project("ios", ["<rootDir>/__tests__/**/*.test.js"]),
