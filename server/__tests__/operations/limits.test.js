@@ -56,7 +56,7 @@ const PAST_THE_LIMIT = {
   ],
   "an image's format": [
     415,
-    "JPEG, PNG or WebP",
+    "JPEG, PNG, WebP or HEIC",
     async () => sendPhoto(site.owner, await picture().gif().toBuffer()),
   ],
   "a note": [422, "1,000", () => lodgeWith({ locationNote: "x".repeat(1001) })],
