@@ -22,6 +22,12 @@ function listed(entries) {
   return all.length > MOST_LISTED ? [EVERYTHING, ...all.filter(isAboutAccess)] : all;
 }
 
+/** Quiet polls end together, a little early, which costs less than waking up for each. */
+function waitInMs(seconds) {
+  const ms = seconds * 1000;
+  return ms - (Date.now() % (ms / 25));
+}
+
 class ChangeFeed {
   static #current = null;
 
@@ -79,7 +85,7 @@ class ChangeFeed {
         this.#waits.delete(end);
         resolve();
       };
-      const timer = setTimeout(end, seconds * 1000);
+      const timer = setTimeout(end, waitInMs(seconds));
       const stopWatching = this.#recent.watch(audiences, end);
       reply.on("close", end);
       this.#waits.add(end);
