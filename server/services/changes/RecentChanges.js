@@ -1,6 +1,5 @@
 // This process's copy of the change log. It is read once after each commit, however many apps wait.
 
-const { EventEmitter } = require("node:events");
 const logger = require("../../config/logger");
 const db = require("../../database");
 const { ABOUT_CALLERS } = require("../../database/changeLog/audiences");
@@ -26,7 +25,8 @@ class RecentChanges {
   now = null;
   #horizon = 0;
   #byAudience = new Map();
-  #news = new EventEmitter().setMaxListeners(0);
+  /** Sets by audience. An EventEmitter would search thousands of listeners to remove one. */
+  #listeners = new Map();
   #reading = Promise.resolve();
   #nextRead = null;
   #timer = null;
@@ -75,7 +75,7 @@ class RecentChanges {
       this.#byAudience.get(audience).push({ xid: Number(xid), kind, ids });
       told.add(audience);
     }
-    for (const audience of told) this.#news.emit(audience);
+    for (const audience of told) this.#listeners.get(audience)?.forEach((listener) => listener());
   }
 
   #forgetUpTo(horizon) {
@@ -98,8 +98,11 @@ class RecentChanges {
 
   /** Calls `listener` when one of these audiences is told something. Gives the function to stop. */
   watch(audiences, listener) {
-    for (const audience of audiences) this.#news.on(audience, listener);
-    return () => audiences.forEach((audience) => this.#news.off(audience, listener));
+    const sets = audiences.map((audience) => {
+      if (!this.#listeners.has(audience)) this.#listeners.set(audience, new Set());
+      return this.#listeners.get(audience).add(listener);
+    });
+    return () => sets.forEach((set) => set.delete(listener));
   }
 
   async close() {
