@@ -27,6 +27,10 @@ function apiHeaders(req, res, next) {
   inLanguageOf(req, next);
 }
 
+/** Every open app polls all day for a few bytes of JSON, which no browser shows as a page. */
+const exceptForPolls = (middleware) => (req, res, next) =>
+  req.path === "/api/v1/changes" ? next() : middleware(req, res, next);
+
 function unknownAddress() {
   throw notFound("address");
 }
@@ -35,7 +39,7 @@ module.exports = function buildApp() {
   return express()
     .set("trust proxy", settings.trustProxy)
     .set("etag", false)
-    .use(logRequests, securityHeaders(), compression(COMPRESSION))
+    .use(logRequests, [securityHeaders(), compression(COMPRESSION)].map(exceptForPolls))
     .use("/api/v1", apiHeaders, mountRoutes(routes))
     .use("/api", unknownAddress)
     .use(appLinks, webApp(), unknownAddress, answerErrors);
