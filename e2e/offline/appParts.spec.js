@@ -14,12 +14,14 @@ const keptFiles = (page) =>
 
 const untilKept = (page) => page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
 
-const openPhoto = (page) =>
+// Found by its picture: a click is lost if that replaces the placeholder between down and up.
+const firstPhoto = (page) =>
   page
     .getByRole("button", { name: /photo 1/i })
-    .filter({ visible: true })
-    .first()
-    .click();
+    .filter({ visible: true, has: page.locator("img") })
+    .first();
+
+const openPhoto = (page) => firstPhoto(page).click();
 
 const expectViewer = (page) => expect(button(page, "Close photos")).toBeVisible();
 
@@ -88,6 +90,7 @@ test("over plain HTTP, a part that was never opened opens offline", async ({
   await page.waitForFunction(() =>
     performance.getEntriesByType("resource").some(({ name }) => name.includes("/gestures-")),
   );
+  await expect(firstPhoto(page)).toBeVisible();
   await page.context().setOffline(true);
   await openPhoto(page);
   await expectViewer(page);
@@ -109,7 +112,9 @@ test.describe("with the server stopped", () => {
       );
       await expect(shown(page, NOT_LOADED)).toHaveCount(0);
     }
-    await expect(page.getByRole("textbox").filter({ visible: true }).first()).toBeVisible();
+    // It asks for the unit instead if the list of units had not been saved before the stop.
+    const field = page.getByRole("textbox").or(page.getByRole("searchbox"));
+    await expect(field.filter({ visible: true }).first()).toBeVisible();
     await server.resume();
   });
 });
