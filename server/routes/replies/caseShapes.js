@@ -31,7 +31,7 @@ const photoFields = {
   ...links,
   marks: list(mark).optional(),
 };
-const jobPhoto = named("JobPhoto", "The contractor's copy of a photo", photoFields);
+const jobPhoto = named("ContractorPhoto", "The contractor's copy of a photo", photoFields);
 const photo = named("Photo", "A photo, and what of it is kept from the contractor", {
   ...photoFields,
   withheld: flag,
